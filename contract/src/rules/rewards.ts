@@ -1,0 +1,15 @@
+import type { Reward, RewardState } from '../schemas/rewards';
+import { asciiDigits } from './text';
+
+/** No 0, O, 1, I or L. */
+export const REWARD_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+export function plainRewardCode(typed: string): string {
+    return asciiDigits(typed.normalize('NFKC'))
+        .replace(/[\s\p{Pd}\p{Cf}\u2212]/gu, '')
+        .toUpperCase();
+}
+
+export function rewardStateAt(reward: Pick<Reward, 'state' | 'expiresAt'>, atMs: number): RewardState {
+    return reward.state === 'issued' && Date.parse(reward.expiresAt) <= atMs ? 'expired' : reward.state;
+}

@@ -1,0 +1,90 @@
+import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
+
+import { limits } from '../limits';
+
+// With the u flag, the surrogate range matches only a half that has no partner.
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
+export function storableText(text: string): string {
+    return text.replace(UNSTORABLE, '');
+}
+
+export function countCharacters(text: string): number {
+    return countGraphemes(text);
+}
+
+export function fitsCharacters(text: string, most: number): boolean {
+    if (text.length <= most) return true;
+    return text.length <= most * limits.unitsPerCharacter && countGraphemes(text) <= most;
+}
+
+/** One line of at most `most` characters, never cut inside one. */
+export function shorten(text: string, most: number): string {
+    const line = text.trim().replace(/\s+/g, ' ');
+    if (line.length <= most) return line;
+    let count = 0;
+    for (const { index } of graphemeSegments(line)) {
+        if (count++ === most) return `${line.slice(0, index).trimEnd()}…`;
+    }
+    return line;
+}
+
+export function firstCharacter(text: string): string {
+    for (const { segment } of graphemeSegments(text.trim())) return segment;
+    return '';
+}
+
+export type Direction = 'ltr' | 'rtl';
+
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufeff\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** The direction of the first letter, or null when the text has none. */
+export function directionOf(text: string): Direction | null {
+    const letter = /\p{L}/u.exec(text)?.[0];
+    if (letter === undefined) return null;
+    return RIGHT_TO_LEFT_LETTER.test(letter) ? 'rtl' : 'ltr';
+}
+
+/** Wraps a name so that it cannot reorder the sentence around it. */
+export function isolate(text: string): string {
+    return `\u2068${text.replace(/[\u202a-\u202e\u2066-\u2069]/g, '')}\u2069`;
+}
+
+// Accents, Hebrew points and Arabic vowel signs. Marks that spell a word, as in Hindi, Thai and kana, stay.
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670\u200b-\u200f\ufe00-\ufe0f]/g;
+const PLAIN_LETTERS: Record<string, string> = {
+    ß: 'ss',
+    æ: 'ae',
+    œ: 'oe',
+    ø: 'o',
+    ł: 'l',
+    đ: 'd',
+    ð: 'd',
+    ħ: 'h',
+    ı: 'i',
+    ς: 'σ',
+    '’': "'"
+};
+const VARIANT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** The form in which texts are compared for search: without case, accents or width. */
+export function searchForm(text: string): string {
+    return asciiDigits(text.normalize('NFKD').toLowerCase())
+        .replace(OPTIONAL_MARKS, '')
+        .replace(VARIANT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+        .replace(/\s+/g, ' ')
+        .trim()
+        .normalize('NFC');
+}
+
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps each script's digits in order from zero, so a digit's value is its distance from the run's start. */
+export function asciiDigits(text: string): string {
+    return text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+        const point = digit.codePointAt(0) ?? 0;
+        let start = point;
+        while (DIGIT.test(String.fromCodePoint(start - 1))) start--;
+        return String((point - start) % 10);
+    });
+}

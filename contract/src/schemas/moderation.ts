@@ -1,0 +1,46 @@
+import * as z from 'zod';
+
+import { textLimits } from '../limits';
+import { userSchema } from './accounts';
+import { booleanInQuery, pageQuery, requiredText, time, writtenText } from './fields';
+import { placeSchema, placeStatuses, searchInput } from './places';
+
+const optionalReason = writtenText(textLimits.reason).nullish();
+
+export const placeReviewInput = z.object({ status: z.enum(['active', 'suspended']), reason: optionalReason });
+
+export const flagInput = z.object({ reason: requiredText(textLimits.reason) });
+
+export const userReviewInput = z.object({ suspended: z.boolean() });
+
+export const placeQueueQuery = pageQuery.extend({
+    status: z.enum(placeStatuses).optional(),
+    q: searchInput.optional()
+});
+
+export const userQueueQuery = pageQuery.extend({ suspended: booleanInQuery.optional(), q: searchInput.optional() });
+
+export const queuedPlaceSchema = placeSchema.extend({ ownerName: z.string(), ownerEmail: z.string() });
+export type QueuedPlace = z.infer<typeof queuedPlaceSchema>;
+
+export const queuedUserSchema = userSchema
+    .pick({ id: true, role: true, displayName: true, email: true, createdAt: true })
+    .extend({ suspended: z.boolean() });
+export type QueuedUser = z.infer<typeof queuedUserSchema>;
+
+export const flagSchema = z.object({
+    id: z.string(),
+    /** Users raise the first two. The server raises the others when an approved place is edited. */
+    kind: z.enum(['place', 'thread', 'renamed', 'moved']),
+    /** The user's words. For `renamed` it is the former name, and for `moved` the former coordinates. */
+    reason: z.string(),
+    placeId: z.string(),
+    placeName: z.string(),
+    feedbackId: z.string().nullable(),
+    reporterName: z.string().nullable(),
+    /** The other party of the thread, or the place's owner. */
+    accusedId: z.string(),
+    accusedName: z.string(),
+    createdAt: time
+});
+export type Flag = z.infer<typeof flagSchema>;

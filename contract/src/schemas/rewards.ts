@@ -1,0 +1,94 @@
+import * as z from 'zod';
+
+import { failsAs, type FieldProblem } from '../errors';
+import { limits, textLimits } from '../limits';
+import { plainRewardCode } from '../rules/rewards';
+import { idInput, lineOfText, time, writtenText } from './fields';
+
+export const offerKinds = ['percent', 'fixed', 'gift'] as const;
+export type OfferKind = (typeof offerKinds)[number];
+
+const rewardStates = ['issued', 'redeemed', 'expired'] as const;
+export type RewardState = (typeof rewardStates)[number];
+
+const termsSchema = z.object({
+    title: z.string(),
+    description: z.string(),
+    kind: z.enum(offerKinds),
+    value: z.number(),
+    currency: z.string().nullable()
+});
+export type RewardTerms = z.infer<typeof termsSchema>;
+
+export const offerSchema = termsSchema.extend({
+    id: z.string(),
+    placeId: z.string(),
+    expiryDays: z.number(),
+    /** Null means unlimited. */
+    stock: z.number().nullable(),
+    auto: z.boolean(),
+    active: z.boolean()
+});
+export type RewardOffer = z.infer<typeof offerSchema>;
+
+/** A reward as its thread shows it, without the code. */
+export const threadRewardSchema = termsSchema.extend({
+    id: z.string(),
+    state: z.enum(rewardStates),
+    issuedAt: time,
+    expiresAt: time
+});
+export type ThreadReward = z.infer<typeof threadRewardSchema>;
+
+export const rewardSchema = threadRewardSchema.extend({
+    offerId: z.string().nullable(),
+    feedbackId: z.string().nullable(),
+    consumerId: z.string(),
+    placeId: z.string().nullable(),
+    placeName: z.string(),
+    code: z.string(),
+    redeemedAt: time.nullable(),
+    /** Set when it ended early, because the manager deleted their account. */
+    expiredReason: z.enum(['place_closed']).nullable()
+});
+export type Reward = z.infer<typeof rewardSchema>;
+
+export const offerInput = z.object({
+    title: lineOfText(textLimits.offerTitle),
+    description: writtenText(textLimits.offerDescription).optional(),
+    kind: z.enum(offerKinds),
+    value: z.number().min(0).max(limits.largestAmount).nullish(),
+    currency: z
+        .string()
+        .trim()
+        .normalize('NFKC')
+        .toUpperCase()
+        .refine((code) => /^[A-Z]{3}$/.test(code), failsAs('not_currency'))
+        .nullish(),
+    expiryDays: z.int().min(1).max(limits.longestExpiryDays),
+    stock: z.int().min(0).max(limits.largestAmount).nullish(),
+    auto: z.boolean()
+});
+
+export const offerChangeInput = offerInput.extend({ active: z.boolean() }).partial();
+
+/** Checked on the whole offer, after a change has been merged into it. */
+export function offerProblem({ kind, value }: { kind: OfferKind; value?: number | null }): FieldProblem | null {
+    if (kind === 'gift') return null;
+    if (!value) return { field: 'value', reason: 'required' };
+    return kind === 'percent' && value > 100 ? { field: 'value', reason: 'too_big', limit: 100 } : null;
+}
+
+/** Sending the same `clientId` again gets the first reward. */
+export const grantInput = z.object({ offerId: idInput, clientId: z.guid().optional() });
+
+export const redeemInput = z.object({
+    code: z
+        .string()
+        .max(64)
+        .overwrite(plainRewardCode)
+        .refine(
+            (code) => code.length === limits.rewardCodeLength && /^[A-Z0-9]+$/.test(code),
+            failsAs('not_reward_code', limits.rewardCodeLength)
+        )
+});
