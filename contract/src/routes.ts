@@ -8,12 +8,11 @@ import {
     passwordChangeInput,
     profileInput,
     refreshInput,
+    type Role,
     sessionSchema,
     signInInput,
     signUpInput,
-    userSchema,
-    type Role
-} from './schemas/accounts';
+    userSchema} from './schemas/accounts';
 import {
     feedbackChangeInput,
     feedbackListSchema,

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
-import type { ErrorDetail } from './errors';
-import type { Feedback } from './schemas/feedback';
 import { tokenInput } from './schemas/fields';
 import { type Message, messageInput, readInput } from './schemas/messages';
+
+import type { ErrorDetail } from './errors';
+import type { Feedback } from './schemas/feedback';
 
 export const SOCKET_PATH = '/api/v1/socket';
 

@@ -1,6 +1,7 @@
+import english from './languages/en.json';
+
 import type { OpinionType } from '../schemas/feedback';
 import type { QuestionType } from '../schemas/places';
-import english from './languages/en.json';
 
 export type PhraseKey = keyof typeof english;
 export type Phrasebook = Record<PhraseKey, string>;

@@ -1,7 +1,8 @@
 import { limits } from '../limits';
+import { type Coordinates, distanceMetres } from './geography';
+
 import type { Position } from '../schemas/feedback';
 import type { Place } from '../schemas/places';
-import { type Coordinates, distanceMetres } from './geography';
 
 /** Phones report an unknown accuracy as zero or below. */
 export function isAccurate(accuracy: number): boolean {

@@ -1,5 +1,6 @@
-import type { Reward, RewardState } from '../schemas/rewards';
 import { asciiDigits } from './text';
+
+import type { Reward, RewardState } from '../schemas/rewards';
 
 /** No 0, O, 1, I or L. */
 export const REWARD_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
