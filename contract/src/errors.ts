@@ -92,6 +92,10 @@ export function problemOf(issue: z.core.$ZodIssue): FieldProblem {
             return { field, reason: issue.expected === 'int' ? 'not_whole_number' : 'required' };
         case 'invalid_format':
             return { field, reason: issue.format === 'datetime' ? 'not_date' : 'not_allowed' };
+        case 'invalid_union': {
+            const fitsNoType = issue.errors.every(([first]) => first?.code === 'invalid_type');
+            return { field, reason: fitsNoType ? 'required' : 'not_allowed' };
+        }
         default:
             return { field, reason: 'not_allowed' };
     }

@@ -7,7 +7,7 @@ export const REWARD_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 export function plainRewardCode(typed: string): string {
     return asciiDigits(typed.normalize('NFKC'))
-        .replace(/[\s\p{Pd}\p{Cf}\u2212]/gu, '')
+        .replace(/[\s\p{Pd}\p{Cf}\u2212\u30fc]/gu, '')
         .toUpperCase();
 }
 

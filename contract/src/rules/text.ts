@@ -50,8 +50,10 @@ export function isolate(text: string): string {
     return `\u2068${text.replace(/[\u202a-\u202e\u2066-\u2069]/g, '')}\u2069`;
 }
 
-// Accents, Hebrew points and Arabic vowel signs. Marks that spell a word, as in Hindi, Thai and kana, stay.
-const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670\u200b-\u200f\ufe00-\ufe0f]/g;
+// Accents, Hebrew points, Arabic vowel signs and invisible controls.
+// Marks that spell a word, as in Hindi, Thai and kana, stay.
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670\ufe00-\ufe0f\p{Cf}]/gu;
+const APOSTROPHES = /[‘’ʻʼ´`]/g;
 const PLAIN_LETTERS: Record<string, string> = {
     ß: 'ss',
     æ: 'ae',
@@ -63,13 +65,17 @@ const PLAIN_LETTERS: Record<string, string> = {
     ħ: 'h',
     ı: 'i',
     ς: 'σ',
-    '’': "'"
+    // Persian and Arabic keyboards type different letters that look the same.
+    ک: 'ك',
+    ی: 'ي',
+    ى: 'ي'
 };
 const VARIANT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** The form in which texts are compared for search: without case, accents or width. */
 export function searchForm(text: string): string {
-    return asciiDigits(text.normalize('NFKD').toLowerCase())
+    return asciiDigits(text.replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase())
+        .replace(/\p{Pd}/gu, '-')
         .replace(OPTIONAL_MARKS, '')
         .replace(VARIANT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
         .replace(/\s+/g, ' ')

@@ -18,6 +18,8 @@ export function requiredText(most: number): z.ZodString {
     return writtenText(most).refine((text) => text.trim() !== '', failsAs('required'));
 }
 
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\u115f\u1160\u2800\u3164\uffa0]/u;
+
 /** A name or title: one line, without stray spaces. */
 export function lineOfText(most: number): z.ZodString {
     return z
@@ -27,7 +29,7 @@ export function lineOfText(most: number): z.ZodString {
                 .replace(/[\s\p{Cc}]+/gu, ' ')
                 .trim()
         )
-        .refine((text) => text !== '', failsAs('required'))
+        .refine((text) => VISIBLE_CHARACTER.test(text), failsAs('required'))
         .refine((text) => fitsCharacters(text, most), failsAs('too_long', most));
 }
 
@@ -75,12 +77,19 @@ export const phraseKeyInput = z.string().regex(/^[\w.-]{1,64}$/);
 export const latitudeInput = z.number().min(-90).max(90);
 export const longitudeInput = z.number().min(-180).max(180);
 
-export const timeInput = z.iso.datetime({ offset: true }).refine((time) => time >= '1970', failsAs('not_date'));
+export const timeInput = z.iso
+    .datetime({ offset: true })
+    .refine((time) => time >= '1970' && time < '9999', failsAs('not_date'));
+
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,3})?$/i;
 
 /** A number in a query string. An empty value is refused rather than read as zero. */
 export function numberInQuery(schema: z.ZodNumber): z.ZodType<number, number | string> {
-    const digits = z.string().trim().min(1).transform(Number);
-    return z.union([z.number(), digits]).pipe(schema);
+    return z
+        .union([z.string(), z.number()])
+        .refine((value) => DECIMAL.test(String(value).trim()), failsAs('not_number'))
+        .transform(Number)
+        .pipe(schema);
 }
 
 export const booleanInQuery = z.union([z.boolean(), z.stringbool()]);
