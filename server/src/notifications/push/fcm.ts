@@ -1,0 +1,56 @@
+import { PUSH_CHANNEL_ID } from '@quietword/contract';
+import { JWT } from 'google-auth-library';
+import { Pool } from 'undici';
+
+import { failureOf, PUSH_TIMEOUT_MS, unreachable } from './sender';
+
+import type { Push, PushResult, PushSender } from './sender';
+import type { FcmSettings } from './settings';
+
+interface FcmReply {
+    error?: { status?: string; details?: { errorCode?: string }[] };
+}
+
+export function createFcmSender({ url, account }: FcmSettings): PushSender {
+    const pool = new Pool(url, { connections: 32 });
+    // JWT, unlike GoogleAuth, looks for no credentials but these. It ignores the key file's token address unless told.
+    const auth = new JWT({
+        email: account.client_email,
+        key: account.private_key,
+        scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
+        transporterOptions: {
+            timeout: PUSH_TIMEOUT_MS,
+            fetchImplementation: (_url, request) => fetch(account.token_uri, request)
+        }
+    });
+
+    async function post(token: string, { title, body, badge, data }: Push): Promise<PushResult> {
+        const access = await auth.getAccessToken();
+        const response = await pool.request({
+            method: 'POST',
+            path: `/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`,
+            headers: { authorization: `Bearer ${access.token}`, 'content-type': 'application/json' },
+            // A data message, whose fields expo-notifications shows.
+            body: JSON.stringify({
+                message: {
+                    token,
+                    android: { priority: 'HIGH' },
+                    data: {
+                        title,
+                        message: body,
+                        channelId: PUSH_CHANNEL_ID,
+                        badge: String(badge),
+                        body: JSON.stringify(data)
+                    }
+                }
+            }),
+            signal: AbortSignal.timeout(PUSH_TIMEOUT_MS)
+        });
+        const { error } = (await response.body.json().catch(() => ({}))) as FcmReply;
+        if (response.statusCode === 200) return { outcome: 'accepted' };
+        const reason = error?.details?.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
+        return reason === 'UNREGISTERED' ? { outcome: 'dead' } : failureOf(response, reason);
+    }
+
+    return { send: (token, push) => post(token, push).catch(unreachable), close: () => pool.destroy() };
+}
