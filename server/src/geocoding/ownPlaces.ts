@@ -1,0 +1,91 @@
+import { type GeocodeMatch, searchForm } from '@quietword/contract';
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import { postalCodeIn } from './postalCodes';
+import { partsOf, wordsOf } from './words';
+
+import type { Db, Row, Tables } from '../database/tables';
+
+type KnownPlace = Pick<Row<'places'>, 'name' | 'address' | 'lat' | 'lng'>;
+
+const MOST_CANDIDATES = 500;
+const MOST_MATCHES = 5;
+/** About 156 km across. Countries share codes, so each such cell is a match of its own. */
+const REGION_LETTERS = 3;
+const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
+
+function placesKnownTo(db: Db, userId: string): SelectQueryBuilder<Tables, 'places', object> {
+    return db.selectFrom('places').where((eb) => eb('status', '=', 'active').or('ownerId', '=', userId));
+}
+
+function holdsWord(words: string[], wanted: string): boolean {
+    if (/\d/.test(wanted)) return words.includes(wanted);
+    return words.some((word) => (UNSPACED_SCRIPT.test(wanted) ? word.includes(wanted) : word.startsWith(wanted)));
+}
+
+/** A town or a street alone is not enough for a pin: the query must give the name, or the house. */
+function singlesOut(query: string[], { name, address }: KnownPlace): boolean {
+    const [nameWords, addressWords] = [wordsOf(name), wordsOf(address)];
+    const postalCode = postalCodeIn(address) ?? '';
+    const isHouseNumber = (word: string): boolean =>
+        /\d/.test(word) && (word.length < 3 || !postalCode.includes(word)) && addressWords.includes(word);
+    return (
+        query.some((word) => holdsWord(nameWords, word) && !holdsWord(addressWords, word)) ||
+        (query.length > 1 && query.some(isHouseNumber)) ||
+        addressWords.every((word) => query.includes(word))
+    );
+}
+
+/** Places whose name and address hold every word. Those that the query does not single out only centre the map. */
+export async function matchPlaces(
+    db: Db,
+    query: string,
+    userId: string
+): Promise<{ exact: GeocodeMatch[]; near: GeocodeMatch[] }> {
+    const words = wordsOf(query);
+    if (words.length === 0) return { exact: [], near: [] };
+
+    const candidates = await placesKnownTo(db, userId)
+        .select(['name', 'address', 'lat', 'lng'])
+        .where(sql<boolean>`replace(search_text, '''', '') like all (${words.map((word) => `%${word}%`)})`)
+        .orderBy(sql`strpos(search_text, ${searchForm(partsOf(query)[0] ?? '')} || ',') = 0`)
+        .orderBy(sql`length(search_text)`)
+        .limit(MOST_CANDIDATES)
+        .execute();
+    const places = candidates.filter(({ name, address }) => {
+        const placeWords = wordsOf(`${name} ${address}`);
+        return words.every((word) => holdsWord(placeWords, word));
+    });
+    return {
+        exact: places
+            .filter((place) => singlesOut(words, place))
+            .slice(0, MOST_MATCHES)
+            .map(({ name, address, lat, lng }) => ({ label: `${name}, ${address}`, lat, lng, kind: 'place' })),
+        near: places.slice(0, 1).map(({ address, lat, lng }) => ({ label: address, lat, lng, kind: 'city' }))
+    };
+}
+
+/** The middle of the places that have this code in their address. */
+export async function matchPostalCode(db: Db, code: string, userId: string): Promise<GeocodeMatch[]> {
+    const areas = await placesKnownTo(db, userId)
+        .select(({ fn }) => [
+            fn.min('address').as('address'),
+            fn.avg<number>('lat').as('lat'),
+            fn.avg<number>('lng').as('lng')
+        ])
+        .where('postalCode', '=', code)
+        .groupBy(sql`left(geohash, ${sql.lit(REGION_LETTERS)})`)
+        .orderBy(sql`count(*)`, 'desc')
+        .limit(MOST_MATCHES)
+        .execute();
+    return areas.map(({ address, lat, lng }) => {
+        const parts = partsOf(address);
+        const fromCode = parts.slice(
+            Math.max(
+                parts.findIndex((part) => postalCodeIn(part) === code),
+                0
+            )
+        );
+        return { label: fromCode.join(', '), lat, lng, kind: 'postal_code' };
+    });
+}

@@ -1,0 +1,15 @@
+import { searchForm } from '@quietword/contract';
+
+/** The words of a text in search form, without punctuation. */
+export function wordsOf(text: string): string[] {
+    return (
+        searchForm(text)
+            .replaceAll("'", '')
+            .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+    );
+}
+
+/** The parts of an address, such as street, town and country. */
+export function partsOf(address: string): string[] {
+    return address.split(/[,;،、，]/).map((part) => part.trim());
+}

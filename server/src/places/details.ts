@@ -1,0 +1,27 @@
+import { isId } from '../http/errors';
+import { promisedOffers } from '../rewards/offers';
+import { visiblePlaces } from './access';
+import { activeQuestions } from './questions';
+import { toPlace } from './view';
+
+import type { Caller } from '../accounts/callers';
+import type { Db } from '../database/tables';
+import type { PlaceDetail } from '@quietword/contract';
+
+/** In the order asked for, without those that the caller may not see. */
+export async function readDetails(db: Db, caller: Caller, wantedIds: string[]): Promise<PlaceDetail[]> {
+    const ids = wantedIds.filter(isId);
+    if (ids.length === 0) return [];
+    const [places, questions, offers] = await Promise.all([
+        visiblePlaces(db, caller).where('id', 'in', ids).execute(),
+        activeQuestions(db, ids),
+        promisedOffers(db, ids)
+    ]);
+    return places
+        .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+        .map((place) => ({
+            ...toPlace(place, caller),
+            questions: questions.filter(({ placeId }) => placeId === place.id),
+            offer: offers.find(({ placeId }) => placeId === place.id) ?? null
+        }));
+}

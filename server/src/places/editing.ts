@@ -1,0 +1,97 @@
+import { placeProblem, type RouteInput } from '@quietword/contract';
+import { type Insertable, sql } from 'kysely';
+
+import { retrying, transact } from '../database/queries';
+import { touchFeedback } from '../feedback/changes';
+import { postalCodeIn } from '../geocoding/postalCodes';
+import { invalid } from '../http/errors';
+import { flagEdit } from '../moderation/editFlags';
+import { checkOwnPhoto } from '../photos/queries';
+import { lockManagedPlace } from './access';
+import { geohashOf } from './geohashCover';
+import { searchTextOf } from './searchText';
+import { likelyTimeZone, storableTimeZone } from './timeZones';
+
+import type { Caller } from '../accounts/callers';
+import type { Db, Row, Tables } from '../database/tables';
+import type { Services } from '../services';
+
+type PlaceFields = RouteInput<'createPlace'>['body'];
+type PlaceChange = RouteInput<'changePlace'>['body'];
+
+async function checkLogo(db: Db, owner: Caller, { logoId }: PlaceChange): Promise<void> {
+    if (typeof logoId === 'string') await checkOwnPhoto(db, owner, logoId, 'logoId');
+}
+
+/** Checks a whole place, and adds the columns that follow from it. */
+async function columnsOf(db: Db, place: PlaceFields): Promise<Omit<Insertable<Tables['places']>, 'ownerId'>> {
+    const problem = placeProblem(place);
+    if (problem) throw invalid(problem);
+    const { name, kind, address, lat, lng, logoId } = place;
+    const timeOf = (time?: string | null): string | null =>
+        kind === 'event' && time ? new Date(time).toISOString() : null;
+    return {
+        name,
+        kind,
+        address,
+        lat,
+        lng,
+        logoId,
+        startsAt: timeOf(place.startsAt),
+        endsAt: timeOf(place.endsAt),
+        openingHours: place.openingHours?.trim() ? place.openingHours : null,
+        timeZone: await storableTimeZone(db, place.timeZone ?? likelyTimeZone(place)),
+        geohash: geohashOf(place),
+        searchText: searchTextOf(place),
+        postalCode: postalCodeIn(address)
+    };
+}
+
+export function createPlace(db: Db, owner: Caller, fields: PlaceFields): Promise<Row<'places'>> {
+    return transact(db, async (trx) => {
+        await checkLogo(trx, owner, fields);
+        const created = await trx
+            .insertInto('places')
+            .values({ ...(await columnsOf(trx, fields)), ownerId: owner.id })
+            .returningAll()
+            .executeTakeFirstOrThrow();
+        await sql`
+            insert into notices (recipient_id, kind, place_id)
+            select id, 'place_waiting', ${created.id}::uuid from users where role = 'operator'
+        `.execute(trx);
+        return created;
+    });
+}
+
+/** A manager's correction of the time zone stands until the pin leaves for another zone. */
+function merged(before: Row<'places'>, change: PlaceChange): PlaceFields {
+    const place = { ...before, ...change };
+    const hasLeftZone = likelyTimeZone(place) !== likelyTimeZone(before);
+    return { ...place, timeZone: change.timeZone ?? (hasLeftZone ? undefined : before.timeZone) };
+}
+
+export async function changePlace(
+    { db, live }: Services,
+    owner: Caller,
+    id: string,
+    change: PlaceChange
+): Promise<Row<'places'>> {
+    const [before, after] = await transact(db, async (trx) => {
+        const stored = await lockManagedPlace(trx, owner, id);
+        await checkLogo(trx, owner, change);
+        const changed = await trx
+            .updateTable('places')
+            .set(await columnsOf(trx, merged(stored, change)))
+            .where('id', '=', id)
+            .returningAll()
+            .executeTakeFirstOrThrow();
+        if (changed.timeZone !== stored.timeZone) await sql`select recount_place(${id})`.execute(trx);
+        if (stored.status === 'active') await flagEdit(trx, stored, changed);
+        return [stored, changed];
+    });
+    // After the commit, so that a place with much feedback takes ratings meanwhile.
+    if (after.name !== before.name || after.logoId !== before.logoId) {
+        await live.feedbackChanged(await retrying(() => touchFeedback(db, { placeId: id })));
+    }
+    return after;
+}

@@ -1,0 +1,91 @@
+import { durations, EARTH_RADIUS_METRES, limits, type RouteInput } from '@quietword/contract';
+import { LRUCache } from 'lru-cache';
+
+import { prepared } from '../database/queries';
+import { isId } from '../http/errors';
+import { badCursor } from '../http/paging';
+import { coverCircle, geohashOf } from './geohashCover';
+import { wordPatterns } from './searchText';
+
+import type { Db } from '../database/tables';
+
+type NearbyQuery = RouteInput<'findPlaces'>['query'];
+
+interface Position {
+    gap: number;
+    id: string;
+}
+
+interface Found {
+    /** Null when the reach was too short to fill the page. */
+    items: string | null;
+    lastGap: number | null;
+    lastId: string | null;
+}
+
+const START: Position = { gap: -1, id: '00000000-0000-0000-0000-000000000000' };
+/** About 1.2 by 0.6 km. */
+const NEIGHBOURHOOD_LETTERS = 6;
+const SPARE_REACH = 1.3;
+const SHORTEST_REACH_METRES = 20;
+const WIDENING = 2.5;
+
+/** How far a first page reached in crowded neighbourhoods. A wrong or missing entry only costs time. */
+const pageReaches = new LRUCache<string, number>({ max: 20_000 });
+
+const readPage = prepared<Found>(`
+    select * from nearby_places(
+        $1, $2, $3, $4, $5, $6, $7, $8, $9,
+        ${limits.pageSize}, ${limits.ratingsBeforePublic}, '${durations.endedEventListedMs} milliseconds', $10
+    )`);
+
+function gapOf(metres: number): number {
+    return Math.sin(metres / EARTH_RADIUS_METRES / 2) ** 2;
+}
+
+function metresOf(gap: number): number {
+    return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(Math.max(gap, 0)));
+}
+
+function positionIn(cursor: string): Position {
+    const [, gap, id = ''] = /^(0|0\.\d{1,30}|\d(?:\.\d{1,20})?e-[12]?\d{1,2})_(.+)$/.exec(cursor) ?? [];
+    return isId(id) && Number(gap) < 1 ? { gap: Number(gap), id } : badCursor();
+}
+
+function readWithin(db: Db, query: NearbyQuery, after: Position, reach: number, mustFill: boolean): Promise<Found[]> {
+    const ranges = coverCircle(query, reach);
+    return readPage(
+        db,
+        `{${ranges.map(({ from }) => from).join()}}`,
+        `{${ranges.map(({ before }) => before).join()}}`,
+        query.lat,
+        query.lng,
+        gapOf(reach),
+        after.gap,
+        after.id,
+        query.kind ?? null,
+        query.q ? wordPatterns(query.q) : null,
+        mustFill
+    );
+}
+
+/** A page of Places as JSON text, nearest first. In a crowded area it reads only as far as the page is likely to reach. */
+export async function nearbyPage(db: Db, query: NearbyQuery): Promise<string> {
+    const radius = query.radius ?? limits.searchRadiusMetres;
+    const after = query.cursor ? positionIn(query.cursor) : START;
+    const neighbourhood = geohashOf(query).slice(0, NEIGHBOURHOOD_LETTERS) + (query.kind ?? '');
+    const likelyReach = query.q ? radius : Math.hypot(metresOf(after.gap), pageReaches.get(neighbourhood) ?? radius);
+
+    for (let reach = Math.min(likelyReach, radius); ; reach = Math.min(reach * WIDENING, radius)) {
+        const [found] = await readWithin(db, query, after, reach, reach < radius);
+        if (!found || found.items === null) continue;
+
+        if (found.lastGap !== null && after === START && !query.q) {
+            const nextReach = Math.max(metresOf(found.lastGap) * SPARE_REACH, SHORTEST_REACH_METRES);
+            if (nextReach < radius / 2) pageReaches.set(neighbourhood, nextReach);
+            else pageReaches.delete(neighbourhood);
+        }
+        const nextCursor = found.lastId && `${found.lastGap}_${found.lastId}`;
+        return `{"items":[${found.items}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    }
+}

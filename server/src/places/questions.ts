@@ -1,0 +1,82 @@
+import { type Question, type RouteInput, writtenLanguage } from '@quietword/contract';
+
+import { transact } from '../database/queries';
+import { invalid, notFound } from '../http/errors';
+import { lockManagedPlace } from './access';
+
+import type { Caller } from '../accounts/callers';
+import type { Db } from '../database/tables';
+import type { Services } from '../services';
+
+type Wanted = RouteInput<'setQuestions'>['body']['questions'][number];
+
+export function activeQuestions(db: Db, placeIds: string[]): Promise<Question[]> {
+    return db
+        .selectFrom('questions')
+        .selectAll()
+        .where('placeId', 'in', placeIds)
+        .where('active', '=', true)
+        .orderBy('order')
+        .execute();
+}
+
+function asksTheSame(stored: Question, { text, type, phraseKey }: Wanted): boolean {
+    return stored.text === text && stored.type === type && (phraseKey === undefined || stored.phraseKey === phraseKey);
+}
+
+/**
+ * For each wanted question, the stored one that it continues. A reworded question continues none, so that answers
+ * keep their wording. Matching by wording too makes a repeated request change nothing.
+ */
+function continued(stored: Question[], wanted: Wanted[]): (Question | undefined)[] {
+    const byId = wanted.map((question, index) => {
+        if (question.id === undefined) return undefined;
+        if (wanted.findIndex(({ id }) => id === question.id) < index) {
+            throw invalid({ field: `questions.${index}.id`, reason: 'not_allowed' }, 'is given twice');
+        }
+        const named = stored.find(({ id }) => id === question.id) ?? notFound();
+        return asksTheSame(named, question) ? named : undefined;
+    });
+    const unclaimed = stored.filter((question) => question.active && !byId.includes(question));
+    return wanted.map((question, index) => {
+        if (byId[index]) return byId[index];
+        const twin = unclaimed.findIndex((candidate) => asksTheSame(candidate, question));
+        return twin === -1 ? undefined : unclaimed.splice(twin, 1)[0];
+    });
+}
+
+export async function setQuestions(
+    { db, detectLanguage }: Services,
+    owner: Caller,
+    placeId: string,
+    wanted: Wanted[]
+): Promise<Question[]> {
+    const tagged = await Promise.all(
+        wanted.map(async ({ text, type, phraseKey }, order) => {
+            const language = phraseKey ? writtenLanguage(owner.language) : await detectLanguage(text, owner.language);
+            return { placeId, order, text, type, phraseKey, language };
+        })
+    );
+    return transact(db, async (trx) => {
+        await lockManagedPlace(trx, owner, placeId);
+        const kept = continued(
+            await trx.selectFrom('questions').selectAll().where('placeId', '=', placeId).orderBy('order').execute(),
+            wanted
+        );
+        await trx
+            .updateTable('questions')
+            .set({ active: false })
+            .where('placeId', '=', placeId)
+            .where('active', '=', true)
+            .execute();
+        if (tagged.length === 0) return [];
+        await trx
+            .insertInto('questions')
+            .values(tagged.map((question) => ({ ...question, id: kept[question.order]?.id })))
+            .onConflict((conflict) =>
+                conflict.column('id').doUpdateSet((eb) => ({ active: true, order: eb.ref('excluded.order') }))
+            )
+            .execute();
+        return activeQuestions(trx, [placeId]);
+    });
+}

@@ -1,0 +1,56 @@
+import { notFound } from '../http/errors';
+import { pageByTime } from '../http/paging';
+import { managedPlaces } from './access';
+import { readDetails } from './details';
+import { changePlace, createPlace } from './editing';
+import { nearbyPage } from './nearby';
+import { setQuestions } from './questions';
+import { likelyTimeZone } from './timeZones';
+import { toPlace } from './view';
+
+import type { Api } from '../http/api';
+import type { RateLimit } from '../http/rateLimits';
+import type { Services } from '../services';
+
+// A chain can register all its branches in one sitting.
+const NEW_PLACES: RateLimit = { name: 'new places', most: 500, windowMs: 3_600_000 };
+const PLACE_EDITS: RateLimit = { name: 'place edits', most: 120, windowMs: 60_000 };
+
+export function placeRoutes({ handle }: Api, services: Services): void {
+    const { db, limiter } = services;
+
+    handle('findPlaces', ({ query }) => nearbyPage(db, query));
+
+    handle('getPlace', async ({ caller, params }) => (await readDetails(db, caller, [params.id]))[0] ?? notFound());
+
+    handle('getPlaces', async ({ caller, query }) => ({
+        items: await readDetails(db, caller, query.ids),
+        nextCursor: null
+    }));
+
+    handle('listMyPlaces', async ({ caller, query }) => {
+        const page = await pageByTime(
+            managedPlaces(db, caller),
+            { table: 'places', by: 'createdAt', direction: 'asc' },
+            query.cursor
+        );
+        return { ...page, items: page.items.map((place) => toPlace(place, caller)) };
+    });
+
+    handle('createPlace', async ({ caller, body }) => {
+        limiter.take(NEW_PLACES, caller.id);
+        return toPlace(await createPlace(db, caller, body), caller);
+    });
+
+    handle('changePlace', async ({ caller, params, body }) => {
+        limiter.take(PLACE_EDITS, caller.id);
+        return toPlace(await changePlace(services, caller, params.id, body), caller);
+    });
+
+    handle('setQuestions', async ({ caller, params, body }) => {
+        limiter.take(PLACE_EDITS, caller.id);
+        return { items: await setQuestions(services, caller, params.id, body.questions), nextCursor: null };
+    });
+
+    handle('getTimeZone', async ({ query }) => ({ timeZone: likelyTimeZone(query) }));
+}

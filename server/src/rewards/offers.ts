@@ -1,0 +1,77 @@
+import { offerProblem, type Page, type RewardOffer, type RewardTerms, type RouteInput } from '@quietword/contract';
+
+import { transact } from '../database/queries';
+import { invalid, notFound } from '../http/errors';
+import { pageByTime } from '../http/paging';
+import { lockManagedPlace, managedPlace } from '../places/access';
+
+import type { Caller } from '../accounts/callers';
+import type { Db } from '../database/tables';
+
+type OfferFields = RouteInput<'createOffer'>['body'];
+
+/** What a rating of these places would earn now. */
+export function promisedOffers(db: Db, placeIds: string[]): Promise<RewardOffer[]> {
+    return db
+        .selectFrom('offers')
+        .selectAll()
+        .where('placeId', 'in', placeIds)
+        .where((eb) => eb.and({ auto: true, active: true }))
+        .where((eb) => eb('stock', 'is', null).or('stock', '>', 0))
+        .execute();
+}
+
+export async function listOffers(db: Db, owner: Caller, placeId: string, cursor?: string): Promise<Page<RewardOffer>> {
+    await managedPlace(db, owner, placeId);
+    const offers = db.selectFrom('offers').selectAll().where('placeId', '=', placeId);
+    return pageByTime(offers, { table: 'offers', by: 'createdAt', direction: 'desc' }, cursor);
+}
+
+function checkedWorth(offer: OfferFields): Pick<RewardTerms, 'value' | 'currency'> {
+    const problem = offerProblem(offer);
+    if (problem) throw invalid(problem);
+    return { value: offer.value ?? 0, currency: offer.kind === 'fixed' ? (offer.currency ?? null) : null };
+}
+
+/** A place has one active automatic offer at most, and the latest takes over. */
+async function stopAutomaticOffer(trx: Db, placeId: string): Promise<void> {
+    await trx
+        .updateTable('offers')
+        .set({ active: false })
+        .where((eb) => eb.and({ placeId, auto: true, active: true }))
+        .execute();
+}
+
+export function createOffer(db: Db, owner: Caller, placeId: string, fields: OfferFields): Promise<RewardOffer> {
+    return transact(db, async (trx) => {
+        await lockManagedPlace(trx, owner, placeId);
+        if (fields.auto) await stopAutomaticOffer(trx, placeId);
+        return trx
+            .insertInto('offers')
+            .values({ ...fields, ...checkedWorth(fields), placeId })
+            .returningAll()
+            .executeTakeFirstOrThrow();
+    });
+}
+
+export function changeOffer(
+    db: Db,
+    owner: Caller,
+    id: string,
+    change: RouteInput<'changeOffer'>['body']
+): Promise<RewardOffer> {
+    return transact(db, async (trx) => {
+        const stored = trx.selectFrom('offers').selectAll().where('id', '=', id);
+        const { placeId } = await stored.executeTakeFirstOrThrow(notFound);
+        await lockManagedPlace(trx, owner, placeId);
+        const offer = { ...(await stored.executeTakeFirstOrThrow(notFound)), ...change };
+        if (offer.auto && offer.active) await stopAutomaticOffer(trx, placeId);
+        // The stock is written only when it is named: a grant may have lowered it since the read.
+        return trx
+            .updateTable('offers')
+            .set({ ...change, ...checkedWorth(offer), active: offer.active })
+            .where('id', '=', id)
+            .returningAll()
+            .executeTakeFirstOrThrow();
+    });
+}
