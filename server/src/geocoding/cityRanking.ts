@@ -47,17 +47,14 @@ export function bestCities(cities: City[], phrases: Phrase[], countryNames: (cou
         const qualifiers = [city.country, city.region, ...countryNames(city.country)]
             .map((name) => wordsOf(name).join(' '))
             .concat(COUNTRY_NICKNAMES[city.country] ?? []);
-        const qualifying = phrases.filter(({ text }) => qualifiers.includes(text));
-        return phrases
-            .filter((phrase) => names(phrase, city))
-            .map((phrase) => ({
-                city,
-                fit: [phrase, ...qualifying.filter((other) => other !== phrase)].reduce(
-                    (sum, each) => sum + fitOf(each),
-                    0
-                ),
-                weight: (city.population + 1) * (city.searchName === phrase.text ? FULL_NAME_WEIGHT : 1)
-            }));
+        return phrases.flatMap((phrase, index) => {
+            if (!names(phrase, city)) return [];
+            // Only after the name: the "de" of "Rue de Berlin" is not Germany.
+            const qualifying = phrases.slice(index + 1).filter(({ text }) => qualifiers.includes(text));
+            const fit = [phrase, ...qualifying].reduce((sum, each) => sum + fitOf(each), 0);
+            const weight = (city.population + 1) * (city.searchName === phrase.text ? FULL_NAME_WEIGHT : 1);
+            return { city, fit, weight };
+        });
     });
     const bestFit = Math.max(...ranked.map(({ fit }) => fit));
     return ranked

@@ -2,7 +2,7 @@ import { type Coordinates, EARTH_RADIUS_METRES } from '@quietword/contract';
 import ngeohash from 'ngeohash';
 
 /** Every geohash from `from` up to, but without, `before`. */
-export interface GeohashRange {
+interface GeohashRange {
     from: string;
     before: string;
 }
@@ -10,7 +10,6 @@ export interface GeohashRange {
 interface Box {
     south: number;
     north: number;
-    /** These two may lie past ±180°. */
     west: number;
     east: number;
 }
@@ -26,7 +25,7 @@ const AFTER_EVERY_GEOHASH = '~';
 const BITS_PER_LETTER = 5;
 const FINEST_BITS = 40;
 /** More cells hug the circle closer, but each range costs one descent of the index. */
-const MOST_CELLS = 20;
+const MOST_CELLS = 12;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 /** A centimetre, so that rounding never drops a pin that lies on a cell's edge. */
 const MARGIN_DEGREES = 1e-7;
@@ -35,10 +34,16 @@ export function geohashOf({ lat, lng }: Coordinates): string {
     return ngeohash.encode(lat, lng);
 }
 
-/** A few ranges of geohashes that hold every point of the circle, also across ±180° and at the poles. */
-export function coverCircle(centre: Coordinates, radiusMetres: number): GeohashRange[] {
-    const grid = finestGrid(boxAround(centre, radiusMetres));
-    const cells = grid.rows.flatMap((lat) => grid.columns.map((lng) => ngeohash.encode_int(lat, lng, grid.bits)));
+/** A few ranges of geohashes, and a box, that each hold every point of the circle, also across ±180° and at the poles. */
+export function coverCircle(centre: Coordinates, radiusMetres: number): { ranges: GeohashRange[]; box: Box } {
+    const box = boxAround(centre, radiusMetres);
+    const wraps = box.west <= -180 || box.east >= 180;
+    return { ranges: rangesOf(finestGrid(box)), box: wraps ? { ...box, west: -180, east: 180 } : box };
+}
+
+function rangesOf(grid: Grid): GeohashRange[] {
+    const cells = [];
+    for (const lat of grid.rows) for (const lng of grid.columns) cells.push(ngeohash.encode_int(lat, lng, grid.bits));
     const runs: { first: number; next: number }[] = [];
     for (const cell of cells.sort((a, b) => a - b)) {
         const run = runs.at(-1);
@@ -48,6 +53,7 @@ export function coverCircle(centre: Coordinates, radiusMetres: number): GeohashR
     return runs.map(({ first, next }) => ({ from: cellStart(first, grid.bits), before: cellStart(next, grid.bits) }));
 }
 
+/** Its west and east may lie past ±180°. */
 function boxAround({ lat, lng }: Coordinates, radiusMetres: number): Box {
     const angle = radiusMetres / EARTH_RADIUS_METRES + MARGIN_DEGREES / DEGREES_PER_RADIAN;
     const south = lat - angle * DEGREES_PER_RADIAN;

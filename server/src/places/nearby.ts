@@ -17,17 +17,18 @@ interface Position {
 }
 
 interface Found {
-    /** Null when the reach was too short to fill the page. */
     items: string | null;
-    lastGap: number | null;
-    lastId: string | null;
+    lastGap: number;
+    lastId: string;
+    hasMore: boolean;
 }
 
 const START: Position = { gap: -1, id: '00000000-0000-0000-0000-000000000000' };
 /** About 1.2 by 0.6 km. */
 const NEIGHBOURHOOD_LETTERS = 6;
-const SPARE_REACH = 1.3;
+const SPARE_REACH = 1.25;
 const SHORTEST_REACH_METRES = 20;
+const CROWDED_REACH_METRES = limits.searchRadiusMetres / 2;
 const WIDENING = 2.5;
 
 /** How far a first page reached in crowded neighbourhoods. A wrong or missing entry only costs time. */
@@ -35,8 +36,8 @@ const pageReaches = new LRUCache<string, number>({ max: 20_000 });
 
 const readPage = prepared<Found>(`
     select * from nearby_places(
-        $1, $2, $3, $4, $5, $6, $7, $8, $9,
-        ${limits.pageSize}, ${limits.ratingsBeforePublic}, '${durations.endedEventListedMs} milliseconds', $10
+        $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13,
+        ${limits.pageSize}, ${limits.ratingsBeforePublic}, '${durations.endedEventListedMs} milliseconds'
     )`);
 
 function gapOf(metres: number): number {
@@ -52,40 +53,48 @@ function positionIn(cursor: string): Position {
     return isId(id) && Number(gap) < 1 ? { gap: Number(gap), id } : badCursor();
 }
 
-function readWithin(db: Db, query: NearbyQuery, after: Position, reach: number, mustFill: boolean): Promise<Found[]> {
-    const ranges = coverCircle(query, reach);
-    return readPage(
+async function readWithin(db: Db, query: NearbyQuery, after: Position, reach: number): Promise<Found> {
+    const { ranges, box } = coverCircle(query, reach);
+    const [found] = await readPage(
         db,
         `{${ranges.map(({ from }) => from).join()}}`,
         `{${ranges.map(({ before }) => before).join()}}`,
+        box.south,
+        box.north,
+        box.west,
+        box.east,
         query.lat,
         query.lng,
         gapOf(reach),
         after.gap,
         after.id,
         query.kind ?? null,
-        query.q ? wordPatterns(query.q) : null,
-        mustFill
+        query.q ? wordPatterns(query.q) : null
     );
+    return found as Found;
 }
 
-/** A page of Places as JSON text, nearest first. In a crowded area it reads only as far as the page is likely to reach. */
+function learnReach(neighbourhood: string, firstPage: Found): void {
+    const reach = Math.max(metresOf(firstPage.lastGap) * SPARE_REACH, SHORTEST_REACH_METRES);
+    if (firstPage.hasMore && reach < CROWDED_REACH_METRES) pageReaches.set(neighbourhood, reach);
+    else pageReaches.delete(neighbourhood);
+}
+
+/** A page of Places as JSON text, nearest first. In a crowd it reads only as far as the page is likely to reach. */
 export async function nearbyPage(db: Db, query: NearbyQuery): Promise<string> {
     const radius = query.radius ?? limits.searchRadiusMetres;
     const after = query.cursor ? positionIn(query.cursor) : START;
     const neighbourhood = geohashOf(query).slice(0, NEIGHBOURHOOD_LETTERS) + (query.kind ?? '');
-    const likelyReach = query.q ? radius : Math.hypot(metresOf(after.gap), pageReaches.get(neighbourhood) ?? radius);
+    const pageReach = query.q ? radius : (pageReaches.get(neighbourhood) ?? radius);
 
-    for (let reach = Math.min(likelyReach, radius); ; reach = Math.min(reach * WIDENING, radius)) {
-        const [found] = await readWithin(db, query, after, reach, reach < radius);
-        if (!found || found.items === null) continue;
-
-        if (found.lastGap !== null && after === START && !query.q) {
-            const nextReach = Math.max(metresOf(found.lastGap) * SPARE_REACH, SHORTEST_REACH_METRES);
-            if (nextReach < radius / 2) pageReaches.set(neighbourhood, nextReach);
-            else pageReaches.delete(neighbourhood);
-        }
-        const nextCursor = found.lastId && `${found.lastGap}_${found.lastId}`;
-        return `{"items":[${found.items}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    let reach = Math.min(Math.hypot(metresOf(after.gap), pageReach), radius);
+    let found = await readWithin(db, query, after, reach);
+    while (!found.hasMore && reach < radius) {
+        reach = Math.min(reach * WIDENING, radius);
+        found = await readWithin(db, query, after, reach);
     }
+    if (after === START && !query.q) learnReach(neighbourhood, found);
+
+    const nextCursor = found.hasMore ? `"${found.lastGap}_${found.lastId}"` : 'null';
+    return `{"items":[${found.items ?? ''}],"nextCursor":${nextCursor}}`;
 }

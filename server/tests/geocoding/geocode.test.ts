@@ -1,0 +1,114 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { approvedPlace, CAFE } from '../places/support';
+import { makeUser } from '../support/fixtures';
+import { useServer } from '../support/useServer';
+
+const server = useServer();
+let owner, guest;
+const find = async (q, sender = guest) => (await server.ok(sender, 'geocode', { query: { q } })).items;
+
+beforeAll(async () => {
+    [owner, guest] = [await makeUser(server, 'business'), await makeUser(server, 'consumer')];
+    const operator = await makeUser(server, 'operator');
+    const places = [
+        { lat: 40.41 },
+        { name: 'Bar Sol', address: 'Calle Mayor 12, 28013 Madrid', lat: 40.43 },
+        { name: "Queen's Tea", address: '2 The Mall, London SW1A 1AA', lat: 51.5, lng: -0.14 },
+        { name: '東京寿司店', address: '〒150-0002 東京都渋谷区渋谷2-21-1', lat: 35.66, lng: 139.7 }
+    ];
+    for (const fields of places) await approvedPlace(server, owner, operator, fields);
+    await server.ok(owner, 'createPlace', { body: { ...CAFE, name: 'Qqhidden', address: 'Qqroad 5, 99123 Qqtown' } });
+});
+
+describe('the city list', () => {
+    it('is loaded at the first search, and finished after an interrupted load', async () => {
+        const count = async () =>
+            (
+                await server.db
+                    .selectFrom('cities')
+                    .select((eb) => eb.fn.countAll().as('n'))
+                    .executeTakeFirstOrThrow()
+            ).n;
+        expect(await count()).toBe(0);
+        await Promise.all([find('Oslo'), find('Lima')]);
+        const loaded = await count();
+        expect(loaded).toBeGreaterThan(100_000);
+        await server.db.deleteFrom('cities').where('id', '<', 100).execute();
+        await find('Oslo');
+        expect(await count()).toBe(loaded);
+    });
+
+    it.each([
+        ['paris', 'Paris, France'],
+        ['Paris, FR', 'Paris, France'],
+        ['paris tx', 'Paris, TX, United States'],
+        ['Paris, Canada', 'Paris, Canada'],
+        ['münchen', 'München, Germany'],
+        ['MUNCHEN', 'München, Germany'],
+        ['Munich', 'Munich, Germany'],
+        ['sao paulo', 'São Paulo, Brazil'],
+        ['new york ny', 'New York, NY, United States'],
+        ['Frankfurt', 'Frankfurt am Main, Germany'],
+        ['barcel', 'Barcelona, Spain'],
+        ['Москва', 'Москва, Russia'],
+        ['大阪', '大阪, Japan'],
+        ['St Louis', 'St. Louis, MO, United States'],
+        ['Valencia, Spain', 'Valencia, Spain'],
+        ['Rue de Berlin 5, 59000 Lille', 'Lille, France'],
+        ['10 Downing Street London UK', 'London, United Kingdom'],
+        ['Calle de Alcalá 99, Madrid, Spain', 'Madrid, Spain'],
+        ['350 5th Ave, New York, NY 10118, USA', 'New York, NY, United States']
+    ])('reads %s as %s', async (q, label) => expect((await find(q))[0]).toMatchObject({ label, kind: 'city' }));
+
+    it("reads and names countries in the caller's language", async () => {
+        const german = await makeUser(server, 'consumer', { language: 'de-AT' });
+        expect((await find('Valencia, Spanien', german))[0]).toEqual({
+            label: 'Valencia, Spanien',
+            kind: 'city',
+            lat: expect.closeTo(39.47, 1),
+            lng: expect.closeTo(-0.38, 1)
+        });
+    });
+
+    it.each(['%', '_', '\\', '1 Qzx Street', '00000'])('finds nothing for %s', async (q) =>
+        expect(await find(q)).toEqual([])
+    );
+});
+
+describe("the server's own places", () => {
+    it.each([
+        ['calle mayor 1, madrid', 'Café Río, Calle Mayor 1, 28013 Madrid'],
+        ['CAFE RIO', 'Café Río, Calle Mayor 1, 28013 Madrid'],
+        ['queens tea', "Queen's Tea, 2 The Mall, London SW1A 1AA"],
+        ['寿司', '東京寿司店, 〒150-0002 東京都渋谷区渋谷2-21-1']
+    ])('come first for %s', async (q, label) => {
+        const matches = await find(q);
+        expect(matches[0]).toMatchObject({ label, kind: 'place' });
+        expect(matches.filter(({ kind }) => kind === 'place')).toHaveLength(1);
+    });
+
+    it.each(['Madrid', 'Calle Mayor, Madrid', '28013 Madrid', 'Calle Mayor 2, Madrid', '渋谷区'])(
+        'give no pin for %s, only a centre',
+        async (q) => {
+            const kinds = (await find(q)).map(({ kind }) => kind);
+            expect(kinds).not.toEqual([]);
+            expect(kinds).not.toContain('place');
+        }
+    );
+
+    it.each([
+        ['28 013', '28013 Madrid', 40.42],
+        ['٢٨٠١٣', '28013 Madrid', 40.42],
+        ['Arenal 9, 28013 Madrid', '28013 Madrid', 40.42],
+        ['SW1A1AA', 'London SW1A 1AA', 51.5],
+        ['1500002', '〒150-0002 東京都渋谷区渋谷2-21-1', 35.66]
+    ])('give the middle of postal code %s', async (q, label, lat) => {
+        expect((await find(q))[0]).toMatchObject({ label, kind: 'postal_code', lat: expect.closeTo(lat, 5) });
+    });
+
+    it.each(['Qqhidden', '99123', 'Qqtown'])('show a pending one, by %s, to its owner alone', async (q) => {
+        expect(await find(q, owner)).toHaveLength(1);
+        expect(await find(q)).toEqual([]);
+    });
+});
