@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { transact } from '../database/queries';
+import { hashPassword } from './passwords';
+import { endSessions } from './sessions';
+
+import type { Db } from '../database/tables';
+import type { Services } from '../services';
+
+const DEFAULT_EMAIL = 'operator@quietword.invalid';
+
+export async function firstOperatorEmail(db: Db): Promise<string | undefined> {
+    const first = await db
+        .selectFrom('users')
+        .select('email')
+        .where('role', '=', 'operator')
+        .orderBy('createdAt')
+        .limit(1)
+        .executeTakeFirst();
+    return first?.email;
+}
+
+/** Gives the sign-in of the operator that it created, or null when there already was one. */
+export function createFirstOperator({ db, settings }: Services): Promise<{ email: string; password: string } | null> {
+    return transact(db, async (trx) => {
+        await sql`select pg_advisory_xact_lock(hashtextextended('first operator', 0))`.execute(trx);
+        if (await firstOperatorEmail(trx)) return null;
+
+        const password = settings.OPERATOR_PASSWORD ?? randomBytes(12).toString('base64url');
+        const email = settings.OPERATOR_EMAIL ?? DEFAULT_EMAIL;
+        await trx
+            .insertInto('users')
+            .values({
+                email,
+                emailVerified: true,
+                passwordHash: await hashPassword(password),
+                displayName: 'Operator',
+                role: 'operator',
+                language: 'en'
+            })
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('id')
+            // Promoting that account would hand the panel to whoever had signed up with the address.
+            .executeTakeFirstOrThrow(() => new Error('OPERATOR_EMAIL: must be an address that has no account yet'));
+        return { email, password };
+    });
+}
+
+/** Suspension ends the user's sessions, pushes and sockets at once, on every process. */
+export async function setSuspended({ db, callers }: Services, userId: string, suspended: boolean): Promise<void> {
+    await transact(db, async (trx) => {
+        await trx.updateTable('users').set({ suspended }).where('id', '=', userId).execute();
+        if (suspended) await endSessions(trx, userId);
+    });
+    await callers.changed(userId);
+}

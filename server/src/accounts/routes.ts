@@ -1,0 +1,30 @@
+import { setPassword, signIn, signUp } from './passwords';
+import { changeProfile, clearDevice, reloadCaller, setDevice } from './profile';
+import { forgetSpentSessions, refreshSession, signOut } from './sessions';
+
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+
+const HOUR_MS = 60 * 60_000;
+
+export function accountRoutes({ handle }: Api, services: Services): void {
+    const { db, maintenance } = services;
+    maintenance.every('forget sessions', HOUR_MS, () => forgetSpentSessions(db));
+
+    handle('signUp', ({ body, request }) => signUp(services, body, request.ip));
+    handle('signIn', ({ body, request }) => signIn(services, body, request.ip));
+    handle('refreshSession', ({ body }) => refreshSession(services, body.refreshToken));
+    handle('signOut', ({ caller }) => signOut(services, caller));
+
+    handle('getMe', async ({ caller }) => caller);
+    handle('changeMe', async ({ caller, body }) => {
+        await changeProfile(services, caller, body);
+        return reloadCaller(db, caller);
+    });
+    handle('setPassword', async ({ caller, body }) => {
+        await setPassword(services, caller, body);
+        return reloadCaller(db, caller);
+    });
+    handle('setDevice', ({ caller, body }) => setDevice(db, caller, body));
+    handle('clearDevice', ({ caller }) => clearDevice(db, caller));
+}

@@ -1,0 +1,23 @@
+import accounts from './001-accounts';
+import photos from './002-photos';
+import places from './003-places';
+import geocoding from './004-geocoding';
+import feedback from './005-feedback';
+import rewards from './006-rewards';
+import reports from './007-reports';
+import moderation from './008-moderation';
+import notices from './009-notices';
+import loop from './010-loop';
+
+export const migrations: Record<string, string> = {
+    '001-accounts': accounts,
+    '002-photos': photos,
+    '003-places': places,
+    '004-geocoding': geocoding,
+    '005-feedback': feedback,
+    '006-rewards': rewards,
+    '007-reports': reports,
+    '008-moderation': moderation,
+    '009-notices': notices,
+    '010-loop': loop
+};

@@ -1,0 +1,56 @@
+import pg from 'pg';
+
+import { columnParsers, type Connection, DatabaseUnavailable, type Engine, type QueryResult } from './engine';
+import { statementNames } from './queries';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+// Connection failures, exhausted resources, a shutdown, and a standby that was the primary.
+const UNAVAILABLE_CODES = /^(08|53|57P|25006)/;
+
+export function connectionOptions(url: string): pg.ClientConfig {
+    return {
+        connectionString: url,
+        application_name: 'quietword',
+        options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS
+    };
+}
+
+function isLostConnection(error: unknown): boolean {
+    return error instanceof pg.DatabaseError ? UNAVAILABLE_CODES.test(error.code ?? '') : !(error instanceof TypeError);
+}
+
+function connectionOf(client: pg.PoolClient): Connection {
+    let lost = false;
+    return {
+        async query(text, values) {
+            try {
+                return (await client.query({ text, values, name: statementNames.get(text) })) as QueryResult;
+            } catch (error) {
+                lost ||= isLostConnection(error);
+                throw lost ? new DatabaseUnavailable(error) : error;
+            }
+        },
+        release: () => client.release(lost)
+    };
+}
+
+export function openPostgres(url: string, poolSize: number): Engine {
+    const types = new pg.TypeOverrides();
+    for (const [id, parse] of Object.entries(columnParsers)) types.setTypeParser(Number(id), parse);
+
+    const pool = new pg.Pool({ ...connectionOptions(url), types, max: poolSize, idleTimeoutMillis: 0 });
+    // A broken connection fails its query and leaves the pool. Without listeners it would also end the process.
+    pool.on('error', () => {});
+    pool.on('connect', (client) => client.on('error', () => {}));
+
+    return {
+        connect: () =>
+            pool.connect().then(connectionOf, (error: unknown) => {
+                throw new DatabaseUnavailable(error);
+            }),
+        end: () => pool.end()
+    };
+}

@@ -1,0 +1,128 @@
+import { closeCodes, type Message, type ServerEventFrame } from '@quietword/contract';
+
+import { prepared } from '../database/queries';
+import { type FeedbackRow, toFeedback } from '../feedback/view';
+import { Sockets } from './sockets';
+
+import type { Db } from '../database/tables';
+import type { Thread } from '../feedback/changes';
+import type { News, Peers } from './news';
+import type { FastifyBaseLogger } from 'fastify';
+
+/** Events for a thread's two parties, on whichever process they are. Call after the commit. None of them fails. */
+export interface Live {
+    sockets: Sockets;
+    feedback: (event: 'feedback:new' | 'feedback:state', row: FeedbackRow) => void;
+    message: (message: Message, row: FeedbackRow) => void;
+    read: (row: FeedbackRow, upTo: string, readAt: string) => void;
+    /** Sends `feedback:state` for what `touchFeedback` gave. */
+    feedbackChanged: (threads: Thread[]) => Promise<void>;
+    feedbackDeleted: (threads: Thread[]) => Promise<void>;
+}
+
+type ThreadNews = Extract<News, { thread: Thread }>;
+
+// Past this, as when a busy place is renamed, the parties are told to catch up in pages.
+const MOST_EVENTS_AT_ONCE = 100;
+
+const loadFeedback = prepared<FeedbackRow, [ids: string[]]>('select * from feedback_views where id = any ($1)');
+const loadMessages = prepared<Message, [ids: string[]]>('select * from messages where id = any ($1)');
+
+const partiesOf = (thread: Thread): string[] => [thread.consumerId, thread.ownerId];
+const threadOf = ({ id, consumerId, ownerId }: Thread): Thread => ({ id, consumerId, ownerId });
+
+function frameOf(
+    news: ThreadNews,
+    readerId: string,
+    row?: FeedbackRow,
+    message?: Message
+): ServerEventFrame | undefined {
+    switch (news.kind) {
+        case 'feedback:deleted':
+            return { event: news.kind, data: { id: news.thread.id } };
+        case 'message:read':
+            return { event: news.kind, data: { feedbackId: news.thread.id, upTo: news.upTo, readAt: news.readAt } };
+        case 'message:new':
+            return message && { event: news.kind, data: message };
+        default:
+            return row && { event: news.kind, data: toFeedback(row, readerId) };
+    }
+}
+
+export function createLive(db: Db, peers: Peers, log: FastifyBaseLogger): Live {
+    const sockets = new Sockets();
+    let lastDelivery = Promise.resolve();
+
+    function deliver(news: ThreadNews, row?: FeedbackRow, message?: Message): void {
+        for (const userId of partiesOf(news.thread)) {
+            const frame = sockets.has(userId) && frameOf(news, userId, row, message);
+            if (frame) sockets.send(userId, frame);
+        }
+    }
+
+    function publish(news: ThreadNews, row: FeedbackRow, message?: Message): void {
+        deliver(news, row, message);
+        peers.tell(news);
+    }
+
+    async function loadAndDeliver(batch: ThreadNews[]): Promise<void> {
+        const messageIds = batch.flatMap((news) => (news.kind === 'message:new' ? [news.messageId] : []));
+        const feedbackIds = batch.map((news) => news.thread.id);
+        const [rows, messages] = await Promise.all([
+            loadFeedback(db, feedbackIds),
+            messageIds.length > 0 ? loadMessages(db, messageIds) : []
+        ]);
+        for (const news of batch) {
+            const row = rows.find(({ id }) => id === news.thread.id);
+            deliver(
+                news,
+                row,
+                messages.find(({ id }) => 'messageId' in news && id === news.messageId)
+            );
+        }
+    }
+
+    function receive(batch: News[]): Promise<void> {
+        for (const news of batch) if (news.kind === 'catchUp') sockets.close(closeCodes.catchUp, [news.userId]);
+        const awaited = batch.filter(
+            (news): news is ThreadNews => 'thread' in news && partiesOf(news.thread).some((id) => sockets.has(id))
+        );
+        if (awaited.length === 0) return Promise.resolve();
+
+        // One batch after another, so that events keep their order.
+        lastDelivery = lastDelivery
+            .then(() => loadAndDeliver(awaited))
+            .catch((err: unknown) => {
+                log.warn({ err }, 'Could not load live events');
+                sockets.close(closeCodes.catchUp, new Set(awaited.flatMap((news) => partiesOf(news.thread))));
+            });
+        return lastDelivery;
+    }
+
+    function announce(kind: 'feedback:state' | 'feedback:deleted', threads: Thread[]): Promise<void> {
+        const batch: News[] =
+            threads.length > MOST_EVENTS_AT_ONCE
+                ? [...new Set(threads.flatMap(partiesOf))].map((userId) => ({ kind: 'catchUp', userId }))
+                : threads.map((thread) => ({ kind, thread: threadOf(thread) }));
+        batch.forEach(peers.tell);
+        return receive(batch);
+    }
+
+    peers.onNews(receive);
+    peers.onGap(() => sockets.close(closeCodes.catchUp));
+
+    return {
+        sockets,
+        feedback: (kind, row) => publish({ kind, thread: threadOf(row) }, row),
+        message(message, row) {
+            publish({ kind: 'message:new', thread: threadOf(row), messageId: message.id }, row, message);
+            publish({ kind: 'feedback:state', thread: threadOf(row) }, row);
+        },
+        read(row, upTo, readAt) {
+            publish({ kind: 'message:read', thread: threadOf(row), upTo, readAt }, row);
+            publish({ kind: 'feedback:state', thread: threadOf(row) }, row);
+        },
+        feedbackChanged: (threads) => announce('feedback:state', threads),
+        feedbackDeleted: (threads) => announce('feedback:deleted', threads)
+    };
+}

@@ -1,0 +1,27 @@
+import type { Callers } from './accounts/callers';
+import type { Db } from './database/tables';
+import type { Limiter } from './http/rateLimits';
+import type { LanguageDetector } from './language/detector';
+import type { Live } from './live/events';
+import type { Maintenance } from './maintenance';
+import type { Mailer } from './notifications/mailer';
+import type { Settings } from './settings';
+import type { FastifyBaseLogger } from 'fastify';
+import type { EventEmitter } from 'node:events';
+
+/** What every feature is given. */
+export interface Services {
+    db: Db;
+    settings: Settings;
+    log: FastifyBaseLogger;
+    callers: Callers;
+    live: Live;
+    limiter: Limiter;
+    maintenance: Maintenance;
+    mailer: Mailer;
+    detectLanguage: LanguageDetector;
+    /** The address for links, without a trailing slash. */
+    publicUrl: () => string;
+    /** Emits `queued` after a commit that added notices. */
+    notices: EventEmitter<{ queued: [] }>;
+}

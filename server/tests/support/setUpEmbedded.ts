@@ -1,0 +1,5 @@
+import { migratedSnapshot } from './databases';
+
+export default async function setUp() {
+    await migratedSnapshot();
+}
