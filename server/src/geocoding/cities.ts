@@ -2,7 +2,7 @@ import { type GeocodeMatch, primaryLanguage } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { loadCities } from './cityList';
-import { bestCities, type City, phrasesOf } from './cityRanking';
+import { bestCities, type City, phrasesOf, stateOf } from './cityRanking';
 
 import type { Db } from '../database/tables';
 
@@ -38,9 +38,9 @@ export async function matchCities(db: Db, query: string, language: string): Prom
     const namesOf = (country: string): string[] =>
         [countries, englishCountries].map((names) => names.of(country) ?? country);
     const matches = new Map<string, GeocodeMatch>();
-    for (const { name, region, country, lat, lng } of bestCities(rows, phrases, namesOf)) {
-        // Only the United States has both many towns of one name and state codes that people know.
-        const label = [name, ...(country === 'US' ? [region] : []), countries.of(country)].join(', ');
+    for (const city of bestCities(rows, phrases, namesOf)) {
+        const { lat, lng } = city;
+        const label = [city.name, stateOf(city), countries.of(city.country)].filter(Boolean).join(', ');
         if (!matches.has(`${lat} ${lng}`)) matches.set(`${lat} ${lng}`, { label, lat, lng, kind: 'city' });
     }
     return [...matches.values()].slice(0, MOST_MATCHES);

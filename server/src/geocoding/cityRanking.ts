@@ -1,3 +1,4 @@
+import areaNames from './areaNames.json';
 import { partsOf, wordsOf } from './words';
 
 import type { Coordinates } from '@quietword/contract';
@@ -24,7 +25,14 @@ const MOST_PHRASES = 100;
 /** Deep inside "1 High Street", only a well-known name counts: there is a town called Street. */
 const WELL_KNOWN_POPULATION = 50_000;
 const FULL_NAME_WEIGHT = 50;
-const COUNTRY_NICKNAMES: Record<string, string[]> = { GB: ['uk'], US: ['usa'], AE: ['uae'] };
+
+/** What people write after a town, by country code, or by that and the GeoNames code of a state. */
+const AREA_NAMES: Record<string, string[] | undefined> = areaNames;
+
+/** The state, as an address gives it, in countries where that is usual. */
+export function stateOf({ country, region }: City): string | undefined {
+    return AREA_NAMES[`${country} ${region}`]?.[0];
+}
 
 /** Towns come late in an address, so the last phrases are the ones kept. */
 export function phrasesOf(query: string): Phrase[] {
@@ -44,9 +52,10 @@ export function phrasesOf(query: string): Phrase[] {
 /** The cities that explain the most of the query, largest first. */
 export function bestCities(cities: City[], phrases: Phrase[], countryNames: (country: string) => string[]): City[] {
     const ranked = cities.flatMap((city) => {
-        const qualifiers = [city.country, city.region, ...countryNames(city.country)]
-            .map((name) => wordsOf(name).join(' '))
-            .concat(COUNTRY_NICKNAMES[city.country] ?? []);
+        const areas = [city.country, `${city.country} ${city.region}`].flatMap((code) => AREA_NAMES[code] ?? []);
+        const qualifiers = [city.country, ...countryNames(city.country), ...areas].map((name) =>
+            wordsOf(name).join(' ')
+        );
         return phrases.flatMap((phrase, index) => {
             if (!names(phrase, city)) return [];
             // Only after the name: the "de" of "Rue de Berlin" is not Germany.

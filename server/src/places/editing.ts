@@ -85,7 +85,7 @@ export async function changePlace(
             .where('id', '=', id)
             .returningAll()
             .executeTakeFirstOrThrow();
-        if (changed.timeZone !== stored.timeZone) await sql`select recount_place(${id})`.execute(trx);
+        if (changed.timeZone !== stored.timeZone) await sql`select recount_days(${id})`.execute(trx);
         if (stored.status === 'active') await flagEdit(trx, stored, changed);
         return [stored, changed];
     });

@@ -43,7 +43,10 @@ describe('the city list', () => {
         ['paris', 'Paris, France'],
         ['Paris, FR', 'Paris, France'],
         ['paris tx', 'Paris, TX, United States'],
-        ['Paris, Canada', 'Paris, Canada'],
+        ['Paris, Canada', 'Paris, ON, Canada'],
+        ['London, Ontario', 'London, ON, Canada'],
+        ['Portland, Maine', 'Portland, ME, United States'],
+        ['Washington DC', 'Washington, DC, United States'],
         ['münchen', 'München, Germany'],
         ['MUNCHEN', 'München, Germany'],
         ['Munich', 'Munich, Germany'],
@@ -56,7 +59,7 @@ describe('the city list', () => {
         ['St Louis', 'St. Louis, MO, United States'],
         ['Valencia, Spain', 'Valencia, Spain'],
         ['Rue de Berlin 5, 59000 Lille', 'Lille, France'],
-        ['10 Downing Street London UK', 'London, United Kingdom'],
+        ['10 Downing Street London UK', 'London, England, United Kingdom'],
         ['Calle de Alcalá 99, Madrid, Spain', 'Madrid, Spain'],
         ['350 5th Ave, New York, NY 10118, USA', 'New York, NY, United States']
     ])('reads %s as %s', async (q, label) => expect((await find(q))[0]).toMatchObject({ label, kind: 'city' }));
