@@ -1,13 +1,19 @@
-import { NO_LANGUAGE, writtenLanguage } from '@quietword/contract';
-import { loadModule } from 'cld3-asm';
+import { tagText } from './chooser';
+import { loadEngines } from './engines';
+import { unpackModel } from './model';
+import weights from './weights.json';
 
+/** Gives a text's language as a plain tag, or `und` when it has none. `hint` is the writer's language. */
 export type LanguageDetector = (text: string, hint: string) => Promise<string>;
 
-export async function loadLanguageDetector(_warn: (line: string) => void): Promise<LanguageDetector> {
-    const identifier = (await loadModule()).create(0, 512);
-    return async (text, hint) => {
-        if (!/\p{L}/u.test(text)) return NO_LANGUAGE;
-        const guess = identifier.findLanguage(text.slice(0, 200).toLowerCase());
-        return writtenLanguage(guess.probability > 0.99 && text.length > 20 ? guess.language : hint);
-    };
+export async function loadLanguageDetector(warn: (line: string) => void): Promise<LanguageDetector> {
+    const engines = await loadEngines();
+    if (!engines.cld2) {
+        warn(
+            'Language detection runs without CLD2 and is a little less accurate. ' +
+                'To add it, install a C++ compiler, make and Python, then install the dependencies again.'
+        );
+    }
+    const model = unpackModel(weights);
+    return async (text, hint) => tagText(engines, model, text, hint);
 }
