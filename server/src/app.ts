@@ -1,5 +1,3 @@
-import { EventEmitter } from 'node:events';
-
 import { limits, type Site } from '@quietword/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 
@@ -74,8 +72,7 @@ function createServices(app: FastifyInstance, { settings, db, detectLanguage }: 
             mailFrom: settings.MAIL_FROM ?? `Quietword <quietword@${new URL(publicUrlOf(settings)).hostname}>`,
             dataDir: settings.DATA_DIR
         }),
-        publicUrl: () => publicUrlOf(settings, settings.PORT || (app.server.address() as AddressInfo | null)?.port),
-        notices: new EventEmitter()
+        publicUrl: () => publicUrlOf(settings, settings.PORT || (app.server.address() as AddressInfo | null)?.port)
     };
 }
 

@@ -7,8 +7,6 @@ import type { Maintenance } from './maintenance';
 import type { Mailer } from './notifications/mailer';
 import type { Settings } from './settings';
 import type { FastifyBaseLogger } from 'fastify';
-import type { EventEmitter } from 'node:events';
-
 /** What every feature is given. */
 export interface Services {
     db: Db;
@@ -22,6 +20,4 @@ export interface Services {
     detectLanguage: LanguageDetector;
     /** The address for links, without a trailing slash. */
     publicUrl: () => string;
-    /** Emits `queued` after a commit that added notices. */
-    notices: EventEmitter<{ queued: [] }>;
 }

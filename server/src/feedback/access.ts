@@ -1,17 +1,27 @@
+import { type RawBuilder, sql } from 'kysely';
+
 import { notFound } from '../http/errors';
 
 import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
-import type { Thread } from './changes';
 
-export function isParty(thread: Omit<Thread, 'id'>, caller: Caller): boolean {
-    return caller.id === thread.consumerId || caller.id === thread.ownerId;
+/** A role is chosen once, so a user is always on the same side of a thread. An operator is on neither. */
+function asParty(caller: Caller): RawBuilder<boolean> {
+    return caller.role === 'business' ? sql`owner_id = ${caller.id}` : sql`consumer_id = ${caller.id}`;
 }
 
-/** For the two parties and operators. To anyone else it does not exist. */
-export async function readableFeedback(db: Db, caller: Caller, id: string): Promise<Row<'feedbackViews'>> {
-    const row = await db.selectFrom('feedbackViews').selectAll().where('id', '=', id).executeTakeFirst();
-    return row && (caller.role === 'operator' || isParty(row, caller)) ? row : notFound();
+/** Feedback is for its two parties and operators. To anyone else it does not exist. */
+export function visibleTo(caller: Caller): RawBuilder<boolean> {
+    return caller.role === 'operator' ? sql`true` : asParty(caller);
+}
+
+export function readableFeedback(db: Db, caller: Caller, id: string): Promise<Row<'feedbackViews'>> {
+    return db
+        .selectFrom('feedbackViews')
+        .selectAll()
+        .where('id', '=', id)
+        .where(visibleTo(caller))
+        .executeTakeFirstOrThrow(notFound);
 }
 
 /** For the two parties only. The row stays locked until the transaction ends. */
@@ -20,7 +30,7 @@ export function lockOwnFeedback(trx: Db, caller: Caller, id: string): Promise<Ro
         .selectFrom('feedback')
         .selectAll()
         .where('id', '=', id)
-        .where((eb) => eb.or({ consumerId: caller.id, ownerId: caller.id }))
+        .where(asParty(caller))
         .forUpdate()
         .executeTakeFirstOrThrow(notFound);
 }

@@ -1,7 +1,7 @@
 import { closeCodes, type Message, type ServerEventFrame } from '@quietword/contract';
 
 import { prepared } from '../database/queries';
-import { type FeedbackRow, toFeedback } from '../feedback/view';
+import { type FeedbackRow, loadFeedback, toFeedback } from '../feedback/view';
 import { Sockets } from './sockets';
 
 import type { Db } from '../database/tables';
@@ -25,7 +25,6 @@ type ThreadNews = Extract<News, { thread: Thread }>;
 // Past this, as when a busy place is renamed, the parties are told to catch up in pages.
 const MOST_EVENTS_AT_ONCE = 100;
 
-const loadFeedback = prepared<FeedbackRow, [ids: string[]]>('select * from feedback_views where id = any ($1)');
 const loadMessages = prepared<Message, [ids: string[]]>('select * from messages where id = any ($1)');
 
 const partiesOf = (thread: Thread): string[] => [thread.consumerId, thread.ownerId];

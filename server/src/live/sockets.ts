@@ -1,6 +1,9 @@
-import type { ServerFrame } from '@quietword/contract';
+import { closeCodes, type ServerFrame } from '@quietword/contract';
+
+import type { Caller } from '../accounts/callers';
 import type { WebSocket } from 'ws';
 
+const MOST_SOCKETS_PER_USER = 50;
 // Several of the largest frames. A reader that falls further behind is cut off, and catches up when it returns.
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
@@ -11,15 +14,20 @@ export function sendText(socket: WebSocket, text: string): void {
 
 export interface Listener {
     socket: WebSocket;
-    sessionId: string;
+    caller: Caller;
+    /** Also drops the frames that are still waiting. */
+    close: (code: number) => void;
 }
 
 /** This process's signed-in sockets. */
 export class Sockets {
     private readonly byUser = new Map<string, Set<Listener>>();
 
-    add(userId: string, listener: Listener): void {
+    add(listener: Listener): void {
+        if (listener.socket.readyState === listener.socket.CLOSED) return;
+        const userId = listener.caller.id;
         const listeners = this.byUser.get(userId) ?? new Set();
+        for (const oldest of this.of(userId).slice(0, 1 - MOST_SOCKETS_PER_USER)) oldest.close(closeCodes.tooFast);
         this.byUser.set(userId, listeners.add(listener));
         listener.socket.once('close', () => {
             listeners.delete(listener);
@@ -41,6 +49,6 @@ export class Sockets {
     }
 
     close(code: number, userIds: Iterable<string> = this.byUser.keys()): void {
-        for (const userId of userIds) for (const { socket } of this.of(userId)) socket.close(code);
+        for (const userId of userIds) for (const listener of this.of(userId)) listener.close(code);
     }
 }

@@ -22,6 +22,11 @@ join places on places.id = feedback.place_id
 join users on users.id = feedback.consumer_id
 left join blocks on blocks.consumer_id = feedback.consumer_id and blocks.place_id = feedback.place_id;
 
+-- Whatever concerns all of one consumer's ratings of one place takes turns here.
+create function lock_visits(consumer uuid, place uuid) returns void language sql as $$
+    select pg_advisory_xact_lock(hashtextextended(consumer::text || place::text, 0))
+$$;
+
 -- The consumer's rating of a place that is less than the gap away from a moment, on either side of it.
 create function rating_near(consumer uuid, place uuid, moment timestamptz, gap interval)
 returns setof feedback language sql stable as $$
@@ -36,7 +41,7 @@ declare
     item feedback := jsonb_populate_record(null::feedback, rating);
     moment timestamptz(3) := now() - age;
 begin
-    perform pg_advisory_xact_lock(hashtextextended(item.consumer_id::text || item.place_id::text, 0));
+    perform lock_visits(item.consumer_id, item.place_id);
 
     insert into feedback (
         id, client_id, place_id, owner_id, consumer_id, score, answers, asked, opinion_type, text, language,

@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+
+import { fromNow } from '../../src/database/queries';
+
+import type { Db } from '../../src/database/tables';
+
+export const HOUR_MS = 3_600_000;
+
+/** Every place's aggregates and day tallies equal what its feedback rows add up to. */
+export async function expectExactAggregates(db: Db) {
+    const { rows } = await sql`
+        with actual as (
+            select place_id, count(*), sum(score), count(*) filter (where recommend) recommends from feedback group by 1
+        ), tallied as (select place_id, sum(count) count, sum(score_sum) sum from place_days group by 1)
+        select places.id from places left join actual on actual.place_id = id left join tallied on tallied.place_id = id
+        where (rating_count, score_sum, recommend_count, coalesce(tallied.count, 0), coalesce(tallied.sum, 0))
+            <> (coalesce(actual.count, 0), coalesce(actual.sum, 0), coalesce(recommends, 0), rating_count, score_sum)
+    `.execute(db);
+    expect(rows).toEqual([]);
+}
+
+export async function stockOf(db: Db, offer: { id: string }) {
+    return (await db.selectFrom('offers').select('stock').where('id', '=', offer.id).executeTakeFirstOrThrow()).stock;
+}
+
+export function noticesOf(db: Db, feedbackId: string) {
+    return db
+        .selectFrom('notices')
+        .select(['kind', 'recipientId'])
+        .where('feedbackId', '=', feedbackId)
+        .orderBy('id')
+        .execute();
+}
+
+/** Makes a feedback look as if it had been given and had arrived that long ago. */
+export async function backdate(db: Db, id: string, ms: number) {
+    const then = fromNow(-ms);
+    const { placeId } = await db
+        .updateTable('feedback')
+        .set({ ratedAt: then, createdAt: then })
+        .where('id', '=', id)
+        .returning('placeId')
+        .executeTakeFirstOrThrow();
+    await sql`select recount_place(${placeId})`.execute(db);
+}
+
+/** A reply's status and error code, as one comparable value. */
+export function outcome({ status, error }: { status: number; error?: { code: string } }) {
+    return error ? `${status} ${error.code}` : String(status);
+}
