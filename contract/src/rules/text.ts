@@ -75,7 +75,7 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 /** The form in which texts are compared for search: without case, accents or width. */
 export function searchForm(text: string): string {
     return asciiDigits(text.replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase())
-        .replace(/\p{Pd}/gu, '-')
+        .replace(/[\p{Pd}\u2212]/gu, '-')
         .replace(OPTIONAL_MARKS, '')
         .replace(VARIANT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
         .replace(/\s+/g, ' ')
