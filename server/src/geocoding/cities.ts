@@ -2,7 +2,7 @@ import { type GeocodeMatch, primaryLanguage } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { loadCities } from './cityList';
-import { bestCities, type City, phrasesOf, stateOf } from './cityRanking';
+import { bestCities, type City, isWholePart, phrasesOf, stateOf } from './cityRanking';
 
 import type { Db } from '../database/tables';
 
@@ -22,9 +22,9 @@ export async function matchCities(db: Db, query: string, language: string): Prom
     if (phrases.length === 0) return [];
     await loadCities(db);
 
-    const ranges = phrases.map(({ text, isWholePart }) => ({
-        first: text,
-        last: isWholePart && text.length >= SHORTEST_PREFIX ? text + LAST_CHARACTER : text
+    const ranges = phrases.map((phrase) => ({
+        first: phrase.text,
+        last: phrase.text + (isWholePart(phrase) && phrase.text.length >= SHORTEST_PREFIX ? LAST_CHARACTER : '')
     }));
     const { rows } = await sql<City>`
         select distinct city.* from json_to_recordset(${JSON.stringify(ranges)}::text::json) as phrase (first text, last text),

@@ -11,13 +11,13 @@ export interface City extends Coordinates {
     population: number;
 }
 
-/** A run of the query's words that may name a city. */
-export interface Phrase {
+/** A run of the query's words that may name a city, within one of the parts between its commas. */
+interface Phrase {
     text: string;
-    words: string[];
-    /** Nothing else stands between its commas, so it may be only the start of a name. */
-    isWholePart: boolean;
+    wordCount: number;
+    part: string;
     opensPart: boolean;
+    closesPart: boolean;
 }
 
 const MOST_WORDS_IN_A_NAME = 5;
@@ -41,8 +41,8 @@ export function phrasesOf(query: string): Phrase[] {
         return partWords.flatMap((_word, start) =>
             partWords.slice(start, start + MOST_WORDS_IN_A_NAME).map((_last, extra) => {
                 const words = partWords.slice(start, start + extra + 1);
-                const isWholePart = words.length === partWords.length;
-                return { text: words.join(' '), words, isWholePart, opensPart: start === 0 };
+                const closesPart = start + words.length === partWords.length;
+                return { text: words.join(' '), wordCount: words.length, part, opensPart: start === 0, closesPart };
             })
         );
     });
@@ -58,8 +58,10 @@ export function bestCities(cities: City[], phrases: Phrase[], countryNames: (cou
         );
         return phrases.flatMap((phrase, index) => {
             if (!names(phrase, city)) return [];
-            // Only after the name: the "de" of "Rue de Berlin" is not Germany.
-            const qualifying = phrases.slice(index + 1).filter(({ text }) => qualifiers.includes(text));
+            // Only after the name: "Rue de Berlin" is not in Germany, nor "Albany Street, New York" in Albany.
+            const qualifying = phrases
+                .slice(index + 1)
+                .filter(({ text, part }) => qualifiers.includes(text) && (phrase.closesPart || part === phrase.part));
             const fit = [phrase, ...qualifying].reduce((sum, each) => sum + fitOf(each), 0);
             const weight = (city.population + 1) * (city.searchName === phrase.text ? FULL_NAME_WEIGHT : 1);
             return { city, fit, weight };
@@ -72,11 +74,18 @@ export function bestCities(cities: City[], phrases: Phrase[], countryNames: (cou
         .map(({ city }) => city);
 }
 
-function names(phrase: Phrase, city: City): boolean {
-    if (phrase.isWholePart) return city.searchName.startsWith(phrase.text);
-    return city.searchName === phrase.text && (phrase.opensPart || city.population >= WELL_KNOWN_POPULATION);
+/** Such a phrase may be only the start of a name. */
+export function isWholePart({ opensPart, closesPart }: Phrase): boolean {
+    return opensPart && closesPart;
+}
+
+function names(phrase: Phrase, { searchName, population }: City): boolean {
+    if (!isWholePart(phrase))
+        return searchName === phrase.text && (phrase.opensPart || population >= WELL_KNOWN_POPULATION);
+    // Beside a number, a word is taken as finished: "5th Ave" is not the start of Averill Park.
+    return `${searchName} `.startsWith(/\p{Nd}/u.test(phrase.part) ? `${phrase.text} ` : phrase.text);
 }
 
 function fitOf(phrase: Phrase): number {
-    return phrase.words.length + (phrase.isWholePart ? 1 : 0);
+    return phrase.wordCount + (isWholePart(phrase) ? 1 : 0);
 }

@@ -93,7 +93,8 @@ export async function nearbyPage(db: Db, query: NearbyQuery): Promise<string> {
         reach = Math.min(reach * WIDENING, radius);
         found = await readWithin(db, query, after, reach);
     }
-    if (after === START && !query.q) learnReach(neighbourhood, found);
+    const showsCrowd = after === START && !query.q && (found.hasMore || radius >= CROWDED_REACH_METRES);
+    if (showsCrowd) learnReach(neighbourhood, found);
 
     const nextCursor = found.hasMore ? `"${found.lastGap}_${found.lastId}"` : 'null';
     return `{"items":[${found.items ?? ''}],"nextCursor":${nextCursor}}`;

@@ -46,6 +46,8 @@ describe('the city list', () => {
         ['Paris, Canada', 'Paris, ON, Canada'],
         ['London, Ontario', 'London, ON, Canada'],
         ['Portland, Maine', 'Portland, ME, United States'],
+        ['5 Albany Street, New York', 'New York, NY, United States'],
+        ['60311 Frankfurt', 'Frankfurt am Main, Germany'],
         ['Washington DC', 'Washington, DC, United States'],
         ['münchen', 'München, Germany'],
         ['MUNCHEN', 'München, Germany'],

@@ -1,0 +1,91 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { allPages } from '../places/support';
+import { useCast } from '../places/useCast';
+import { makePlace, rate } from '../support/fixtures';
+import { useServer } from '../support/useServer';
+
+const server = useServer();
+const cast = useCast(server);
+const TERMS = { title: '10% off', kind: 'percent', value: 10, expiryDays: 14, auto: true };
+let place;
+beforeEach(async () => void (place = await makePlace(server, cast.owner)));
+
+const create = (fields = {}, sender = cast.owner) =>
+    server.call(sender, 'createOffer', { params: place, body: { ...TERMS, ...fields } });
+const offer = async (fields = {}) => (await create(fields)).body;
+const change = ({ id }, body, sender = cast.owner) => server.call(sender, 'changeOffer', { params: { id }, body });
+const activeIds = async () =>
+    (await allPages(server, cast.owner, 'listOffers', { params: place }))
+        .filter(({ active }) => active)
+        .map(({ id }) => id)
+        .sort();
+
+describe('an offer', () => {
+    it('starts active, and unlimited unless it has a stock', async () => {
+        expect(await create()).toMatchObject({
+            status: 201,
+            body: { ...TERMS, placeId: place.id, active: true, stock: null, description: '' }
+        });
+        expect(await offer({ kind: 'fixed', value: 2.5, currency: 'eur', stock: 0 })).toMatchObject({
+            value: 2.5,
+            currency: 'EUR',
+            stock: 0
+        });
+        expect(await offer({ kind: 'gift', value: undefined, currency: 'EUR' })).toMatchObject({
+            value: 0,
+            currency: null
+        });
+    });
+
+    it('is checked as a whole after a change, which touches only the fields named', async () => {
+        const fixed = await offer({ kind: 'fixed', value: 500, currency: 'JPY', stock: 3 });
+        expect((await change(fixed, { kind: 'percent' })).error).toMatchObject({
+            field: 'value',
+            reason: 'too_big',
+            limit: 100
+        });
+        expect((await change(fixed, {})).body).toEqual(fixed);
+        expect((await change(fixed, { stock: null })).body).toEqual({ ...fixed, stock: null });
+    });
+
+    it("is the owner's alone", async () => {
+        const made = await offer();
+        expect((await create({}, cast.rival)).status).toBe(404);
+        expect((await change(made, { active: false }, cast.rival)).status).toBe(404);
+        expect((await server.call(cast.rival, 'listOffers', { params: place })).status).toBe(404);
+        expect(await activeIds()).toEqual([made.id]);
+    });
+
+    it('leaves issued rewards their terms', async () => {
+        const made = await offer();
+        const { reward } = await rate(server, cast.guest, place);
+        await change(made, { title: '1% off', value: 1, expiryDays: 1, active: false });
+        expect(await allPages(server, cast.guest, 'listRewards')).toEqual([reward]);
+    });
+});
+
+describe('automatic offers', () => {
+    it('take over from each other, and leave manual ones alone', async () => {
+        const [manual, first, second] = [await offer({ auto: false }), await offer(), await offer()];
+        expect(await activeIds()).toEqual([manual.id, second.id].sort());
+        await change(first, { title: 'Still stopped' });
+        expect(await activeIds()).toEqual([manual.id, second.id].sort());
+        await change(first, { active: true });
+        expect(await activeIds()).toEqual([manual.id, first.id].sort());
+        await change(manual, { auto: true });
+        expect(await activeIds()).toEqual([manual.id]);
+    });
+
+    it('are not stopped by one that is refused', async () => {
+        const first = await offer();
+        expect((await create({ value: 0 })).error).toMatchObject({ field: 'value', reason: 'required' });
+        expect(await activeIds()).toEqual([first.id]);
+    });
+
+    it('leave one active when made at once', async () => {
+        const replies = await Promise.all(Array.from({ length: 8 }, () => create()));
+        expect(replies.map(({ status }) => status)).toEqual(Array(8).fill(201));
+        expect(await activeIds()).toHaveLength(1);
+    });
+});
