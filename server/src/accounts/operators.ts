@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
 import { hashPassword } from './passwords';
-import { endSessions } from './sessions';
 
 import type { Db } from '../database/tables';
 import type { Services } from '../services';
@@ -46,13 +45,4 @@ export function createFirstOperator({ db, settings }: Services): Promise<{ email
             .executeTakeFirstOrThrow(() => new Error('OPERATOR_EMAIL: must be an address that has no account yet'));
         return { email, password };
     });
-}
-
-/** Suspension ends the user's sessions, pushes and sockets at once, on every process. */
-export async function setSuspended({ db, callers }: Services, userId: string, suspended: boolean): Promise<void> {
-    await transact(db, async (trx) => {
-        await trx.updateTable('users').set({ suspended }).where('id', '=', userId).execute();
-        if (suspended) await endSessions(trx, userId);
-    });
-    await callers.changed(userId);
 }

@@ -26,7 +26,7 @@ export function syncTree(folder: string): void {
 }
 
 function addSync(module: unknown): void {
-    const files = (module as { FS: { filesystems: { NODEFS: NodeFileSystem } } }).FS.filesystems.NODEFS;
+    const files = (module as { NODEFS: NodeFileSystem }).NODEFS;
     files.stream_ops.fsync = (stream) => {
         if (stream.nfd === undefined) syncPath(files.realPath(stream.node));
         else fs.fsyncSync(stream.nfd);

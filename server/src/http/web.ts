@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
+import helmet from 'helmet';
 
 import { publicUrlOf, type Settings } from '../settings';
 import { notFound } from './errors';
@@ -14,7 +14,8 @@ const OWN = "'self'";
 
 export async function setBrowserRules(app: FastifyInstance, settings: Settings): Promise<void> {
     const isSecure = publicUrlOf(settings).startsWith('https:');
-    await app.register(helmet, {
+    // Helmet's Fastify plugin would work the headers out anew for every request.
+    const setHeaders = helmet({
         contentSecurityPolicy: {
             useDefaults: false,
             directives: {
@@ -32,6 +33,7 @@ export async function setBrowserRules(app: FastifyInstance, settings: Settings):
         },
         strictTransportSecurity: isSecure && { includeSubDomains: false }
     });
+    app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
     if (settings.CORS_ORIGINS) {
         await app.register(cors, {
             origin: settings.CORS_ORIGINS,
