@@ -8,7 +8,7 @@ const DEADLOCK = '40P01';
 /** The names under which PostgreSQL keeps the plans of `prepared` statements, by their text. */
 export const statementNames = new Map<string, string>();
 
-export function violates(error: unknown, constraint: string): boolean {
+function violates(error: unknown, constraint: string): boolean {
     return (error as { constraint?: string }).constraint === constraint;
 }
 

@@ -14,7 +14,7 @@ import type { Db } from '../database/tables';
 import type { LanguageDetector } from '../language/detector';
 
 /** Tags a text with its language. */
-export type Tagger = (text: string) => Promise<string>;
+type Tagger = (text: string) => Promise<string>;
 
 const ANSWER_TYPES: Record<QuestionType, string> = { stars: 'number', yesno: 'boolean', text: 'string' };
 

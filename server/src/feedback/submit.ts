@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 
-import { durations, eventPhase, positionRefusal, type RatingResult, type RouteInput } from '@quietword/contract';
+import {
+    durations,
+    EARTH_RADIUS_METRES,
+    eventPhase,
+    isAccurate,
+    limits,
+    positionRefusal,
+    type RatingResult,
+    type RouteInput
+} from '@quietword/contract';
 
 import { prepared, retrying } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
@@ -20,22 +28,25 @@ type Site = Pick<Row<'places'>, 'lat' | 'lng' | 'kind' | 'startsAt' | 'endsAt'>;
 
 const interval = (ms: number): string => `${Math.round(ms)} milliseconds`;
 const GAP = interval(durations.betweenRatingsMs);
+// No way is longer than the one along a meridian and then a parallel, and a degree is longest on a great circle.
+const SURELY_ON_SITE_DEGREES = (((limits.onSiteMetres - 1) / EARTH_RADIUS_METRES) * 180) / Math.PI;
 
 const findSite = prepared<Site, [placeId: string]>(
     "select lat, lng, kind, starts_at, ends_at from places where id = $1 and status = 'active'"
 );
-const storeRating = prepared<FeedbackRow, [row: string, age: string, gap: string, rewardCode: string]>(
-    'select * from submit_feedback($1, $2, $3, $4)'
-);
+const storeRating = prepared<
+    FeedbackRow,
+    [row: string, age: string, gap: string, rewardCode: string, reach: number | null]
+>('select * from submit_feedback($1, $2, $3, $4, $5)');
 const findByClientId = prepared<FeedbackRow, [consumerId: string, clientId: string]>(
     'select * from feedback_views where consumer_id = $1 and client_id = $2'
 );
 const findRatingNear = prepared<{ id: string }, [consumerId: string, placeId: string, age: string, gap: string]>(
-    'select id from rating_near($1, $2, now() - $3::interval, $4) order by rated_at desc limit 1'
+    'select id from rating_near($1, $2, now() - $3::interval, $4)'
 );
 
-function checkOnSite(site: Site, { position, ageMs }: Rating): void {
-    if (ageMs > durations.queuedRatingMs) throw new ApiError('too_old');
+async function checkOnSite(db: Db, { placeId, position, ageMs }: Rating): Promise<void> {
+    const site = (await findSite(db, placeId))[0] ?? notFound();
     const refusal = positionRefusal(position, site);
     if (refusal) throw new ApiError(refusal);
     if (eventPhase(site, Date.now() - ageMs) !== 'running') throw new ApiError('outside_event_dates');
@@ -46,32 +57,43 @@ async function explainRefusal(db: Db, caller: Caller, { placeId, ageMs }: Rating
     throw earlier ? new ApiError('already_rated', { feedbackId: earlier.id }) : new ApiError('not_found');
 }
 
-async function store({ db, detectLanguage }: Services, caller: Caller, rating: Rating): Promise<FeedbackRow> {
+async function rowOf({ db, detectLanguage }: Services, caller: Caller, rating: Rating): Promise<string> {
     const { placeId, photoId, text = '', position } = rating;
     const tag = taggerFor(detectLanguage, rating.languageHint ?? caller.language);
-    // The language is worked out while the database looks for the place.
-    const [[site], language] = await Promise.all([findSite(db, placeId), setImmediate(text).then(tag)]);
-    checkOnSite(site ?? notFound(), rating);
     if (photoId != null) await checkOwnPhoto(db, caller, photoId, 'photoId');
-
-    const row = JSON.stringify({
-        ...(await readAnswers(db, placeId, rating.answers ?? {}, tag)),
+    const { answers, asked } = await readAnswers(db, placeId, rating.answers ?? {}, tag);
+    return JSON.stringify({
         id: randomUUID(),
         client_id: rating.clientId,
         place_id: placeId,
         consumer_id: caller.id,
         score: rating.score,
+        answers,
+        asked,
         opinion_type: rating.opinionType,
         text,
-        language,
+        language: await tag(text),
         phrase_keys: rating.phraseKeys ?? [],
         photo_id: photoId,
         recommend: rating.recommend,
         consumer_lat: position.lat,
         consumer_lng: position.lng
     });
-    const [stored] = await retrying(() => storeRating(db, row, interval(rating.ageMs), GAP, newRewardCode()));
-    return stored ?? explainRefusal(db, caller, rating);
+}
+
+async function store(services: Services, caller: Caller, rating: Rating): Promise<FeedbackRow> {
+    const { db } = services;
+    if (rating.ageMs > durations.queuedRatingMs) throw new ApiError('too_old');
+    const row = await rowOf(services, caller, rating);
+    const tryToStore = async (reach: number | null): Promise<FeedbackRow | undefined> =>
+        (await retrying(() => storeRating(db, row, interval(rating.ageMs), GAP, newRewardCode(), reach)))[0];
+
+    // Most ratings are plainly on site, and take one round trip without a look at the place first.
+    const stored = isAccurate(rating.position.accuracy) && (await tryToStore(SURELY_ON_SITE_DEGREES));
+    if (stored) return stored;
+
+    await checkOnSite(db, rating);
+    return (await tryToStore(null)) ?? explainRefusal(db, caller, rating);
 }
 
 function resultOf(row: FeedbackRow): RatingResult {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { positionRefusal } from '@quietword/contract';
+import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { backdate, expectExactAggregates, HOUR_MS, noticesOf, outcome, stockOf } from '../support/checks';
@@ -78,6 +80,19 @@ describe('a rating', () => {
         [{ photoId: '' }, '400 invalid']
     ])('with %j gives %s', async (fields, expected) => {
         expect(outcome(await (await scene()).submit(fields))).toBe(expected);
+    });
+
+    it("is on site exactly when the contract's rule says so, anywhere on Earth", async () => {
+        const offset = fc.integer({ min: -2500, max: 2500 }).map((millionths) => millionths / 1e6);
+        const spot = fc.record({ lat: fc.constantFrom(0, -16.8, 60, 89.99), lng: fc.constantFrom(0, 179.9995) });
+        await fc.assert(
+            fc.asyncProperty(spot, offset, offset, async (at, north, east) => {
+                const position = { lat: at.lat + north, lng: ((at.lng + east + 540) % 360) - 180, accuracy: 10 };
+                const { error } = await (await scene(at)).submit({ position });
+                expect(error?.code ?? null).toBe(positionRefusal(position, at));
+            }),
+            { seed: 5, numRuns: 80 }
+        );
     });
 
     it.each(['pending', 'suspended'])('finds no %s place', async (status) => {

@@ -10,7 +10,7 @@ export interface Frame {
     ref?: string | number;
 }
 
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
+type TestSocket = Awaited<ReturnType<typeof openSocket>>;
 
 /** A socket that has not signed in. */
 export async function openSocket(server: { url: string }) {
