@@ -27,7 +27,7 @@ export async function checkPackage(): Promise<void> {
         assert.equal((await execa(command, ['--version'], outside)).stdout, manifest.version);
         assert.match((await execa(command, ['--help'], outside)).stdout, /quietword serve/);
 
-        const server = execa(command, ['serve'], { ...outside, timeout: 180_000 });
+        const server = execa(command, ['serve'], { ...outside, timeout: 180_000, forceKillAfterDelay: 30_000 });
         for await (const line of server) {
             const url = /running at (http\S+)/.exec(line)?.[1];
             if (url) await checkSite(url).finally(() => server.kill('SIGTERM'));

@@ -4,6 +4,7 @@ import { createFirstOperator } from '../accounts/operators';
 import { buildApp } from '../app';
 import { loadLanguageDetector } from '../language/detector';
 import { createNoticeWorker } from '../notifications/worker';
+import { drainerOf } from './drain';
 import { exitWithReason } from './failures';
 
 import type { AppOptions } from '../app';
@@ -43,6 +44,7 @@ export async function serve(
     const stopped = stopSignal();
     const { app, services } = await buildApp({ ...options, detectLanguage: await loadLanguageDetector(console.warn) });
     const worker = createNoticeWorker(services);
+    const drain = drainerOf(app);
     try {
         await beforeListening({ app, services });
         await app.listen({ host: settings.HOST, port: settings.PORT });
@@ -53,7 +55,7 @@ export async function serve(
     } finally {
         setTimeout(() => exitWithReason(new Error('Stopped before all work had finished')), DRAIN_MS).unref();
         await worker.stop();
-        await app.close();
+        await drain();
         await db.destroy();
     }
 }

@@ -100,7 +100,7 @@ export async function gatherDigests(db: Db): Promise<boolean> {
                     select recipient_id from pending_mail where due_at <= now()
                     order by due_at limit ${DUE_THREADS_PER_BATCH}
                 ))
-            order by due_at limit ${THREADS_PER_BATCH} for update skip locked
+            order by recipient_id, due_at limit ${THREADS_PER_BATCH} for update skip locked
         ), judged as (
             select taken.*, coalesce(thread.wanted, false) as wanted, thread.batch,
                 bool_or(thread.wanted and due_at <= now()) over (partition by recipient_id, reminder, batch) as sends
@@ -121,7 +121,7 @@ export async function gatherDigests(db: Db): Promise<boolean> {
                 (array_agg(feedback_id order by due_at))[:${sql.lit(SUBJECTS_PER_MAIL + 1)}]
             from judged where wanted and sends group by recipient_id, reminder, batch
         )
-        select count(*) from taken where due_at <= now()
+        select count(*) from taken
     `.execute(db);
     return (rows[0]?.count ?? 0) >= DUE_THREADS_PER_BATCH;
 }

@@ -49,7 +49,7 @@ beforeAll(async () => {
         .values({ ownerId: consumer.id, data: randomBytes(3_000_000) })
         .execute();
     await source.ok(owner, 'setDevice', { body: { platform: 'ios', token: 'token' } });
-    await source.ok(owner, 'blockThread', { params });
+    await source.ok(owner, 'block', { params });
     const other = await makeUser(source, 'consumer');
     await source.ok(other, 'deleteFeedback', { params: (await rate(source, other, place)).feedback });
     await addressNotices(source.db);
@@ -87,7 +87,7 @@ test.each([
     ['all but its last byte', (bytes: Buffer) => bytes.subarray(0, -1), 'damaged'],
     ['a flipped bit', flipped((length) => length >> 1), 'damaged'],
     ['a wrong checksum', flipped((length) => length - 6), 'damaged'],
-    ['a row too few', edited((text) => text.replace(/[^\n]+\n$/, '')), 'damaged'],
+    ['a row too few', edited((text) => text.slice(0, text.lastIndexOf('\n', text.length - 2) + 1)), 'damaged'],
     ['a row too many', edited((text) => `${text}{}\n`), 'damaged'],
     ['a strange table', edited((text) => text.replace('"users"', '"pg_authid"')), 'damaged'],
     ['a later format', edited((text) => text.replace('"version":1', '"version":2')), 'newer'],

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -22,7 +22,12 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 function quietword(args: string[], settings = {}) {
     const env = { PORT: '0', DATA_DIR: join(folder, 'data'), WEB_DIR: folder, ...settings };
-    return execa(process.execPath, ['--import', 'tsx', MAIN, ...args], { env, extendEnv: false, reject: false });
+    return execa(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+        env,
+        extendEnv: false,
+        reject: false,
+        forceKillAfterDelay: 14_000
+    });
 }
 
 async function serve(settings = {}) {
@@ -71,6 +76,7 @@ test('from a busy port, through a drained stop, to a restored copy', async () =>
         expect(first.said.match(/Pushes are off/g)).toHaveLength(1);
         await expectOneLine(quietword(['serve']), /in use by another Quietword process/);
 
+        await once(connect(Number(new URL(first.url).port), '127.0.0.1'), 'connect');
         const slow = request(`${first.url}/api/v1/auth/signin`, {
             method: 'POST',
             headers: { ...headers, expect: '100-continue' }
