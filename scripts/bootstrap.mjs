@@ -2,7 +2,7 @@
 // package.json calls it through `exec` where it serves, because a shell in between would swallow SIGTERM.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, realpathSync, unlinkSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -27,9 +27,27 @@ function install(folder) {
     writeFileSync(stampFile, stamp);
 }
 
-// npm also calls `prepare` after a plain install in the checkout, which needs no build.
-const { npm_config_global: global, npm_config_local_prefix: project = '' } = process.env;
-if (name === 'prepare' && global !== 'true' && relative(project, root) === '') process.exit(0);
+/**
+ * For a global install from git, npm links its temporary clone into the global folder, and would then unpack the
+ * package through that link, into a folder that it deletes.
+ */
+function unlinkTemporaryClone(prefix) {
+    const link = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', 'quietword');
+    if (!existsSync(link) || realpathSync(link) !== realpathSync(root)) return;
+    unlinkSync(link);
+    mkdirSync(link);
+}
+
+// `prepare` must build for an install from git. npm also calls it after installing the dependencies of a checkout or
+// of its own clone, where nothing needs building yet.
+if (name === 'prepare') {
+    const { npm_config_global: global, npm_config_global_prefix: prefix, INIT_CWD: startedIn = '' } = process.env;
+    const inNpmsClone = Boolean(process.env._PACOTE_NO_PREPARE_) && relative(startedIn, root) === '';
+    if (inNpmsClone && global === 'true') unlinkTemporaryClone(prefix);
+    if (inNpmsClone || (global !== 'true' && relative(process.env.npm_config_local_prefix ?? '', root) === '')) {
+        process.exit(0);
+    }
+}
 
 install(root);
 if (name === 'bench') install(join(root, 'bench'));
