@@ -29,13 +29,14 @@ function install(folder) {
 
 /**
  * For a global install from git, npm links its temporary clone into the global folder, and would then unpack the
- * package through that link, into a folder that it deletes.
+ * package through that link, into a folder that it deletes. prepare.ts finishes the repair.
  */
 function unlinkTemporaryClone(prefix) {
     const link = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', 'quietword');
     if (!existsSync(link) || realpathSync(link) !== realpathSync(root)) return;
     unlinkSync(link);
     mkdirSync(link);
+    writeFileSync(join(root, '.global-folder'), link);
 }
 
 // `prepare` must build for an install from git. npm also calls it after installing the dependencies of a checkout or
