@@ -16,8 +16,7 @@ export const palette = {
 
 export const typeSizes = { caption: 12, body: 16, button: 18, heading: 20, title: 24, display: 30 } as const;
 
-/** Inter has Latin, Greek and Cyrillic. The system's fonts fill in the other scripts. */
-export const typeFaces = { regular: 'Inter-Regular', medium: 'Inter-Medium', bold: 'Inter-Bold' } as const;
+export const weights = { regular: '400', medium: '500', bold: '700' } as const;
 
 export const space = { xs: 5, s: 10, m: 15, l: 20, xl: 30 } as const;
 

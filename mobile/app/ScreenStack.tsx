@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { palette } from '@util/theme';
+
+import { type ComponentProps, type ComponentType, Fragment, type ReactElement } from 'react';
+
+interface ScreenStackProps {
+    /** The first is the stack's root. */
+    screens: [name: string, component: ComponentType<never>][];
+    layout?: ComponentProps<typeof Stack.Navigator>['layout'];
+}
+
+const Stack = createStackNavigator();
+
+export default function ScreenStack({ screens, layout }: ScreenStackProps): ReactElement {
+    return (
+        <Stack.Navigator layout={layout} screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+            {screens.map(([name, component]) => (
+                <Stack.Screen
+                    key={name}
+                    name={name}
+                    component={component as ComponentType}
+                    layout={name === 'Tabs' ? undefined : freshPerParams}
+                />
+            ))}
+        </Stack.Navigator>
+    );
+}
+
+/** A screen that is pointed at another place or thread starts afresh. */
+function freshPerParams({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
+    return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
+}
+
+const styles = StyleSheet.create({
+    // Without the flex, a web page grows with its content and its lists never scroll.
+    card: { flex: 1, backgroundColor: palette.white }
+});

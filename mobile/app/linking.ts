@@ -1,0 +1,48 @@
+import { appPaths, type Role } from '@quietword/contract';
+import {
+    getStateFromPath,
+    type LinkingOptions,
+    type ParamListBase,
+    type PathConfigMap
+} from '@react-navigation/native';
+
+import { serverUrl } from '@util/api/serverUrl';
+import { type ScreenName, screenPaths, signedOutScreens, tabs, tabsOfRole } from '@util/navigation/screenMap';
+
+type Linking = LinkingOptions<ParamListBase>;
+
+const prefixes = ['quietword://', serverUrl];
+
+function pathsOf(names: readonly ScreenName[]): PathConfigMap<ParamListBase> {
+    return Object.fromEntries(names.map((name) => [name, screenPaths[name]]));
+}
+
+function signedOutLinking(): Linking {
+    return {
+        prefixes,
+        config: { initialRouteName: 'SignIn', screens: pathsOf(signedOutScreens) },
+        getStateFromPath(path, options) {
+            const next = path.replace(/^\/*/, '/');
+            const state = getStateFromPath(next, options);
+            if (state || next === '/') return state;
+            // Any other address waits until the user is signed in. A table card's guest is most likely new.
+            const first = next.startsWith(appPaths.place('')) ? screenPaths.SignUp : screenPaths.SignIn;
+            return getStateFromPath(`${first}?next=${encodeURIComponent(next)}`, options);
+        }
+    };
+}
+
+function signedInLinking(role: Role): Linking {
+    const stacks = tabsOfRole[role].map((tab) => {
+        const { screens } = tabs[tab];
+        return [tab, { initialRouteName: screens[0], screens: pathsOf(screens) }];
+    });
+    const Tabs = { screens: Object.fromEntries(stacks) } as PathConfigMap<ParamListBase>[string];
+    return { prefixes, config: { initialRouteName: 'Tabs', screens: { Tabs, ...pathsOf(['SignInLink']) } } };
+}
+
+/** `undefined` when no one is signed in, and `null` for a user who has no role yet. */
+export function linkingFor(role: Role | null | undefined): Linking {
+    if (role === undefined) return signedOutLinking();
+    return role === null ? { prefixes, config: { screens: pathsOf(['ChooseRole']) } } : signedInLinking(role);
+}

@@ -1,0 +1,7 @@
+import '@util/language/intlPolyfills';
+
+import { registerRootComponent } from 'expo';
+
+import Root from './app/Root';
+
+registerRootComponent(Root);

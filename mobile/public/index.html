@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <meta name="theme-color" content="#FFFFFF" />
+        <title>Quietword</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                margin: 0;
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+            }
+            #root:empty::before {
+                content: 'Quietword';
+                margin: auto;
+                color: #d42430;
+                font:
+                    700 30px system-ui,
+                    sans-serif;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>Quietword needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

@@ -1,0 +1,61 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOffline } from '@hooks/useIsOffline';
+
+import { goBack } from '@util/navigation/navigate';
+import { palette, sizes, space } from '@util/theme';
+
+import IconButton from './IconButton';
+import Notice from './Notice';
+import UserText from './UserText';
+
+import type { ReactElement, ReactNode } from 'react';
+
+interface ScreenProps {
+    title: string;
+    /** A tab's first screen, with a larger title and no way back. */
+    isRoot?: boolean;
+    onBack?: () => void;
+    /** Icon buttons at the end of the header. */
+    actions?: ReactNode;
+    /** A `ScrollBody` or a `PagedList`, and whatever stays fixed around it. */
+    children: ReactNode;
+}
+
+/** The frame of every screen: clear of the status bar and the keyboard, with the header and the offline banner. */
+export default function Screen({ title, isRoot, onBack = goBack, actions, children }: ScreenProps): ReactElement {
+    const { t } = useTranslation();
+    const { top } = useSafeAreaInsets();
+    const isOffline = useIsOffline();
+
+    return (
+        <KeyboardAvoidingView behavior='padding' style={[styles.screen, { paddingTop: top }]}>
+            <View style={[styles.header, isRoot && styles.rootHeader]}>
+                {!isRoot && <IconButton icon='chevron-back' label={t('common.back')} onPress={onBack} />}
+                <UserText
+                    role='heading'
+                    variant={isRoot ? 'title' : 'heading'}
+                    tone='accent'
+                    inRow
+                    numberOfLines={2}
+                    style={styles.title}
+                >
+                    {title}
+                </UserText>
+                {actions}
+            </View>
+            {isOffline && <Notice banner kind='waiting' icon='cloud-offline-outline' text={t('common.offline')} />}
+            {children}
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: palette.white },
+    header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target + space.s, padding: space.xs },
+    rootHeader: { paddingStart: space.m },
+    title: { flex: 1 }
+});

@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+    const subscription = AppState.addEventListener('change', onChange);
+    return () => subscription.remove();
+}
+
+/** False while the app, or its browser tab, is in the background. */
+export function useIsForeground(): boolean {
+    return useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
+}

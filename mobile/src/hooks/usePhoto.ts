@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { call } from '@util/account/session';
+
+const KEEP_MS = 10 * 60_000;
+
+function dataAddressOf(blob: Blob): Promise<string> {
+    return new Promise((resolve, reject) => {
+        const reader = new FileReader();
+        reader.onload = () => resolve(String(reader.result));
+        reader.onerror = () => reject(reader.error);
+        reader.readAsDataURL(blob);
+    });
+}
+
+/** A `photoUrl` or `logoUrl` as something an image can show. Photos need the session, which an image can't send. */
+export function usePhoto(url: string | null): string | undefined {
+    const id = url?.split('/').at(-1) ?? '';
+    return useQuery({
+        queryKey: ['getPhoto', id],
+        queryFn: async () => dataAddressOf(await call('getPhoto', { params: { id } })),
+        enabled: url !== null,
+        staleTime: 'static',
+        gcTime: KEEP_MS
+    }).data;
+}

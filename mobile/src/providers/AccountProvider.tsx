@@ -1,0 +1,41 @@
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo, useState } from 'react';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+
+import { createReads } from '@util/account/reads';
+import { useSession } from '@util/account/session';
+
+import type { User } from '@quietword/contract';
+import type { Account } from '@util/account/openAccount';
+
+interface AccountProviderProps {
+    children: ReactNode;
+}
+
+export type SignedIn = Account & { user: User };
+
+const AccountContext = createContext<SignedIn | null>(null);
+
+export default function AccountProvider({ children }: AccountProviderProps): ReactElement {
+    const user = useSession((session) => session.user);
+    const account = useSession((session) => session.account);
+    const [signedOutReads] = useState(createReads);
+    const signedIn = useMemo(() => user && account && { ...account, user }, [user, account]);
+
+    return (
+        <AccountContext value={signedIn}>
+            <QueryClientProvider client={account?.reads ?? signedOutReads}>{children}</QueryClientProvider>
+        </AccountContext>
+    );
+}
+
+export function useOptionalAccount(): SignedIn | null {
+    return useContext(AccountContext);
+}
+
+/** For screens inside the tabs, which exist only while someone is signed in. */
+export function useAccount(): SignedIn {
+    const signedIn = useOptionalAccount();
+    if (!signedIn) throw new Error('No one is signed in');
+    return signedIn;
+}

@@ -1,0 +1,64 @@
+import {
+    type Direction,
+    englishPhrasebook,
+    type Phrasebook,
+    phrasebookLanguageOf,
+    writtenLanguage
+} from '@quietword/contract';
+import { loadPhrasebook } from '@quietword/contract/phrasebook';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { create } from 'zustand';
+
+import { english, isScreenLanguage, loadScreenTexts } from '@locales/index';
+
+import { isolateValue } from './isolateValue';
+
+export interface ReaderLanguage {
+    /** What the user reads and writes: phrases, pushes and translations come in it. */
+    language: string;
+    /** The screens' language, with the device's region when it is the device's own. It formats numbers and dates. */
+    locale: string;
+    direction: Direction;
+    phrasebook: Phrasebook;
+}
+
+export const useReaderLanguage = create<ReaderLanguage>(() => ({
+    language: 'en',
+    locale: 'en',
+    direction: 'ltr',
+    phrasebook: englishPhrasebook
+}));
+
+export const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+    lng: 'en',
+    fallbackLng: 'en',
+    load: 'currentOnly',
+    initAsync: false,
+    resources: { en: { translation: english } },
+    interpolation: { escape: (value) => isolateValue(value, useReaderLanguage.getState().direction) }
+});
+i18n.services.formatter?.add('number', (value: number) => value.toLocaleString(useReaderLanguage.getState().locale));
+
+let latestChoice = 0;
+
+/** Switches to `chosen`, or to the device's language when it is null. Only that language is loaded. */
+export async function applyLanguage(chosen: string | null): Promise<void> {
+    const choice = ++latestChoice;
+    const deviceTags = getLocales().map(({ languageTag }) => languageTag);
+    const language = writtenLanguage(chosen ?? deviceTags[0] ?? 'en');
+    // A language that the app lacks gives way to the device's next one.
+    const candidates = chosen === null ? deviceTags.map(writtenLanguage) : [language];
+    const screens = candidates.find(isScreenLanguage) ?? 'en';
+    const [texts, phrasebook] = await Promise.all([
+        loadScreenTexts(screens),
+        loadPhrasebook(phrasebookLanguageOf(language) ?? screens)
+    ]);
+    if (choice !== latestChoice) return;
+    const locale = deviceTags.find((tag) => writtenLanguage(tag) === screens) ?? screens;
+    i18n.addResourceBundle(screens, 'translation', texts);
+    useReaderLanguage.setState({ language, locale, direction: i18n.dir(screens), phrasebook });
+    await i18n.changeLanguage(screens);
+}

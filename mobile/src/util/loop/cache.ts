@@ -1,0 +1,81 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Feedback, Message } from '@quietword/contract';
+
+/** A message never changes. Whether it was read is told by its feedback's read marks. */
+export type CachedMessage = Omit<Message, 'readAt'>;
+
+export interface ListRange {
+    nextCursor: string | null;
+    /** The last item that paging has reached. Older cached items may have gaps between them. */
+    oldest: Feedback | undefined;
+}
+
+export interface CacheState {
+    /** Every cached item is at least as new as this token. */
+    syncToken: string | null;
+    feedback: ReadonlyMap<string, Feedback>;
+    /** Per thread, a run of messages without gaps. */
+    threads: ReadonlyMap<string, CachedMessage[]>;
+    /** Remembered so that a late reply can't bring an item back. */
+    deletedIds: ReadonlySet<string>;
+    /** How far each filtered list has been paged. */
+    ranges: Readonly<Record<string, ListRange>>;
+}
+
+export type Cache = StoreApi<CacheState>;
+
+export const emptyCache: CacheState = {
+    syncToken: null,
+    feedback: new Map(),
+    threads: new Map(),
+    deletedIds: new Set(),
+    ranges: {}
+};
+
+export function createCache(stored: Partial<CacheState>): Cache {
+    return createStore<CacheState>(() => ({ ...emptyCache, ...stored }));
+}
+
+/** The server's order. */
+export function newestFirst(a: Feedback, b: Feedback): number {
+    if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? 1 : -1;
+    return a.id === b.id ? 0 : a.id < b.id ? 1 : -1;
+}
+
+export function keepFeedback(cache: Cache, items: Feedback[]): void {
+    const { feedback, deletedIds } = cache.getState();
+    const current = items.filter(
+        ({ id, version }) => !deletedIds.has(id) && version >= (feedback.get(id)?.version ?? 0)
+    );
+    if (current.length === 0) return;
+    const next = new Map(feedback);
+    for (const item of current) next.set(item.id, item);
+    cache.setState({ feedback: next });
+}
+
+export function dropFeedback(cache: Cache, ids: string[]): void {
+    if (ids.length === 0) return;
+    const state = cache.getState();
+    const feedback = new Map(state.feedback);
+    const threads = new Map(state.threads);
+    for (const id of ids) {
+        feedback.delete(id);
+        threads.delete(id);
+    }
+    cache.setState({ feedback, threads, deletedIds: new Set([...state.deletedIds, ...ids]) });
+}
+
+/** Joins a run of messages to a thread. Returns false, and keeps nothing, when that would leave a gap. */
+export function keepMessages(cache: Cache, feedbackId: string, run: CachedMessage[]): boolean {
+    const { threads, deletedIds } = cache.getState();
+    const [first, last] = [run[0], run.at(-1)];
+    if (!first || !last || deletedIds.has(feedbackId)) return true;
+    const held = threads.get(feedbackId) ?? [];
+    const touches = first.seq <= (held.at(-1)?.seq ?? Infinity) + 1 && last.seq >= (held[0]?.seq ?? 0) - 1;
+    if (!touches) return false;
+    const before = held.filter(({ seq }) => seq < first.seq);
+    const after = held.filter(({ seq }) => seq > last.seq);
+    cache.setState({ threads: new Map(threads).set(feedbackId, [...before, ...run, ...after]) });
+    return true;
+}

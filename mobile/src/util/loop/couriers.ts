@@ -1,0 +1,59 @@
+import { ApiError } from '../api/ApiError';
+import { type Cache, keepFeedback } from './cache';
+
+import type { Call } from '../api/client';
+import type { Connection } from './connection';
+import type { Delivery } from './outbox';
+import type { MessageParcel, Queued, RatingParcel } from './outboxItems';
+import type { Threads } from './threads';
+import type { Reward } from '@quietword/contract';
+
+export interface PhotoFiles {
+    /** The multipart body for a photo, or null when the file is gone. */
+    formOf(uri: string): Promise<FormData | null>;
+    discard(uri: string): void;
+}
+
+interface CourierOptions {
+    call: Call;
+    request: Connection['request'];
+    cache: Cache;
+    threads: Threads;
+    photos: PhotoFiles;
+    onReward: (clientId: string, reward: Reward) => void;
+}
+
+/** How each kind of parcel reaches the server. */
+export function createCourier(options: CourierOptions): (item: Queued, delivery: Delivery) => Promise<void> {
+    const { call, request, cache, threads, photos, onReward } = options;
+
+    async function upload(uri: string): Promise<string | undefined> {
+        const form = await photos.formOf(uri);
+        try {
+            return form ? (await call('uploadPhoto', { form })).id : undefined;
+        } catch (error) {
+            // A photo that the server refuses must not cost the words.
+            if (error instanceof ApiError && !error.isPassing) return undefined;
+            throw error;
+        }
+    }
+
+    async function deliverRating(item: Queued<RatingParcel>, { ageMs, save }: Delivery): Promise<void> {
+        let { rating } = item;
+        if (item.photoUri !== null && !rating.photoId) {
+            rating = { ...rating, photoId: await upload(item.photoUri) };
+            await save({ ...item, rating });
+        }
+        const body = { ...rating, clientId: item.clientId, ageMs: ageMs() };
+        const { feedback, reward } = await call('submitFeedback', { body });
+        if (reward) onReward(item.clientId, reward);
+        keepFeedback(cache, [feedback]);
+    }
+
+    async function deliverMessage({ clientId, message, resolves }: Queued<MessageParcel>): Promise<void> {
+        await threads.receive(await request('message:send', { ...message, clientId }));
+        if (resolves) keepFeedback(cache, [await call('resolveFeedback', { params: { id: message.feedbackId } })]);
+    }
+
+    return (item, delivery) => (item.kind === 'rating' ? deliverRating(item, delivery) : deliverMessage(item));
+}

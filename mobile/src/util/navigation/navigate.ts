@@ -1,0 +1,46 @@
+import {
+    CommonActions,
+    createNavigationContainerRef,
+    type ParamListBase,
+    StackActions
+} from '@react-navigation/native';
+
+import { useSession } from '../account/session';
+import { type ScreenName, type ScreenParams, tabs, tabsOfRole } from './screenMap';
+
+type Destination = {
+    [Name in ScreenName]: undefined extends ScreenParams[Name]
+        ? [name: Name, params?: ScreenParams[Name]]
+        : [name: Name, params: ScreenParams[Name]];
+}[ScreenName];
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+/** Opens a screen in the tab that holds it, or returns to it when it is already in that tab's stack. */
+export function goTo(...[screen, params]: Destination): void {
+    const role = useSession.getState().user?.role;
+    const tab = role && tabsOfRole[role].find((name) => tabs[name].screens.some((held) => held === screen));
+    navigationRef.dispatch(
+        tab
+            ? CommonActions.navigate(
+                  'Tabs',
+                  { screen: tab, params: { screen, params, initial: false, pop: true } },
+                  { pop: true }
+              )
+            : CommonActions.navigate(screen, params, { pop: true })
+    );
+}
+
+/** Takes the place of the current screen, in the same stack. */
+export function replaceWith(...[screen, params]: Destination): void {
+    navigationRef.dispatch(StackActions.replace(screen, params));
+}
+
+/** Closes the current stack's screens, down to its root. */
+export function leaveStack(): void {
+    navigationRef.dispatch(StackActions.popToTop());
+}
+
+export function goBack(): void {
+    if (navigationRef.canGoBack()) navigationRef.goBack();
+}

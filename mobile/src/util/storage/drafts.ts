@@ -1,0 +1,22 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Shelf } from './shelf';
+
+export interface Drafts {
+    store: StoreApi<Record<string, unknown>>;
+    /** `undefined` removes the draft. */
+    save(key: string, draft: unknown): Promise<void>;
+}
+
+/** What the user has typed but not sent, kept across restarts. */
+export async function openDrafts(shelf: Shelf<unknown>): Promise<Drafts> {
+    const stored = Object.fromEntries(await shelf.all());
+    const store = createStore<Record<string, unknown>>(() => stored);
+    return {
+        store,
+        save(key, draft) {
+            store.setState({ [key]: draft });
+            return draft === undefined ? shelf.remove(key) : shelf.put(key, draft);
+        }
+    };
+}

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface Preferences {
+    /** Null follows the device. */
+    language: string | null;
+    alwaysTranslate: boolean;
+}
+
+/** Choices that belong to this device, whoever is signed in. */
+export const usePreferences = create<Preferences>()(
+    persist((): Preferences => ({ language: null, alwaysTranslate: false }), {
+        name: 'quietword.preferences',
+        storage: createJSONStorage(() => AsyncStorage),
+        skipHydration: true
+    })
+);
