@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from 'react';
+
+import { View } from 'react-native';
+
+import { type Feedback, shorten } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@hooks/useFormats';
+import { useNow } from '@hooks/useNow';
+import { usePhrase } from '@hooks/usePhrase';
+
+import CountBadge from '@components/CountBadge';
+import Line from '@components/Line';
+import Logo from '@components/Logo';
+import Row from '@components/Row';
+import Stars from '@components/Stars';
+import StateTag from '@components/StateTag';
+import Tag from '@components/Tag';
+import Text from '@components/Text';
+import UserText from '@components/UserText';
+
+import { goTo } from '@util/navigation/navigate';
+
+interface FeedbackRowProps {
+    feedback: Feedback;
+    forOwner: boolean;
+    selected?: boolean;
+}
+
+const PREVIEW_CHARACTERS = 90;
+
+export default memo(function FeedbackRow({ feedback, forOwner, selected }: FeedbackRowProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const phrase = usePhrase();
+    const { lastMessage, unreadCount, waitingSince } = feedback;
+    const title = forOwner ? feedback.consumerName : feedback.placeName;
+    const opinion = [...feedback.phraseKeys.map((key) => phrase(key)), feedback.text].filter(Boolean).join(' · ');
+    const preview = shorten(
+        lastMessage ? phrase(lastMessage.phraseKey, lastMessage.text) : opinion,
+        PREVIEW_CHARACTERS
+    );
+
+    return (
+        <Row
+            title={title}
+            selected={selected}
+            onPress={() => goTo('Thread', { feedbackId: feedback.id })}
+            leading={<Logo name={title} url={forOwner ? null : feedback.placeLogoUrl} />}
+            trailing={
+                <>
+                    {unreadCount > 0 && (
+                        <View role='img' aria-label={t('inbox.unread', { total: unreadCount })}>
+                            <CountBadge count={unreadCount} />
+                        </View>
+                    )}
+                    <Text variant='caption' tone='muted'>
+                        {formats.moment(feedback.createdAt)}
+                    </Text>
+                </>
+            }
+        >
+            <Line>
+                <Stars score={feedback.score} />
+                <Text variant='label'>{t(`common.opinionTypes.${feedback.opinionType}`)}</Text>
+                {forOwner && (
+                    <UserText variant='caption' tone='muted' inRow>
+                        {feedback.placeName}
+                    </UserText>
+                )}
+            </Line>
+            {preview !== '' && <UserText inRow>{preview}</UserText>}
+            <Line>
+                <StateTag state={feedback.state} />
+                {forOwner && waitingSince !== null && <Waiting since={waitingSince} />}
+            </Line>
+        </Row>
+    );
+});
+
+function Waiting({ since }: { since: string }): ReactElement {
+    const { t } = useTranslation();
+    const duration = useFormats().duration(useNow() - Date.parse(since));
+
+    return <Tag icon='time-outline' tone='waiting' label={t('inbox.waiting', { duration })} />;
+}

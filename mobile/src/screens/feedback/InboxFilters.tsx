@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+
+import { type FeedbackFilter, feedbackStates, opinionTypes, scores } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useReadPages } from '@hooks/useRead';
+
+import Button from '@components/Button';
+import Chip from '@components/Chip';
+import ChipGroup from '@components/ChipGroup';
+import Choice, { type Option } from '@components/Choice';
+import Sheet from '@components/Sheet';
+
+interface InboxFiltersProps {
+    filter: FeedbackFilter;
+    onChange: (filter: FeedbackFilter) => void;
+}
+
+interface Facet {
+    field: 'placeId' | 'score' | 'opinionType' | 'state';
+    label: string;
+    options: Option<string | number | undefined>[];
+}
+
+export default function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {
+    const { t } = useTranslation();
+    const [isOpen, setOpen] = useState(false);
+    const places = useReadPages('listMyPlaces', { query: {} });
+    const facets: Facet[] = [
+        {
+            field: 'placeId',
+            label: t('inbox.place'),
+            options: places.items.map(({ id, name }) => ({ value: id, label: name }))
+        },
+        {
+            field: 'score',
+            label: t('inbox.score'),
+            options: scores.map((value) => ({ value, label: t('common.stars', { count: value }) }))
+        },
+        {
+            field: 'opinionType',
+            label: t('inbox.opinionType'),
+            options: opinionTypes.map((value) => ({ value, label: t(`common.opinionTypes.${value}`) }))
+        },
+        {
+            field: 'state',
+            label: t('inbox.state'),
+            options: feedbackStates.map((value) => ({ value, label: t(`common.feedbackStates.${value}`) }))
+        }
+    ];
+
+    function open(): void {
+        places.loadMore();
+        setOpen(true);
+    }
+
+    return (
+        <>
+            <ChipGroup label={t('inbox.filters')} scrolls>
+                <Chip icon='options-outline' label={t('inbox.filters')} onPress={open} />
+                <Chip
+                    role='checkbox'
+                    icon='time-outline'
+                    label={t('inbox.needsReply')}
+                    selected={filter.needsReply === true}
+                    onPress={() => onChange({ ...filter, needsReply: filter.needsReply ? undefined : true })}
+                />
+                {facets.map(({ field, options }) => {
+                    const chosen = options.find(({ value }) => value === filter[field]);
+                    const clear = (): void => onChange({ ...filter, [field]: undefined });
+                    return chosen && <Chip key={field} role='checkbox' selected label={chosen.label} onPress={clear} />;
+                })}
+            </ChipGroup>
+            {isOpen && (
+                <Sheet title={t('inbox.filters')} onClose={() => setOpen(false)}>
+                    {facets.map(({ field, label, options }) => (
+                        <Choice
+                            key={field}
+                            label={label}
+                            options={[{ value: undefined, label: t('common.all') }, ...options]}
+                            value={filter[field]}
+                            onChange={(value) => onChange({ ...filter, [field]: value })}
+                        />
+                    ))}
+                    <Button label={t('inbox.show')} onPress={() => setOpen(false)} />
+                </Sheet>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import { useFeedbackList } from '@hooks/useFeedbackList';
+
+import Button from '@components/Button';
+import EmptyState from '@components/EmptyState';
+import PagedList from '@components/PagedList';
+import Screen from '@components/Screen';
+
+import { palette, space } from '@util/theme';
+
+import FeedbackRow from './FeedbackRow';
+import InboxFigures from './InboxFigures';
+import InboxFilters from './InboxFilters';
+
+import type { FeedbackFilter } from '@quietword/contract';
+
+interface InboxListProps {
+    openId?: string;
+}
+
+export default function InboxList({ openId }: InboxListProps): ReactElement {
+    const { t } = useTranslation();
+    const [filter, setFilter] = useState<FeedbackFilter>({});
+    const source = useFeedbackList(filter);
+    const isFiltered = Object.values(filter).some((value) => value !== undefined);
+
+    return (
+        <Screen title={t('common.tabs.inbox')} isRoot>
+            <PagedList
+                source={source}
+                renderItem={(item) => <FeedbackRow feedback={item} forOwner selected={item.id === openId} />}
+                header={
+                    <View style={styles.head}>
+                        <InboxFigures placeId={filter.placeId} />
+                        <InboxFilters filter={filter} onChange={setFilter} />
+                    </View>
+                }
+                empty={
+                    isFiltered ? (
+                        <EmptyState icon='options-outline' title={t('inbox.noMatch')}>
+                            <Button kind='outlined' label={t('inbox.clearFilters')} onPress={() => setFilter({})} />
+                        </EmptyState>
+                    ) : (
+                        <EmptyState
+                            icon='chatbubbles-outline'
+                            title={t('inbox.emptyTitle')}
+                            text={t('inbox.emptyText')}
+                        />
+                    )
+                }
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    head: { gap: space.xs, paddingBottom: space.xs, backgroundColor: palette.white }
+});

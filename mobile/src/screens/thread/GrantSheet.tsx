@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@hooks/useAction';
+import { useFormats } from '@hooks/useFormats';
+import { useReadPages } from '@hooks/useRead';
+
+import Button from '@components/Button';
+import EmptyState from '@components/EmptyState';
+import ErrorText from '@components/ErrorText';
+import Icon from '@components/Icon';
+import Pending from '@components/Pending';
+import Row from '@components/Row';
+import Sheet from '@components/Sheet';
+import Text from '@components/Text';
+
+import { call } from '@util/account/session';
+import { goTo } from '@util/navigation/navigate';
+
+import type { Feedback } from '@quietword/contract';
+
+interface GrantSheetProps {
+    feedback: Feedback;
+    onClose: () => void;
+}
+
+export default function GrantSheet({ feedback: { id, placeId }, onClose }: GrantSheetProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    // One id for the whole sheet, so that a retry after a lost reply gives no second reward.
+    const [clientId] = useState(() => randomUUID());
+    const offers = useReadPages('listOffers', { params: { id: placeId }, query: {} });
+    const available = offers.items.filter(({ active, stock }) => active && stock !== 0);
+    const grant = useAction(
+        (offerId: string) => call('grantReward', { params: { id }, body: { offerId, clientId } }).then(onClose),
+        { refreshes: ['listOffers'] }
+    );
+
+    function addOffer(): void {
+        onClose();
+        goTo('EditOffer', { placeId, offerId: 'new' });
+    }
+
+    return (
+        <Sheet title={t('thread.grant')} onClose={onClose}>
+            {available.map((offer) => (
+                <Row
+                    key={offer.id}
+                    title={offer.title}
+                    leading={<Icon name='gift-outline' tone='accent' />}
+                    trailing={<Text tone='muted'>{formats.worth(offer)}</Text>}
+                    onPress={() => grant.run(offer.id)}
+                />
+            ))}
+            {available.length === 0 &&
+                (offers.isLoading || offers.error ? (
+                    <Pending error={offers.error} onRetry={offers.refresh} />
+                ) : (
+                    <EmptyState icon='gift-outline' title={t('thread.noOffers')}>
+                        <Button label={t('thread.addOffer')} onPress={addOffer} />
+                    </EmptyState>
+                ))}
+            <ErrorText>{grant.errorText}</ErrorText>
+        </Sheet>
+    );
+}

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Answer, type Feedback, isPhraseKey, NO_LANGUAGE } from '@quietword/contract';
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@hooks/useFormats';
+import { usePhoto } from '@hooks/usePhoto';
+import { usePhrase } from '@hooks/usePhrase';
+
+import Line from '@components/Line';
+import Stars from '@components/Stars';
+import Tag from '@components/Tag';
+import Text from '@components/Text';
+import TranslatableText from '@components/TranslatableText';
+import UserText from '@components/UserText';
+
+import { palette, radii, sizes, space } from '@util/theme';
+
+import type { ReactElement } from 'react';
+
+interface RatingCardProps {
+    feedback: Feedback;
+}
+
+/** What a thread opens with: the rating, its answers and its photo. */
+export default function RatingCard({ feedback }: RatingCardProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const phrase = usePhrase();
+    const photo = usePhoto(feedback.photoUrl);
+
+    return (
+        <View style={styles.card}>
+            <Line>
+                <Stars score={feedback.score} size={sizes.icon} />
+                <Text variant='name'>{t(`common.opinionTypes.${feedback.opinionType}`)}</Text>
+            </Line>
+            {feedback.phraseKeys.filter(isPhraseKey).map((key) => (
+                <UserText key={key} variant='name' tone='deepAccent' inRow>
+                    {phrase(key)}
+                </UserText>
+            ))}
+            {feedback.text.trim() !== '' && <TranslatableText text={feedback.text} language={feedback.language} />}
+            {photo && (
+                <Image
+                    source={photo}
+                    alt={t('common.photo')}
+                    contentFit='contain'
+                    cachePolicy='memory'
+                    style={styles.photo}
+                />
+            )}
+            {feedback.asked.map((question) => (
+                <View key={question.id}>
+                    <TranslatableText
+                        variant='caption'
+                        text={question.text}
+                        language={question.language}
+                        phraseKey={question.phraseKey}
+                    />
+                    <GivenAnswer answer={feedback.answers[question.id] ?? ''} language={question.answerLanguage} />
+                </View>
+            ))}
+            <Line>
+                {feedback.recommend ? (
+                    <Tag icon='thumbs-up-outline' tone='resolved' label={t('thread.recommends')} />
+                ) : (
+                    <Tag icon='thumbs-down-outline' tone='deepAccent' label={t('thread.doesNotRecommend')} />
+                )}
+                <Tag icon='time-outline' label={formats.moment(feedback.ratedAt)} />
+                <Tag icon='lock-closed-outline' label={t('thread.private')} />
+            </Line>
+        </View>
+    );
+}
+
+function GivenAnswer({ answer, language }: { answer: Answer; language: string | null }): ReactElement {
+    const { t } = useTranslation();
+    if (typeof answer === 'number') return <Stars score={answer} />;
+    if (typeof answer === 'boolean') return <Text variant='name'>{t(answer ? 'common.yes' : 'common.no')}</Text>;
+
+    return <TranslatableText text={answer} language={language ?? NO_LANGUAGE} />;
+}
+
+const styles = StyleSheet.create({
+    card: {
+        gap: space.s,
+        margin: space.m,
+        padding: space.m,
+        borderRadius: radii.card,
+        borderWidth: 1,
+        borderColor: palette.line
+    },
+    photo: { height: 260, borderRadius: radii.button, backgroundColor: palette.wash }
+});

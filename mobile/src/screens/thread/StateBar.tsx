@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@providers/AccountProvider';
+import { useAction } from '@hooks/useAction';
+
+import Button from '@components/Button';
+import ConfirmSheet from '@components/ConfirmSheet';
+import IconButton from '@components/IconButton';
+import Line from '@components/Line';
+import StateTag from '@components/StateTag';
+import UserText from '@components/UserText';
+
+import { call } from '@util/account/session';
+import { dropFeedback } from '@util/loop/cache';
+import { goTo } from '@util/navigation/navigate';
+import { palette, sizes, space } from '@util/theme';
+
+import { useThreadAction } from './useThreadAction';
+
+import type { Feedback } from '@quietword/contract';
+
+interface StateBarProps {
+    feedback: Feedback;
+}
+
+/** The thread's state, and what the user can do about it. */
+export default function StateBar({ feedback }: StateBarProps): ReactElement {
+    const { t } = useTranslation();
+    const { loop, user } = useAccount();
+    const { id, state } = feedback;
+    const isAuthor = user.role === 'consumer';
+    const [isDeleting, setDeleting] = useState(false);
+    const change = useThreadAction(id);
+    const remove = useAction(async () => {
+        await call('deleteFeedback', { params: { id } });
+        setDeleting(false);
+        goTo('MyFeedback');
+        dropFeedback(loop.cache, [id]);
+    });
+
+    return (
+        <Line style={styles.bar}>
+            <Line style={styles.state}>
+                <StateTag state={state} />
+                {!isAuthor && (
+                    <UserText variant='caption' tone='muted' inRow>
+                        {feedback.placeName}
+                    </UserText>
+                )}
+            </Line>
+            {isAuthor && state === 'new' && (
+                <>
+                    <IconButton
+                        icon='create-outline'
+                        label={t('common.edit')}
+                        onPress={() => goTo('EditFeedback', { feedbackId: id })}
+                    />
+                    <IconButton icon='trash-outline' label={t('common.delete')} onPress={() => setDeleting(true)} />
+                </>
+            )}
+            {isAuthor && state !== 'resolved' && (
+                <Button
+                    kind='plain'
+                    label={t('thread.resolve')}
+                    isBusy={change.isBusy}
+                    onPress={() => change.run('resolveFeedback')}
+                />
+            )}
+            {user.role !== 'operator' && state === 'resolved' && (
+                <Button
+                    kind='plain'
+                    label={t('thread.reopen')}
+                    isBusy={change.isBusy}
+                    onPress={() => change.run('reopenFeedback')}
+                />
+            )}
+            {isDeleting && (
+                <ConfirmSheet
+                    title={t('thread.deleteTitle')}
+                    text={t('thread.deleteText')}
+                    confirmLabel={t('common.delete')}
+                    action={remove}
+                    onClose={() => setDeleting(false)}
+                />
+            )}
+        </Line>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        minHeight: sizes.target,
+        columnGap: 0,
+        paddingStart: space.m,
+        paddingEnd: space.xs,
+        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderColor: palette.line
+    },
+    state: { flexGrow: 1, flexShrink: 1 }
+});

@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+
+import { useAccount } from '@providers/AccountProvider';
+import { usePhrase } from '@hooks/usePhrase';
+
+import { errorText } from '@util/language/errorTexts';
+import { useReaderLanguage } from '@util/language/readerLanguage';
+import { showToast } from '@util/toast';
+
+import type { PhraseKey } from '@quietword/contract';
+
+/** Puts a message in the outbox. Resolves to false, after saying why, when the device couldn't store it. */
+export function useSend(feedbackId: string): (words: { text: string } | { phraseKey: PhraseKey }) => Promise<boolean> {
+    const { loop } = useAccount();
+    const phrase = usePhrase();
+    const languageHint = useReaderLanguage(({ language }) => language);
+
+    return async (words) => {
+        const phraseKey = 'phraseKey' in words ? words.phraseKey : undefined;
+        const text = 'text' in words ? words.text : phrase(phraseKey);
+        try {
+            await loop.outbox.add({
+                kind: 'message',
+                clientId: randomUUID(),
+                message: { feedbackId, text, phraseKey, languageHint },
+                resolves: phraseKey === 'settled.yes'
+            });
+            return true;
+        } catch (error) {
+            showToast(errorText(error));
+            return false;
+        }
+    };
+}
