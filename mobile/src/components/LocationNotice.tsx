@@ -1,0 +1,59 @@
+import { limits } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@hooks/useFormats';
+import { useLocation } from '@providers/LocationProvider';
+
+import { sensor } from '@util/location/sensor';
+
+import Button from './Button';
+import Line from './Line';
+import Notice from './Notice';
+
+import type { Obstacle } from '@util/location/presence';
+import type { ReactElement } from 'react';
+
+interface LocationNoticeProps {
+    obstacle: Obstacle;
+    /** In place of asking for the position again. */
+    onRetry?: () => void;
+}
+
+const NEEDS_SETTINGS: Obstacle['kind'][] = ['refused', 'services_off', 'approximate'];
+const CAN_RETRY: Obstacle['kind'][] = [...NEEDS_SETTINGS, 'no_fix', 'poor_accuracy', 'mocked'];
+
+/** Why the position isn't good enough, and the next step. */
+export default function LocationNotice({ obstacle, onRetry }: LocationNoticeProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const { request } = useLocation();
+    const { kind } = obstacle;
+    const retry = onRetry ?? request;
+
+    function words(): string {
+        if (obstacle.kind === 'poor_accuracy') return t('common.errors.poor_accuracy');
+        if (obstacle.kind !== 'too_far') return t(`location.${obstacle.kind}`);
+        return t('location.too_far', {
+            distance: formats.distance(Math.ceil(obstacle.metres)),
+            limit: formats.distance(limits.onSiteMetres)
+        });
+    }
+
+    return (
+        <Notice
+            icon={kind === 'upcoming' || kind === 'ended' ? 'calendar-outline' : 'navigate-outline'}
+            kind={kind === 'not_asked' || kind === 'locating' ? 'plain' : 'waiting'}
+            text={words()}
+        >
+            {kind === 'not_asked' && <Button kind='outlined' label={t('location.use')} onPress={retry} />}
+            {CAN_RETRY.includes(kind) && (
+                <Line>
+                    {NEEDS_SETTINGS.includes(kind) && sensor.openSettings && (
+                        <Button kind='outlined' label={t('location.openSettings')} onPress={sensor.openSettings} />
+                    )}
+                    <Button kind='outlined' label={t('common.retry')} onPress={retry} />
+                </Line>
+            )}
+        </Notice>
+    );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import Text from '@components/Text';
+
+import { palette, radii, sizes } from '@util/theme';
+
+import type { ReactElement } from 'react';
+
+interface DotProps {
+    kind: keyof typeof kinds;
+    /** For a cluster. */
+    count?: string;
+}
+
+export default function Dot({ kind, count }: DotProps): ReactElement {
+    return (
+        <View style={styles.box}>
+            <View style={[styles.dot, kinds[kind]]}>
+                {count !== undefined && (
+                    <Text variant='label' tone='white' allowFontScaling={false}>
+                        {count}
+                    </Text>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const glow = (color: string, spread: number): { backgroundColor: string; boxShadow: string } => ({
+    backgroundColor: color,
+    boxShadow: `0 0 8px ${spread}px ${color}55`
+});
+
+const kinds = StyleSheet.create({
+    place: { width: 18, height: 18, ...glow(palette.accent, 4) },
+    selected: { width: 26, height: 26, ...glow(palette.deepAccent, 5) },
+    cluster: { width: 30, height: 30, ...glow(palette.accent, 3) },
+    user: { width: 14, height: 14, ...glow(palette.text, 3) }
+});
+
+const styles = StyleSheet.create({
+    box: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center' },
+    dot: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        borderWidth: 2,
+        borderColor: palette.white
+    }
+});
