@@ -18,6 +18,8 @@ interface ReadyRepliesProps {
     said: (string | null | undefined)[];
 }
 
+const OWNER_PHRASES: PhraseKey[] = [...phraseGroup('reply'), 'settled.ask'];
+
 function suggestions({ feedback, forOwner, said }: ReadyRepliesProps): PhraseKey[] {
     const isOpen = feedback.state !== 'resolved';
     const latest = said.filter((key) => key?.startsWith('settled.')).at(-1);
@@ -60,10 +62,7 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
             {showsAll && (
                 <Sheet title={t('thread.readyReplies')} onClose={() => setShowsAll(false)}>
                     <ChipGroup label={t('thread.readyReplies')}>
-                        {(props.forOwner
-                            ? [...phraseGroup('reply'), 'settled.ask' as const]
-                            : phraseGroup('guest')
-                        ).map(chipFor)}
+                        {(props.forOwner ? OWNER_PHRASES : phraseGroup('guest')).map(chipFor)}
                     </ChipGroup>
                 </Sheet>
             )}
