@@ -3,3 +3,8 @@ declare module '*.ttf' {
     const address: string;
     export default address;
 }
+
+declare module '*.png' {
+    const source: number;
+    export default source;
+}

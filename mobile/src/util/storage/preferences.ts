@@ -6,11 +6,12 @@ interface Preferences {
     /** Null follows the device. */
     language: string | null;
     alwaysTranslate: boolean;
+    declinedAlerts: boolean;
 }
 
 /** Choices that belong to this device, whoever is signed in. */
 export const usePreferences = create<Preferences>()(
-    persist((): Preferences => ({ language: null, alwaysTranslate: false }), {
+    persist((): Preferences => ({ language: null, alwaysTranslate: false, declinedAlerts: false }), {
         name: 'quietword.preferences',
         storage: createJSONStorage(() => AsyncStorage),
         skipHydration: true

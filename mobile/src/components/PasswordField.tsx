@@ -1,0 +1,52 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { limits } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+import { sizes, space } from '@util/theme';
+import IconButton from './IconButton';
+import TextField from './TextField';
+
+interface PasswordFieldProps {
+    label: string;
+    value: string;
+    onChangeText: (value: string) => void;
+    onSubmit: () => void;
+    error?: string;
+    /** Tells password managers to suggest one. */
+    isNew?: boolean;
+    ref?: Ref<TextInput>;
+}
+
+export default function PasswordField({ onSubmit, isNew, ...field }: PasswordFieldProps): ReactElement {
+    const { t } = useTranslation();
+    const [isShown, setShown] = useState(false);
+
+    return (
+        <View>
+            <TextField
+                {...field}
+                hint={isNew ? t('account.passwordHint', { limit: limits.shortestPassword }) : undefined}
+                secureTextEntry={!isShown}
+                autoComplete={isNew ? 'new-password' : 'current-password'}
+                autoCapitalize='none'
+                autoCorrect={false}
+                enterKeyHint='go'
+                onSubmitEditing={() => onSubmit()}
+                style={styles.input}
+            />
+            <View style={styles.toggle}>
+                <IconButton
+                    icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+                    tone='muted'
+                    label={t(isShown ? 'account.hidePassword' : 'account.showPassword')}
+                    onPress={() => setShown(!isShown)}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    input: { marginEnd: sizes.target },
+    toggle: { position: 'absolute', top: space.l, end: 0 }
+});

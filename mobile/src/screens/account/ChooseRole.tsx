@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@hooks/useAction';
+import Button from '@components/Button';
+import ErrorText from '@components/ErrorText';
+import NameField from '@components/NameField';
+import { call, keepUser } from '@util/account/session';
+import { signOut } from '@util/account/signOut';
+import RolePicker, { type ChosenRole } from './RolePicker';
+import Welcome from './Welcome';
+
+export default function ChooseRole(): ReactElement {
+    const { t } = useTranslation();
+    const [role, setRole] = useState<ChosenRole>('consumer');
+    // The server's stand-in name is part of the e-mail address, which a manager must not see.
+    const [displayName, setDisplayName] = useState('');
+    const choose = useAction(async () => keepUser(await call('changeMe', { body: { role, displayName } })), {
+        fields: ['displayName']
+    });
+    const leave = useAction(signOut, { toastsErrors: true });
+
+    return (
+        <Welcome title={t('account.welcome')} intro={t('account.roleQuestion')}>
+            <RolePicker value={role} onChange={setRole} />
+            <NameField
+                value={displayName}
+                onChangeText={setDisplayName}
+                error={choose.fieldError('displayName')}
+                enterKeyHint='go'
+                onSubmitEditing={() => choose.run()}
+            />
+            <ErrorText>{choose.errorText}</ErrorText>
+            <Button label={t('account.continue')} onPress={choose.run} isBusy={choose.isBusy} />
+            <Button kind='plain' label={t('settings.signOut')} onPress={leave.run} isBusy={leave.isBusy} />
+        </Welcome>
+    );
+}

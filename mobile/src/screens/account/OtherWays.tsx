@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import Button from '@components/Button';
+import { goTo } from '@util/navigation/navigate';
+import type { ReactElement } from 'react';
+
+interface OtherWaysProps {
+    next: string | undefined;
+}
+
+export default function OtherWays({ next }: OtherWaysProps): ReactElement {
+    const { t } = useTranslation();
+
+    return (
+        <View>
+            <Button kind='plain' label={t('account.useLink')} onPress={() => goTo('RequestLink', { next })} />
+            <Button
+                kind='plain'
+                label={t('settings.privacy')}
+                icon='lock-closed-outline'
+                onPress={() => goTo('Privacy')}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@hooks/useAction';
+import Button from '@components/Button';
+import ErrorText from '@components/ErrorText';
+import Notice from '@components/Notice';
+import PasswordField from '@components/PasswordField';
+import { call, startSession, useSession } from '@util/account/session';
+import { goTo } from '@util/navigation/navigate';
+import EmailField from './EmailField';
+import OtherWays from './OtherWays';
+import SampleAccounts from './SampleAccounts';
+import Welcome from './Welcome';
+import type { ScreenProps } from '@util/navigation/screenMap';
+import type { TextInput } from 'react-native';
+
+export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
+    const { t } = useTranslation();
+    const next = route.params?.next;
+    const hasExpired = useSession(({ endedBy }) => endedBy === 'expired');
+    const [email, setEmail] = useState('');
+    const [password, setPassword] = useState('');
+    const passwordInput = useRef<TextInput>(null);
+    const signIn = useAction(
+        async (body: { email: string; password: string }) => startSession(await call('signIn', { body }), next),
+        { fields: ['email', 'password'] }
+    );
+    const submit = (): void => signIn.run({ email, password });
+
+    return (
+        <Welcome>
+            {hasExpired && <Notice kind='waiting' icon='time-outline' text={t('account.expired')} />}
+            <SampleAccounts onChoose={signIn.run} />
+            <EmailField
+                value={email}
+                onChangeText={setEmail}
+                error={signIn.fieldError('email')}
+                onSubmitEditing={() => passwordInput.current?.focus()}
+            />
+            <PasswordField
+                ref={passwordInput}
+                label={t('account.password')}
+                value={password}
+                onChangeText={setPassword}
+                error={signIn.fieldError('password')}
+                onSubmit={submit}
+            />
+            <ErrorText>{signIn.errorText}</ErrorText>
+            <Button label={t('account.signIn')} onPress={submit} isBusy={signIn.isBusy} />
+            <Button kind='outlined' label={t('account.signUp')} onPress={() => goTo('SignUp', { next })} />
+            <OtherWays next={next} />
+        </Welcome>
+    );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@hooks/useAction';
+import Button from '@components/Button';
+import ErrorText from '@components/ErrorText';
+import NameField from '@components/NameField';
+import PasswordField from '@components/PasswordField';
+import { call, startSession } from '@util/account/session';
+import { placeIdIn } from '@util/account/tableCard';
+import { failedWith } from '@util/api/ApiError';
+import { useReaderLanguage } from '@util/language/readerLanguage';
+import { goTo } from '@util/navigation/navigate';
+import EmailField from './EmailField';
+import OtherWays from './OtherWays';
+import RolePicker, { type ChosenRole } from './RolePicker';
+import Welcome from './Welcome';
+import type { ScreenProps } from '@util/navigation/screenMap';
+import type { TextInput } from 'react-native';
+
+export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
+    const { t } = useTranslation();
+    const next = route.params?.next;
+    const language = useReaderLanguage((reader) => reader.language);
+    const [role, setRole] = useState<ChosenRole>('consumer');
+    const [displayName, setDisplayName] = useState('');
+    const [email, setEmail] = useState('');
+    const [password, setPassword] = useState('');
+    const emailInput = useRef<TextInput>(null);
+    const passwordInput = useRef<TextInput>(null);
+    const signUp = useAction(
+        async () =>
+            startSession(await call('signUp', { body: { role, displayName, email, password, language } }), next),
+        { fields: ['displayName', 'email', 'password'] }
+    );
+    const isTaken = failedWith(signUp.error, 'email_taken');
+
+    return (
+        <Welcome intro={placeIdIn(next) && t('account.fromCard')}>
+            <RolePicker value={role} onChange={setRole} />
+            <NameField
+                value={displayName}
+                onChangeText={setDisplayName}
+                error={signUp.fieldError('displayName')}
+                enterKeyHint='next'
+                onSubmitEditing={() => emailInput.current?.focus()}
+            />
+            <EmailField
+                ref={emailInput}
+                value={email}
+                onChangeText={setEmail}
+                error={isTaken ? t('common.errors.email_taken') : signUp.fieldError('email')}
+                onSubmitEditing={() => passwordInput.current?.focus()}
+            />
+            <PasswordField
+                isNew
+                ref={passwordInput}
+                label={t('account.password')}
+                value={password}
+                onChangeText={setPassword}
+                error={signUp.fieldError('password')}
+                onSubmit={signUp.run}
+            />
+            {!isTaken && <ErrorText>{signUp.errorText}</ErrorText>}
+            <Button label={t('account.signUp')} onPress={signUp.run} isBusy={signUp.isBusy} />
+            <Button kind='outlined' label={t('account.haveAccount')} onPress={() => goTo('SignIn', { next })} />
+            <OtherWays next={next} />
+        </Welcome>
+    );
+}

@@ -1,0 +1,51 @@
+import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Text from '@components/Text';
+import mark from '@assets/mark.png';
+import { space } from '@util/theme';
+import type { ReactElement, ReactNode } from 'react';
+
+interface WelcomeProps {
+    /** The product's name, unless given. */
+    title?: string;
+    /** The line that says what Quietword is, unless given. */
+    intro?: string;
+    children: ReactNode;
+}
+
+/** The frame of the screens that lead into the app: the mark above one narrow column. */
+export default function Welcome({ title, intro, children }: WelcomeProps): ReactElement {
+    const { t } = useTranslation();
+    const { top, bottom } = useSafeAreaInsets();
+
+    return (
+        <KeyboardAvoidingView behavior='padding' style={[styles.screen, { paddingTop: top }]}>
+            <ScrollView
+                keyboardShouldPersistTaps='handled'
+                contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}
+            >
+                <View style={styles.column}>
+                    <View style={styles.head}>
+                        <Image source={mark} alt='' aria-hidden style={styles.mark} />
+                        <Text role='heading' variant='display' tone='accent' centered>
+                            {title ?? t('common.appName')}
+                        </Text>
+                        <Text tone='muted' centered>
+                            {intro ?? t('account.tagline')}
+                        </Text>
+                    </View>
+                    {children}
+                </View>
+            </ScrollView>
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: { flexGrow: 1, justifyContent: 'center', padding: space.l },
+    column: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: space.m },
+    head: { alignItems: 'center', gap: space.xs, paddingBottom: space.s },
+    mark: { width: 56, height: 56, marginBottom: space.xs }
+});

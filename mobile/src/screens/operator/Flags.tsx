@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '@hooks/useFormats';
+import { useReadPages } from '@hooks/useRead';
+import Button from '@components/Button';
+import EmptyState from '@components/EmptyState';
+import Line from '@components/Line';
+import Logo from '@components/Logo';
+import PagedList from '@components/PagedList';
+import Row from '@components/Row';
+import Screen from '@components/Screen';
+import Tag from '@components/Tag';
+import UserText from '@components/UserText';
+import { call } from '@util/account/session';
+import { goTo } from '@util/navigation/navigate';
+import SuspendSheet, { type Suspect } from './SuspendSheet';
+import { useVerdict } from './useVerdict';
+import type { Flag } from '@quietword/contract';
+
+export default function Flags(): ReactElement {
+    const { t } = useTranslation();
+    const [suspect, setSuspect] = useState<Suspect | null>(null);
+    const flags = useReadPages('listFlags', { query: {} });
+
+    return (
+        <Screen isRoot title={t('common.tabs.flags')}>
+            <PagedList
+                source={flags}
+                renderItem={(flag) => <FlagRow key={flag.id} flag={flag} onSuspend={setSuspect} />}
+                empty={<EmptyState icon='flag-outline' title={t('operator.noFlags')} />}
+            />
+            {suspect && <SuspendSheet suspect={suspect} onClose={() => setSuspect(null)} />}
+        </Screen>
+    );
+}
+
+interface FlagRowProps {
+    flag: Flag;
+    onSuspend: (suspect: Suspect) => void;
+}
+
+function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const { id, feedbackId, placeId, placeName, accusedId, accusedName, reporterName } = flag;
+    const dismiss = useVerdict(() => call('dismissFlag', { params: { id } }));
+
+    return (
+        <Row title={placeName} leading={<Logo name={placeName} />}>
+            <Tag icon='flag' tone='waiting' label={t(`operator.flagKinds.${flag.kind}`)} />
+            <UserText inRow>{flag.reason}</UserText>
+            <Line>
+                <Tag icon='time-outline' label={formats.moment(flag.createdAt)} />
+                {reporterName !== null && (
+                    <Tag icon='person-outline' label={t('operator.reportedBy', { name: reporterName })} />
+                )}
+            </Line>
+            <Line>
+                <Button kind='outlined' label={t('operator.dismiss')} onPress={dismiss.run} isBusy={dismiss.isBusy} />
+                {feedbackId !== null && (
+                    <Button
+                        kind='plain'
+                        label={t('operator.openThread')}
+                        onPress={() => goTo('Thread', { feedbackId })}
+                    />
+                )}
+                <Button
+                    kind='plain'
+                    label={t('operator.suspendPlace')}
+                    onPress={() => onSuspend({ kind: 'place', id: placeId, name: placeName })}
+                />
+                <Button
+                    kind='plain'
+                    label={t('operator.suspendNamed', { name: accusedName })}
+                    onPress={() => onSuspend({ kind: 'user', id: accusedId, name: accusedName })}
+                />
+            </Line>
+        </Row>
+    );
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { placeStatuses, type QueuedPlace } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '@hooks/useFormats';
+import { useReadPages } from '@hooks/useRead';
+import Button from '@components/Button';
+import Choice from '@components/Choice';
+import EmptyState from '@components/EmptyState';
+import Line from '@components/Line';
+import Logo from '@components/Logo';
+import PagedList from '@components/PagedList';
+import Row from '@components/Row';
+import Screen from '@components/Screen';
+import Tag from '@components/Tag';
+import UserText from '@components/UserText';
+import { call } from '@util/account/session';
+import QueueSearch from './QueueSearch';
+import SuspendSheet, { type Suspect } from './SuspendSheet';
+import { useVerdict } from './useVerdict';
+
+export default function PlaceQueue(): ReactElement {
+    const { t } = useTranslation();
+    const [status, setStatus] = useState<QueuedPlace['status']>('pending');
+    const [search, setSearch] = useState('');
+    const [suspect, setSuspect] = useState<Suspect | null>(null);
+    const places = useReadPages('listQueuedPlaces', { query: { status, q: search || undefined } });
+
+    return (
+        <Screen isRoot title={t('common.tabs.review')}>
+            <QueueSearch label={t('operator.searchPlaces')} onSearch={setSearch} />
+            <Choice
+                scrolls
+                label={t('operator.status')}
+                options={placeStatuses.map((value) => ({ value, label: t(`common.placeStatuses.${value}`) }))}
+                value={status}
+                onChange={setStatus}
+            />
+            <PagedList
+                source={places}
+                renderItem={(place) => <PlaceRow key={place.id} place={place} onSuspend={setSuspect} />}
+                empty={
+                    <EmptyState
+                        icon='storefront-outline'
+                        title={t('operator.noPlaces')}
+                        text={t('operator.noPlacesHint')}
+                    />
+                }
+            />
+            {suspect && <SuspendSheet suspect={suspect} onClose={() => setSuspect(null)} />}
+        </Screen>
+    );
+}
+
+interface PlaceRowProps {
+    place: QueuedPlace;
+    onSuspend: (suspect: Suspect) => void;
+}
+
+function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const { id, name, status, startsAt, endsAt } = place;
+    const approve = useVerdict(() => call('reviewPlace', { params: { id }, body: { status: 'active' } }));
+
+    return (
+        <Row title={name} leading={<Logo name={name} url={place.logoUrl} />}>
+            <UserText inRow>{place.address}</UserText>
+            <UserText variant='caption' tone='muted' inRow selectable>{`${place.lat}, ${place.lng}`}</UserText>
+            <Line>
+                <Tag icon='pricetag-outline' label={t(`common.placeKinds.${place.kind}`)} />
+                {startsAt && endsAt && (
+                    <Tag icon='calendar-outline' label={`${formats.date(startsAt)} – ${formats.date(endsAt)}`} />
+                )}
+                <Tag icon='person-outline' label={place.ownerName} />
+                <Tag icon='mail-outline' label={place.ownerEmail} />
+            </Line>
+            {!!place.statusReason && (
+                <UserText variant='label' tone='deepAccent' inRow>
+                    {place.statusReason}
+                </UserText>
+            )}
+            <Line>
+                {status !== 'active' && (
+                    <Button
+                        kind='outlined'
+                        icon='checkmark'
+                        label={t(status === 'pending' ? 'operator.approve' : 'operator.restore')}
+                        onPress={approve.run}
+                        isBusy={approve.isBusy}
+                    />
+                )}
+                {status !== 'suspended' && (
+                    <Button
+                        kind='plain'
+                        label={t('operator.suspend')}
+                        onPress={() => onSuspend({ kind: 'place', id, name })}
+                    />
+                )}
+            </Line>
+        </Row>
+    );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { textLimits } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@hooks/useAction';
+import ConfirmSheet from '@components/ConfirmSheet';
+import TextField from '@components/TextField';
+import { call } from '@util/account/session';
+import { QUEUES } from './useVerdict';
+
+export interface Suspect {
+    kind: 'place' | 'user';
+    id: string;
+    name: string;
+}
+
+interface SuspendSheetProps {
+    suspect: Suspect;
+    onClose: () => void;
+}
+
+export default function SuspendSheet({ suspect: { kind, id, name }, onClose }: SuspendSheetProps): ReactElement {
+    const { t } = useTranslation();
+    const [reason, setReason] = useState('');
+    const suspend = useAction(
+        async () => {
+            if (kind === 'place') await call('reviewPlace', { params: { id }, body: { status: 'suspended', reason } });
+            else await call('reviewUser', { params: { id }, body: { suspended: true } });
+            onClose();
+        },
+        { refreshes: QUEUES, fields: ['reason'] }
+    );
+
+    return (
+        <ConfirmSheet
+            title={t('operator.suspendNamed', { name })}
+            text={t(`operator.${kind}Effect`)}
+            confirmLabel={t('operator.suspend')}
+            action={suspend}
+            onClose={onClose}
+        >
+            {kind === 'place' && (
+                <TextField
+                    label={t('operator.reason')}
+                    value={reason}
+                    onChangeText={setReason}
+                    error={suspend.fieldError('reason')}
+                    limit={textLimits.reason}
+                    multiline
+                />
+            )}
+        </ConfirmSheet>
+    );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '@hooks/useFormats';
+import { useReadPages } from '@hooks/useRead';
+import Button from '@components/Button';
+import EmptyState from '@components/EmptyState';
+import Line from '@components/Line';
+import Logo from '@components/Logo';
+import PagedList from '@components/PagedList';
+import Row from '@components/Row';
+import Screen from '@components/Screen';
+import Tag from '@components/Tag';
+import { call } from '@util/account/session';
+import QueueSearch from './QueueSearch';
+import SuspendSheet, { type Suspect } from './SuspendSheet';
+import { useVerdict } from './useVerdict';
+import type { QueuedUser } from '@quietword/contract';
+
+export default function Users(): ReactElement {
+    const { t } = useTranslation();
+    const [search, setSearch] = useState('');
+    const [suspect, setSuspect] = useState<Suspect | null>(null);
+    const users = useReadPages('listUsers', { query: { q: search || undefined } }, { keepPrevious: true });
+
+    return (
+        <Screen isRoot title={t('common.tabs.users')}>
+            <QueueSearch label={t('operator.searchUsers')} onSearch={setSearch} />
+            <PagedList
+                source={users}
+                renderItem={(user) => <UserRow key={user.id} user={user} onSuspend={setSuspect} />}
+                empty={<EmptyState icon='people-outline' title={t('operator.noUsers')} />}
+            />
+            {suspect && <SuspendSheet suspect={suspect} onClose={() => setSuspect(null)} />}
+        </Screen>
+    );
+}
+
+interface UserRowProps {
+    user: QueuedUser;
+    onSuspend: (suspect: Suspect) => void;
+}
+
+function UserRow({ user, onSuspend }: UserRowProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const { id, displayName: name, role, suspended } = user;
+    const restore = useVerdict(() => call('reviewUser', { params: { id }, body: { suspended: false } }));
+    const verdict = suspended ? (
+        <Button kind='outlined' label={t('operator.restore')} onPress={restore.run} isBusy={restore.isBusy} />
+    ) : (
+        <Button kind='plain' label={t('operator.suspend')} onPress={() => onSuspend({ kind: 'user', id, name })} />
+    );
+
+    return (
+        <Row title={name} leading={<Logo name={name} />} trailing={role !== 'operator' && verdict}>
+            <Line>
+                <Tag icon='mail-outline' label={user.email} />
+                {role && <Tag icon='person-outline' label={t(`account.roles.${role}`)} />}
+                <Tag icon='calendar-outline' label={formats.date(user.createdAt)} />
+                {suspended && <Tag icon='ban-outline' tone='deepAccent' label={t('common.placeStatuses.suspended')} />}
+            </Line>
+        </Row>
+    );
+}

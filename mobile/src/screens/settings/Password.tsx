@@ -1,0 +1,75 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@providers/AccountProvider';
+import { useAction } from '@hooks/useAction';
+import Button from '@components/Button';
+import ErrorText from '@components/ErrorText';
+import PasswordField from '@components/PasswordField';
+import Screen from '@components/Screen';
+import ScrollBody from '@components/ScrollBody';
+import Text from '@components/Text';
+import { call, keepUser } from '@util/account/session';
+import { placeIdIn } from '@util/account/tableCard';
+import { goTo } from '@util/navigation/navigate';
+import { showToast } from '@util/toast';
+import type { ScreenProps } from '@util/navigation/screenMap';
+import type { TextInput } from 'react-native';
+
+const HOMES = { consumer: 'Nearby', business: 'MyPlaces', operator: 'PlaceQueue' } as const;
+
+/** With `next`, it is the offer that follows a sign-in link. */
+export default function Password({ route }: ScreenProps<'Password'>): ReactElement {
+    const { t } = useTranslation();
+    const { user } = useAccount();
+    const next = route.params?.next;
+    const [current, setCurrent] = useState('');
+    const [password, setPassword] = useState('');
+    const newInput = useRef<TextInput>(null);
+
+    function leave(): void {
+        goTo('Settings');
+        if (!next || !user.role) return;
+        const placeId = placeIdIn(next);
+        if (placeId && user.role === 'consumer') goTo('PlaceDetail', { placeId });
+        else goTo(HOMES[user.role]);
+    }
+
+    const save = useAction(
+        async () => {
+            const currentPassword = user.needsCurrentPassword ? current : undefined;
+            await keepUser(await call('setPassword', { body: { password, currentPassword } }));
+            showToast(t('common.saved'));
+            leave();
+        },
+        { fields: user.needsCurrentPassword ? ['password', 'currentPassword'] : ['password'] }
+    );
+
+    return (
+        <Screen title={t('account.password')} onBack={leave}>
+            <ScrollBody>
+                <Text tone='muted'>{t(next ? 'password.offer' : 'password.note')}</Text>
+                {user.needsCurrentPassword && (
+                    <PasswordField
+                        label={t('password.current')}
+                        value={current}
+                        onChangeText={setCurrent}
+                        error={save.fieldError('currentPassword')}
+                        onSubmit={() => newInput.current?.focus()}
+                    />
+                )}
+                <PasswordField
+                    isNew
+                    ref={newInput}
+                    label={t('password.new')}
+                    value={password}
+                    onChangeText={setPassword}
+                    error={save.fieldError('password')}
+                    onSubmit={save.run}
+                />
+                <ErrorText>{save.errorText}</ErrorText>
+                <Button label={t('common.save')} onPress={save.run} isBusy={save.isBusy} />
+                {next !== undefined && <Button kind='outlined' label={t('account.notNow')} onPress={leave} />}
+            </ScrollBody>
+        </Screen>
+    );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@providers/AccountProvider';
+import { useAction } from '@hooks/useAction';
+import { useDraft } from '@hooks/useDraft';
+import Button from '@components/Button';
+import ErrorText from '@components/ErrorText';
+import NameField from '@components/NameField';
+import Screen from '@components/Screen';
+import ScrollBody from '@components/ScrollBody';
+import Text from '@components/Text';
+import UserText from '@components/UserText';
+import { call, keepUser } from '@util/account/session';
+import { goTo } from '@util/navigation/navigate';
+import { showToast } from '@util/toast';
+import type { ReactElement } from 'react';
+
+export default function Profile(): ReactElement {
+    const { t } = useTranslation();
+    const { user } = useAccount();
+    const [displayName = user.displayName, setDisplayName] = useDraft<string>('displayName');
+    const save = useAction(
+        async () => {
+            await keepUser(await call('changeMe', { body: { displayName } }));
+            setDisplayName(undefined);
+            showToast(t('common.saved'));
+            goTo('Settings');
+        },
+        { fields: ['displayName'] }
+    );
+
+    return (
+        <Screen title={t('settings.profile')}>
+            <ScrollBody>
+                <NameField
+                    value={displayName}
+                    onChangeText={setDisplayName}
+                    error={save.fieldError('displayName')}
+                    enterKeyHint='done'
+                    onSubmitEditing={() => save.run()}
+                />
+                <View>
+                    <Text variant='caption' tone='muted'>
+                        {t('account.email')}
+                    </Text>
+                    <UserText inRow>{user.email}</UserText>
+                </View>
+                <ErrorText>{save.errorText}</ErrorText>
+                <Button label={t('common.save')} onPress={save.run} isBusy={save.isBusy} />
+            </ScrollBody>
+        </Screen>
+    );
+}

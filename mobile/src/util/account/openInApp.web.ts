@@ -1,0 +1,3 @@
+import { isPhoneBrowser } from '../isPhoneBrowser';
+
+export const openInApp = isPhoneBrowser ? (path: string): void => location.assign(`quietword:/${path}`) : null;
