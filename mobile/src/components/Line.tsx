@@ -10,5 +10,12 @@ export default function Line({ style, ...rest }: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, rowGap: space.xs }
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        columnGap: space.s,
+        rowGap: space.xs
+    }
 });

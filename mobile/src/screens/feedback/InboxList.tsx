@@ -59,5 +59,5 @@ export default function InboxList({ openId }: InboxListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    head: { gap: space.xs, paddingBottom: space.xs, backgroundColor: palette.white }
+    head: { gap: space.xs, paddingVertical: space.xs, backgroundColor: palette.white }
 });
