@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedbackList } from '@hooks/useFeedbackList';
 
+import AlertsOffer from '@components/AlertsOffer';
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
 import PagedList from '@components/PagedList';
@@ -31,6 +32,7 @@ export default function InboxList({ openId }: InboxListProps): ReactElement {
 
     return (
         <Screen title={t('common.tabs.inbox')} isRoot>
+            <AlertsOffer />
             <PagedList
                 source={source}
                 renderItem={(item) => <FeedbackRow feedback={item} forOwner selected={item.id === openId} />}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 
+import AlertsOffer from '@components/AlertsOffer';
 import EmptyState from '@components/EmptyState';
 import Pending from '@components/Pending';
 import Screen from '@components/Screen';
@@ -44,6 +45,7 @@ export default function Thread({ route }: ScreenProps<'Thread'>): ReactElement {
             actions={user.role !== 'operator' && <ThreadMenu feedback={feedback} forOwner={user.role === 'business'} />}
         >
             <StateBar feedback={feedback} />
+            {user.role === 'consumer' && <AlertsOffer />}
             <Conversation feedback={feedback} />
         </Screen>
     );
