@@ -1,8 +1,8 @@
 import { limits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { useFormats } from '@hooks/useFormats';
 import { useLocation } from '@providers/LocationProvider';
+import { useFormats } from '@hooks/useFormats';
 
 import { sensor } from '@util/location/sensor';
 

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
+
 import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTranslation } from 'react-i18next';

@@ -37,3 +37,8 @@ export async function recoverPhoto(): Promise<Picked> {
     const pending = await Picker.getPendingResultAsync();
     return pending && 'assets' in pending ? prepare(pending) : 'cancelled';
 }
+
+/** For a photo whose own file is about to be discarded. */
+export async function copyPhoto(uri: string): Promise<string> {
+    return keepPhoto(await ImageManipulator.manipulate(uri).renderAsync(), QUALITY);
+}

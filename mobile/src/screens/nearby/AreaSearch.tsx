@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { useRead } from '@hooks/useRead';
+
+import Button from '@components/Button';
+import ErrorText from '@components/ErrorText';
+import Icon from '@components/Icon';
+import Row from '@components/Row';
+import SearchPill from '@components/SearchPill';
+import Spinner from '@components/Spinner';
+import Text from '@components/Text';
+
+import { errorText } from '@util/language/errorTexts';
+
+import type { GeocodeMatch } from '@quietword/contract';
+
+interface AreaSearchProps {
+    area: GeocodeMatch | undefined;
+    onChange: (area: GeocodeMatch | undefined) => void;
+}
+
+/** A city or postal code, in place of a position. */
+export default function AreaSearch({ area, onChange }: AreaSearchProps): ReactElement {
+    const { t } = useTranslation();
+    const [q, setQ] = useState('');
+    const matches = useRead('geocode', { query: { q } }, { enabled: q !== '' });
+
+    function choose(match: GeocodeMatch | undefined): void {
+        setQ('');
+        onChange(match);
+    }
+
+    if (area) {
+        const label = t('nearby.around', { name: area.label });
+        return <Button kind='plain' icon='create-outline' label={label} onPress={() => choose(undefined)} />;
+    }
+
+    return (
+        <>
+            <SearchPill label={t('nearby.area')} onSearch={setQ} />
+            {matches.isLoading && <Spinner />}
+            <ErrorText>{matches.error && errorText(matches.error)}</ErrorText>
+            {matches.data?.items.length === 0 && <Text tone='muted'>{t('nearby.noArea')}</Text>}
+            {matches.data?.items.map((match) => (
+                <Row
+                    key={`${match.label} ${match.lat} ${match.lng}`}
+                    title={match.label}
+                    leading={<Icon name='location-outline' tone='muted' />}
+                    onPress={() => choose(match)}
+                />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,152 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { type GeocodeMatch, limits, type PlaceKind, placeKinds } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useLocation } from '@providers/LocationProvider';
+import { useDraft } from '@hooks/useDraft';
+import { useFormats } from '@hooks/useFormats';
+import { useIsWide } from '@hooks/useIsWide';
+
+import Choice from '@components/Choice';
+import { deferred } from '@components/deferred';
+import EmptyState from '@components/EmptyState';
+import PlaceMap from '@components/map/PlaceMap';
+import PagedList from '@components/PagedList';
+import Screen from '@components/Screen';
+import ScrollBody from '@components/ScrollBody';
+import SearchPill from '@components/SearchPill';
+
+import { mapRadius } from '@util/places/nearby';
+import { palette, sizes, space } from '@util/theme';
+
+import AreaSearch from './AreaSearch';
+import DemoSpots from './DemoSpots';
+import OnSite from './OnSite';
+import PlaceRow from './PlaceRow';
+import { useAnchor, useNearbyPlaces } from './useNearbyPlaces';
+
+const PreviewCard = deferred(() => import('./PreviewCard'));
+
+export default function Nearby(): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const isWide = useIsWide();
+    const { fix } = useLocation({ watches: true });
+    const [area, setArea] = useDraft<GeocodeMatch>('area');
+    const [q, setQ] = useState('');
+    const [kind, setKind] = useState<PlaceKind>();
+    const [selectedId, setSelectedId] = useState<string | null>(null);
+
+    const origin = fix ?? area ?? null;
+    const anchor = useAnchor(origin);
+    const all = useNearbyPlaces(anchor, {});
+    const listed = useNearbyPlaces(anchor, { kind, q: q || undefined });
+    const selected = listed.items.find(({ id }) => id === selectedId);
+
+    const lead = (
+        <>
+            <DemoSpots />
+            <OnSite places={all.items} />
+            {!fix && <AreaSearch area={area} onChange={setArea} />}
+        </>
+    );
+
+    if (!anchor) {
+        return (
+            <Screen isRoot title={t('common.tabs.nearby')}>
+                <ScrollBody>{lead}</ScrollBody>
+            </Screen>
+        );
+    }
+
+    const map = (
+        <View style={isWide ? styles.fill : styles.strip}>
+            <PlaceMap
+                centre={anchor}
+                radiusMetres={mapRadius(listed.items, anchor)}
+                user={fix}
+                pins={listed.items}
+                selectedId={selectedId}
+                onSelect={setSelectedId}
+            />
+        </View>
+    );
+
+    const header = (
+        <View style={styles.header}>
+            <View style={styles.lead}>
+                {lead}
+                <SearchPill label={t('nearby.search')} onSearch={setQ} />
+            </View>
+            <Choice
+                scrolls
+                label={t('nearby.kind')}
+                options={[
+                    { value: undefined, label: t('common.all') },
+                    ...placeKinds.map((value) => ({ value, label: t(`common.placeKinds.${value}`) }))
+                ]}
+                value={kind}
+                onChange={setKind}
+            />
+            {!isWide && map}
+        </View>
+    );
+
+    const empty =
+        q || kind ? (
+            <EmptyState icon='search-outline' title={t('nearby.noMatch')} text={t('nearby.noMatchText')} />
+        ) : (
+            <EmptyState
+                icon='map-outline'
+                title={t('nearby.emptyTitle', { distance: formats.distance(limits.searchRadiusMetres) })}
+                text={t('nearby.emptyText')}
+            />
+        );
+
+    return (
+        <Screen isRoot title={t('common.tabs.nearby')}>
+            <View style={styles.panes}>
+                <View style={isWide ? styles.listPane : styles.fill}>
+                    <PagedList
+                        source={listed}
+                        header={header}
+                        empty={empty}
+                        renderItem={(place) => <PlaceRow place={place} from={origin} />}
+                    />
+                </View>
+                {isWide && map}
+                {selected && (
+                    <View style={[styles.preview, isWide && styles.overMap]}>
+                        <PreviewCard
+                            key={selected.id}
+                            place={selected}
+                            from={origin}
+                            onClose={() => setSelectedId(null)}
+                        />
+                    </View>
+                )}
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+    fill: { flex: 1 },
+    listPane: { width: sizes.listPane, borderEndWidth: 1, borderColor: palette.line },
+    header: { gap: space.s, backgroundColor: palette.white },
+    lead: { gap: space.s, paddingHorizontal: space.m },
+    strip: { height: 230 },
+    preview: {
+        position: 'absolute',
+        start: sizes.cardInset,
+        end: sizes.cardInset,
+        bottom: sizes.cardInset,
+        alignItems: 'center',
+        pointerEvents: 'box-none'
+    },
+    overMap: { start: sizes.listPane + sizes.cardInset }
+});

@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import { useLocation } from '@providers/LocationProvider';
+import { useFormats } from '@hooks/useFormats';
+import { useRead } from '@hooks/useRead';
+
+import Button from '@components/Button';
+import FlagSheet from '@components/FlagSheet';
+import Logo from '@components/Logo';
+import Notice from '@components/Notice';
+import Pending from '@components/Pending';
+import Screen from '@components/Screen';
+import ScrollBody from '@components/ScrollBody';
+import Text from '@components/Text';
+import UserText from '@components/UserText';
+
+import { failedWith } from '@util/api/ApiError';
+import { space } from '@util/theme';
+
+import PlaceFacts from './PlaceFacts';
+import RateNow from './RateNow';
+
+import type { ScreenProps } from '@util/navigation/screenMap';
+
+interface FactProps {
+    label: string;
+    value: string | null;
+}
+
+const EVENT_TIME = {
+    weekday: 'short',
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short'
+} as const;
+
+export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): ReactElement {
+    const { placeId: id } = route.params;
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const { fix } = useLocation();
+    const { data: place, error, refetch } = useRead('getPlace', { params: { id } });
+    const [isFlagging, setFlagging] = useState(false);
+
+    if (!place || failedWith(error, 'not_found')) {
+        return (
+            <Screen title={t('placeDetail.title')}>
+                <Pending error={error} onRetry={refetch} />
+            </Screen>
+        );
+    }
+
+    const { offer, ratingCount, timeZone } = place;
+    const eventTime = (at: string | null): string | null =>
+        place.kind === 'event' && at ? formats.time(at, { ...EVENT_TIME, timeZone }) : null;
+
+    return (
+        <Screen title={place.name}>
+            <ScrollBody>
+                <View style={styles.summary}>
+                    <Logo name={place.name} url={place.logoUrl} size={64} />
+                    <View style={styles.facts}>
+                        <PlaceFacts place={place} from={fix} />
+                        <Text variant='caption' tone='muted'>
+                            {ratingCount === null
+                                ? t('placeDetail.fewRatings')
+                                : t('placeDetail.ratings', { count: ratingCount })}
+                        </Text>
+                    </View>
+                </View>
+                <RateNow place={place} />
+                {offer && (
+                    <Notice kind='good' icon='gift-outline' text={t('placeDetail.offer')}>
+                        <View>
+                            <UserText variant='heading'>{offer.title}</UserText>
+                            <Text>{formats.worth(offer)}</Text>
+                            {offer.description !== '' && <UserText>{offer.description}</UserText>}
+                        </View>
+                    </Notice>
+                )}
+                <Fact label={t('placeDetail.address')} value={place.address} />
+                <Fact label={t('placeDetail.hours')} value={place.openingHours} />
+                <Fact label={t('placeDetail.starts')} value={eventTime(place.startsAt)} />
+                <Fact label={t('placeDetail.ends')} value={eventTime(place.endsAt)} />
+                <Button
+                    kind='plain'
+                    icon='flag-outline'
+                    label={t('placeDetail.report')}
+                    onPress={() => setFlagging(true)}
+                />
+            </ScrollBody>
+            {isFlagging && (
+                <FlagSheet
+                    title={t('placeDetail.report')}
+                    route='flagPlace'
+                    id={id}
+                    onClose={() => setFlagging(false)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+function Fact({ label, value }: FactProps): ReactElement | null {
+    if (!value) return null;
+    return (
+        <View>
+            <Text variant='caption' tone='muted'>
+                {label}
+            </Text>
+            <UserText inRow selectable>
+                {value}
+            </UserText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+    facts: { flex: 1, gap: space.xs }
+});

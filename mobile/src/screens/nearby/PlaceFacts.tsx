@@ -1,0 +1,41 @@
+import { type Coordinates, distanceMetres, type Place, type PlaceKind } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@hooks/useFormats';
+
+import Line from '@components/Line';
+import Tag from '@components/Tag';
+
+import type { IconName } from '@components/Icon';
+import type { ReactElement } from 'react';
+
+interface PlaceFactsProps {
+    place: Place;
+    from: Coordinates | null;
+}
+
+const KIND_ICONS: Record<PlaceKind, IconName> = {
+    business: 'storefront-outline',
+    public_service: 'business-outline',
+    event: 'calendar-outline',
+    product: 'pricetag-outline'
+};
+
+export default function PlaceFacts({ place, from }: PlaceFactsProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+
+    return (
+        <Line>
+            <Tag icon={KIND_ICONS[place.kind]} label={t(`common.placeKinds.${place.kind}`)} />
+            {from && <Tag icon='navigate-outline' label={formats.distance(distanceMetres(from, place))} />}
+            {place.avgScore !== null && (
+                <Tag
+                    icon='star'
+                    tone='text'
+                    label={t('placeDetail.average', { score: formats.score(place.avgScore) })}
+                />
+            )}
+        </Line>
+    );
+}

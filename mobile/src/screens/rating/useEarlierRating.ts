@@ -1,0 +1,22 @@
+import { useStore } from 'zustand';
+
+import { useAccount } from '@providers/AccountProvider';
+import { useNow } from '@hooks/useNow';
+
+import { goTo } from '@util/navigation/navigate';
+import { recentFeedback } from '@util/rating/draft';
+
+/** The way to this place's rating of the last 24 hours, sent or still waiting. Null when there is none. */
+export function useEarlierRating(placeId: string): (() => void) | null {
+    const { loop } = useAccount();
+    const now = useNow();
+    const feedbackId = useStore(loop.cache, ({ feedback }) => recentFeedback(feedback.values(), placeId, now)?.id);
+    const clientId = useStore(
+        loop.outbox.store,
+        ({ items }) =>
+            items.find((item) => item.kind === 'rating' && !item.failure && item.rating.placeId === placeId)?.clientId
+    );
+
+    if (feedbackId) return () => goTo('Thread', { feedbackId });
+    return clientId ? () => goTo('Thanks', { clientId }) : null;
+}

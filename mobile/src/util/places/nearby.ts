@@ -1,0 +1,39 @@
+import {
+    type Coordinates,
+    distanceMetres,
+    durations,
+    eventPhase,
+    limits,
+    type Place,
+    type PlaceKind,
+    searchForm
+} from '@quietword/contract';
+
+const PLACES_IN_VIEW = 8;
+
+export interface PlaceFilter {
+    kind?: PlaceKind;
+    q?: string;
+}
+
+export function nearestFirst(places: Place[], from: Coordinates): Place[] {
+    return [...places].sort((a, b) => distanceMetres(from, a) - distanceMetres(from, b));
+}
+
+/** The server's search, over the places saved on this device. */
+export function searchSaved(places: Place[], from: Coordinates, { kind, q = '' }: PlaceFilter, now: number): Place[] {
+    const wanted = searchForm(q);
+    return places.filter(
+        (place) =>
+            distanceMetres(from, place) <= limits.searchRadiusMetres &&
+            eventPhase(place, now - durations.endedEventListedMs) !== 'ended' &&
+            (kind === undefined || place.kind === kind) &&
+            searchForm(`${place.name} ${place.address}`).includes(wanted)
+    );
+}
+
+/** Wide enough for the nearest few of a list that comes nearest first. */
+export function mapRadius(places: Place[], centre: Coordinates): number {
+    const farthest = places.slice(0, PLACES_IN_VIEW).at(-1);
+    return farthest ? Math.max(limits.onSiteMetres, distanceMetres(centre, farthest)) : limits.searchRadiusMetres;
+}
