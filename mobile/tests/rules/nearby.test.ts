@@ -1,0 +1,59 @@
+import { distanceMetres } from '@quietword/contract';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { cluster, coordinatesAt, offsetOf } from '@util/map/projection';
+import { searchSaved } from '@util/places/nearby';
+
+const NOW = Date.parse('2027-03-01T12:00:00Z');
+const here = { lat: 40.4168, lng: -3.7038 };
+const place = (name, more = {}) => ({
+    ...here,
+    name,
+    address: '',
+    kind: 'business',
+    startsAt: null,
+    endsAt: null,
+    ...more
+});
+const offset = fc.record({ x: fc.integer({ min: -5000, max: 5000 }), y: fc.integer({ min: -5000, max: 5000 }) });
+
+test('saved places are searched by distance, kind, text and event dates', () => {
+    const places = [
+        place('Café Río'),
+        place('東京寿司店'),
+        place('Far café', { lat: 41 }),
+        place('Last night', { kind: 'event', endsAt: '2027-02-28T13:00:00Z' }),
+        place('Long over', { kind: 'event', endsAt: '2027-02-28T11:00:00Z' })
+    ];
+    const names = (filter) => searchSaved(places, here, filter, NOW).map(({ name }) => name);
+    expect(names({ q: 'CAFE' })).toEqual(['Café Río']);
+    expect(names({ q: '寿司' })).toEqual(['東京寿司店']);
+    expect(names({ kind: 'event' })).toEqual(['Last night']);
+});
+
+test('a point on the plot is a true distance away, also across the date line', () => {
+    const centres = fc.constantFrom(here, { lat: -16.8, lng: 179.9995 }, { lat: 69.6, lng: 18.9 });
+    fc.assert(
+        fc.property(centres, offset, (centre, point) => {
+            const spot = coordinatesAt(point, centre);
+            expect(Math.abs(spot.lng)).toBeLessThanOrEqual(180);
+            expect(offsetOf(spot, centre).x).toBeCloseTo(point.x);
+            expect(Math.abs(distanceMetres(spot, centre) - Math.hypot(point.x, point.y))).toBeLessThan(10);
+        }),
+        { seed: 1 }
+    );
+});
+
+test('clusters hold every pin and never overlap', () => {
+    fc.assert(
+        fc.property(fc.array(offset), (points) => {
+            const clusters = cluster(points, (point) => point, 2000);
+            expect(clusters.flatMap(({ items }) => items)).toHaveLength(points.length);
+            for (const a of clusters) {
+                expect(clusters.filter((b) => Math.abs(a.x - b.x) < 2000 && Math.abs(a.y - b.y) < 2000)).toEqual([a]);
+            }
+        }),
+        { seed: 1 }
+    );
+});

@@ -1,0 +1,73 @@
+import { distanceMetres, durations, positionRefusal } from '@quietword/contract';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { onSiteFix, presenceAt, withFix } from '@util/location/presence';
+import { METRES_PER_DEGREE } from '@util/map/projection';
+import { presenceWithDraft } from '@util/rating/draft';
+
+const NOW = Date.parse('2027-03-01T12:00:00Z');
+const MINUTE = 60_000;
+const cafe = { lat: 40.4168, lng: -3.7038, kind: 'business', startsAt: null, endsAt: null } as const;
+
+const fix = (metres, accuracy, minutesAgo = 0, mocked = false) => ({
+    lat: cafe.lat + metres / METRES_PER_DEGREE,
+    lng: cafe.lng,
+    accuracy,
+    takenAt: NOW - minutesAgo * MINUTE,
+    mocked
+});
+const presence = (fixes, place = cafe) => presenceAt(place, { status: 'found', fixes }, { device: NOW, server: NOW });
+
+describe('presence', () => {
+    test.each([
+        ['a good fix in range', [fix(199, 100)], 'here'],
+        ['a good fix out of range', [fix(201, 5)], 'too_far'],
+        ['a vague fix', [fix(0, 101)], 'poor_accuracy'],
+        ['a vague fix that is surely elsewhere', [fix(3000, 500)], 'too_far'],
+        ['an unknown accuracy', [fix(0, 0)], 'poor_accuracy'],
+        ['a mocked fix', [fix(0, 5, 0, true)], 'mocked'],
+        ['an old fix', [fix(0, 5, 11)], 'no_fix'],
+        ['walking indoors', [fix(10, 5, 9), fix(400, 900)], 'here'],
+        ['walking away', [fix(10, 5, 2), fix(400, 20)], 'too_far'],
+        ['walking away, then indoors', [fix(10, 5, 2), fix(400, 20, 1), fix(400, 900)], 'poor_accuracy']
+    ])('%s', (_, fixes, kind) => expect(presence(fixes).kind).toBe(kind));
+
+    test("an event's dates come before the position, and no draft gets past them", () => {
+        const event = { ...cafe, kind: 'event', startsAt: '2027-02-01T00:00:00Z', endsAt: '2027-02-02T00:00:00Z' };
+        expect(presenceWithDraft(presence([fix(0, 5)], event), fix(0, 5), NOW).kind).toBe('ended');
+    });
+
+    test("a draft's fix holds for 30 minutes", () => {
+        const indoors = presence([fix(0, 900)]);
+        expect(presenceWithDraft(indoors, fix(0, 5, 30), NOW).kind).toBe('here');
+        expect(presenceWithDraft(indoors, fix(0, 5, 31), NOW).kind).toBe('poor_accuracy');
+    });
+
+    test('a fix is found exactly when a good, fresh one is uncontradicted, whatever was pruned', () => {
+        const reading = fc.tuple(
+            fc.integer({ min: 0, max: 500 }),
+            fc.integer({ min: -1, max: 200 }),
+            fc.integer({ min: 0, max: 15 }),
+            fc.boolean()
+        );
+        fc.assert(
+            fc.property(fc.array(reading), (readings) => {
+                const fixes = readings.map((values) => fix(...values)).sort((a, b) => a.takenAt - b.takenAt);
+                const usable = fixes.filter(
+                    (one, index) =>
+                        !one.mocked &&
+                        positionRefusal(one, cafe) === null &&
+                        NOW - one.takenAt <= durations.freshFixMs &&
+                        fixes
+                            .slice(index + 1)
+                            .every(
+                                (later) => later.accuracy <= 0 || distanceMetres(later, cafe) - later.accuracy <= 200
+                            )
+                );
+                expect(onSiteFix(fixes.reduce(withFix, []), cafe, NOW)).toBe(usable.at(-1) ?? null);
+            }),
+            { seed: 1, numRuns: 500 }
+        );
+    });
+});
