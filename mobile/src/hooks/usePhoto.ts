@@ -1,17 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { call } from '@util/account/session';
+import { dataAddressOf } from '@util/dataAddress';
 
 const KEEP_MS = 10 * 60_000;
-
-function dataAddressOf(blob: Blob): Promise<string> {
-    return new Promise((resolve, reject) => {
-        const reader = new FileReader();
-        reader.onload = () => resolve(String(reader.result));
-        reader.onerror = () => reject(reader.error);
-        reader.readAsDataURL(blob);
-    });
-}
 
 /** A `photoUrl` or `logoUrl` as something an image can show. Photos need the session, which an image can't send. */
 export function usePhoto(url: string | null): string | undefined {

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import Icon from '@components/Icon';
+import Row from '@components/Row';
+import ScrollBody from '@components/ScrollBody';
+
+import { goTo } from '@util/navigation/navigate';
+
+import OwnPlaceRow from './OwnPlaceRow';
+import PlaceScreen from './PlaceScreen';
+
+import type { ScreenProps } from '@util/navigation/screenMap';
+import type { ReactElement } from 'react';
+
+const PARTS = [
+    { screen: 'EditPlace', icon: 'create-outline', title: 'placeForm.editTitle' },
+    { screen: 'Questionnaire', icon: 'list-outline', title: 'questionnaire.title' },
+    { screen: 'Offers', icon: 'gift-outline', title: 'offers.title' },
+    { screen: 'TableCard', icon: 'qr-code-outline', title: 'tableCard.title' }
+] as const;
+
+export default function ManagePlace({ route }: ScreenProps<'ManagePlace'>): ReactElement {
+    const { placeId } = route.params;
+    const { t } = useTranslation();
+
+    return (
+        <PlaceScreen placeId={placeId}>
+            {(place) => (
+                <ScrollBody rows>
+                    <OwnPlaceRow place={place} />
+                    {PARTS.map(({ screen, icon, title }) => (
+                        <Row
+                            key={screen}
+                            title={t(title)}
+                            leading={<Icon name={icon} tone='accent' />}
+                            trailing={<Icon name='chevron-forward' tone='muted' />}
+                            onPress={() => goTo(screen, { placeId })}
+                        />
+                    ))}
+                </ScrollBody>
+            )}
+        </PlaceScreen>
+    );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@hooks/useFormats';
+
+import Icon from '@components/Icon';
+import Line from '@components/Line';
+import Logo from '@components/Logo';
+import Row from '@components/Row';
+import Tag from '@components/Tag';
+import Text from '@components/Text';
+import UserText from '@components/UserText';
+
+import type { Place } from '@quietword/contract';
+import type { ReactElement } from 'react';
+
+interface OwnPlaceRowProps {
+    place: Place;
+    onPress?: () => void;
+}
+
+const STATUSES = {
+    pending: { icon: 'time', tone: 'waiting' },
+    active: { icon: 'checkmark-circle', tone: 'resolved' },
+    suspended: { icon: 'ban', tone: 'deepAccent' }
+} as const;
+
+export default function OwnPlaceRow({ place, onPress }: OwnPlaceRowProps): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const count = place.ratingCount ?? 0;
+
+    return (
+        <Row
+            title={place.name}
+            leading={<Logo name={place.name} url={place.logoUrl} />}
+            trailing={onPress && <Icon name='chevron-forward' tone='muted' />}
+            onPress={onPress}
+        >
+            <UserText inRow variant='caption' tone='muted'>
+                {place.address}
+            </UserText>
+            <Line>
+                <Tag {...STATUSES[place.status]} label={t(`common.placeStatuses.${place.status}`)} />
+                {count > 0 && (
+                    <>
+                        <Tag icon='star' label={formats.score(place.avgScore ?? 0)} />
+                        <Tag icon='chatbubble-outline' label={t('myPlaces.ratings', { count })} />
+                        <Tag
+                            icon='thumbs-up-outline'
+                            label={t('myPlaces.recommend', {
+                                share: formats.percent((place.recommendCount ?? 0) / count)
+                            })}
+                        />
+                    </>
+                )}
+            </Line>
+            {place.status !== 'active' && (
+                <Text variant='caption' tone='muted'>
+                    {t(`myPlaces.${place.status}`)}
+                </Text>
+            )}
+            {place.statusReason ? <UserText inRow>{place.statusReason}</UserText> : null}
+        </Row>
+    );
+}

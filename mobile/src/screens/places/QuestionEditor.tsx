@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+
+import { questionTypes, type Wording } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { usePhrase } from '@hooks/usePhrase';
+
+import Choice from '@components/Choice';
+import IconButton from '@components/IconButton';
+import Line from '@components/Line';
+import Tag from '@components/Tag';
+import Text from '@components/Text';
+import TextField from '@components/TextField';
+import UserText from '@components/UserText';
+
+import { palette, space } from '@util/theme';
+
+import type { ReactElement } from 'react';
+
+/** `key` is the question's id, once it has been saved. */
+export type EditedQuestion = Pick<Wording, 'text' | 'type' | 'phraseKey'> & { key: string };
+
+interface QuestionEditorProps {
+    question: EditedQuestion;
+    index: number;
+    isLast: boolean;
+    error?: string;
+    onChange: (question: EditedQuestion) => void;
+    onMove: (index: number) => void;
+    onRemove: () => void;
+}
+
+export default function QuestionEditor({
+    question,
+    index,
+    isLast,
+    error,
+    onChange,
+    onMove,
+    onRemove
+}: QuestionEditorProps): ReactElement {
+    const { t } = useTranslation();
+    const phrase = usePhrase();
+    const n = index + 1;
+
+    return (
+        <View style={styles.question}>
+            <View style={styles.head}>
+                <Text variant='label' tone='muted' style={styles.number}>
+                    {t('questionnaire.question', { n })}
+                </Text>
+                <IconButton
+                    icon='arrow-up'
+                    tone='text'
+                    label={t('questionnaire.moveUp', { n })}
+                    disabled={index === 0}
+                    onPress={() => onMove(index - 1)}
+                />
+                <IconButton
+                    icon='arrow-down'
+                    tone='text'
+                    label={t('questionnaire.moveDown', { n })}
+                    disabled={isLast}
+                    onPress={() => onMove(index + 1)}
+                />
+                <IconButton icon='trash-outline' label={t('questionnaire.remove', { n })} onPress={onRemove} />
+            </View>
+            {question.phraseKey ? (
+                <>
+                    <UserText inRow>{phrase(question.phraseKey, question.text)}</UserText>
+                    <Line>
+                        <Text variant='label'>{t(`questionnaire.types.${question.type}`)}</Text>
+                        <Tag icon='language-outline' label={t('questionnaire.readyHint')} />
+                    </Line>
+                </>
+            ) : (
+                <>
+                    <TextField
+                        hidesLabel
+                        label={t('questionnaire.question', { n })}
+                        value={question.text}
+                        onChangeText={(text) => onChange({ ...question, text })}
+                        error={error}
+                    />
+                    <Choice
+                        label={t('questionnaire.type')}
+                        options={questionTypes.map((type) => ({
+                            value: type,
+                            label: t(`questionnaire.types.${type}`)
+                        }))}
+                        value={question.type}
+                        onChange={(type) => onChange({ ...question, type })}
+                    />
+                </>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    question: { gap: space.xs, borderTopWidth: 1, borderColor: palette.wash },
+    head: { flexDirection: 'row', alignItems: 'center' },
+    number: { flex: 1 }
+});

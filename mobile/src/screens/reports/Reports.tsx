@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+
+import { reportPeriods } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useEveryPage } from '@hooks/useEveryPage';
+import { useReadPages } from '@hooks/useRead';
+
+import Choice from '@components/Choice';
+import NoPlaces from '@components/NoPlaces';
+import Pending from '@components/Pending';
+import Screen from '@components/Screen';
+
+import PlaceReport from './PlaceReport';
+
+export default function Reports(): ReactElement {
+    const { t } = useTranslation();
+    const places = useEveryPage(useReadPages('listMyPlaces', { query: {} }));
+    const [chosenId, setChosenId] = useState<string>();
+    const [days, setDays] = useState<number>(reportPeriods[0]);
+    const place = places.items.find(({ id }) => id === chosenId) ?? places.items[0];
+
+    return (
+        <Screen isRoot title={t('common.tabs.reports')}>
+            {place ? (
+                <>
+                    <Choice
+                        scrolls
+                        label={t('reports.place')}
+                        options={places.items.map(({ id, name }) => ({ value: id, label: name }))}
+                        value={place.id}
+                        onChange={setChosenId}
+                    />
+                    <Choice<number>
+                        scrolls
+                        label={t('reports.period')}
+                        options={reportPeriods.map((count) => ({
+                            value: count,
+                            label: t('common.units.days', { count })
+                        }))}
+                        value={days}
+                        onChange={setDays}
+                    />
+                    <PlaceReport placeId={place.id} days={days} />
+                </>
+            ) : places.isLoading || places.error ? (
+                <Pending error={places.error} onRetry={places.refresh} />
+            ) : (
+                <NoPlaces />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useEveryPage } from '@hooks/useEveryPage';
+import { useReadPages } from '@hooks/useRead';
+
+import Pending from '@components/Pending';
+import Screen from '@components/Screen';
+
+import { ApiError } from '@util/api/ApiError';
+
+import OfferForm from './OfferForm';
+
+import type { ScreenProps } from '@util/navigation/screenMap';
+import type { ReactElement } from 'react';
+
+export default function EditOffer({ route }: ScreenProps<'EditOffer'>): ReactElement {
+    const { placeId, offerId } = route.params;
+    const { t } = useTranslation();
+    const offers = useEveryPage(useReadPages('listOffers', { params: { id: placeId }, query: {} }));
+    const offer = offers.items.find(({ id }) => id === offerId);
+    const isNew = offerId === 'new';
+    const missing = offers.isLoading || offers.isLoadingMore ? null : new ApiError('not_found');
+
+    return (
+        <Screen title={t(isNew ? 'offers.new' : 'offers.edit')}>
+            {isNew || offer ? (
+                <OfferForm placeId={placeId} offer={offer} />
+            ) : (
+                <Pending error={offers.error ?? missing} onRetry={offers.refresh} />
+            )}
+        </Screen>
+    );
+}

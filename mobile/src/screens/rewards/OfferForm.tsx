@@ -1,0 +1,109 @@
+import { offerKinds, type RewardOffer, type RouteName } from '@quietword/contract';
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@hooks/useAction';
+import { useEdits } from '@hooks/useEdits';
+
+import Button from '@components/Button';
+import Choice from '@components/Choice';
+import Notice from '@components/Notice';
+import SaveActions from '@components/SaveActions';
+import ScrollBody from '@components/ScrollBody';
+import SwitchRow from '@components/SwitchRow';
+import TextField from '@components/TextField';
+
+import { call } from '@util/account/session';
+import { useReaderLanguage } from '@util/language/readerLanguage';
+import { goTo } from '@util/navigation/navigate';
+import { blankOffer, offerBodyOf, offerChangeOf, type OfferFields, offerFieldsOf } from '@util/rewards/offerFields';
+import { showToast } from '@util/toast';
+
+import type { ReactElement } from 'react';
+
+interface OfferFormProps {
+    placeId: string;
+    offer?: RewardOffer;
+}
+
+const refreshes: RouteName[] = ['listOffers', 'getPlace'];
+const TYPED = ['title', 'description', 'value', 'currency', 'expiryDays', 'stock'] as const;
+
+export default function OfferForm({ placeId, offer }: OfferFormProps): ReactElement {
+    const { t } = useTranslation();
+    const locale = useReaderLanguage((reader) => reader.locale);
+    const edits = useEdits<OfferFields>(
+        `offer.${offer?.id ?? placeId}`,
+        offer ? offerFieldsOf(offer, locale) : { ...blankOffer, currency: getLocales()[0]?.currencyCode ?? '' }
+    );
+    const { fields, change } = edits;
+    const save = useAction(
+        async () => {
+            await (offer
+                ? call('changeOffer', { params: { id: offer.id }, body: offerChangeOf(offer, fields, locale) })
+                : call('createOffer', { params: { id: placeId }, body: offerBodyOf(fields, locale) }));
+            showToast(t('common.saved'));
+            goTo('Offers', { placeId });
+            edits.discard();
+        },
+        { refreshes, fields: [...TYPED] }
+    );
+    const toggle = useAction(
+        ({ id, active }: RewardOffer) => call('changeOffer', { params: { id }, body: { active: !active } }),
+        { refreshes, toastsErrors: true }
+    );
+    const typed = (
+        field: (typeof TYPED)[number]
+    ): { value: string; onChangeText(text: string): void; error?: string } => ({
+        value: fields[field],
+        onChangeText: (text) => change({ [field]: text }),
+        error: save.fieldError(field)
+    });
+
+    return (
+        <ScrollBody>
+            {offer && <Notice icon='information-circle-outline' text={t('offers.keepsTerms')} />}
+            <TextField label={t('offers.name')} {...typed('title')} />
+            <Choice
+                label={t('offers.kind')}
+                options={offerKinds.map((kind) => ({ value: kind, label: t(`offers.kinds.${kind}`) }))}
+                value={fields.kind}
+                onChange={(kind) => change({ kind })}
+            />
+            {fields.kind !== 'gift' && (
+                <TextField
+                    label={t(fields.kind === 'percent' ? 'offers.percent' : 'offers.amount')}
+                    inputMode='decimal'
+                    {...typed('value')}
+                />
+            )}
+            {fields.kind === 'fixed' && (
+                <TextField
+                    label={t('offers.currency')}
+                    autoCapitalize='characters'
+                    autoCorrect={false}
+                    {...typed('currency')}
+                />
+            )}
+            <TextField label={t('offers.description')} multiline {...typed('description')} />
+            <TextField label={t('offers.expiryDays')} inputMode='numeric' {...typed('expiryDays')} />
+            <TextField label={t('offers.stock')} hint={t('offers.stockHint')} inputMode='numeric' {...typed('stock')} />
+            <SwitchRow
+                label={t('offers.auto')}
+                hint={t('offers.autoHint')}
+                value={fields.auto}
+                onChange={(auto) => change({ auto })}
+            />
+            <SaveActions save={save} edits={edits} />
+            {offer && (
+                <Button
+                    kind='outlined'
+                    icon={offer.active ? 'pause' : 'play'}
+                    label={t(offer.active ? 'offers.stop' : 'offers.restart')}
+                    onPress={() => toggle.run(offer)}
+                    isBusy={toggle.isBusy}
+                />
+            )}
+        </ScrollBody>
+    );
+}

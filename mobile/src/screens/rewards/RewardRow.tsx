@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Reward, rewardStateAt } from '@quietword/contract';
+
+import { useFormats } from '@hooks/useFormats';
+
+import DeferredQrCode from '@components/DeferredQrCode';
+import Logo from '@components/Logo';
+import Row from '@components/Row';
+import Text from '@components/Text';
+import UserText from '@components/UserText';
+
+import { sizes, space } from '@util/theme';
+
+import RewardStatus from './RewardStatus';
+
+import type { ReactElement } from 'react';
+
+interface RewardRowProps {
+    reward: Reward;
+    now: number;
+    onShow: () => void;
+}
+
+export default function RewardRow({ reward, now, onShow }: RewardRowProps): ReactElement {
+    const formats = useFormats();
+    const isUsable = rewardStateAt(reward, now) === 'issued';
+
+    return (
+        <Row title={reward.placeName} leading={<Logo name={reward.placeName} />} onPress={onShow}>
+            <View style={styles.body}>
+                <View style={styles.words}>
+                    <Text variant='heading' tone={isUsable ? 'accent' : 'muted'}>
+                        {formats.worth(reward)}
+                    </Text>
+                    <UserText inRow>{reward.title}</UserText>
+                    <UserText inRow variant='name' tone={isUsable ? 'text' : 'muted'} style={styles.code}>
+                        {reward.code}
+                    </UserText>
+                </View>
+                {isUsable && <DeferredQrCode value={reward.code} size={sizes.logo * 2} />}
+            </View>
+            <RewardStatus reward={reward} now={now} />
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+    words: { flex: 1 },
+    code: { letterSpacing: 2 }
+});

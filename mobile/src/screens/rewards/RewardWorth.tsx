@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { useFormats } from '@hooks/useFormats';
+
+import Text from '@components/Text';
+import UserText from '@components/UserText';
+
+import type { Reward } from '@quietword/contract';
+import type { ReactElement } from 'react';
+
+interface RewardWorthProps {
+    reward: Reward;
+}
+
+/** What is handed over, as guest and staff both see it at the counter. */
+export default function RewardWorth({ reward }: RewardWorthProps): ReactElement {
+    const formats = useFormats();
+
+    return (
+        <View>
+            <Text variant='display' tone='accent' centered>
+                {formats.worth(reward)}
+            </Text>
+            <UserText variant='button' centered>
+                {reward.title}
+            </UserText>
+            {reward.description !== '' && <UserText centered>{reward.description}</UserText>}
+            <UserText tone='muted' centered>
+                {reward.placeName}
+            </UserText>
+        </View>
+    );
+}

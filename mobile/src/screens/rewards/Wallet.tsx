@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '@hooks/useNow';
+import { useReadPages } from '@hooks/useRead';
+
+import DeferredQrCode from '@components/DeferredQrCode';
+import EmptyState from '@components/EmptyState';
+import PagedList from '@components/PagedList';
+import Screen from '@components/Screen';
+
+import RewardRow from './RewardRow';
+import RewardSheet from './RewardSheet';
+
+export default function Wallet(): ReactElement {
+    const { t } = useTranslation();
+    const rewards = useReadPages('listRewards', { query: {} });
+    const now = useNow();
+    const [shownId, setShownId] = useState<string>();
+    const shown = rewards.items.find(({ id }) => id === shownId);
+
+    return (
+        <Screen isRoot title={t('common.tabs.wallet')}>
+            <PagedList
+                source={rewards}
+                renderItem={(reward) => <RewardRow reward={reward} now={now} onShow={() => setShownId(reward.id)} />}
+                empty={<EmptyState icon='gift-outline' title={t('wallet.emptyTitle')} text={t('wallet.emptyText')} />}
+            />
+            {shown && <RewardSheet reward={shown} now={now} onClose={() => setShownId(undefined)} />}
+        </Screen>
+    );
+}
+
+// The Wallet's code is fetched ahead for use offline, and so must the QR code's be.
+DeferredQrCode.preload().catch(console.warn);

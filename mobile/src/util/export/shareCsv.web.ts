@@ -1,0 +1,5 @@
+import { dataAddressOf } from '../dataAddress';
+
+export async function shareCsv(csv: Blob, fileName: string): Promise<void> {
+    Object.assign(document.createElement('a'), { href: await dataAddressOf(csv), download: fileName }).click();
+}

@@ -1,0 +1,4 @@
+/** Phones have a scanner of their own. */
+export function prepareScanner(): Promise<void> {
+    return Promise.resolve();
+}
