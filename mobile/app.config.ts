@@ -1,11 +1,84 @@
 import type { ExpoConfig } from 'expo/config';
 
+const {
+    API_URL,
+    APP_ID = 'app.quietword',
+    GOOGLE_MAPS_IOS_KEY,
+    GOOGLE_MAPS_ANDROID_KEY,
+    GOOGLE_SERVICES_FILE
+} = process.env;
+
+const ACCENT = '#D42430';
+const LOCALES = 'en es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
+const CAMERA_REASON = 'To take a photo for your feedback or your place, or to scan a reward code.';
+
+const inter = Object.entries({ 400: 'Regular', 500: 'Medium', 700: 'Bold' }).map(([weight, name]) => ({
+    weight: Number(weight),
+    path: require.resolve(`@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`)
+}));
+
 const config: ExpoConfig = {
     name: 'Quietword',
     slug: 'quietword',
     scheme: 'quietword',
-    web: { output: 'single' },
-    extra: { apiUrl: process.env.API_URL }
+    version: '0.1.0',
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'light',
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    android: {
+        package: APP_ID,
+        googleServicesFile: GOOGLE_SERVICES_FILE,
+        adaptiveIcon: {
+            foregroundImage: './assets/adaptive-icon.png',
+            monochromeImage: './assets/adaptive-icon.png',
+            backgroundColor: ACCENT
+        },
+        // The cache holds private conversations.
+        allowBackup: false,
+        blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW']
+    },
+    web: { output: 'single', favicon: './assets/mark.png' },
+    plugins: [
+        ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FFFFFF' }],
+        [
+            'expo-font',
+            {
+                ios: { fonts: inter.map(({ path }) => path) },
+                android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: inter }] }
+            }
+        ],
+        // The app mirrors itself, by the language chosen in it.
+        ['expo-localization', { supportedLocales: LOCALES, supportsRTL: false }],
+        ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+        ['expo-secure-store', { faceIDPermission: false }],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission:
+                    'To find places near you, and to confirm that you are at a place you rate.',
+                locationAlwaysAndWhenInUsePermission: false,
+                locationAlwaysPermission: false,
+                motionUsagePermission: false
+            }
+        ],
+        [
+            'expo-image-picker',
+            {
+                photosPermission: 'To add a photo to your feedback or your place.',
+                cameraPermission: CAMERA_REASON,
+                microphonePermission: false
+            }
+        ],
+        ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+        [
+            'react-native-maps',
+            { iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }
+        ]
+    ],
+    extra: {
+        apiUrl: API_URL || 'http://localhost:3000',
+        hasMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) }
+    }
 };
 
 export default config;

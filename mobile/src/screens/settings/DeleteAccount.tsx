@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 import Button from '@components/Button';
 import ConfirmSheet from '@components/ConfirmSheet';
@@ -12,11 +13,12 @@ import type { RouteReply } from '@quietword/contract';
 
 export default function DeleteAccount(): ReactElement {
     const { t } = useTranslation();
+    const { user } = useAccount();
     const [losses, setLosses] = useState<RouteReply<'previewDeletion'> | null>(null);
     const ask = useAction(async () => setLosses(await call('previewDeletion', {})));
     const erase = useAction(async () => {
         await call('deleteMe', {});
-        await endSession('deleted');
+        await endSession('deleted', user);
     });
 
     return (

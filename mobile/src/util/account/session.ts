@@ -88,9 +88,11 @@ export async function keepUser(user: User): Promise<void> {
     await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
-/** Ends the session on this device. Telling the server is the caller's part. */
-export async function endSession(endedBy: SessionEnd): Promise<void> {
-    const { user } = useSession.getState();
+/**
+ * Ends the session on this device. Telling the server is the caller's part. A caller that did so names the `user`,
+ * because the closed socket may already have ended the session as expired.
+ */
+export async function endSession(endedBy: SessionEnd, user = useSession.getState().user): Promise<void> {
     await enter(null, '/', endedBy);
     if ((await tokenVault.read())?.userId === user?.id) {
         await Promise.all([tokenVault.write(null), AsyncStorage.removeItem(USER_KEY)]);

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '@providers/AccountProvider';
+import { call, keepUser } from '@util/account/session';
+import { refreshPermission, usePermission } from '@util/alerts/permission';
+import { useReaderLanguage } from '@util/language/readerLanguage';
+import { useDeviceAlerts } from './useDeviceAlerts';
+import { useIsForeground } from './useIsForeground';
+
+/** Everything that reaches the user outside the app. It never asks for permission. Mount it once while signed in. */
+export function useAlerts(): void {
+    const { loop, user } = useAccount();
+    const language = useReaderLanguage((reader) => reader.language);
+    const isOnline = useStore(loop.connection.store, ({ status }) => status === 'online');
+    const isForeground = useIsForeground();
+
+    // The user may come back from the system's settings.
+    useEffect(() => void refreshPermission().catch(console.warn), [isForeground]);
+
+    // Pushes and mail come in the language of the device that was used last.
+    useEffect(() => {
+        if (isOnline && isForeground && user.language !== language) {
+            call('changeMe', { body: { language } }).then(keepUser, console.warn);
+        }
+    }, [isOnline, isForeground, user.language, language]);
+
+    useDeviceAlerts(usePermission() === 'granted');
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { device, notifications } from '../support/device';
+import { renderApp } from '../support/renderApp';
+import { callAs, makeUser, PASSWORD, server } from '../support/seed';
+
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+function mailedToken(email: string) {
+    const folder = `${server.dataDir}/mail`;
+    const mail = readdirSync(folder)
+        .map((name) => readFileSync(`${folder}/${name}`, 'utf8'))
+        .find((text) => text.includes(email));
+    return mail!.replace(/=\r?\n/g, '').match(/token=(?:3D)?([\w-]+)/)![1];
+}
+
+test('signing in keeps the tokens in secure storage only, and signing out ends them', async () => {
+    const { user } = await makeUser('business');
+    await renderApp();
+
+    await type('E-mail', ` ${user.email.toUpperCase()}`);
+    await type('Password', 'not the password');
+    await press('Sign in');
+    await screen.findByText("That e-mail and password don't match.");
+    await type('Password', PASSWORD);
+    await press('Sign in');
+    await screen.findByRole('heading', { name: 'My Places' });
+
+    const tokens = JSON.parse(device.keychain.get('quietword.tokens')!);
+    const plain = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    expect(tokens.userId).toBe(user.id);
+    expect(plain).not.toContain(tokens.refreshToken);
+    expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+
+    fireEvent.press(screen.getByLabelText('Settings'));
+    await press(/Sign out/);
+    await screen.findByText('A quiet word with whoever is in charge.');
+    await waitFor(() => expect(device.keychain.size).toBe(0));
+    expect(notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
+    await expect(callAs(tokens, 'getMe')).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('a sign-in link leads a new address through its role and a password', async () => {
+    const email = `${randomUUID()}@example.com`;
+    await callAs(null, 'requestLink', { body: { email } });
+    await renderApp({ path: `/link?token=${mailedToken(email)}` });
+
+    await screen.findByText(/signs out your other devices/);
+    expect(device.keychain.size).toBe(0);
+    await press('Sign in');
+    fireEvent.press(await screen.findByRole('radio', { name: /Business/ }));
+    await type('Your name', 'Sample manager');
+    await press('Continue');
+    await type('New password', PASSWORD);
+    await press('Save');
+    await screen.findByRole('heading', { name: 'My Places' });
+
+    const { user } = await callAs(null, 'signIn', { body: { email, password: PASSWORD } });
+    expect(user).toMatchObject({ role: 'business', displayName: 'Sample manager' });
+});
