@@ -1,11 +1,6 @@
-import account from './en/account.json';
-import common from './en/common.json';
-import guest from './en/guest.json';
-import manager from './en/manager.json';
-import operator from './en/operator.json';
-import thread from './en/thread.json';
+import english from './en.json';
 
-export const english = { common, ...account, ...guest, ...manager, ...operator, ...thread };
+export { english };
 
 declare module 'i18next' {
     interface CustomTypeOptions {
@@ -15,7 +10,22 @@ declare module 'i18next' {
 
 // Spelled out, because Metro splits only on a literal path.
 const loaders = {
-    en: async () => ({ default: english })
+    en: async () => ({ default: english }),
+    es: () => import('./es.json'),
+    pt: () => import('./pt.json'),
+    fr: () => import('./fr.json'),
+    de: () => import('./de.json'),
+    it: () => import('./it.json'),
+    tr: () => import('./tr.json'),
+    ru: () => import('./ru.json'),
+    ar: () => import('./ar.json'),
+    he: () => import('./he.json'),
+    hi: () => import('./hi.json'),
+    id: () => import('./id.json'),
+    ja: () => import('./ja.json'),
+    ko: () => import('./ko.json'),
+    'zh-Hans': () => import('./zh-Hans.json'),
+    'zh-Hant': () => import('./zh-Hant.json')
 } satisfies Record<string, () => Promise<{ default: object }>>;
 type ScreenLanguage = keyof typeof loaders;
 

@@ -1,0 +1,35 @@
+import { describe, expect, test } from 'vitest';
+
+import { english, isScreenLanguage, loadScreenTexts } from '@locales/index';
+
+const TRANSLATED = 'es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
+const PLURAL = /_(zero|one|two|few|many|other)$/;
+
+const flat = (texts, prefix = '') =>
+    Object.entries(texts).flatMap(([key, value]) =>
+        typeof value === 'string' ? [[prefix + key, value]] : flat(value, `${prefix}${key}.`)
+    );
+const placeholders = (text) => (text.match(/{{.*?}}|[{}]/g) ?? []).sort();
+const source = new Map(flat(english));
+
+describe.each(TRANSLATED)('%s', (language) => {
+    test('has every key, in each plural form of the language', async () => {
+        expect(isScreenLanguage(language)).toBe(true);
+        const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
+        const wanted = [...source.keys()].flatMap((key) =>
+            PLURAL.test(key) ? forms.map((form) => key.replace(PLURAL, `_${form}`)) : [key]
+        );
+        const keys = flat(await loadScreenTexts(language)).map(([key]) => key);
+        expect(keys.sort()).toEqual([...new Set(wanted)].sort());
+    });
+
+    test('keeps every placeholder', async () => {
+        for (const [key, text] of flat(await loadScreenTexts(language))) {
+            // A form for one exact number may spell that number out.
+            const needed = (name) => !/_(zero|one|two)$/.test(key) || !name.startsWith('{{count');
+            const original = source.get(key.replace(PLURAL, '_other')) ?? '';
+            expect(placeholders(text).filter(needed), key).toEqual(placeholders(original).filter(needed));
+            expect(text.trim(), key).not.toBe('');
+        }
+    });
+});
