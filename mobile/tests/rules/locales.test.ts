@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { english, isScreenLanguage, loadScreenTexts } from '@locales/index';
 
 const TRANSLATED = 'es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
-const PLURAL = /_(zero|one|two|few|many|other)$/;
+// `too_many` is a reason, not a plural form.
+const PLURAL = /(?<!\.too)_(zero|one|two|few|many|other)$/;
 
 const flat = (texts, prefix = '') =>
     Object.entries(texts).flatMap(([key, value]) =>
