@@ -1,0 +1,72 @@
+import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
+
+import { northOf, seedAt, type Spot } from './seed';
+import { type Server, startServer } from './server';
+
+import type { Session } from '@quietword/contract';
+
+const PHONE = { width: 390, height: 844 };
+const DESKTOP = { width: 1280, height: 800 };
+
+interface WindowOptions {
+    at?: Spot;
+    wide?: boolean;
+}
+
+interface Fixtures {
+    /** Tests share a server, so each one gets a spot that is out of the others' sight. */
+    here: Spot;
+    seed: ReturnType<typeof seedAt>;
+    /** A window with its own storage, signed in unless the session is null. */
+    open: (session: Session | null, options?: WindowOptions) => Promise<Page>;
+}
+
+let spotsTaken = 0;
+
+function storedSession({ user, sessionToken, refreshToken }: Session) {
+    return [
+        { name: 'quietword.user', value: JSON.stringify(user) },
+        { name: 'quietword.tokens', value: JSON.stringify({ userId: user.id, sessionToken, refreshToken }) }
+    ];
+}
+
+export const test = base.extend<Fixtures, { server: Server }>({
+    server: [
+        async ({}, use) => {
+            const server = await startServer();
+            await use(server);
+            await server.stop();
+        },
+        { scope: 'worker', timeout: 120_000 }
+    ],
+    here: ({}, use) => use(northOf({ lat: 38, lng: -3.7 }, 20_000 * spotsTaken++)),
+    seed: ({ server, here }, use) => use(seedAt(server, here)),
+    async open({ browser, server, here }, use) {
+        const contexts: BrowserContext[] = [];
+        const crashes: Error[] = [];
+        await use(async (session, { at = here, wide = false } = {}) => {
+            const context = await browser.newContext({
+                viewport: wide ? DESKTOP : PHONE,
+                locale: session?.user.language ?? 'en',
+                permissions: ['geolocation'],
+                geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
+                storageState: {
+                    cookies: [],
+                    origins: session ? [{ origin: server.url, localStorage: storedSession(session) }] : []
+                }
+            });
+            contexts.push(context);
+            // Map tiles, for one, would leave this machine.
+            await context.route(
+                (url) => url.protocol.startsWith('http') && url.origin !== server.url,
+                (route) => route.abort()
+            );
+            const page = await context.newPage();
+            page.on('pageerror', (error) => crashes.push(error));
+            await page.goto(server.url);
+            return page;
+        });
+        await Promise.all(contexts.map((context) => context.close()));
+        expect(crashes).toEqual([]);
+    }
+});
