@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '../support/renderApp';
+import { callAs, makeThread } from '../support/seed';
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('a manager opens a thread from a link, and answers with a ready reply and their own words', async () => {
+    const { guest, owner, feedback } = await makeThread();
+    const params = { id: feedback.id };
+    await renderApp({ session: owner, path: `/thread/${feedback.id}` });
+
+    await screen.findByText('Seen');
+    await press('Someone is coming to you now.');
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Which table?');
+    await press('Send');
+
+    await screen.findByText('In conversation');
+    await waitFor(async () =>
+        expect((await callAs(guest, 'listMessages', { params, query: {} })).items).toMatchObject([
+            { phraseKey: 'reply.coming' },
+            { text: 'Which table?' }
+        ])
+    );
+    await callAs(guest, 'resolveFeedback', { params });
+    await screen.findByRole('button', { name: 'Reopen' });
+});
+
+test('a guest loses edit and delete when the manager opens it, and may send 1,000 characters but no more', async () => {
+    const { guest, owner, feedback } = await makeThread();
+    await renderApp({ session: guest, path: `/thread/${feedback.id}` });
+    await screen.findByRole('button', { name: 'Edit' });
+
+    await callAs(owner, 'openFeedback', { params: { id: feedback.id } });
+    await screen.findByText('Seen');
+    expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
+
+    const longest = `${'a'.repeat(999)}👨‍👩‍👧‍👦`;
+    fireEvent.changeText(screen.getByLabelText('Message'), `${longest}a`);
+    await screen.findByText('Too long. The character limit is 1,000.');
+    fireEvent.changeText(screen.getByLabelText('Message'), longest);
+    await press('Send');
+    await screen.findByText('In conversation');
+});
