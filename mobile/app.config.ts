@@ -1,12 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
-const {
-    API_URL,
-    APP_ID = 'app.quietword',
-    GOOGLE_MAPS_IOS_KEY,
-    GOOGLE_MAPS_ANDROID_KEY,
-    GOOGLE_SERVICES_FILE
-} = process.env;
+const APP_ID = process.env.APP_ID || 'app.quietword';
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const ACCENT = '#D42430';
 const LOCALES = 'en es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
@@ -27,7 +23,7 @@ const config: ExpoConfig = {
     ios: { bundleIdentifier: APP_ID, supportsTablet: true },
     android: {
         package: APP_ID,
-        googleServicesFile: GOOGLE_SERVICES_FILE,
+        googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
         adaptiveIcon: {
             foregroundImage: './assets/adaptive-icon.png',
             monochromeImage: './assets/adaptive-icon.png',
@@ -76,7 +72,7 @@ const config: ExpoConfig = {
         ]
     ],
     extra: {
-        apiUrl: API_URL || 'http://localhost:3000',
+        apiUrl: process.env.API_URL || 'http://localhost:3000',
         hasMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) }
     }
 };

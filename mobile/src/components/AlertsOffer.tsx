@@ -1,14 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+
 import { requestPermission, usePermission } from '@util/alerts/permission';
 import { usePreferences } from '@util/storage/preferences';
 import { palette, space } from '@util/theme';
+
 import Button from './Button';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
+
 import type { ReactElement } from 'react';
 
 /** Offers notifications where their use is plain, once per device. */

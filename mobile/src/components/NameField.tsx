@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+
 import TextField from './TextField';
+
 import type { ComponentProps, ReactElement } from 'react';
 
 type NameFieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;

@@ -1,8 +1,12 @@
 import { type ReactElement, type Ref, useState } from 'react';
+
 import { StyleSheet, type TextInput, View } from 'react-native';
+
 import { limits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+
 import { sizes, space } from '@util/theme';
+
 import IconButton from './IconButton';
 import TextField from './TextField';
 

@@ -1,12 +1,17 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
+
 import { StyleSheet, View } from 'react-native';
+
 import { isForeign, isPhraseKey, writtenLanguage } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+
 import { useFormats } from '@hooks/useFormats';
+
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { usePreferences } from '@util/storage/preferences';
 import { space } from '@util/theme';
 import { checkSupport, keyOf, toggleTranslation, useSupport, useTranslations } from '@util/translation/translations';
+
 import Text, { type TextProps } from './Text';
 import Touchable from './Touchable';
 import UserText from './UserText';

@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
+
 import { useStore } from 'zustand';
+
 import { useAccount } from '@providers/AccountProvider';
+
 import { call, keepUser } from '@util/account/session';
 import { refreshPermission, usePermission } from '@util/alerts/permission';
 import { useReaderLanguage } from '@util/language/readerLanguage';
+
 import { useDeviceAlerts } from './useDeviceAlerts';
 import { useIsForeground } from './useIsForeground';
 

@@ -1,10 +1,14 @@
 import { useEffect } from 'react';
+
 import { setBadgeCountAsync } from 'expo-notifications';
 import { useStore } from 'zustand';
+
 import { useAccount } from '@providers/AccountProvider';
+
 import { useSession } from '@util/account/session';
 import { answerPushes, inTurn, registerDevice, silenceDevice } from '@util/alerts/pushes';
 import { remindOfRatings } from '@util/alerts/ratingReminders';
+
 import { useUnreadCount } from './useUnreadCount';
 
 /** Pushes, the icon's badge, and reminders of queued ratings. */

@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
+
 import { notifyInBackground } from '@util/alerts/browserNotices';
 import { navigationRef } from '@util/navigation/navigate';
 import { tabs, tabsOfRole } from '@util/navigation/screenMap';
+
 import { useUnreadCount } from './useUnreadCount';
 
 /** The tab's title, and notifications while the tab is in the background. */

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { device, notifications } from '../support/device';
 import { renderApp } from '../support/renderApp';
 import { callAs, makeUser, PASSWORD, server } from '../support/seed';

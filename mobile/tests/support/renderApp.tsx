@@ -1,7 +1,11 @@
 import { Linking } from 'react-native';
+
 import { render, screen } from '@testing-library/react-native';
+
 import { startSession } from '@util/account/session';
+
 import Root from '../../app/Root';
+
 import type { Session } from '@quietword/contract';
 
 /** Launches the real app, with `session` stored on the device, from a link to `path`. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type RouteName, routes, type Session } from '@quietword/contract';
+
 import { createTransport, type RequestParts } from '@util/api/transport';
 
 export const server: { url: string; operator: { email: string; password: string }; dataDir: string } = JSON.parse(

@@ -1,9 +1,10 @@
 // Only the device is mocked. HTTP and the socket are real, and reach a real server.
 import 'react-native-gesture-handler/jestSetup';
 
+import { AppState, Linking } from 'react-native';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
 
 import { resetDevice } from './device';
 

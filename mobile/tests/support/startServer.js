@@ -5,7 +5,7 @@ const { createInterface } = require('node:readline');
 module.exports = async ({ rootDir }) => {
     const server = spawn(process.execPath, ['--import', 'tsx', 'server/tests/support/standIn.ts'], {
         cwd: `${rootDir}/..`,
-        env: { ...process.env, RATE_LIMIT: 'off' },
+        env: { ...process.env, RATE_LIMIT: 'off', PUBLIC_URL: 'https://quietword.example' },
         stdio: ['pipe', 'pipe', 'inherit']
     });
     globalThis.standIn = server;

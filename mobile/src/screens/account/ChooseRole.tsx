@@ -1,11 +1,16 @@
 import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import NameField from '@components/NameField';
+
 import { call, keepUser } from '@util/account/session';
 import { signOut } from '@util/account/signOut';
+
 import RolePicker, { type ChosenRole } from './RolePicker';
 import Welcome from './Welcome';
 

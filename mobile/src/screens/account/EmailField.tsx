@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+
 import TextField from '@components/TextField';
+
 import type { ComponentProps, ReactElement } from 'react';
 
 type EmailFieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;

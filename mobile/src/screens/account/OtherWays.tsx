@@ -1,7 +1,11 @@
 import { View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import Button from '@components/Button';
+
 import { goTo } from '@util/navigation/navigate';
+
 import type { ReactElement } from 'react';
 
 interface OtherWaysProps {

@@ -1,15 +1,21 @@
 import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import Notice from '@components/Notice';
+
 import { call } from '@util/account/session';
 import { placeIdIn } from '@util/account/tableCard';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { goBack } from '@util/navigation/navigate';
+
 import EmailField from './EmailField';
 import Welcome from './Welcome';
+
 import type { ScreenProps } from '@util/navigation/screenMap';
 
 export default function RequestLink({ route }: ScreenProps<'RequestLink'>): ReactElement {

@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import Icon from '@components/Icon';
 import Text from '@components/Text';
 import Touchable from '@components/Touchable';
+
 import { palette, radii, space } from '@util/theme';
+
 import type { ReactElement } from 'react';
 
 export type ChosenRole = 'consumer' | 'business';

@@ -1,10 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import { useRead } from '@hooks/useRead';
+
 import Button from '@components/Button';
 import Line from '@components/Line';
 import Text from '@components/Text';
+
 import { palette, radii, space } from '@util/theme';
+
 import type { ReactElement } from 'react';
 
 interface SampleAccountsProps {

@@ -1,16 +1,22 @@
 import { type ReactElement, useRef, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import Notice from '@components/Notice';
 import PasswordField from '@components/PasswordField';
+
 import { call, startSession, useSession } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
+
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
 import SampleAccounts from './SampleAccounts';
 import Welcome from './Welcome';
+
 import type { ScreenProps } from '@util/navigation/screenMap';
 import type { TextInput } from 'react-native';
 

@@ -1,19 +1,25 @@
 import { type ReactElement, useRef, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import NameField from '@components/NameField';
 import PasswordField from '@components/PasswordField';
+
 import { call, startSession } from '@util/account/session';
 import { placeIdIn } from '@util/account/tableCard';
 import { failedWith } from '@util/api/ApiError';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { goTo } from '@util/navigation/navigate';
+
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
 import RolePicker, { type ChosenRole } from './RolePicker';
 import Welcome from './Welcome';
+
 import type { ScreenProps } from '@util/navigation/screenMap';
 import type { TextInput } from 'react-native';
 

@@ -1,9 +1,13 @@
 import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import Text from '@components/Text';
-import mark from '@assets/mark.png';
+
 import { space } from '@util/theme';
+import mark from '@assets/mark.png';
+
 import type { ReactElement, ReactNode } from 'react';
 
 interface WelcomeProps {

@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from 'react';
+
+import { StyleSheet } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
+
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
 import Line from '@components/Line';
@@ -11,10 +16,14 @@ import Row from '@components/Row';
 import Screen from '@components/Screen';
 import Tag from '@components/Tag';
 import UserText from '@components/UserText';
+
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
+import { space } from '@util/theme';
+
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
+
 import type { Flag } from '@quietword/contract';
 
 export default function Flags(): ReactElement {
@@ -55,7 +64,7 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
                     <Tag icon='person-outline' label={t('operator.reportedBy', { name: reporterName })} />
                 )}
             </Line>
-            <Line>
+            <Line style={styles.actions}>
                 <Button kind='outlined' label={t('operator.dismiss')} onPress={dismiss.run} isBusy={dismiss.isBusy} />
                 {feedbackId !== null && (
                     <Button
@@ -78,3 +87,5 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
         </Row>
     );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: space.s } });

@@ -1,8 +1,13 @@
 import { type ReactElement, useState } from 'react';
+
+import { StyleSheet } from 'react-native';
+
 import { placeStatuses, type QueuedPlace } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
+
 import Button from '@components/Button';
 import Choice from '@components/Choice';
 import EmptyState from '@components/EmptyState';
@@ -13,7 +18,10 @@ import Row from '@components/Row';
 import Screen from '@components/Screen';
 import Tag from '@components/Tag';
 import UserText from '@components/UserText';
+
 import { call } from '@util/account/session';
+import { space } from '@util/theme';
+
 import QueueSearch from './QueueSearch';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
@@ -79,7 +87,7 @@ function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
                     {place.statusReason}
                 </UserText>
             )}
-            <Line>
+            <Line style={styles.actions}>
                 {status !== 'active' && (
                     <Button
                         kind='outlined'
@@ -100,3 +108,5 @@ function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
         </Row>
     );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: space.s } });

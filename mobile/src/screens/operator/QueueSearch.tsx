@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+
 import SearchPill from '@components/SearchPill';
+
 import { space } from '@util/theme';
+
 import type { ComponentProps, ReactElement } from 'react';
 
 export default function QueueSearch(props: ComponentProps<typeof SearchPill>): ReactElement {

@@ -1,10 +1,15 @@
 import { type ReactElement, useState } from 'react';
+
 import { textLimits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@hooks/useAction';
+
 import ConfirmSheet from '@components/ConfirmSheet';
 import TextField from '@components/TextField';
+
 import { call } from '@util/account/session';
+
 import { QUEUES } from './useVerdict';
 
 export interface Suspect {

@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
+
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
 import Line from '@components/Line';
@@ -10,10 +13,13 @@ import PagedList from '@components/PagedList';
 import Row from '@components/Row';
 import Screen from '@components/Screen';
 import Tag from '@components/Tag';
+
 import { call } from '@util/account/session';
+
 import QueueSearch from './QueueSearch';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
+
 import type { QueuedUser } from '@quietword/contract';
 
 export default function Users(): ReactElement {

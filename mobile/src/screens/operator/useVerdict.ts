@@ -1,4 +1,5 @@
 import { type Action, useAction } from '@hooks/useAction';
+
 import type { RouteName } from '@quietword/contract';
 
 /** One verdict can change all three lists: suspending a manager suspends their places and closes their flags. */

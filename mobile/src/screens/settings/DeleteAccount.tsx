@@ -1,14 +1,19 @@
 import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ConfirmSheet from '@components/ConfirmSheet';
 import ErrorText from '@components/ErrorText';
 import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
 import Text from '@components/Text';
+
 import { call, endSession } from '@util/account/session';
+
 import type { RouteReply } from '@quietword/contract';
 
 export default function DeleteAccount(): ReactElement {

@@ -1,9 +1,13 @@
 import { type ReactElement, useState } from 'react';
+
 import { StyleSheet, View } from 'react-native';
+
 import { phrasebookLanguages, searchForm } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@hooks/useAction';
 import { useFormats } from '@hooks/useFormats';
+
 import Icon from '@components/Icon';
 import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
@@ -12,11 +16,12 @@ import SwitchRow from '@components/SwitchRow';
 import Text from '@components/Text';
 import Touchable from '@components/Touchable';
 import UserText from '@components/UserText';
-import { isScreenLanguage } from '@locales/index';
+
 import { ApiError } from '@util/api/ApiError';
 import { applyLanguage } from '@util/language/readerLanguage';
 import { usePreferences } from '@util/storage/preferences';
 import { space } from '@util/theme';
+import { isScreenLanguage } from '@locales/index';
 
 // The fully translated ones come first.
 const LANGUAGES = Object.entries(phrasebookLanguages).sort(

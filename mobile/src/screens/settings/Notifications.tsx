@@ -1,13 +1,17 @@
 import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import Notice from '@components/Notice';
 import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
 import SwitchRow from '@components/SwitchRow';
+
 import { call, keepUser } from '@util/account/session';
 import { requestPermission, usePermission } from '@util/alerts/permission';
 import { openSystemSettings } from '@util/alerts/systemPermission';

@@ -1,17 +1,22 @@
 import { type ReactElement, useRef, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import PasswordField from '@components/PasswordField';
 import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
 import Text from '@components/Text';
+
 import { call, keepUser } from '@util/account/session';
 import { placeIdIn } from '@util/account/tableCard';
 import { goTo } from '@util/navigation/navigate';
 import { showToast } from '@util/toast';
+
 import type { ScreenProps } from '@util/navigation/screenMap';
 import type { TextInput } from 'react-native';
 

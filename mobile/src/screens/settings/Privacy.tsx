@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import { useRead } from '@hooks/useRead';
+
 import Pending from '@components/Pending';
 import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
 import Text from '@components/Text';
 import UserText from '@components/UserText';
+
 import { space } from '@util/theme';
+
 import type { ReactElement, ReactNode } from 'react';
 
 const TOPICS = ['feedback', 'you', 'services'] as const;

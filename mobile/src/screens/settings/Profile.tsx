@@ -1,8 +1,11 @@
 import { View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 import { useDraft } from '@hooks/useDraft';
+
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import NameField from '@components/NameField';
@@ -10,9 +13,11 @@ import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
 import Text from '@components/Text';
 import UserText from '@components/UserText';
+
 import { call, keepUser } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 import { showToast } from '@util/toast';
+
 import type { ReactElement } from 'react';
 
 export default function Profile(): ReactElement {

@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+
 import ConfirmSheet from '@components/ConfirmSheet';
 import Icon from '@components/Icon';
 import Logo from '@components/Logo';
@@ -10,6 +13,7 @@ import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
 import Spinner from '@components/Spinner';
 import UserText from '@components/UserText';
+
 import { signOut } from '@util/account/signOut';
 import { goTo } from '@util/navigation/navigate';
 

@@ -1,8 +1,9 @@
 import { useReaderLanguage } from '../language/readerLanguage';
 import { goTo } from '../navigation/navigate';
 import { noticeFor } from './noticeFor';
-import type { Feedback, PhraseKey } from '@quietword/contract';
+
 import type { Loop } from '../loop/openLoop';
+import type { Feedback, PhraseKey } from '@quietword/contract';
 
 const CHIME = { hertz: 880, volume: 0.15, seconds: 0.4 };
 let audio: AudioContext | undefined;

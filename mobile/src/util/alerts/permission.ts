@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+
 import { askPermission, readPermission } from './systemPermission';
 
 export type Permission = 'granted' | 'askable' | 'refused' | 'unavailable';

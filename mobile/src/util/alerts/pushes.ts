@@ -1,11 +1,14 @@
 import { Platform } from 'react-native';
+
 import * as Notifications from 'expo-notifications';
+
 import { call } from '../account/session';
 import { goTo, navigationRef } from '../navigation/navigate';
 import { createTurns } from '../turns';
 import { createChannel } from './systemPermission';
-import type { PushData } from '@quietword/contract';
+
 import type { ScreenParams } from '../navigation/screenMap';
+import type { PushData } from '@quietword/contract';
 
 /** One user's clean-up must end before the next one's set-up starts. */
 export const inTurn = createTurns();

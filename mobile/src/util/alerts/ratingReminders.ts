@@ -1,7 +1,9 @@
 import { durations, PUSH_CHANNEL_ID } from '@quietword/contract';
 import * as Notifications from 'expo-notifications';
+
 import { i18n } from '../language/readerLanguage';
 import { inTurn } from './pushes';
+
 import type { Outbox } from '../loop/outbox';
 import type { Queued, RatingParcel } from '../loop/outboxItems';
 

@@ -1,7 +1,10 @@
 import { Linking } from 'react-native';
+
 import { PUSH_CHANNEL_ID } from '@quietword/contract';
 import * as Notifications from 'expo-notifications';
+
 import { i18n } from '../language/readerLanguage';
+
 import type { Permission } from './permission';
 
 /** Android needs it before the question and before any push. It does nothing on iOS. */

@@ -1,4 +1,5 @@
 import { isPhoneBrowser } from '../isPhoneBrowser';
+
 import type { Permission } from './permission';
 
 const STATES = { granted: 'granted', default: 'askable', denied: 'refused' } as const;

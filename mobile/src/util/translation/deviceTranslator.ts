@@ -1,6 +1,9 @@
 import { Platform } from 'react-native';
+
 import { requireOptionalNativeModule } from 'expo';
+
 import { createTurns } from '../turns';
+
 import type { DeviceTranslator } from './translations';
 
 // The module can't be asked what it translates.

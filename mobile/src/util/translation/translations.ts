@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+
 import { useSession } from '../account/session';
 import { deviceTranslator } from './deviceTranslator';
 

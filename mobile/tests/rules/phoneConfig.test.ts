@@ -1,0 +1,35 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+import { expect, test } from 'vitest';
+
+test('the phone builds ask only for the permissions that the app uses', () => {
+    const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+    const output = execFileSync(process.execPath, [cli, 'config', '--type', 'introspect', '--json'], {
+        cwd: fileURLToPath(new URL('../..', import.meta.url)),
+        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        encoding: 'utf8'
+    });
+    const { ios, android } = JSON.parse(output)._internal.modResults;
+    const asked = android.manifest.manifest['uses-permission']
+        .filter(({ $ }: any) => $['tools:node'] !== 'remove')
+        .map(({ $ }: any) => $['android:name'].replace('android.permission.', ''));
+
+    // The local network is the development launcher's, and storage is the picker's up to Android 12.
+    expect(
+        Object.keys(ios.infoPlist)
+            .flatMap((key) => key.match(/^NS(\w+)UsageDescription$/)?.[1] ?? [])
+            .sort()
+    ).toEqual(['Camera', 'LocalNetwork', 'LocationWhenInUse', 'PhotoLibrary']);
+    expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+    expect(asked.sort()).toEqual([
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_FINE_LOCATION',
+        'CAMERA',
+        'INTERNET',
+        'READ_EXTERNAL_STORAGE',
+        'VIBRATE',
+        'WRITE_EXTERNAL_STORAGE'
+    ]);
+});
