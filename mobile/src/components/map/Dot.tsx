@@ -35,7 +35,8 @@ const kinds = StyleSheet.create({
     place: { width: 18, height: 18, ...glow(palette.accent, 4) },
     selected: { width: 26, height: 26, ...glow(palette.deepAccent, 5) },
     cluster: { width: 30, height: 30, ...glow(palette.accent, 3) },
-    user: { width: 14, height: 14, ...glow(palette.text, 3) }
+    // The halo shows around a pin that covers the dot.
+    user: { width: 16, height: 16, backgroundColor: palette.text, boxShadow: `0 0 0 14px ${palette.text}22` }
 });
 
 const styles = StyleSheet.create({

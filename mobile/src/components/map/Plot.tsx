@@ -99,6 +99,11 @@ export default function Plot(props: MapProps): ReactElement {
                 onResponderRelease={release}
                 style={StyleSheet.absoluteFill}
             />
+            {user && (
+                <View role='img' aria-label={t('map.you')} style={[styles.mark, at(pointOf(user))]}>
+                    <Dot kind='user' />
+                </View>
+            )}
             {inView.map(({ items, ...point }) => {
                 const isOne = items.length === 1;
                 const isSelected = items.some(({ id }) => id === selectedId);
@@ -119,11 +124,6 @@ export default function Plot(props: MapProps): ReactElement {
             {movable?.at && (
                 <View role='img' aria-label={t('map.pin')} style={[styles.mark, at(pointOf(movable.at))]}>
                     <Dot kind='selected' />
-                </View>
-            )}
-            {user && (
-                <View role='img' aria-label={t('map.you')} style={[styles.mark, at(pointOf(user))]}>
-                    <Dot kind='user' />
                 </View>
             )}
             <View style={styles.zoom}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +29,8 @@ import PlaceRow from './PlaceRow';
 import { useAnchor, useNearbyPlaces } from './useNearbyPlaces';
 
 const PreviewCard = deferred(() => import('./PreviewCard'));
+/** After the first screen has settled, and before the signal goes. */
+const PRELOAD_AFTER_MS = 3000;
 
 export default function Nearby(): ReactElement {
     const { t } = useTranslation();
@@ -45,6 +47,11 @@ export default function Nearby(): ReactElement {
     const all = useNearbyPlaces(anchor, {});
     const listed = useNearbyPlaces(anchor, { kind, q: q || undefined });
     const selected = listed.items.find(({ id }) => id === selectedId);
+
+    useEffect(() => {
+        const timer = setTimeout(() => void PreviewCard.preload().catch(console.warn), PRELOAD_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, []);
 
     const lead = (
         <>
