@@ -33,7 +33,9 @@ jest.mock('react-native-maps', () => {
 });
 jest.mock('react-native-map-clustering', () => {
     const { View } = require('react-native');
-    return ({ ref: _ref, ...props }) => <View testID='google' {...props} />;
+    return function ClusteredMap({ ref: _ref, ...props }) {
+        return <View testID='google' {...props} />;
+    };
 });
 
 const tap = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
