@@ -30,6 +30,8 @@ interface AddressFieldsProps {
     fieldError: Action<void>['fieldError'];
 }
 
+const SHOWN_MATCHES = 4;
+
 const PlaceMap = deferred(() => import('@components/map/PlaceMap'));
 
 export default function AddressFields({ edits: { fields, change }, fieldError }: AddressFieldsProps): ReactElement {
@@ -38,7 +40,7 @@ export default function AddressFields({ edits: { fields, change }, fieldError }:
     const { locate } = useLocation();
     const pin = readCoordinates(fields.pin);
     const [matches, setMatches] = useState<GeocodeMatch[]>([]);
-    const [chosen, setChosen] = useState(0);
+    const [chosen, setChosen] = useState<number>();
     const [advice, setAdvice] = useState<'noMatch' | 'areaOnly' | 'noPosition'>();
     // Apart from the pin, so that the map holds still while the pin is moved on it.
     const [centre, setCentre] = useState(pin);
@@ -59,7 +61,14 @@ export default function AddressFields({ edits: { fields, change }, fieldError }:
         if (match?.kind === 'place') movePin(match);
     }
 
-    const find = useAction(async () => choose((await call('geocode', { query: { q: fields.address } })).items, 0));
+    const find = useAction(async () => {
+        const found = (await call('geocode', { query: { q: fields.address } })).items.slice(0, SHOWN_MATCHES);
+        if (!pin || found[0]?.kind !== 'place') return choose(found, 0);
+        // A pin that is already set moves only on a tap.
+        setMatches(found);
+        setChosen(undefined);
+        setAdvice(undefined);
+    });
     const takePosition = useAction(
         async () => {
             const fix = await locate();
@@ -103,11 +112,11 @@ export default function AddressFields({ edits: { fields, change }, fieldError }:
                 />
             </Line>
             {matches.length > 0 && (
-                <Choice
+                <Choice<number | undefined>
                     label={t('placeForm.find')}
                     options={matches.map(({ label }, value) => ({ label, value }))}
                     value={chosen}
-                    onChange={(index) => choose(matches, index)}
+                    onChange={(index = 0) => choose(matches, index)}
                 />
             )}
             {advice && <Notice kind='waiting' icon='location-outline' text={t(`placeForm.${advice}`)} />}

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { StyleSheet, View } from 'react-native';
+
 import { reportPeriods } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +12,8 @@ import Choice from '@components/Choice';
 import NoPlaces from '@components/NoPlaces';
 import Pending from '@components/Pending';
 import Screen from '@components/Screen';
+
+import { sizes } from '@util/theme';
 
 import PlaceReport from './PlaceReport';
 
@@ -24,23 +28,25 @@ export default function Reports(): ReactElement {
         <Screen isRoot title={t('common.tabs.reports')}>
             {place ? (
                 <>
-                    <Choice
-                        scrolls
-                        label={t('reports.place')}
-                        options={places.items.map(({ id, name }) => ({ value: id, label: name }))}
-                        value={place.id}
-                        onChange={setChosenId}
-                    />
-                    <Choice<number>
-                        scrolls
-                        label={t('reports.period')}
-                        options={reportPeriods.map((count) => ({
-                            value: count,
-                            label: t('common.units.days', { count })
-                        }))}
-                        value={days}
-                        onChange={setDays}
-                    />
+                    <View style={styles.choices}>
+                        <Choice
+                            scrolls
+                            label={t('reports.place')}
+                            options={places.items.map(({ id, name }) => ({ value: id, label: name }))}
+                            value={place.id}
+                            onChange={setChosenId}
+                        />
+                        <Choice<number>
+                            scrolls
+                            label={t('reports.period')}
+                            options={reportPeriods.map((count) => ({
+                                value: count,
+                                label: t('common.units.days', { count })
+                            }))}
+                            value={days}
+                            onChange={setDays}
+                        />
+                    </View>
                     <PlaceReport placeId={place.id} days={days} />
                 </>
             ) : places.isLoading || places.error ? (
@@ -51,3 +57,7 @@ export default function Reports(): ReactElement {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    choices: { alignSelf: 'center', width: '100%', maxWidth: sizes.column }
+});

@@ -1,10 +1,10 @@
-import { API_PREFIX, errorSchema, type Route } from '@quietword/contract';
+import { API_PREFIX, errorSchema, type Route, routes } from '@quietword/contract';
 import axios, { type AxiosAdapter, isAxiosError } from 'axios';
 
 import { ApiError, assertValid, type FailureCode } from './ApiError';
 
 const TIMEOUT_MS = 10_000;
-const FILE_TIMEOUT_MS = 60_000;
+const SLOW_TIMEOUT_MS = 60_000;
 
 export interface RequestParts {
     params?: { id: string };
@@ -48,7 +48,8 @@ export function createTransport(serverUrl: string, adapter?: AxiosAdapter): Tran
                     'Content-Type': form ? 'multipart/form-data' : body ? 'application/json' : false
                 },
                 responseType: route.file ? 'blob' : 'json',
-                timeout: route.file || form ? FILE_TIMEOUT_MS : TIMEOUT_MS
+                // A server's first geocoding loads its list of cities.
+                timeout: route.file || form || route === routes.geocode ? SLOW_TIMEOUT_MS : TIMEOUT_MS
             });
             if (route.reply && !(response.data && typeof response.data === 'object')) throw new ApiError('offline');
             return response.data;
