@@ -35,11 +35,16 @@ export default memo(function FeedbackRow({ feedback, forOwner, selected }: Feedb
     const phrase = usePhrase();
     const { lastMessage, unreadCount, waitingSince } = feedback;
     const title = forOwner ? feedback.consumerName : feedback.placeName;
-    const opinion = [...feedback.phraseKeys.map((key) => phrase(key)), feedback.text].filter(Boolean).join(' · ');
-    const preview = shorten(
-        lastMessage ? phrase(lastMessage.phraseKey, lastMessage.text) : opinion,
-        PREVIEW_CHARACTERS
-    );
+    // The phrases are in the reader's language and the text is in its writer's, so each gets a line and a direction.
+    const previews = lastMessage
+        ? [phrase(lastMessage.phraseKey, lastMessage.text)]
+        : [
+              feedback.phraseKeys
+                  .map((key) => phrase(key))
+                  .filter(Boolean)
+                  .join(' · '),
+              feedback.text
+          ];
 
     return (
         <Row
@@ -69,7 +74,14 @@ export default memo(function FeedbackRow({ feedback, forOwner, selected }: Feedb
                     </UserText>
                 )}
             </Line>
-            {preview !== '' && <UserText inRow>{preview}</UserText>}
+            {previews.map(
+                (preview, line) =>
+                    preview.trim() !== '' && (
+                        <UserText key={line} inRow>
+                            {shorten(preview, PREVIEW_CHARACTERS)}
+                        </UserText>
+                    )
+            )}
             <Line>
                 <StateTag state={feedback.state} />
                 {forOwner && waitingSince !== null && <Waiting since={waitingSince} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Feedback, rewardStateAt, type ThreadReward } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
+import { usePhrase } from '@hooks/usePhrase';
 import { useAccount } from '@providers/AccountProvider';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
@@ -32,6 +33,7 @@ interface EntryProps {
 export default function Entry({ entry, feedback }: EntryProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
+    const phrase = usePhrase();
     const { user } = useAccount();
     if (entry.kind === 'reward') return <RewardEntry reward={entry.reward} />;
     if (entry.kind === 'unsent') return <UnsentEntry item={entry.item} />;
@@ -59,7 +61,7 @@ export default function Entry({ entry, feedback }: EntryProps): ReactElement {
             }
         >
             {message.senderId === user.id ? (
-                <UserText selectable>{message.text}</UserText>
+                <UserText selectable>{phrase(message.phraseKey, message.text)}</UserText>
             ) : (
                 <TranslatableText text={message.text} language={message.language} phraseKey={message.phraseKey} />
             )}
