@@ -12,7 +12,8 @@ import {
     sessionSchema,
     signInInput,
     signUpInput,
-    userSchema} from './schemas/accounts';
+    userSchema
+} from './schemas/accounts';
 import {
     feedbackChangeInput,
     feedbackListSchema,

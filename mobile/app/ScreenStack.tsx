@@ -1,10 +1,10 @@
+import { type ComponentProps, type ComponentType, Fragment, type ReactElement } from 'react';
+
 import { StyleSheet } from 'react-native';
 
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { palette } from '@util/theme';
-
-import { type ComponentProps, type ComponentType, Fragment, type ReactElement } from 'react';
 
 interface ScreenStackProps {
     /** The first is the stack's root. */

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { type Feedback, rewardStateAt, type ThreadReward } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { usePhrase } from '@hooks/usePhrase';
 import { useAccount } from '@providers/AccountProvider';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
+import { usePhrase } from '@hooks/usePhrase';
 
 import Button from '@components/Button';
 import Line from '@components/Line';

@@ -1,0 +1,63 @@
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { test } from '../support/fixtures';
+
+test.describe.configure({ timeout: 300_000 });
+
+async function expectAccessible(page: Page, paths: string[]) {
+    for (const path of paths) {
+        await page.goto(new URL(path, page.url()).href);
+        await page.getByRole('heading').first().waitFor();
+        await page.waitForLoadState('networkidle');
+        await page.evaluate(axe.source);
+        const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        expect
+            .soft(
+                serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+                path
+            )
+            .toEqual([]);
+    }
+}
+
+test("axe finds nothing serious on a consumer's screens", async ({ seed, open }) => {
+    const [manager, consumer] = [await seed.manager(), await seed.consumer()];
+    const [rated, { id }] = [await seed.place(manager), await seed.place(manager, 'Sample Bakery')];
+    await seed.lastAutomaticOffer(manager, rated);
+    const { feedback } = await seed.rating(consumer, rated);
+    const settings = ['', '/profile', '/password', '/notifications', '/delete-account'].map((end) => `/settings${end}`);
+    const thread = [`/thanks/${feedback.clientId}`, `/thread/${feedback.id}`, `/thread/${feedback.id}/edit`];
+    await expectAccessible(await open(consumer), [
+        '/nearby',
+        `/place/${id}`,
+        `/place/${id}/rate`,
+        '/feedback',
+        '/wallet',
+        ...thread,
+        ...settings
+    ]);
+});
+
+test("axe finds nothing serious on a manager's, the operator's and the sign-in screens", async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    const { feedback } = await seed.rating(await seed.consumer(), place);
+    const ofPlace = ['', '/edit', '/questions', '/offers', '/offers/new', '/card'].map(
+        (end) => `/places/${place.id}${end}`
+    );
+    await expectAccessible(await open(manager, { wide: true }), [
+        '/places',
+        ...ofPlace,
+        `/thread/${feedback.id}`,
+        '/reports',
+        '/redeem'
+    ]);
+    await expectAccessible(await open(await seed.operator()), [
+        '/operator/places',
+        '/operator/flags',
+        '/operator/users'
+    ]);
+    await expectAccessible(await open(null), ['/sign-in', '/sign-up', '/request-link', '/privacy']);
+});
