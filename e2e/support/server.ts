@@ -14,7 +14,7 @@ export async function startServer() {
     const mocks = await startPushMocks();
     const child = spawn(process.execPath, ['--import', 'tsx', 'server/tests/support/standIn.ts'], {
         cwd: ROOT,
-        env: { ...process.env, ...mocks.env, WEB_DIR: `${ROOT}dist/web` },
+        env: { ...process.env, ...mocks.env, WEB_DIR: process.env.WEB_DIR ?? `${ROOT}dist/web` },
         stdio: ['pipe', 'pipe', 'inherit']
     });
     const exited = once(child, 'exit');
