@@ -17,6 +17,6 @@ export async function geocode(
     if (bareCode && areas.length > 0) return areas;
 
     const { exact, near } = await matchPlaces(db, query, caller.id);
-    const matches = [...exact, ...areas, ...(await matchCities(db, query, caller.language))];
+    const matches = [...exact, ...areas, ...(await matchCities(query, caller.language))];
     return matches.length > 0 ? matches : near;
 }

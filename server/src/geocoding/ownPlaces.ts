@@ -8,7 +8,9 @@ import type { Db, Row, Tables } from '../database/tables';
 
 type KnownPlace = Pick<Row<'places'>, 'name' | 'address' | 'lat' | 'lng'>;
 
-const MOST_CANDIDATES = 500;
+/** Words that more places share single out none of them, so any will do. */
+const MOST_READ = 2000;
+const MOST_CANDIDATES = 200;
 const MOST_MATCHES = 5;
 /** About 156 km across. Countries share codes, so each such cell is a match of its own. */
 const REGION_LETTERS = 3;
@@ -45,9 +47,13 @@ export async function matchPlaces(
     const words = wordsOf(query);
     if (words.length === 0) return { exact: [], near: [] };
 
-    const candidates = await placesKnownTo(db, userId)
+    const holders = placesKnownTo(db, userId)
+        .select(['name', 'address', 'lat', 'lng', 'searchText'])
+        .where(sql<boolean>`words_in(search_text) @@ words_query(${words.join(' ')})`)
+        .limit(MOST_READ);
+    const candidates = await db
+        .selectFrom(holders.as('holders'))
         .select(['name', 'address', 'lat', 'lng'])
-        .where(sql<boolean>`replace(search_text, '''', '') like all (${words.map((word) => `%${word}%`)})`)
         .orderBy(sql`strpos(search_text, ${searchForm(partsOf(query)[0] ?? '')} || ',') = 0`)
         .orderBy(sql`length(search_text)`)
         .limit(MOST_CANDIDATES)

@@ -1,4 +1,4 @@
-import { API_PREFIX, errorSchema, type Route, routes } from '@quietword/contract';
+import { API_PREFIX, errorSchema, type Route } from '@quietword/contract';
 import axios, { type AxiosAdapter, isAxiosError } from 'axios';
 
 import { ApiError, assertValid, type FailureCode } from './ApiError';
@@ -48,8 +48,7 @@ export function createTransport(serverUrl: string, adapter?: AxiosAdapter): Tran
                     'Content-Type': form ? 'multipart/form-data' : body ? 'application/json' : false
                 },
                 responseType: route.file ? 'blob' : 'json',
-                // A server's first geocoding loads its list of cities.
-                timeout: route.file || form || route === routes.geocode ? SLOW_TIMEOUT_MS : TIMEOUT_MS
+                timeout: route.file || form ? SLOW_TIMEOUT_MS : TIMEOUT_MS
             });
             if (route.reply && !(response.data && typeof response.data === 'object')) throw new ApiError('offline');
             return response.data;

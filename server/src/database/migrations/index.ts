@@ -8,6 +8,7 @@ import reports from './007-reports';
 import moderation from './008-moderation';
 import notices from './009-notices';
 import loop from './010-loop';
+import placeWords from './014-place-words';
 
 export const migrations: Record<string, string> = {
     '001-accounts': accounts,
@@ -19,5 +20,6 @@ export const migrations: Record<string, string> = {
     '007-reports': reports,
     '008-moderation': moderation,
     '009-notices': notices,
-    '010-loop': loop
+    '010-loop': loop,
+    '014-place-words': placeWords
 };

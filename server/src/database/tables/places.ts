@@ -39,16 +39,6 @@ export interface PlaceTables {
         language: string;
         active: Generated<boolean>;
     };
-    cities: {
-        id: number;
-        name: string;
-        searchName: string;
-        country: string;
-        region: string;
-        population: number;
-        lat: number;
-        lng: number;
-    };
     flags: {
         id: Generated<string>;
         kind: 'place' | 'thread' | 'renamed' | 'moved';
