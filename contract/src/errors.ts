@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
 export const errorStatuses = {
     invalid: 400,
@@ -56,16 +56,6 @@ export interface FieldProblem {
     reason: FieldReason;
     limit?: number;
 }
-
-export const errorSchema = z.object({
-    code: z.enum(Object.keys(errorStatuses) as ErrorCode[]),
-    message: z.string(),
-    field: z.string().optional(),
-    reason: z.enum(fieldReasons).optional(),
-    limit: z.number().optional(),
-    feedbackId: z.string().optional()
-});
-export type ErrorDetail = z.infer<typeof errorSchema>;
 
 /** Options for a zod refinement, so that its failure carries a reason. */
 export function failsAs(reason: FieldReason, limit?: number): { message: string; params: Omit<FieldProblem, 'field'> } {

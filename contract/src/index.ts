@@ -11,6 +11,7 @@ export * from './rules/onSite';
 export * from './rules/rewards';
 export * from './rules/text';
 export * from './schemas/accounts';
+export * from './schemas/failures';
 export * from './schemas/feedback';
 export * from './schemas/fields';
 export * from './schemas/messages';

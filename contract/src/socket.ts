@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { tokenInput } from './schemas/fields';
 import { type Message, messageInput, readInput } from './schemas/messages';
 
-import type { ErrorDetail } from './errors';
+import type { ErrorDetail } from './schemas/failures';
 import type { Feedback } from './schemas/feedback';
 
 export const SOCKET_PATH = '/api/v1/socket';

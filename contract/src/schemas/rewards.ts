@@ -85,7 +85,6 @@ export const grantInput = z.object({ offerId: idInput, clientId: z.guid().option
 export const redeemInput = z.object({
     code: z
         .string()
-        .max(64)
         .overwrite(plainRewardCode)
         .refine(
             (code) => code.length === limits.rewardCodeLength && /^[A-Z0-9]+$/.test(code),

@@ -1,3 +1,4 @@
+import { type Page, type Reward, rewardSchema } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
@@ -10,7 +11,6 @@ import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
-import type { Page, Reward } from '@quietword/contract';
 
 const WRONG_CODES_IN_A_ROW: RateLimit = { name: 'reward codes', most: 20, windowMs: 60_000 };
 
@@ -36,7 +36,7 @@ export async function redeemReward({ db, limiter, live }: Services, owner: Calle
     const { redeemed, changed } = await transact(db, async (trx) => {
         // The feedback is locked first, as when its author deletes it and so withdraws the reward.
         const touched = feedbackId ? await touchFeedback(trx, { id: feedbackId }) : [];
-        const { state } = toReward(
+        const reward = toReward(
             await trx
                 .selectFrom('rewards')
                 .selectAll()
@@ -44,7 +44,11 @@ export async function redeemReward({ db, limiter, live }: Services, owner: Calle
                 .forUpdate()
                 .executeTakeFirstOrThrow(notFound)
         );
-        if (state !== 'issued') throw new ApiError(state === 'redeemed' ? 'already_used' : 'expired');
+        if (reward.state !== 'issued') {
+            // An error is sent as it stands, so the schema has to drop the private columns here.
+            const detail = { reward: rewardSchema.parse(reward) };
+            throw new ApiError(reward.state === 'redeemed' ? 'already_used' : 'expired', detail);
+        }
         const row = await trx
             .updateTable('rewards')
             .set({ redeemedAt: sql`now()` })

@@ -108,6 +108,19 @@ describe('redeeming', () => {
         socket.close();
     });
 
+    it('tells the owner what a used code was and when, as after a lost reply', async () => {
+        const { grant, owner } = await threadWithOffer();
+        const { code } = (await grant({ clientId: randomUUID() })).body;
+        const first = (await redeem(owner, code)).body;
+        expect((await redeem(owner, code)).error.reward).toEqual(first);
+        expect((await redeem(await makeUser(server, 'business'), code)).error).not.toHaveProperty('reward');
+    });
+
+    it('takes any other QR code for no reward code', async () => {
+        const { error } = await redeem(await makeUser(server, 'business'), `https://example.com/${'a'.repeat(200)}`);
+        expect(error).toMatchObject({ field: 'code', reason: 'not_reward_code' });
+    });
+
     it("works once, for the place's owner alone, also when several try together", async () => {
         const { grant, owner } = await threadWithOffer();
         const { code } = (await grant()).body;
@@ -140,7 +153,7 @@ describe('redeeming', () => {
             .set({ expiresAt: hoursFromNow(-0.001) })
             .where('id', '=', id)
             .execute();
-        expect((await redeem(owner, code)).error.code).toBe('expired');
+        expect((await redeem(owner, code)).error).toMatchObject({ code: 'expired', reward: { id, state: 'expired' } });
         expect(await allPages(server, consumer, 'listRewards')).toMatchObject([{ state: 'expired', redeemedAt: null }]);
     });
 

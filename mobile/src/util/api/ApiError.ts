@@ -1,4 +1,4 @@
-import { type ErrorCode, type ErrorDetail, type FieldProblem, problemOf } from '@quietword/contract';
+import { type ErrorCode, type ErrorDetail, type FieldProblem, problemOf, type Reward } from '@quietword/contract';
 
 import type { ZodType } from 'zod';
 
@@ -11,13 +11,14 @@ export class ApiError extends Error {
     constructor(
         readonly code: FailureCode,
         readonly problems: FieldProblem[] = [],
-        readonly feedbackId?: string
+        readonly feedbackId?: string,
+        readonly reward?: Reward
     ) {
         super(code);
     }
 
-    static from({ code, field, reason = 'not_allowed', limit, feedbackId }: ErrorDetail): ApiError {
-        return new ApiError(code, field ? [{ field, reason, limit }] : [], feedbackId);
+    static from({ code, field, reason = 'not_allowed', limit, feedbackId, reward }: ErrorDetail): ApiError {
+        return new ApiError(code, field ? [{ field, reason, limit }] : [], feedbackId, reward);
     }
 
     /** The same call may work later. */
