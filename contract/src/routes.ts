@@ -49,7 +49,7 @@ import {
     questionSchema,
     questionsInput
 } from './schemas/places';
-import { reportQuery, reportSchema } from './schemas/reports';
+import { exportQuery, reportQuery, reportSchema } from './schemas/reports';
 import { grantInput, offerChangeInput, offerInput, offerSchema, redeemInput, rewardSchema } from './schemas/rewards';
 import { siteSchema } from './schemas/site';
 
@@ -437,7 +437,7 @@ export const routes = {
         method: 'GET',
         path: '/reports/export.csv',
         access: STAFF,
-        query: reportQuery,
+        query: exportQuery,
         file: 'text/csv'
     },
 

@@ -15,6 +15,12 @@ export const reportQuery = z.object({
         .default(7)
 });
 
+export const exportQuery = reportQuery.extend({
+    /** Where the comma is the decimal mark, spreadsheets expect semicolons between cells. */
+    decimalMark: z.enum(['.', ',']).default('.')
+});
+export type DecimalMark = z.infer<typeof exportQuery>['decimalMark'];
+
 /** Rates run from 0 to 1. Without feedback, all but the count are null. */
 const figuresSchema = z.object({
     count: z.number(),

@@ -19,6 +19,6 @@ export function reportRoutes({ handle }: Api, { db }: Services): void {
             'content-disposition',
             `attachment; filename="quietword-${days.at(-1)?.date}-${query.days}-days.csv"`
         );
-        return reportCsv(place.name, days);
+        return reportCsv(place.name, days, query.decimalMark);
     });
 }

@@ -145,7 +145,8 @@ describe('a report', () => {
 });
 
 describe('the CSV', () => {
-    const csvOf = (place) => server.call(cast.owner, 'exportReport', { query: { placeId: place.id, days: 7 } });
+    const csvOf = (place, decimalMark?) =>
+        server.call(cast.owner, 'exportReport', { query: { placeId: place.id, days: 7, decimalMark } });
 
     it('is UTF-8 with a byte order mark, a header and a row a day', async () => {
         const place = await makePlace(server, cast.owner, { name: '寿司, "Río"' });
@@ -165,6 +166,14 @@ describe('the CSV', () => {
             ...Array(6).fill('0,,,,"寿司, ""Río"""'),
             '3,1.3333,0.3333,1,"寿司, ""Río"""'
         ]);
+    });
+
+    it('has semicolons between cells where the decimal mark is a comma', async () => {
+        const place = await makePlace(server, cast.owner, { name: 'Río; a,=1+1' });
+        for (const score of [3, 4]) await guestRates(place, { score, recommend: score === 4 });
+        const csv = (await csvOf(place, ',')).body.toString();
+        expect(csv).toMatch(/^\ufeffdate;count;average;/);
+        expect(csv).toContain(`;2;3,5;0,5;1;"Río; a,'=1+1"\r\n`);
     });
 
     it.each([
