@@ -20,7 +20,11 @@ export const placeQueueQuery = pageQuery.extend({
 
 export const userQueueQuery = pageQuery.extend({ suspended: booleanInQuery.optional(), q: searchInput.optional() });
 
-export const queuedPlaceSchema = placeSchema.extend({ ownerName: z.string(), ownerEmail: z.string() });
+export const queuedPlaceSchema = placeSchema.extend({
+    ownerName: z.string(),
+    ownerEmail: z.string(),
+    ownerSuspended: z.boolean()
+});
 export type QueuedPlace = z.infer<typeof queuedPlaceSchema>;
 
 export const queuedUserSchema = userSchema
@@ -36,6 +40,10 @@ export const flagSchema = z.object({
     reason: z.string(),
     placeId: z.string(),
     placeName: z.string(),
+    /** Where the place is now. */
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
     feedbackId: z.string().nullable(),
     reporterName: z.string().nullable(),
     /** The other party of the thread, or the place's owner. */

@@ -56,6 +56,9 @@ export function listOpenFlags(db: Db, cursor?: string): Promise<Page<Flag>> {
         .selectAll('flags')
         .select([
             'places.name as placeName',
+            'places.address',
+            'places.lat',
+            'places.lng',
             'accused.displayName as accusedName',
             'reporter.displayName as reporterName'
         ])

@@ -27,7 +27,7 @@ export async function listQueuedPlaces(
         .selectFrom('places')
         .innerJoin('users', 'users.id', 'ownerId')
         .selectAll('places')
-        .select(['displayName as ownerName', 'email as ownerEmail']);
+        .select(['displayName as ownerName', 'email as ownerEmail', 'suspended as ownerSuspended']);
     if (status) places = places.where('status', '=', status);
     if (q)
         places = places.where(

@@ -17,6 +17,16 @@ export function reviewPlace(
     { status, reason }: RouteInput<'reviewPlace'>['body']
 ): Promise<Row<'places'>> {
     return transact(db, async (trx) => {
+        // The lock makes a suspension of the owner come wholly before this, or after it.
+        const owner = await trx
+            .selectFrom('users')
+            .select('suspended')
+            .where('id', '=', trx.selectFrom('places').select('ownerId').where('id', '=', id))
+            .forShare()
+            .executeTakeFirstOrThrow(notFound);
+        if (owner.suspended && status === 'active') {
+            throw new ApiError('suspended', { message: "The place's manager is suspended. Restore them first." });
+        }
         const place = await trx
             .updateTable('places')
             .set({ status, statusReason: reason?.trim() ? reason : null, approved: null, suspendedWithOwner: false })

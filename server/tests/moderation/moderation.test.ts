@@ -120,6 +120,19 @@ describe('suspending a user', () => {
         expect((await server.call(null, 'signIn', { body })).status).toBe(200);
     });
 
+    it('lets no place of theirs go live, since no one would answer its guests', async () => {
+        const owner = await makeUser(server, 'business');
+        const params = await makePlace(server, owner, { status: 'pending' });
+        const approve = () => server.call(cast.operator, 'reviewPlace', { params, body: { status: 'active' } });
+        await reviewUser(owner, true);
+        expect((await approve()).error.code).toBe('suspended');
+        expect(await allPages(server, cast.operator, 'listQueuedPlaces', { query: { q: owner.email } })).toMatchObject([
+            { status: 'pending', ownerSuspended: true }
+        ]);
+        await reviewUser(owner, false);
+        expect((await approve()).body.status).toBe('active');
+    });
+
     it("takes a manager's live places along, and restores only those", async () => {
         const others = await Promise.all(
             ['pending', 'suspended'].map((status) => makePlace(server, cast.owner, { status }))
