@@ -13,7 +13,8 @@ const steps: Record<string, () => Promise<void>> = {
     format: () => run('prettier', ['--check', '.']),
     lint: () => run('eslint', ['--max-warnings', '0', '.']),
     async types() {
-        for (const project of ['contract', 'server', 'mobile', 'scripts']) await run('tsc', ['--project', project]);
+        for (const project of ['contract', 'server', 'mobile', 'mobile/web', 'scripts'])
+            await run('tsc', ['--project', project]);
     },
     contract: () => run('vitest', ['run'], inside('contract')),
     server: () => run('vitest', ['run'], inside('server')),

@@ -11,6 +11,8 @@ const DESKTOP = { width: 1280, height: 800 };
 interface WindowOptions {
     at?: Spot;
     wide?: boolean;
+    /** Lets the browser keep the app's files, which takes requests out of Playwright's sight. */
+    keepsApp?: boolean;
 }
 
 interface Fixtures {
@@ -44,10 +46,12 @@ export const test = base.extend<Fixtures, { server: Server }>({
     async open({ browser, server, here }, use) {
         const contexts: BrowserContext[] = [];
         const crashes: Error[] = [];
-        await use(async (session, { at = here, wide = false } = {}) => {
+        const outsideRequests: string[] = [];
+        await use(async (session, { at = here, wide = false, keepsApp = false } = {}) => {
             const context = await browser.newContext({
                 viewport: wide ? DESKTOP : PHONE,
                 locale: session?.user.language ?? 'en',
+                serviceWorkers: keepsApp ? 'allow' : 'block',
                 permissions: ['geolocation'],
                 geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
                 storageState: {
@@ -56,10 +60,12 @@ export const test = base.extend<Fixtures, { server: Server }>({
                 }
             });
             contexts.push(context);
-            // Map tiles, for one, would leave this machine.
             await context.route(
                 (url) => url.protocol.startsWith('http') && url.origin !== server.url,
-                (route) => route.abort()
+                (route) => {
+                    outsideRequests.push(route.request().url());
+                    return route.abort();
+                }
             );
             const page = await context.newPage();
             page.on('pageerror', (error) => crashes.push(error));
@@ -68,5 +74,6 @@ export const test = base.extend<Fixtures, { server: Server }>({
         });
         await Promise.all(contexts.map((context) => context.close()));
         expect(crashes).toEqual([]);
+        expect(outsideRequests).toEqual([]);
     }
 });

@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -7,6 +6,7 @@ import AccountProvider from '@providers/AccountProvider';
 import { useStartUp } from '@hooks/useStartUp';
 
 import Directed from '@components/Directed';
+import GestureRoot from '@components/GestureRoot';
 import Pending from '@components/Pending';
 import Toast from '@components/Toast';
 
@@ -23,7 +23,7 @@ export default function Root(): ReactElement {
     const sessionNumber = useSession((session) => session.number);
 
     return (
-        <GestureHandlerRootView>
+        <GestureRoot>
             <SafeAreaProvider>
                 <ThemeProvider theme={paperTheme}>
                     <Directed>
@@ -39,6 +39,6 @@ export default function Root(): ReactElement {
                     </Directed>
                 </ThemeProvider>
             </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
     );
 }

@@ -8,6 +8,7 @@
         />
         <meta name="theme-color" content="#FFFFFF" />
         <title>Quietword</title>
+        <link rel="stylesheet" href="/inter/wght.css" />
         <style>
             html,
             body,

@@ -5,6 +5,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 
 import { glob } from 'tinyglobby';
 
+import { buildServiceWorker } from './buildServiceWorker';
 import { ROOT, run } from './processes';
 import { buildIfStale } from './staleness';
 
@@ -21,7 +22,7 @@ const IN_MOBILE: Options = {
 export async function buildWeb(): Promise<void> {
     await buildIfStale({
         output: 'web',
-        inputs: ['mobile/*.{js,json,ts}', 'mobile/{app,assets,public,src}/**'],
+        inputs: ['mobile/*.{js,json,ts}', 'mobile/{app,assets,public,src,web}/**'],
         async prepare() {
             console.error('Building the web app. This takes about a minute.');
             await run(
@@ -34,6 +35,7 @@ export async function buildWeb(): Promise<void> {
             // A server that is running keeps the old build until the new one is whole.
             const exported = join(MOBILE, 'dist', 'web');
             await run('expo', ['export', '--platform', 'web', '--output-dir', exported], IN_MOBILE);
+            await buildServiceWorker(exported);
             await precompress(exported);
             await rm(path, { recursive: true, force: true });
             await mkdir(dirname(path), { recursive: true });

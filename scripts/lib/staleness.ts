@@ -17,10 +17,10 @@ interface Target {
 
 const SHARED_INPUTS = ['contract/src/**', 'scripts/lib/**', 'package.json', 'package-lock.json'];
 
-function fingerprint(inputs: string[]): string {
+export function fingerprint(folder: string, patterns: string[]): string {
     const hash = createHash('sha256');
-    for (const file of globSync([...SHARED_INPUTS, ...inputs], { cwd: ROOT }).sort()) {
-        hash.update(`${file}\0`).update(readFileSync(join(ROOT, file)));
+    for (const file of globSync(patterns, { cwd: folder }).sort()) {
+        hash.update(`${file}\0`).update(readFileSync(join(folder, file)));
     }
     return hash.digest('hex');
 }
@@ -29,10 +29,11 @@ function fingerprint(inputs: string[]): string {
 export async function buildIfStale({ output, inputs, prepare, build }: Target): Promise<void> {
     const path = join(ROOT, 'dist', output);
     const stampFile = join(ROOT, 'dist', `.${output}.inputs`);
-    if (existsSync(path) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === fingerprint(inputs)) return;
+    const stampOfInputs = (): string => fingerprint(ROOT, [...SHARED_INPUTS, ...inputs]);
+    if (existsSync(path) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stampOfInputs()) return;
     rmSync(stampFile, { force: true });
     await prepare?.();
-    const stamp = fingerprint(inputs);
+    const stamp = stampOfInputs();
     await build(path);
     writeFileSync(stampFile, stamp);
 }

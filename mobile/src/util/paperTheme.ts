@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { palette } from './theme';
 import { typeface } from './typeface';
@@ -6,10 +6,10 @@ import { typeface } from './typeface';
 const { accent, accentWash, deepAccent, line, muted, scrim, text, wash, white } = palette;
 
 export const paperTheme: MD3Theme = {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     fonts: configureFonts({ config: { fontFamily: typeface } }),
     colors: {
-        ...MD3LightTheme.colors,
+        ...DefaultTheme.colors,
         primary: accent,
         primaryContainer: accentWash,
         onPrimaryContainer: deepAccent,

@@ -1,6 +1,1 @@
-const { once } = require('node:events');
-
-module.exports = async () => {
-    globalThis.standIn.stdin.end();
-    await once(globalThis.standIn, 'exit');
-};
+module.exports = () => globalThis.standIn.stop();

@@ -1,0 +1,9 @@
+// Puts into public/ the files that a library would otherwise fetch from a CDN, or that Metro can't bundle.
+const { cpSync } = require('node:fs');
+const { dirname } = require('node:path');
+
+cpSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'), 'public/zxing_reader.wasm');
+cpSync(dirname(require.resolve('@fontsource-variable/inter/wght.css')), 'public/inter', {
+    recursive: true,
+    filter: (path) => /(inter|files|[\\/]wght\.css|-wght-normal\.woff2|LICENSE)$/.test(path)
+});
