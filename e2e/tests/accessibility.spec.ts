@@ -61,3 +61,23 @@ test("axe finds nothing serious on a manager's, the operator's and the sign-in s
     ]);
     await expectAccessible(await open(null), ['/sign-in', '/sign-up', '/request-link', '/privacy']);
 });
+
+for (const [language, ahead] of [
+    ['en', 'ArrowRight'],
+    ['ar', 'ArrowLeft']
+]) {
+    test(`arrow keys move through the stars and the tabs, in ${language}`, async ({ seed, open }) => {
+        await seed.place(await seed.manager());
+        const guest = await open(await seed.consumer(language));
+        const stars = guest.getByRole('radiogroup').filter({ has: guest.getByRole('radio', { name: '5' }) });
+        await stars.getByRole('radio').first().focus();
+        await guest.keyboard.press(ahead);
+        await expect(stars.getByRole('radio').nth(1)).toBeFocused();
+
+        await guest.getByRole('tab').first().focus();
+        await guest.keyboard.press('ArrowUp');
+        await expect(guest.getByRole('tab').last()).toBeFocused();
+        await guest.keyboard.press('Space');
+        await expect(guest).toHaveURL(/\/settings$/);
+    });
+}

@@ -82,3 +82,15 @@ test('an upgrade leaves an open page working, and shows on a later load', async 
         await rm(folder, { recursive: true });
     }
 });
+
+test('a screen that fails to draw says so, and the other tabs still work', async ({ seed, open }) => {
+    const guest = await open(await seed.consumer());
+    await guest.route('**/api/v1/rewards*', (route) => route.fulfill({ json: { items: [null], nextCursor: null } }));
+    await guest.reload();
+
+    await openTab(guest, 'Wallet');
+    await expect(text(guest, "This screen couldn't be shown.")).toBeVisible();
+
+    await openTab(guest, 'Settings');
+    await expect(button(guest, 'Sign out')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
+import { StyleSheet, View } from 'react-native';
+
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useAccount } from '@providers/AccountProvider';
@@ -59,5 +61,13 @@ const besideInbox: ComponentProps<typeof ScreenStack>['layout'] = ({ state, chil
 
 function TabStack({ route }: { route: { name: string } }): ReactElement {
     const tab = route.name as TabName;
-    return <ScreenStack screens={named(tabs[tab].screens)} layout={tab === 'inbox' ? besideInbox : undefined} />;
+    return (
+        <View role='main' style={styles.tab}>
+            <ScreenStack screens={named(tabs[tab].screens)} layout={tab === 'inbox' ? besideInbox : undefined} />
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({
+    tab: { flex: 1 }
+});

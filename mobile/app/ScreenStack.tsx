@@ -1,10 +1,12 @@
-import { type ComponentProps, type ComponentType, Fragment, type ReactElement } from 'react';
-
 import { StyleSheet } from 'react-native';
 
 import { createStackNavigator } from '@react-navigation/stack';
 
+import Contained from '@components/Contained';
+
 import { palette } from '@util/theme';
+
+import type { ComponentProps, ComponentType, ReactElement } from 'react';
 
 interface ScreenStackProps {
     /** The first is the stack's root. */
@@ -31,7 +33,7 @@ export default function ScreenStack({ screens, layout }: ScreenStackProps): Reac
 
 /** A screen that is pointed at another place or thread starts afresh. */
 function freshPerParams({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
-    return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
+    return <Contained key={JSON.stringify(route.params)}>{children}</Contained>;
 }
 
 const styles = StyleSheet.create({

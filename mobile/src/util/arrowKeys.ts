@@ -1,0 +1,2 @@
+/** A phone moves through controls by itself. */
+export function followArrowKeys(): void {}
