@@ -36,10 +36,16 @@ export default function Row({ title, leading, trailing, children, onPress, selec
             </View>
         </>
     );
-    if (!onPress) return <View style={style}>{content}</View>;
+    // The group's name tells a screen reader whose buttons these are.
+    if (!onPress)
+        return (
+            <View role='group' aria-label={title} style={style}>
+                {content}
+            </View>
+        );
 
     return (
-        <Touchable onPress={onPress} style={style}>
+        <Touchable onPress={onPress} aria-current={selected || undefined} style={style}>
             {content}
         </Touchable>
     );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,13 @@ export default function TextField({
     const { t } = useTranslation();
     const [isFocused, setFocused] = useState(false);
     const used = limit === undefined ? 0 : countCharacters(input.value);
+    const notesId = useId();
+    // Phones read the hint, and browsers the other two, which React Native's types don't list.
+    const described = {
+        accessibilityHint: error ?? hint,
+        'aria-describedby': notesId,
+        'aria-invalid': error !== undefined
+    };
 
     return (
         <View style={styles.field}>
@@ -43,6 +50,7 @@ export default function TextField({
             )}
             <Input
                 aria-label={label}
+                {...described}
                 {...input}
                 onFocus={(event) => {
                     setFocused(true);
@@ -60,19 +68,21 @@ export default function TextField({
                     style
                 ]}
             />
-            <ErrorText>{error}</ErrorText>
-            {(hint !== undefined || limit !== undefined) && (
-                <View style={styles.foot}>
-                    <Text variant='caption' tone='muted'>
-                        {hint}
-                    </Text>
-                    {limit !== undefined && (
-                        <Text variant='caption' tone={used > limit ? 'accent' : 'muted'} style={styles.counter}>
-                            {t('common.counter', { used, limit })}
+            <View id={notesId}>
+                <ErrorText>{error}</ErrorText>
+                {(hint !== undefined || limit !== undefined) && (
+                    <View style={styles.foot}>
+                        <Text variant='caption' tone='muted'>
+                            {hint}
                         </Text>
-                    )}
-                </View>
-            )}
+                        {limit !== undefined && (
+                            <Text variant='caption' tone={used > limit ? 'accent' : 'muted'} style={styles.counter}>
+                                {t('common.counter', { used, limit })}
+                            </Text>
+                        )}
+                    </View>
+                )}
+            </View>
         </View>
     );
 }

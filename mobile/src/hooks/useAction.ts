@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
@@ -8,15 +8,19 @@ import { showToast } from '@util/toast';
 
 import { refreshReads } from './useRead';
 
-import type { RouteName } from '@quietword/contract';
+import type { FieldProblem, RouteName } from '@quietword/contract';
 
 interface ActionOptions {
     /** The reads that the action outdates. */
     refreshes?: RouteName[];
-    /** The fields that show their own errors. A prefix such as `questions` covers `questions.2.text`. */
+    /** The fields that show their own errors, in the form's order. A prefix such as `questions` covers `questions.2.text`. */
     fields?: string[];
     /** For a button with no room for an error beside it. */
     toastsErrors?: boolean;
+}
+
+interface Focusable {
+    focus: () => void;
 }
 
 export interface Action<Input> {
@@ -27,7 +31,14 @@ export interface Action<Input> {
     /** The last failure in words, unless a field shows it. */
     errorText: string | null;
     fieldError: (field: string) => string | undefined;
+    /** An input's props: its error, and a ref by which a refusal leads to the first bad field, also out of view. */
+    field: (field: string) => { error: string | undefined; ref: (input: Focusable | null) => void };
+    focus: (field: string) => void;
     reset: () => void;
+}
+
+function problemsOf(error: unknown): FieldProblem[] {
+    return error instanceof ApiError ? error.problems : [];
 }
 
 /** Something that the user does and that can fail. Throw an `ApiError` with problems to blame a field. */
@@ -38,19 +49,31 @@ export function useAction<Input = void>(
     const reads = useQueryClient();
     // A second tap can come before the next render.
     const isRunning = useRef(false);
+    const [inputs] = useState(() => new Map<string, Focusable | null>());
+    const rankOf = ({ field }: FieldProblem): number => fields.indexOf(field.split('.')[0] ?? field);
+    const focus = (field: string): void => inputs.get(field)?.focus();
     const { mutate, isPending, error, reset } = useMutation({
         mutationFn: perform,
         onError(failure) {
             if (!(failure instanceof ApiError)) console.error(failure);
             if (toastsErrors) showToast(errorText(failure));
+            const [first] = problemsOf(failure)
+                .filter(({ field }) => inputs.get(field))
+                .sort((a, b) => rankOf(a) - rankOf(b));
+            if (first) focus(first.field);
         },
         onSettled() {
             isRunning.current = false;
             void refreshReads(reads, refreshes);
         }
     });
-    const problems = error instanceof ApiError ? error.problems : [];
-    const isBesideField = problems.some(({ field }) => fields.includes(field.split('.')[0] ?? field));
+    const problems = problemsOf(error);
+    const isBesideField = problems.some((problem) => rankOf(problem) >= 0);
+
+    function fieldError(field: string): string | undefined {
+        const problem = problems.find((candidate) => candidate.field === field);
+        return problem && problemText(problem);
+    }
 
     return {
         run(input) {
@@ -61,10 +84,9 @@ export function useAction<Input = void>(
         isBusy: isPending,
         error,
         errorText: error && !isBesideField ? errorText(error) : null,
-        fieldError(field) {
-            const problem = problems.find((candidate) => candidate.field === field);
-            return problem && problemText(problem);
-        },
+        fieldError,
+        field: (field) => ({ error: fieldError(field), ref: (input) => void inputs.set(field, input) }),
+        focus,
         reset
     };
 }

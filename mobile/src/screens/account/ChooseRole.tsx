@@ -30,7 +30,7 @@ export default function ChooseRole(): ReactElement {
             <NameField
                 value={displayName}
                 onChangeText={setDisplayName}
-                error={choose.fieldError('displayName')}
+                {...choose.field('displayName')}
                 enterKeyHint='go'
                 onSubmitEditing={() => choose.run()}
             />

@@ -14,6 +14,7 @@ import { useReaderLanguage } from '@util/language/readerLanguage';
 import { goBack } from '@util/navigation/navigate';
 
 import EmailField from './EmailField';
+import { useTypedEmail } from './useTypedEmail';
 import Welcome from './Welcome';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
@@ -21,7 +22,7 @@ import type { ScreenProps } from '@util/navigation/screenMap';
 export default function RequestLink({ route }: ScreenProps<'RequestLink'>): ReactElement {
     const { t } = useTranslation();
     const language = useReaderLanguage((reader) => reader.language);
-    const [email, setEmail] = useState('');
+    const [email, setEmail] = useTypedEmail();
     const [sentTo, setSentTo] = useState<string | null>(null);
     const request = useAction(
         async () => {
@@ -37,7 +38,7 @@ export default function RequestLink({ route }: ScreenProps<'RequestLink'>): Reac
             <EmailField
                 value={email}
                 onChangeText={setEmail}
-                error={request.fieldError('email')}
+                {...request.field('email')}
                 enterKeyHint='send'
                 onSubmitEditing={() => request.run()}
             />

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -15,18 +15,17 @@ import { goTo } from '@util/navigation/navigate';
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
 import SampleAccounts from './SampleAccounts';
+import { useTypedEmail } from './useTypedEmail';
 import Welcome from './Welcome';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
-import type { TextInput } from 'react-native';
 
 export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
     const { t } = useTranslation();
     const next = route.params?.next;
-    const hasExpired = useSession(({ endedBy }) => endedBy === 'expired');
-    const [email, setEmail] = useState('');
+    const endedBy = useSession((session) => session.endedBy);
+    const [email, setEmail] = useTypedEmail();
     const [password, setPassword] = useState('');
-    const passwordInput = useRef<TextInput>(null);
     const signIn = useAction(
         async (body: { email: string; password: string }) => startSession(await call('signIn', { body }), next),
         { fields: ['email', 'password'] }
@@ -35,20 +34,20 @@ export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
 
     return (
         <Welcome>
-            {hasExpired && <Notice kind='waiting' icon='time-outline' text={t('account.expired')} />}
+            {endedBy === 'expired' && <Notice kind='waiting' icon='time-outline' text={t('account.expired')} />}
+            {endedBy === 'deleted' && <Notice icon='trash-outline' text={t('account.deleted')} />}
             <SampleAccounts onChoose={signIn.run} />
             <EmailField
                 value={email}
                 onChangeText={setEmail}
-                error={signIn.fieldError('email')}
-                onSubmitEditing={() => passwordInput.current?.focus()}
+                {...signIn.field('email')}
+                onSubmitEditing={() => signIn.focus('password')}
             />
             <PasswordField
-                ref={passwordInput}
                 label={t('account.password')}
                 value={password}
                 onChangeText={setPassword}
-                error={signIn.fieldError('password')}
+                {...signIn.field('password')}
                 onSubmit={submit}
             />
             <ErrorText>{signIn.errorText}</ErrorText>

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -18,10 +18,10 @@ import { goTo } from '@util/navigation/navigate';
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
 import RolePicker, { type ChosenRole } from './RolePicker';
+import { useTypedEmail } from './useTypedEmail';
 import Welcome from './Welcome';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
-import type { TextInput } from 'react-native';
 
 export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
     const { t } = useTranslation();
@@ -29,10 +29,8 @@ export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
     const language = useReaderLanguage((reader) => reader.language);
     const [role, setRole] = useState<ChosenRole>('consumer');
     const [displayName, setDisplayName] = useState('');
-    const [email, setEmail] = useState('');
+    const [email, setEmail] = useTypedEmail();
     const [password, setPassword] = useState('');
-    const emailInput = useRef<TextInput>(null);
-    const passwordInput = useRef<TextInput>(null);
     const signUp = useAction(
         async () =>
             startSession(await call('signUp', { body: { role, displayName, email, password, language } }), next),
@@ -46,24 +44,23 @@ export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
             <NameField
                 value={displayName}
                 onChangeText={setDisplayName}
-                error={signUp.fieldError('displayName')}
+                {...signUp.field('displayName')}
                 enterKeyHint='next'
-                onSubmitEditing={() => emailInput.current?.focus()}
+                onSubmitEditing={() => signUp.focus('email')}
             />
             <EmailField
-                ref={emailInput}
+                {...signUp.field('email')}
                 value={email}
                 onChangeText={setEmail}
                 error={isTaken ? t('common.errors.email_taken') : signUp.fieldError('email')}
-                onSubmitEditing={() => passwordInput.current?.focus()}
+                onSubmitEditing={() => signUp.focus('password')}
             />
             <PasswordField
                 isNew
-                ref={passwordInput}
                 label={t('account.password')}
                 value={password}
                 onChangeText={setPassword}
-                error={signUp.fieldError('password')}
+                {...signUp.field('password')}
                 onSubmit={signUp.run}
             />
             {!isTaken && <ErrorText>{signUp.errorText}</ErrorText>}

@@ -27,7 +27,11 @@ export default function Notifications(): ReactElement {
                 {!isOperator && (
                     <ChannelSwitch field='notifyByPush' label={t('alerts.push')} hint={t('alerts.pushHint')} />
                 )}
-                <ChannelSwitch field='notifyByMail' label={t('account.email')} hint={t('alerts.mailHint')} />
+                <ChannelSwitch
+                    field='notifyByMail'
+                    label={t('account.email')}
+                    hint={t(isOperator ? 'alerts.operatorMailHint' : 'alerts.mailHint')}
+                />
             </ScrollBody>
         </Screen>
     );

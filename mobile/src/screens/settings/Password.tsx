@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,6 @@ import { goTo } from '@util/navigation/navigate';
 import { showToast } from '@util/toast';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
-import type { TextInput } from 'react-native';
 
 const HOMES = { consumer: 'Nearby', business: 'MyPlaces', operator: 'PlaceQueue' } as const;
 
@@ -29,7 +28,6 @@ export default function Password({ route }: ScreenProps<'Password'>): ReactEleme
     const next = route.params?.next;
     const [current, setCurrent] = useState('');
     const [password, setPassword] = useState('');
-    const newInput = useRef<TextInput>(null);
 
     function leave(): void {
         goTo('Settings');
@@ -46,7 +44,7 @@ export default function Password({ route }: ScreenProps<'Password'>): ReactEleme
             showToast(t('common.saved'));
             leave();
         },
-        { fields: user.needsCurrentPassword ? ['password', 'currentPassword'] : ['password'] }
+        { fields: user.needsCurrentPassword ? ['currentPassword', 'password'] : ['password'] }
     );
 
     return (
@@ -58,17 +56,16 @@ export default function Password({ route }: ScreenProps<'Password'>): ReactEleme
                         label={t('password.current')}
                         value={current}
                         onChangeText={setCurrent}
-                        error={save.fieldError('currentPassword')}
-                        onSubmit={() => newInput.current?.focus()}
+                        {...save.field('currentPassword')}
+                        onSubmit={() => save.focus('password')}
                     />
                 )}
                 <PasswordField
                     isNew
-                    ref={newInput}
                     label={t('password.new')}
                     value={password}
                     onChangeText={setPassword}
-                    error={save.fieldError('password')}
+                    {...save.field('password')}
                     onSubmit={save.run}
                 />
                 <ErrorText>{save.errorText}</ErrorText>

@@ -40,7 +40,7 @@ export default function Profile(): ReactElement {
                 <NameField
                     value={displayName}
                     onChangeText={setDisplayName}
-                    error={save.fieldError('displayName')}
+                    {...save.field('displayName')}
                     enterKeyHint='done'
                     onSubmitEditing={() => save.run()}
                 />
