@@ -26,6 +26,7 @@ export const SAVED_TABLES = [
 
 /** Filled again by the server, or of use for minutes only. */
 export const UNSAVED_TABLES = [
+    'outcomes',
     'sync_epoch',
     'kysely_migration',
     'kysely_migration_lock',

@@ -1,10 +1,12 @@
+import { DAY_MS } from '@quietword/contract';
+
 import { readableFeedback } from './access';
 import { setBlock } from './blocks';
 import { deleteFeedback, editFeedback } from './edit';
 import { listFeedback } from './list';
 import { changeState } from './states';
 import { submitFeedback } from './submit';
-import { summarizeInbox } from './summary';
+import { forgetOldOutcomes, summarizeInbox } from './summary';
 import { changesSince, newSyncToken } from './sync';
 import { toFeedback } from './view';
 
@@ -12,7 +14,8 @@ import type { Api } from '../http/api';
 import type { Services } from '../services';
 
 export function feedbackRoutes({ handle }: Api, services: Services): void {
-    const { db } = services;
+    const { db, maintenance } = services;
+    maintenance.every('forget outcomes', DAY_MS, () => forgetOldOutcomes(db));
 
     handle('submitFeedback', async ({ caller, body, reply }) => {
         const { result, isRepeat } = await submitFeedback(services, caller, body);

@@ -8,6 +8,7 @@ import reports from './007-reports';
 import moderation from './008-moderation';
 import notices from './009-notices';
 import loop from './010-loop';
+import outcomes from './011-outcomes';
 import placeWords from './014-place-words';
 
 export const migrations: Record<string, string> = {
@@ -21,5 +22,6 @@ export const migrations: Record<string, string> = {
     '008-moderation': moderation,
     '009-notices': notices,
     '010-loop': loop,
+    '011-outcomes': outcomes,
     '014-place-words': placeWords
 };

@@ -62,6 +62,16 @@ export interface FeedbackTables {
         rewardRedeemed: Generated<boolean>;
         changed: Generated<number>;
     };
+    /** Kept by triggers on `feedback`. `scopeId` is a place's id, or the owner's for all their places. */
+    outcomes: {
+        ownerId: string;
+        scopeId: string;
+        dayStart: Time;
+        band: number;
+        count: number;
+        resolvedCount: number;
+        waitMsSum: number;
+    };
     blocks: { consumerId: string; placeId: string; byConsumer: Generated<boolean>; byOwner: Generated<boolean> };
     messages: {
         id: Generated<string>;
