@@ -7,6 +7,8 @@ import { toFeedback } from './view';
 import type { Caller } from '../accounts/callers';
 import type { Services } from '../services';
 
+const NOTICES = { resolve: 'resolved', reopen: 'reopened' } as const;
+
 /** A change that does not apply, such as a second opening, changes nothing and is no error. */
 export async function changeState(
     { db, live }: Services,
@@ -19,11 +21,9 @@ export async function changeState(
         const state = stateAfter(before.state, change);
         const isChanged = state !== before.state;
         if (isChanged) await trx.updateTable('feedback').set({ state }).where('id', '=', id).execute();
-        if (isChanged && state === 'resolved') {
-            await trx
-                .insertInto('notices')
-                .values({ recipientId: before.ownerId, kind: 'resolved', feedbackId: id })
-                .execute();
+        if (isChanged && change !== 'open') {
+            const recipientId = caller.id === before.ownerId ? before.consumerId : before.ownerId;
+            await trx.insertInto('notices').values({ recipientId, kind: NOTICES[change], feedbackId: id }).execute();
         }
         return { row: await readableFeedback(trx, caller, id), isChanged };
     });

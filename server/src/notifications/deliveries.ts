@@ -1,6 +1,7 @@
 import { DAY_MS } from '@quietword/contract';
 import { sql } from 'kysely';
 
+import { gathering } from '../database/gathering';
 import { fromNow } from '../database/queries';
 
 import type { Db, Row } from '../database/tables';
@@ -10,19 +11,27 @@ const LONGEST_BACKOFF_MS = 60 * 60_000;
 
 export type Delivery = Row<'deliveries'>;
 
-export interface Retry {
+interface Retry {
     /** The least wait that the service asked for. */
     afterMs: number;
     settledTokens?: string[];
 }
+
+/** Gives a retry if it must be tried again. */
+export type Send = (delivery: Delivery) => Promise<Retry | undefined>;
 
 export interface Channel {
     name: Delivery['channel'];
     batchSize: number;
     /** Longer than a batch can take, after which another process tries it. */
     leaseMs: number;
-    /** Gives those that must be tried again. */
-    send: (deliveries: Delivery[]) => Promise<Map<Delivery, Retry>>;
+    /** Looks up what a batch needs, and gives the way to send each of it. */
+    senderFor: (batch: Delivery[]) => Promise<Send>;
+}
+
+/** The same at every attempt, so that a phone or a mailbox can tell a repeat. Numbers start again after a restore. */
+export function keyOf({ recipientId, createdAt, id }: Delivery): string {
+    return `${recipientId}.${Date.parse(createdAt).toString(36)}.${id.toString(36)}`;
 }
 
 function claim(db: Db, { name, batchSize, leaseMs }: Channel): Promise<Delivery[]> {
@@ -48,17 +57,27 @@ function backoffMs(attempts: number): number {
     return Math.min(LONGEST_BACKOFF_MS, 1000 * 3 ** attempts) * (1 + Math.random() / 4);
 }
 
-/** Sends one batch of what is due. Tells whether more may wait. */
+function postpone(db: Db, { id, attempts }: Delivery, { afterMs, settledTokens }: Retry): Promise<unknown> {
+    const dueAt = fromNow(Math.max(backoffMs(attempts), Math.min(afterMs, DAY_MS)));
+    return db.updateTable('deliveries').set({ dueAt, settledTokens }).where('id', '=', id).execute();
+}
+
+/**
+ * Sends one batch of what is due, and tells whether more may wait. Each is struck off as soon as it is answered, so
+ * a crash repeats only those that were under way.
+ */
 export async function deliver(db: Db, channel: Channel): Promise<boolean> {
     const claimed = (await claim(db, channel)).sort((one, other) => one.id - other.id);
-    const live = claimed.filter(({ attempts }) => attempts <= MOST_ATTEMPTS);
-    const retries = live.length > 0 ? await channel.send(live) : new Map<Delivery, Retry>();
+    if (claimed.length === 0) return false;
+    const send = await channel.senderFor(claimed);
+    const strikeOff = gathering((ids: number[]) => db.deleteFrom('deliveries').where('id', 'in', ids).execute());
 
-    const done = claimed.filter((delivery) => !retries.has(delivery)).map(({ id }) => id);
-    if (done.length > 0) await db.deleteFrom('deliveries').where('id', 'in', done).execute();
-    for (const [{ id, attempts }, { afterMs, settledTokens }] of retries) {
-        const dueAt = fromNow(Math.max(backoffMs(attempts), Math.min(afterMs, DAY_MS)));
-        await db.updateTable('deliveries').set({ dueAt, settledTokens }).where('id', '=', id).execute();
-    }
+    const endings = claimed.map(async (delivery) => {
+        const retry = delivery.attempts <= MOST_ATTEMPTS && (await send(delivery));
+        await (retry ? postpone(db, delivery, retry) : strikeOff(delivery.id));
+    });
+    // A failure is reported only once the others have ended, since a stop waits for this.
+    await Promise.allSettled(endings);
+    await Promise.all(endings);
     return claimed.length === channel.batchSize;
 }

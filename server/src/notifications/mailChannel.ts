@@ -1,11 +1,11 @@
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 import { sql } from 'kysely';
 
+import { type Channel, type Delivery, keyOf, type Send } from './deliveries';
 import { threadLetter, waitingPlacesLetter } from './letters';
 import { AWAITS_FIRST_REPLY, isUnreadBy } from './planning';
 
 import type { Db } from '../database/tables';
-import type { Channel, Delivery, Retry } from './deliveries';
 import type { ThreadNews } from './letters';
 import type { Mail, Mailer } from './mailer';
 
@@ -66,21 +66,17 @@ function isFinal({ code, responseCode = 0 }: MailError): boolean {
 }
 
 export function mailChannel(db: Db, mailer: Mailer, publicUrl: () => string, warn: (line: string) => void): Channel {
-    async function send(deliveries: Delivery[]): Promise<Map<Delivery, Retry>> {
-        const retries = new Map<Delivery, Retry>();
-        await Promise.all(
-            deliveries.map(async (delivery) => {
-                try {
-                    const mail = await write(db, delivery, publicUrl());
-                    if (mail) await mailer.send(mail);
-                } catch (error) {
-                    warn(`A mail could not be sent: ${(error as MailError).code}`);
-                    if (!isFinal(error as MailError)) retries.set(delivery, { afterMs: 0 });
-                }
-            })
-        );
-        return retries;
-    }
+    const send: Send = async (delivery) => {
+        try {
+            const mail = await write(db, delivery, publicUrl());
+            if (mail)
+                await mailer.send({ ...mail, messageId: `<${keyOf(delivery)}@${new URL(publicUrl()).hostname}>` });
+        } catch (error) {
+            warn(`A mail could not be sent: ${(error as MailError).code}`);
+            if (!isFinal(error as MailError)) return { afterMs: 0 };
+        }
+        return undefined;
+    };
 
-    return { name: 'mail', batchSize: 20, leaseMs: 5 * 60_000, send };
+    return { name: 'mail', batchSize: 20, leaseMs: 5 * 60_000, senderFor: async () => send };
 }

@@ -8,6 +8,8 @@ export interface Mail {
     to: string;
     subject: string;
     text: string;
+    /** Random unless given. */
+    messageId?: string;
 }
 
 export interface Mailer {

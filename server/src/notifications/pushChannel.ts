@@ -2,16 +2,18 @@ import { feedbackStates, opinionTypes, scores } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 import { sql } from 'kysely';
 
+import { gathering } from '../database/gathering';
+import { type Channel, type Delivery, keyOf, type Send } from './deliveries';
 import { AWAITS_FIRST_REPLY } from './planning';
 
 import type { Db, Row } from '../database/tables';
 import type { PushKind } from '../database/tables/notices';
-import type { Channel, Delivery, Retry } from './deliveries';
 import type { PushResult, PushSender } from './push/sender';
 
 type Platform = Row<'devices'>['platform'];
 export type PushSenders = Partial<Record<Platform, PushSender>>;
 
+const KINDS_WITH_MAIL: PushKind[] = ['feedback', 'message', 'reminder'];
 const LARGEST_BADGE = 99;
 // A payload holds 4,096 bytes, and a name of stacked marks can be longer.
 const TITLE_CODE_POINTS = 500;
@@ -59,51 +61,44 @@ async function findTargets(db: Db, deliveries: Delivery[]): Promise<Target[]> {
 }
 
 async function callOffMail(db: Db, accepted: Target[]): Promise<void> {
-    const threads = accepted.filter(({ kind }) => kind !== 'reward' && kind !== 'resolved');
     await sql`
         delete from pending_mail where due_at is not null and (feedback_id, recipient_id, reminder) in (
             select "feedbackId", "userId", kind = 'reminder'
-            from jsonb_to_recordset(${JSON.stringify(threads)}::text::jsonb)
+            from jsonb_to_recordset(${JSON.stringify(accepted)}::text::jsonb)
                 as push ("feedbackId" uuid, "userId" uuid, kind text)
         )
     `.execute(db);
 }
 
 export function pushChannel(db: Db, senders: PushSenders, warn: (line: string) => void): Channel {
-    async function push(target: Target): Promise<PushResult | undefined> {
+    const spareMail = gathering((accepted: Target[]) => callOffMail(db, accepted));
+    const dropDevice = gathering((tokens: string[]) => db.deleteFrom('devices').where('token', 'in', tokens).execute());
+
+    async function push(target: Target, key: string): Promise<PushResult | undefined> {
         const result = await senders[target.platform]?.send(target.token, {
+            key,
             title: Array.from(target.placeName).slice(0, TITLE_CODE_POINTS).join(''),
             body: (await loadPhrasebook(target.language))[`notice.${target.kind}`],
             badge: target.badge,
             data: { feedbackId: target.feedbackId, userId: target.userId }
         });
         if (result && 'reason' in result) warn(`A push to ${target.platform} failed: ${result.reason}`);
+        if (result?.outcome === 'accepted' && KINDS_WITH_MAIL.includes(target.kind)) await spareMail(target);
+        if (result?.outcome === 'dead') await dropDevice(target.token);
         return result;
     }
 
-    async function send(deliveries: Delivery[]): Promise<Map<Delivery, Retry>> {
-        const targets = await findTargets(db, deliveries);
-        const sent = await Promise.all(targets.map(async (target) => ({ ...target, result: await push(target) })));
-        const ended = (outcome: PushResult['outcome']): Target[] =>
-            sent.filter(({ result }) => result?.outcome === outcome);
-
-        await callOffMail(db, ended('accepted'));
-        const dead = ended('dead').map(({ token }) => token);
-        if (dead.length > 0) await db.deleteFrom('devices').where('token', 'in', dead).execute();
-
-        const retries = new Map<Delivery, Retry>();
-        for (const delivery of deliveries) {
-            const own = sent.filter(({ deliveryId }) => deliveryId === delivery.id);
-            const waits = own.flatMap(({ result }) => (result?.outcome === 'retry' ? result.afterMs : []));
-            if (waits.length === 0) continue;
-            const settled = own.filter(({ result }) => result?.outcome !== 'retry').map(({ token }) => token);
-            retries.set(delivery, {
-                afterMs: Math.max(...waits),
-                settledTokens: [...delivery.settledTokens, ...settled]
-            });
-        }
-        return retries;
+    async function senderFor(batch: Delivery[]): Promise<Send> {
+        const targets = await findTargets(db, batch);
+        return async (delivery) => {
+            const own = targets.filter(({ deliveryId }) => deliveryId === delivery.id);
+            const results = await Promise.all(own.map((target) => push(target, keyOf(delivery))));
+            const waits = results.flatMap((result) => (result?.outcome === 'retry' ? result.afterMs : []));
+            if (waits.length === 0) return undefined;
+            const settled = own.filter((_, index) => results[index]?.outcome !== 'retry').map(({ token }) => token);
+            return { afterMs: Math.max(...waits), settledTokens: [...delivery.settledTokens, ...settled] };
+        };
     }
 
-    return { name: 'push', batchSize: 200, leaseMs: 60_000, send };
+    return { name: 'push', batchSize: 200, leaseMs: 60_000, senderFor };
 }

@@ -64,7 +64,10 @@ describe('the state', () => {
         for (const [user, route, state, version] of steps) {
             expect(await server.ok(await user, route, { params })).toMatchObject({ state, version });
         }
-        expect((await noticesOf(server.db, params.id)).slice(1)).toEqual([{ kind: 'resolved', recipientId: owner.id }]);
+        expect((await noticesOf(server.db, params.id)).slice(1)).toEqual([
+            { kind: 'resolved', recipientId: owner.id },
+            { kind: 'reopened', recipientId: owner.id }
+        ]);
     });
 
     it('locks editing and deleting once it is not new', async () => {

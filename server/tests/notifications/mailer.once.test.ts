@@ -23,13 +23,13 @@ beforeEach(async () => {
 afterEach(() => rm(dataDir, { recursive: true }));
 
 test('without SMTP, a mail is a private file, and its subject adds no header', async () => {
-    await createMailer({ dataDir, mailFrom }).send(mail);
+    await createMailer({ dataDir, mailFrom }).send({ ...mail, messageId: '<same@example.com>' });
     const [name] = await readdir(folder);
     const parsed = await simpleParser(await readFile(join(folder, name)));
     expect(name).toMatch(/\.eml$/);
     expect((await stat(join(folder, name))).mode & 0o077).toBe(0);
     expect(parsed).toMatchObject({ subject: '未読 Bcc: thief@example.com', text: mail.text, to: { text: mail.to } });
-    expect(parsed.bcc).toBeUndefined();
+    expect([parsed.bcc, parsed.messageId]).toEqual([undefined, '<same@example.com>']);
 });
 
 test('only the newest files are kept', async () => {

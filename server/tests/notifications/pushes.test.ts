@@ -51,6 +51,22 @@ test('a message sent twice, a reward and a resolution each give the other party 
     expect(rig.pushesTo(owner)).toMatchObject([{ body: 'The customer marked the issue as resolved.' }]);
 });
 
+test('reopening tells the other party, once', async () => {
+    const { server } = rig;
+    const { owner, consumer, params } = await makeThread(server);
+    await Promise.all([rig.addPhone(owner), rig.addPhone(consumer)]);
+    const reopened = (user) => rig.pushesTo(user).filter(({ body }) => body === 'The conversation was reopened.');
+    for (const [user, counts] of [
+        [owner, [0, 1]],
+        [consumer, [1, 1]]
+    ] as const) {
+        await server.ok(consumer, 'resolveFeedback', { params });
+        for (let times = 0; times < 2; times++) await server.ok(user, 'reopenFeedback', { params });
+        await rig.pass();
+        expect([reopened(owner).length, reopened(consumer).length]).toEqual(counts);
+    }
+});
+
 test.each(['pushes off', 'signed out', 'feedback deleted'])('%s: no push', async (why) => {
     const { server } = rig;
     const { owner, consumer, params } = await makeThread(server);

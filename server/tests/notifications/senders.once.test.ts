@@ -8,7 +8,7 @@ import { startPushMocks } from '../support/pushMocks';
 import type { PushSender } from '../../src/notifications/push/sender';
 import type { PushMocks } from '../support/pushMocks';
 
-const push = { title: 'مقهى "Río"', body: 'News', badge: 3, data: { feedbackId: 'f', userId: 'u' } };
+const push = { key: 'the-key', title: 'مقهى "Río"', body: 'News', badge: 3, data: { feedbackId: 'f', userId: 'u' } };
 let mocks: PushMocks;
 let senders: Record<string, PushSender>;
 

@@ -15,6 +15,8 @@ import type { AddressInfo, Server, Socket } from 'node:net';
 export interface ArrivedPush {
     platform: 'ios' | 'android';
     token: string;
+    /** What the phone tells a repeat by. */
+    key: string;
     title: string;
     body: string;
     badge: number;
@@ -59,9 +61,11 @@ export async function startPushMocks() {
             return refuse({ status: 403, reason: 'InvalidProviderToken' });
         }
         if (request.headers['apns-topic'] !== TOPIC) return refuse({ status: 400, reason: 'BadTopic' });
+        const key = String(request.headers['apns-collapse-id']);
+        if (Buffer.byteLength(key) > 64) return refuse({ status: 400, reason: 'BadCollapseId' });
         const refusal = attempt(token, request.headers.authorization);
         if (refusal) return refuse(refusal);
-        pushes.push({ platform: 'ios', token, ...raw.aps.alert, badge: raw.aps.badge, data: raw.body, raw });
+        pushes.push({ platform: 'ios', token, key, ...raw.aps.alert, badge: raw.aps.badge, data: raw.body, raw });
         response.end();
     });
 
@@ -90,7 +94,7 @@ export async function startPushMocks() {
         }
         const refusal = attempt(token);
         if (refusal) return refuse(refusal);
-        const shown = { title: data.title, body: data.message, badge: Number(data.badge) };
+        const shown = { key: data.tag, title: data.title, body: data.message, badge: Number(data.badge) };
         pushes.push({ platform: 'android', token, ...shown, data: JSON.parse(data.body), raw });
         reply(200, { name: 'projects/test/messages/1' });
     });

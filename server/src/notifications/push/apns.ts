@@ -18,13 +18,18 @@ export function createApnsSender({ url, key, keyId, teamId, topic }: ApnsSetting
     const sign = createSigner({ key, algorithm: 'ES256', kid: keyId, iss: teamId });
     let provider = { token: '', renewAt: 0 };
 
-    async function post(token: string, { title, body, badge, data }: Push): Promise<PushResult> {
+    async function post(token: string, { key: collapseId, title, body, badge, data }: Push): Promise<PushResult> {
         if (Date.now() >= provider.renewAt) provider = { token: sign({}), renewAt: Date.now() + TOKEN_LIFE_MS };
         const used = provider;
         const response = await client.request({
             method: 'POST',
             path: `/3/device/${encodeURIComponent(token)}`,
-            headers: { authorization: `bearer ${used.token}`, 'apns-topic': topic, 'apns-push-type': 'alert' },
+            headers: {
+                authorization: `bearer ${used.token}`,
+                'apns-topic': topic,
+                'apns-push-type': 'alert',
+                'apns-collapse-id': collapseId
+            },
             // expo-notifications hands the app what is under the top-level `body`.
             body: JSON.stringify({
                 aps: { alert: { title, body }, badge, sound: 'default', 'thread-id': data.feedbackId },

@@ -24,7 +24,7 @@ export function createFcmSender({ url, account }: FcmSettings): PushSender {
         }
     });
 
-    async function post(token: string, { title, body, badge, data }: Push): Promise<PushResult> {
+    async function post(token: string, { key, title, body, badge, data }: Push): Promise<PushResult> {
         const access = await auth.getAccessToken();
         const response = await pool.request({
             method: 'POST',
@@ -36,6 +36,7 @@ export function createFcmSender({ url, account }: FcmSettings): PushSender {
                     token,
                     android: { priority: 'HIGH' },
                     data: {
+                        tag: key,
                         title,
                         message: body,
                         channelId: PUSH_CHANNEL_ID,

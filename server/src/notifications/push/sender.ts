@@ -2,6 +2,8 @@ import type { PushData } from '@quietword/contract';
 import type { Dispatcher } from 'undici';
 
 export interface Push {
+    /** A push replaces one with the same key on the phone. 64 bytes at most. */
+    key: string;
     title: string;
     body: string;
     badge: number;
