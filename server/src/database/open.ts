@@ -10,8 +10,8 @@ import type { Engine } from './engine';
 import type { Db, Tables } from './tables';
 
 /** Kysely's migrator holds an advisory lock, so processes that start together take turns. */
-async function migrate(db: Db): Promise<void> {
-    const steps = Object.entries(migrations).map(([name, text]): [string, Migration] => [
+async function migrate(db: Db, schema: Record<string, string>): Promise<void> {
+    const steps = Object.entries(schema).map(([name, text]): [string, Migration] => [
         name,
         { up: async (trx) => void (await sql.raw(text).execute(trx)) }
     ]);
@@ -21,13 +21,13 @@ async function migrate(db: Db): Promise<void> {
 }
 
 /** Brings an engine's schema up to date. `destroy()` closes it. */
-export async function databaseOn(engine: Engine): Promise<Db> {
+export async function databaseOn(engine: Engine, schema = migrations): Promise<Db> {
     const db = new Kysely<Tables>({
         dialect: new PostgresDialect({ pool: engine as unknown as PostgresPool }),
         plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })]
     });
     try {
-        await migrate(db);
+        await migrate(db, schema);
         await renewSyncEpochIfMoved(db);
         return db;
     } catch (error) {

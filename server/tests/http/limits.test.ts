@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { fromNow } from '../../src/database/queries';
 import { outcome } from '../support/checks';
 import { makePlace, makeQuestion, makeThread, makeUser, rate } from '../support/fixtures';
-import { pathOf } from '../support/server';
+import { pathOf } from '../support/requests';
 import { useServer } from '../support/useServer';
 
 const server = useServer({ RATE_LIMIT: 'on', TRUST_PROXY: 'loopback' });

@@ -6,7 +6,8 @@ import { hashToken } from '../../src/accounts/tokens';
 import { fromNow } from '../../src/database/queries';
 import { MADRID, makeOffer, makePlace, makeQuestion, makeUser, rate, ratingOf } from '../support/fixtures';
 
-import type { Request, TestServer } from '../support/server';
+import type { Request } from '../support/requests';
+import type { TestServer } from '../support/server';
 import type { RouteName } from '@quietword/contract';
 
 const picture = await sharp({ create: { width: 4, height: 4, channels: 3, background: 'red' } })

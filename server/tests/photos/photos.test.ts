@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { approvedPlace, CAFE, hoursFromNow } from '../places/support';
 import { useCast } from '../places/useCast';
 import { makePlace, makeUser, rate } from '../support/fixtures';
-import { pathOf } from '../support/server';
+import { pathOf } from '../support/requests';
 import { useServer } from '../support/useServer';
 
 const server = useServer();

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { API_PREFIX, type Route, type RouteName, type RouteReply, routes } from '@quietword/contract';
+import { type Route, type RouteName, type RouteReply, routes } from '@quietword/contract';
 
 import { createFirstOperator } from '../../src/accounts/operators';
 import { type AppOptions, buildApp } from '../../src/app';
@@ -10,27 +10,11 @@ import { openDatabase } from '../../src/database/open';
 import { type LanguageDetector, loadLanguageDetector } from '../../src/language/detector';
 import { readSettings } from '../../src/settings';
 import { createPostgresDatabase, onPostgres, openMemoryDatabase } from './databases';
-
-export interface Request {
-    params?: { id: string };
-    query?: Record<string, unknown>;
-    body?: unknown;
-    headers?: Record<string, string>;
-}
-
-/** A user, a session, or null for a stranger. */
-export type Sender = { sessionToken: string } | null;
+import { pathOf, type Request, type Sender } from './requests';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 let detector: Promise<LanguageDetector> | undefined;
-
-export function pathOf(name: RouteName, { params, query = {} }: Request = {}): string {
-    const pairs = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
-    const search = new URLSearchParams(pairs.map(([key, value]) => [key, String(value)])).toString();
-    const path = routes[name].path.replace(':id', encodeURIComponent(params?.id ?? ''));
-    return `${API_PREFIX}${path}${search && '?'}${search}`;
-}
 
 /**
  * The real server, listening, with rate limits off, on a database of its own: in memory, or in the test run's
@@ -38,7 +22,7 @@ export function pathOf(name: RouteName, { params, query = {} }: Request = {}): s
  */
 export async function startServer(
     env: Record<string, string | undefined> = {},
-    options: Pick<AppOptions, 'demo' | 'logStream'> = {}
+    options: Partial<Pick<AppOptions, 'db' | 'demo' | 'logStream'>> = {}
 ) {
     const dataDir = mkdtempSync(join(tmpdir(), 'quietword-test-'));
     const settings = readSettings({
@@ -49,7 +33,7 @@ export async function startServer(
         DATABASE_URL: env.DATABASE_URL ?? (onPostgres ? await createPostgresDatabase() : undefined),
         ...env
     });
-    const db = await (settings.DATABASE_URL ? openDatabase(settings) : openMemoryDatabase());
+    const db = options.db ?? (await (settings.DATABASE_URL ? openDatabase(settings) : openMemoryDatabase()));
     // Loaded at the first text, since most test files write none.
     const detectLanguage: LanguageDetector = async (text, hint) =>
         (await (detector ??= loadLanguageDetector(() => {})))(text, hint);

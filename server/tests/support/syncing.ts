@@ -1,7 +1,8 @@
 import { type Feedback, type FeedbackFilter, feedbackStates, opinionTypes } from '@quietword/contract';
 import { sql } from 'kysely';
 
-import type { Sender, TestServer } from './server';
+import type { Sender } from './requests';
+import type { TestServer } from './server';
 
 export async function fetchAll(server: TestServer, user: Sender, filter: FeedbackFilter = {}) {
     const all: Feedback[] = [];
