@@ -58,6 +58,6 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-    text: { fontFamily: typeface, flexShrink: 1 },
+    text: { fontFamily: typeface, flexShrink: 1, minWidth: 0 },
     centered: { textAlign: 'center' }
 });
