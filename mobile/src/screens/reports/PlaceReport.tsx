@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
+import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
@@ -8,46 +7,42 @@ import { useRead } from '@hooks/useRead';
 import Button from '@components/Button';
 import Notice from '@components/Notice';
 import Pending from '@components/Pending';
-import ScrollBody from '@components/ScrollBody';
 import Text from '@components/Text';
 
 import { call } from '@util/account/session';
+import { csvName } from '@util/export/csvName';
 import { shareCsv } from '@util/export/shareCsv';
-import { space } from '@util/theme';
 
-import DayChart from './DayChart';
+import DayCharts from './DayCharts';
 import QuestionFigures from './QuestionFigures';
 
+import type { Place } from '@quietword/contract';
 import type { ReactElement } from 'react';
 
 interface PlaceReportProps {
-    placeId: string;
+    place: Place;
     days: number;
 }
 
-const FIGURES = ['average', 'count', 'recommendRate', 'complaintShare'] as const;
-
-export default function PlaceReport(query: PlaceReportProps): ReactElement {
+export default function PlaceReport({ place, days }: PlaceReportProps): ReactElement {
     const { t } = useTranslation();
+    const query = { placeId: place.id, days };
     const { data: report, error, refetch } = useRead('getReport', { query });
     const exportCsv = useAction(
-        async () =>
-            shareCsv(
-                await call('exportReport', { query }),
-                `quietword-${report?.days.at(-1)?.date}-${query.days}-days.csv`
-            ),
+        async () => {
+            // A spreadsheet follows the device's region, whatever the app's language is.
+            const decimalMark = getLocales()[0]?.decimalSeparator === ',' ? ',' : '.';
+            const csv = await call('exportReport', { query: { ...query, decimalMark } });
+            await shareCsv(csv, csvName(place.name, report?.days.at(-1)?.date ?? '', days));
+        },
         { toastsErrors: true }
     );
     if (!report) return <Pending error={error} onRetry={refetch} />;
 
     return (
-        <ScrollBody>
+        <>
             {report.total.count === 0 && <Notice icon='stats-chart-outline' text={t('reports.noRatings')} />}
-            <View style={styles.charts}>
-                {FIGURES.map((figure) => (
-                    <DayChart key={figure} figure={figure} report={report} />
-                ))}
-            </View>
+            <DayCharts report={report} />
             <Button
                 kind='outlined'
                 icon='share-outline'
@@ -63,10 +58,6 @@ export default function PlaceReport(query: PlaceReportProps): ReactElement {
             {report.questions.map((question) => (
                 <QuestionFigures key={question.id} question={question} />
             ))}
-        </ScrollBody>
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    charts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.l }
-});

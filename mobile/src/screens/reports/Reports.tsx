@@ -12,8 +12,9 @@ import Choice from '@components/Choice';
 import NoPlaces from '@components/NoPlaces';
 import Pending from '@components/Pending';
 import Screen from '@components/Screen';
+import ScrollBody from '@components/ScrollBody';
 
-import { sizes } from '@util/theme';
+import { space } from '@util/theme';
 
 import PlaceReport from './PlaceReport';
 
@@ -27,7 +28,7 @@ export default function Reports(): ReactElement {
     return (
         <Screen isRoot title={t('common.tabs.reports')}>
             {place ? (
-                <>
+                <ScrollBody>
                     <View style={styles.choices}>
                         <Choice
                             scrolls
@@ -47,8 +48,8 @@ export default function Reports(): ReactElement {
                             onChange={setDays}
                         />
                     </View>
-                    <PlaceReport placeId={place.id} days={days} />
-                </>
+                    <PlaceReport place={place} days={days} />
+                </ScrollBody>
             ) : places.isLoading || places.error ? (
                 <Pending error={places.error} onRetry={places.refresh} />
             ) : (
@@ -59,5 +60,5 @@ export default function Reports(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    choices: { alignSelf: 'center', width: '100%', maxWidth: sizes.column }
+    choices: { marginHorizontal: -space.m, marginTop: -space.m }
 });

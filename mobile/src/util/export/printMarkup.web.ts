@@ -10,6 +10,7 @@ export async function printMarkup(markup: string): Promise<void> {
     const sheet = Object.assign(document.createElement('div'), { id: ID, innerHTML: STYLE + markup });
     document.body.append(sheet);
     // Phone browsers return from print() and send afterprint before they have drawn the page, so it waits for a tap.
-    window.addEventListener('pointerdown', () => sheet.remove(), { once: true });
+    for (const input of ['pointerdown', 'keydown'])
+        window.addEventListener(input, () => sheet.remove(), { once: true });
     window.print();
 }
