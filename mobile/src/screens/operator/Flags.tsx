@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { StyleSheet } from 'react-native';
-
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
@@ -15,14 +14,16 @@ import PagedList from '@components/PagedList';
 import Row from '@components/Row';
 import Screen from '@components/Screen';
 import Tag from '@components/Tag';
+import Text from '@components/Text';
 import UserText from '@components/UserText';
 
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
-import { space } from '@util/theme';
+import { writeCoordinates } from '@util/typed/coordinates';
 
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
+import Verdicts from './Verdicts';
 
 import type { Flag } from '@quietword/contract';
 
@@ -30,6 +31,7 @@ export default function Flags(): ReactElement {
     const { t } = useTranslation();
     const [suspect, setSuspect] = useState<Suspect | null>(null);
     const flags = useReadPages('listFlags', { query: {} });
+    useRefreshWhileShown('listFlags');
 
     return (
         <Screen isRoot title={t('common.tabs.flags')}>
@@ -52,19 +54,27 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { id, feedbackId, placeId, placeName, accusedId, accusedName, reporterName } = flag;
-    const dismiss = useVerdict(() => call('dismissFlag', { params: { id } }));
+    const dismiss = useVerdict(() => call('dismissFlag', { params: { id } }), t('operator.dismissed'));
 
     return (
         <Row title={placeName} leading={<Logo name={placeName} />}>
+            <UserText inRow variant='caption' tone='muted'>
+                {flag.address}
+            </UserText>
             <Tag icon='flag' tone='waiting' label={t(`operator.flagKinds.${flag.kind}`)} />
-            <UserText inRow>{flag.reason}</UserText>
+            <UserText inRow selectable>
+                {flag.reason}
+            </UserText>
+            {flag.kind === 'moved' && (
+                <Text selectable>{t('operator.nowAt', { position: writeCoordinates(flag) })}</Text>
+            )}
             <Line>
                 <Tag icon='time-outline' label={formats.moment(flag.createdAt)} />
                 {reporterName !== null && (
                     <Tag icon='person-outline' label={t('operator.reportedBy', { name: reporterName })} />
                 )}
             </Line>
-            <Line style={styles.actions}>
+            <Verdicts>
                 <Button kind='outlined' label={t('operator.dismiss')} onPress={dismiss.run} isBusy={dismiss.isBusy} />
                 {feedbackId !== null && (
                     <Button
@@ -83,9 +93,7 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
                     label={t('operator.suspendNamed', { name: accusedName })}
                     onPress={() => onSuspend({ kind: 'user', id: accusedId, name: accusedName })}
                 />
-            </Line>
+            </Verdicts>
         </Row>
     );
 }
-
-const styles = StyleSheet.create({ actions: { marginTop: space.s } });

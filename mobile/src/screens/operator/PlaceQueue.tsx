@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { StyleSheet } from 'react-native';
-
 import { placeStatuses, type QueuedPlace } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import Button from '@components/Button';
 import Choice from '@components/Choice';
@@ -20,11 +19,13 @@ import Tag from '@components/Tag';
 import UserText from '@components/UserText';
 
 import { call } from '@util/account/session';
-import { space } from '@util/theme';
+import { writeCoordinates } from '@util/typed/coordinates';
+import { dateAndTime } from '@util/typed/wallClock';
 
 import QueueSearch from './QueueSearch';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
+import Verdicts from './Verdicts';
 
 export default function PlaceQueue(): ReactElement {
     const { t } = useTranslation();
@@ -32,6 +33,7 @@ export default function PlaceQueue(): ReactElement {
     const [search, setSearch] = useState('');
     const [suspect, setSuspect] = useState<Suspect | null>(null);
     const places = useReadPages('listQueuedPlaces', { query: { status, q: search || undefined } });
+    useRefreshWhileShown('listQueuedPlaces');
 
     return (
         <Screen isRoot title={t('common.tabs.review')}>
@@ -50,7 +52,7 @@ export default function PlaceQueue(): ReactElement {
                     <EmptyState
                         icon='storefront-outline'
                         title={t('operator.noPlaces')}
-                        text={t('operator.noPlacesHint')}
+                        text={search === '' ? t('operator.noPlacesHint') : undefined}
                     />
                 }
             />
@@ -68,32 +70,42 @@ function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { id, name, status, startsAt, endsAt } = place;
-    const approve = useVerdict(() => call('reviewPlace', { params: { id }, body: { status: 'active' } }));
+    const approve = useVerdict(
+        () => call('reviewPlace', { params: { id }, body: { status: 'active' } }),
+        t('operator.approved', { name })
+    );
+    const atPlace = (at: string): string => formats.time(at, { ...dateAndTime, timeZone: place.timeZone });
 
     return (
         <Row title={name} leading={<Logo name={name} url={place.logoUrl} />}>
             <UserText inRow>{place.address}</UserText>
-            <UserText variant='caption' tone='muted' inRow selectable>{`${place.lat}, ${place.lng}`}</UserText>
+            <UserText variant='caption' tone='muted' inRow selectable>
+                {writeCoordinates(place)}
+            </UserText>
             <Line>
                 <Tag icon='pricetag-outline' label={t(`common.placeKinds.${place.kind}`)} />
                 {startsAt && endsAt && (
-                    <Tag icon='calendar-outline' label={`${formats.date(startsAt)} – ${formats.date(endsAt)}`} />
+                    <Tag icon='calendar-outline' label={`${atPlace(startsAt)} – ${atPlace(endsAt)}`} />
                 )}
                 <Tag icon='person-outline' label={place.ownerName} />
                 <Tag icon='mail-outline' label={place.ownerEmail} />
+                {place.ownerSuspended && (
+                    <Tag icon='ban-outline' tone='deepAccent' label={t('operator.ownerSuspended')} />
+                )}
             </Line>
             {!!place.statusReason && (
                 <UserText variant='label' tone='deepAccent' inRow>
                     {place.statusReason}
                 </UserText>
             )}
-            <Line style={styles.actions}>
+            <Verdicts>
                 {status !== 'active' && (
                     <Button
                         kind='outlined'
                         icon='checkmark'
                         label={t(status === 'pending' ? 'operator.approve' : 'operator.restore')}
                         onPress={approve.run}
+                        disabled={place.ownerSuspended}
                         isBusy={approve.isBusy}
                     />
                 )}
@@ -104,9 +116,7 @@ function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
                         onPress={() => onSuspend({ kind: 'place', id, name })}
                     />
                 )}
-            </Line>
+            </Verdicts>
         </Row>
     );
 }
-
-const styles = StyleSheet.create({ actions: { marginTop: space.s } });

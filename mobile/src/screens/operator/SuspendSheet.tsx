@@ -9,6 +9,7 @@ import ConfirmSheet from '@components/ConfirmSheet';
 import TextField from '@components/TextField';
 
 import { call } from '@util/account/session';
+import { showToast } from '@util/toast';
 
 import { QUEUES } from './useVerdict';
 
@@ -30,6 +31,7 @@ export default function SuspendSheet({ suspect: { kind, id, name }, onClose }: S
         async () => {
             if (kind === 'place') await call('reviewPlace', { params: { id }, body: { status: 'suspended', reason } });
             else await call('reviewUser', { params: { id }, body: { suspended: true } });
+            showToast(t('operator.suspended', { name }));
             onClose();
         },
         { refreshes: QUEUES, fields: ['reason'] }
@@ -48,7 +50,7 @@ export default function SuspendSheet({ suspect: { kind, id, name }, onClose }: S
                     label={t('operator.reason')}
                     value={reason}
                     onChangeText={setReason}
-                    error={suspend.fieldError('reason')}
+                    {...suspend.field('reason')}
                     limit={textLimits.reason}
                     multiline
                 />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
@@ -19,6 +20,7 @@ import { call } from '@util/account/session';
 import QueueSearch from './QueueSearch';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
+import Verdicts from './Verdicts';
 
 import type { QueuedUser } from '@quietword/contract';
 
@@ -27,6 +29,7 @@ export default function Users(): ReactElement {
     const [search, setSearch] = useState('');
     const [suspect, setSuspect] = useState<Suspect | null>(null);
     const users = useReadPages('listUsers', { query: { q: search || undefined } }, { keepPrevious: true });
+    useRefreshWhileShown('listUsers');
 
     return (
         <Screen isRoot title={t('common.tabs.users')}>
@@ -50,21 +53,25 @@ function UserRow({ user, onSuspend }: UserRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { id, displayName: name, role, suspended } = user;
-    const restore = useVerdict(() => call('reviewUser', { params: { id }, body: { suspended: false } }));
+    const restore = useVerdict(
+        () => call('reviewUser', { params: { id }, body: { suspended: false } }),
+        t('operator.restored', { name })
+    );
     const verdict = suspended ? (
         <Button kind='outlined' label={t('operator.restore')} onPress={restore.run} isBusy={restore.isBusy} />
     ) : (
-        <Button kind='plain' label={t('operator.suspend')} onPress={() => onSuspend({ kind: 'user', id, name })} />
+        <Button kind='outlined' label={t('operator.suspend')} onPress={() => onSuspend({ kind: 'user', id, name })} />
     );
 
     return (
-        <Row title={name} leading={<Logo name={name} />} trailing={role !== 'operator' && verdict}>
+        <Row title={name} leading={<Logo name={name} />}>
             <Line>
                 <Tag icon='mail-outline' label={user.email} />
                 {role && <Tag icon='person-outline' label={t(`account.roles.${role}`)} />}
                 <Tag icon='calendar-outline' label={formats.date(user.createdAt)} />
                 {suspended && <Tag icon='ban-outline' tone='deepAccent' label={t('common.placeStatuses.suspended')} />}
             </Line>
+            {role !== 'operator' && <Verdicts>{verdict}</Verdicts>}
         </Row>
     );
 }

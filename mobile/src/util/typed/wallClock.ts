@@ -2,6 +2,9 @@
 
 const NUMERIC = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
 
+/** How a date with its time of day is shown. */
+export const dateAndTime = { ...NUMERIC, month: 'short', minute: '2-digit' } as const;
+
 /** The moment at which a clock in UTC shows this time. */
 export function asUtc(wallClock: string): Date {
     return new Date(`${wallClock}Z`);
