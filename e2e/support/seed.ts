@@ -46,6 +46,7 @@ export function seedAt(server: Server, here: Spot) {
         call<Place>(owner, 'POST', '/places', { name, kind: 'business', address: 'Sample Street 1', ...here });
 
     return {
+        call,
         operator,
         pendingPlace,
         consumer: (language = 'en') => signUp('consumer', 'Sample Guest', language),

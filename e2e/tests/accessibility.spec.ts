@@ -81,3 +81,15 @@ for (const [language, ahead] of [
         await expect(guest).toHaveURL(/\/settings$/);
     });
 }
+
+test('the Tab key stays out of a tab that was left', async ({ seed, open }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await expect(guest.getByRole('radio', { name: '2 stars' })).toBeVisible();
+    await guest.getByRole('tab', { name: 'Wallet' }).click();
+
+    for (let presses = 0; presses < 12; presses++) {
+        await guest.keyboard.press('Tab');
+        await expect(guest.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    }
+});

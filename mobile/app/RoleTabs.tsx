@@ -1,7 +1,5 @@
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
-import { StyleSheet, View } from 'react-native';
-
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useAccount } from '@providers/AccountProvider';
@@ -11,6 +9,7 @@ import { useIsWide } from '@hooks/useIsWide';
 import { useLiveReads } from '@hooks/useLiveReads';
 
 import TabBar from '@components/TabBar';
+import TabPage from '@components/TabPage';
 import InboxPanes from '@screens/feedback/InboxPanes';
 
 import { useReaderLanguage } from '@util/language/readerLanguage';
@@ -62,12 +61,8 @@ const besideInbox: ComponentProps<typeof ScreenStack>['layout'] = ({ state, chil
 function TabStack({ route }: { route: { name: string } }): ReactElement {
     const tab = route.name as TabName;
     return (
-        <View role='main' style={styles.tab}>
+        <TabPage>
             <ScreenStack screens={named(tabs[tab].screens)} layout={tab === 'inbox' ? besideInbox : undefined} />
-        </View>
+        </TabPage>
     );
 }
-
-const styles = StyleSheet.create({
-    tab: { flex: 1 }
-});
