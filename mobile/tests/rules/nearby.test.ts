@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { cluster, coordinatesAt, offsetOf } from '@util/map/projection';
+import { dragged, pixelsOf, viewAround } from '@util/map/view';
 import { searchSaved } from '@util/places/nearby';
 
 const NOW = Date.parse('2027-03-01T12:00:00Z');
@@ -52,6 +53,20 @@ test('clusters hold every pin and never overlap', () => {
             expect(clusters.flatMap(({ items }) => items)).toHaveLength(points.length);
             for (const a of clusters) {
                 expect(clusters.filter((b) => Math.abs(a.x - b.x) < 2000 && Math.abs(a.y - b.y) < 2000)).toEqual([a]);
+            }
+        }),
+        { seed: 1 }
+    );
+});
+
+test('an opened cluster shows all its pins, and they follow a drag', () => {
+    fc.assert(
+        fc.property(fc.array(offset, { minLength: 1 }), offset, (points, drag) => {
+            const view = viewAround(points);
+            for (const point of points) {
+                const { x, y } = pixelsOf(point, view, 100);
+                expect(Math.max(Math.abs(x), Math.abs(y))).toBeLessThanOrEqual(100.001);
+                expect(pixelsOf(point, dragged(view, drag, 100), 100).x).toBeCloseTo(x + drag.x);
             }
         }),
         { seed: 1 }
