@@ -1,22 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
+import { addQuestions, complain, keptForOffline, moveTo, radio, step, WORDS, writeComplaint } from '../support/rating';
 import { button, field, row, text } from '../support/screens';
-import { COMPLAINT } from '../support/seed';
+import { COMPLAINT, newEmail, PASSWORD } from '../support/seed';
 
-import type { Reward } from '@quietword/contract';
-
-const radio = (page: Page, name: string) => page.getByRole('radio', { name });
-
-/** From Nearby, at the place. */
-async function complain(guest: Page, words?: string) {
-    await radio(guest, '2 stars').click();
-    await radio(guest, 'Complaint').click();
-    if (words) await field(guest, 'Your words, in any language (optional)').fill(words);
-    await button(guest, 'Next').click();
-    await radio(guest, 'No').click();
-    await button(guest, 'Submit').click();
-}
+import type { Feedback, Reward } from '@quietword/contract';
 
 test('check 4: a complaint on site takes 5 taps and earns the last reward', async ({ seed, open }) => {
     const [manager, consumer] = [await seed.manager(), await seed.consumer()];
@@ -61,12 +50,7 @@ test('check 11: a rating made offline is queued, and sent when the connection re
     const manager = await seed.manager();
     const place = await seed.place(manager);
     const guest = await open(await seed.consumer());
-    await expect(radio(guest, '2 stars')).toBeVisible();
-    // The web app saves the place's questions and the later screens a moment after Nearby appears.
-    await guest.waitForFunction(() => {
-        const fetched = performance.getEntriesByType('resource').map(({ name }) => name);
-        return ['/place-details', '/Rate-', '/Thanks-'].every((part) => fetched.some((url) => url.includes(part)));
-    });
+    await keptForOffline(guest);
     await guest.context().setOffline(true);
 
     await complain(guest, COMPLAINT);
@@ -76,4 +60,136 @@ test('check 11: a rating made offline is queued, and sent when the connection re
     await guest.context().setOffline(false);
     await expect(text(guest, `Sent to ${place.name}`)).toBeVisible();
     expect(await seed.list(manager, '/feedback')).toMatchObject([{ text: COMPLAINT }]);
+});
+
+test('questions of all three types are answered, and an answer can be taken back', async ({ server, seed, open }) => {
+    const manager = await seed.manager();
+    await addQuestions(server, manager, await seed.place(manager));
+    const guest = await open(await seed.consumer());
+
+    await radio(guest, '2 stars').click();
+    await expect(step(guest, 2, 4)).toBeVisible();
+    await radio(guest, '4 stars').click();
+    await radio(guest, 'Yes').click();
+    await radio(guest, 'Yes').click();
+    await expect(radio(guest, 'Yes')).not.toBeChecked();
+    await radio(guest, 'No').click();
+    await field(guest, 'What did you order?').fill('Sopa de ajo');
+    await button(guest, 'Next').click();
+    await expect(step(guest, 3, 4)).toBeVisible();
+    await button(guest, 'Next').click();
+    await radio(guest, 'No').click();
+    await expect(text(guest, /Only the person in charge.*Sample Guest/)).toBeVisible();
+    await button(guest, 'Submit').click();
+
+    await expect(text(guest, 'Sent to')).toBeVisible();
+    const [{ asked, answers }] = await seed.list<Feedback>(manager, '/feedback');
+    expect(asked.map(({ id }) => answers[id])).toEqual([4, false, 'Sopa de ajo']);
+});
+
+test('a questionnaire of one choice moves on by itself', async ({ server, seed, open }) => {
+    const manager = await seed.manager();
+    await addQuestions(server, manager, await seed.place(manager), [{ text: 'Was it clean?', type: 'yesno' }]);
+    const guest = await open(await seed.consumer());
+
+    await radio(guest, '2 stars').click();
+    await radio(guest, 'Yes').click();
+
+    await expect(step(guest, 3, 4)).toBeVisible();
+});
+
+test("the browser's Back goes one step back, and never from Thanks into the steps", async ({ seed, open }) => {
+    const place = await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await row(guest, place.address).click();
+    await button(guest, 'Rate now').click();
+    await writeComplaint(guest, COMPLAINT);
+
+    await guest.goBack();
+    await expect(field(guest, WORDS)).toHaveValue(COMPLAINT);
+    await guest.goBack();
+    await expect(step(guest, 1, 3)).toBeVisible();
+    await expect(radio(guest, '2 stars')).toBeChecked();
+    await guest.goForward();
+    await button(guest, 'Next').click();
+    await button(guest, 'Back').click();
+    await expect(step(guest, 2, 3)).toBeVisible();
+    await expect(guest).toHaveURL(/step=opinion/);
+
+    await button(guest, 'Next').click();
+    await button(guest, 'Submit').click();
+    await expect(text(guest, 'Sent to')).toBeVisible();
+    await expect(guest).toHaveURL(/thanks/);
+    await guest.goBack();
+    await expect(guest).toHaveURL(/nearby$/);
+    await expect(text(guest, 'You have already rated this place')).toBeVisible();
+});
+
+test('a draft survives a reload and a restart indoors, until it is discarded', async ({ server, seed, open, here }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await writeComplaint(guest, COMPLAINT);
+    await moveTo(guest, here, 900);
+
+    await guest.reload();
+    await expect(radio(guest, 'No')).toBeChecked();
+    await expect(button(guest, 'Submit')).toBeEnabled();
+    await button(guest, 'Back').click();
+    await expect(field(guest, WORDS)).toHaveValue(COMPLAINT);
+
+    await guest.goto(server.url);
+    await button(guest, 'Continue your rating').click();
+    await expect(field(guest, WORDS)).toHaveValue(COMPLAINT);
+
+    await button(guest, 'Discard').click();
+    await guest.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+    await expect(text(guest, 'Move outdoors to confirm you are here.')).toBeVisible();
+});
+
+test('a rating goes on without the questions when they never come', async ({ server, seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    await addQuestions(server, manager, place);
+    const guest = await open(await seed.consumer(), { at: { lat: 0, lng: 0 } });
+    await guest.route(new RegExp(`/place-details|/places/${place.id}`), () => undefined);
+    await moveTo(guest, place);
+
+    await complain(guest, COMPLAINT);
+
+    await expect(text(guest, 'Sent to')).toBeVisible();
+});
+
+test('the whole rating works by keyboard', async ({ seed, open }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    const focused = guest.locator(':focus');
+    const press = async (...keys: string[]) => {
+        for (const key of keys) await guest.keyboard.press(key);
+    };
+
+    await radio(guest, '2 stars').press('Space');
+    await expect(focused).toContainText('Step 2 of 3');
+    await button(guest, 'Next').press('Enter');
+    await expect(focused).toContainText('Step 3 of 3');
+    await press('Tab', 'Space', 'Tab', 'Tab', 'Enter');
+
+    await expect(focused).toContainText('Sent to');
+});
+
+test("a table card's guest signs up, lands on the place and rates it", async ({ server, seed, open }) => {
+    const place = await seed.place(await seed.manager());
+    const guest = await open(null);
+    await guest.goto(`${server.url}/place/${place.id}`);
+    await field(guest, 'Your name').fill('Sample Guest');
+    await field(guest, 'E-mail').fill(newEmail());
+    await field(guest, 'Password').fill(PASSWORD);
+    await button(guest, 'Create account').click();
+
+    await expect(guest.getByRole('heading', { name: place.name, exact: true })).toBeVisible();
+    await button(guest, 'Rate now').click();
+    await complain(guest);
+
+    await expect(text(guest, `Sent to ${place.name}`)).toBeVisible();
+    await button(guest, 'Done').click();
+    await expect(text(guest, 'You have already rated this place')).toBeVisible();
 });

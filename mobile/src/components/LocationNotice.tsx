@@ -5,6 +5,7 @@ import { useLocation } from '@providers/LocationProvider';
 import { useFormats } from '@hooks/useFormats';
 
 import { sensor } from '@util/location/sensor';
+import { eventClock } from '@util/places/nearby';
 
 import Button from './Button';
 import Line from './Line';
@@ -15,23 +16,24 @@ import type { ReactElement } from 'react';
 
 interface LocationNoticeProps {
     obstacle: Obstacle;
-    /** In place of asking for the position again. */
-    onRetry?: () => void;
 }
 
 const NEEDS_SETTINGS: Obstacle['kind'][] = ['refused', 'services_off', 'approximate'];
 const CAN_RETRY: Obstacle['kind'][] = [...NEEDS_SETTINGS, 'no_fix', 'poor_accuracy', 'mocked'];
 
 /** Why the position isn't good enough, and the next step. */
-export default function LocationNotice({ obstacle, onRetry }: LocationNoticeProps): ReactElement {
+export default function LocationNotice({ obstacle }: LocationNoticeProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { request } = useLocation();
     const { kind } = obstacle;
-    const retry = onRetry ?? request;
 
     function words(): string {
         if (obstacle.kind === 'poor_accuracy') return t('common.errors.poor_accuracy');
+        if (obstacle.kind === 'refused' && !sensor.openSettings) return t('location.refusedInBrowser');
+        if (obstacle.kind === 'upcoming') {
+            return t('location.upcoming', { time: formats.time(obstacle.startsAt, eventClock(obstacle)) });
+        }
         if (obstacle.kind !== 'too_far') return t(`location.${obstacle.kind}`);
         return t('location.too_far', {
             distance: formats.distance(Math.ceil(obstacle.metres)),
@@ -45,13 +47,13 @@ export default function LocationNotice({ obstacle, onRetry }: LocationNoticeProp
             kind={kind === 'not_asked' || kind === 'locating' ? 'plain' : 'waiting'}
             text={words()}
         >
-            {kind === 'not_asked' && <Button kind='outlined' label={t('location.use')} onPress={retry} />}
+            {kind === 'not_asked' && <Button kind='outlined' label={t('location.use')} onPress={request} />}
             {CAN_RETRY.includes(kind) && (
                 <Line>
                     {NEEDS_SETTINGS.includes(kind) && sensor.openSettings && (
                         <Button kind='outlined' label={t('location.openSettings')} onPress={sensor.openSettings} />
                     )}
-                    <Button kind='outlined' label={t('common.retry')} onPress={retry} />
+                    <Button kind='outlined' label={t('common.retry')} onPress={request} />
                 </Line>
             )}
         </Notice>

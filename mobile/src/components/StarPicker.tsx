@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { scores } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { radii, space } from '@util/theme';
+import { radii, sizes, space } from '@util/theme';
 
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -15,15 +15,16 @@ interface StarPickerProps {
     label: string;
     value: number | null;
     onChange: (score: number) => void;
-    size?: number;
+    /** Larger, and in the middle. */
+    isOverall?: boolean;
 }
 
 /** Each star is its own tab stop, since choosing one may move on at once. */
-export default function StarPicker({ label, value, onChange, size = 32 }: StarPickerProps): ReactElement {
+export default function StarPicker({ label, value, onChange, isOverall }: StarPickerProps): ReactElement {
     const { t } = useTranslation();
 
     return (
-        <View role='radiogroup' aria-label={label} style={styles.stars}>
+        <View role='radiogroup' aria-label={label} style={[styles.stars, isOverall && styles.centered]}>
             {scores.map((score) => (
                 <Touchable
                     key={score}
@@ -31,9 +32,13 @@ export default function StarPicker({ label, value, onChange, size = 32 }: StarPi
                     aria-label={t('common.stars', { count: score })}
                     aria-checked={score === value}
                     onPress={() => onChange(score)}
-                    style={styles.star}
+                    style={[styles.star, isOverall && styles.large]}
                 >
-                    <Icon name={score <= (value ?? 0) ? 'star' : 'star-outline'} size={size} tone='accent' />
+                    <Icon
+                        name={score <= (value ?? 0) ? 'star' : 'star-outline'}
+                        size={isOverall ? sizes.target : 32}
+                        tone='accent'
+                    />
                 </Touchable>
             ))}
         </View>
@@ -42,5 +47,7 @@ export default function StarPicker({ label, value, onChange, size = 32 }: StarPi
 
 const styles = StyleSheet.create({
     stars: { flexDirection: 'row', gap: space.xs },
-    star: { alignItems: 'center', justifyContent: 'center', padding: space.xs, borderRadius: radii.button }
+    centered: { justifyContent: 'center' },
+    star: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.button },
+    large: { flex: 1, maxWidth: sizes.target + space.m, paddingVertical: space.xs }
 });

@@ -1,21 +1,20 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 
 import { useIsFocused } from '@react-navigation/native';
-import { useStore } from 'zustand';
 
+import { useFocusedStore } from '@hooks/useFocusedStore';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useRead } from '@hooks/useRead';
 
 import { sensor } from '@util/location/sensor';
-import { createTracker, sensorAt, type Tracker } from '@util/location/tracker';
+import { sensorAt } from '@util/location/sensorAt';
+import { createTracker, type Tracker } from '@util/location/tracker';
 
-import type { Fix, Whereabouts } from '@util/location/presence';
+import type { Whereabouts } from '@util/location/presence';
 
 interface LocationProviderProps {
     children: ReactNode;
 }
-
-type Location = Whereabouts & Pick<Tracker, 'request' | 'locate' | 'setSensor'> & { fix: Fix | null };
 
 /** About 330 m: the demo starts in sight of its first place, but too far away to rate it. */
 const DEMO_OFFSET_DEGREES = 0.003;
@@ -34,16 +33,18 @@ export default function LocationProvider({ children }: LocationProviderProps): R
     return <TrackerContext value={tracker}>{children}</TrackerContext>;
 }
 
-/** With `watches`, follows the position while the screen is in front. Only `request` and `locate` ever prompt. */
-export function useLocation({ watches = false } = {}): Location {
+/** Only its `request` and `locate` ever prompt. */
+export function useLocation(): Tracker {
     const tracker = useContext(TrackerContext);
     if (!tracker) throw new Error('There is no LocationProvider');
+    return tracker;
+}
 
+/** Watches the position while the screen is in front. It renders at every fix, so keep it out of long lists. */
+export function useWhereabouts(): Whereabouts {
+    const tracker = useLocation();
     const isFocused = useIsFocused();
-    const isWatching = useIsForeground() && isFocused && watches;
+    const isWatching = useIsForeground() && isFocused;
     useEffect(() => (isWatching ? tracker.hold() : undefined), [tracker, isWatching]);
-
-    const whereabouts = useStore(tracker.store);
-    const { request, locate, setSensor } = tracker;
-    return { ...whereabouts, fix: whereabouts.fixes.at(-1) ?? null, request, locate, setSensor };
+    return useFocusedStore(tracker.store, (whereabouts) => whereabouts);
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { BackHandler } from 'react-native';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
@@ -7,47 +9,18 @@ import * as Location from 'expo-location';
 import { useSession } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 
+import { gps } from '../support/gps';
+import { feedbackOf, tap, visit } from '../support/onSite';
 import { renderApp } from '../support/renderApp';
-import { callAs, makePlace, makeThread, makeUser } from '../support/seed';
+import { callAs, makeThread } from '../support/seed';
 
-const mockPhone = { permission: {}, hasServices: true, coords: {} };
-
-jest.mock('expo-location', () => ({
-    Accuracy: { High: 4 },
-    PermissionStatus: { UNDETERMINED: 'undetermined' },
-    getForegroundPermissionsAsync: async () => mockPhone.permission,
-    requestForegroundPermissionsAsync: jest.fn(async () => (mockPhone.permission = { granted: true })),
-    hasServicesEnabledAsync: async () => mockPhone.hasServices,
-    watchPositionAsync: async (_, report) => {
-        report({ coords: mockPhone.coords, timestamp: Date.now() });
-        return { remove() {} };
-    }
-}));
-jest.mock('expo-image-picker', () => ({
-    requestCameraPermissionsAsync: async () => ({ granted: false }),
-    getPendingResultAsync: async () => null
-}));
-jest.mock('react-native-maps', () => {
-    const { View } = require('react-native');
-    return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: 'google' };
-});
+jest.mock('expo-location', () => require('../support/gps').location);
 jest.mock('react-native-map-clustering', () => {
     const { View } = require('react-native');
     return function ClusteredMap({ ref: _ref, ...props }) {
         return <View testID='google' {...props} />;
     };
 });
-
-const tap = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
-const feedbackOf = async (user) => (await callAs(user, 'listFeedback', { query: {} })).items;
-
-/** The server is shared, so each test gets a place of its own, far from the others. */
-async function visit(coords = {}) {
-    const [guest, owner] = await Promise.all([makeUser('consumer'), makeUser('business')]);
-    const place = await makePlace(owner, { lat: 50 * Math.random(), lng: 10 + 150 * Math.random() });
-    mockPhone.coords = { latitude: place.lat, longitude: place.lng, accuracy: 10, ...coords };
-    return { guest, owner, place };
-}
 
 function queue(place, position) {
     const clientId = randomUUID();
@@ -58,7 +31,6 @@ function queue(place, position) {
 }
 
 beforeEach(() => {
-    Object.assign(mockPhone, { permission: { granted: true }, hasServices: true });
     delete Constants.expoConfig.extra.hasMapsKey;
 });
 
@@ -87,8 +59,10 @@ test('four taps send a rating and show its reward, and a second attempt opens it
     await screen.findAllByText('La sopa estaba fría.');
 });
 
-test('the draft outlasts Back, an overlong text and a refused camera', async () => {
+test("the draft outlasts the phone's Back button and an overlong text", async () => {
     const { guest, owner } = await visit();
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = () => act(() => void listen.mock.calls.findLast(([, handler]) => handler()));
     await renderApp({ session: guest });
     await tap('radio', '1 star');
 
@@ -97,10 +71,13 @@ test('the draft outlasts Back, an overlong text and a refused camera', async () 
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
     fireEvent.changeText(screen.getByLabelText(/Your words/), 'Cold soup');
     await tap('checkbox', 'Long wait');
-    await tap('button', 'Take a photo');
-    await screen.findByText(/Photo access is off/);
+    await tap('button', 'Next');
+    await screen.findByText('Step 3 of 3');
 
-    await tap('button', 'Back');
+    pressBack();
+    await screen.findByDisplayValue('Cold soup');
+    pressBack();
+    await screen.findByText('Continue your rating');
     await tap('radio', '2 stars');
     await tap('button', 'Next');
     await tap('radio', 'Yes');
@@ -109,11 +86,13 @@ test('the draft outlasts Back, an overlong text and a refused camera', async () 
     expect(await feedbackOf(owner)).toMatchObject([
         { score: 2, text: 'Cold soup', phraseKeys: ['problem.wait'], photoUrl: null }
     ]);
+    pressBack();
+    await screen.findByText(/already rated/);
 });
 
 test('location is asked for by a tap, not at launch', async () => {
     const { guest } = await visit();
-    mockPhone.permission = { granted: false, status: 'undetermined' };
+    gps.permission = { granted: false, status: 'undetermined' };
     await renderApp({ session: guest });
 
     await screen.findByText(/confirms that you are on site/);
@@ -122,18 +101,29 @@ test('location is asked for by a tap, not at launch', async () => {
     await screen.findByText(/You're at/);
 });
 
+test("the system's dialog for switching location on opens only for a tap", async () => {
+    const { guest } = await visit();
+    gps.hasServices = false;
+    await renderApp({ session: guest });
+    await screen.findByText(/Location is switched off/);
+    expect(Location.enableNetworkProviderAsync).not.toHaveBeenCalled();
+
+    await tap('button', 'Try again');
+
+    await screen.findByText(/You're at/);
+    expect(jest.mocked(Location.watchPositionAsync).mock.calls[0][0].mayShowUserSettingsDialog).toBe(false);
+});
+
 test.each([
-    [/Location is not allowed/, () => (mockPhone.permission = { granted: false, status: 'denied' })],
-    [/Location is switched off/, () => (mockPhone.hasServices = false)],
+    [/This position is simulated/, () => (gps.mocked = true)],
+    [/Location is not allowed/, () => (gps.permission = { granted: false, status: 'denied' })],
+    [/Location is switched off/, () => (gps.hasServices = false)],
     [
         /approximate position/,
-        () => (
-            (mockPhone.permission = { granted: true, ios: { accuracy: 'reduced' } }),
-            (mockPhone.coords.accuracy = 3000)
-        )
+        () => ((gps.permission = { granted: true, ios: { accuracy: 'reduced' } }), (gps.coords.accuracy = 3000))
     ],
-    [/Move outdoors to confirm you are here/, () => (mockPhone.coords.accuracy = 150)],
-    [/501 m.* away/, () => (mockPhone.coords.latitude += 0.0045)]
+    [/Move outdoors to confirm you are here/, () => (gps.coords.accuracy = 150)],
+    [/501 m.* away/, () => (gps.coords.latitude += 0.0045)]
 ])('Rate now is disabled and says %s', async (words, spoil) => {
     const { guest, place } = await visit();
     spoil();
@@ -158,7 +148,7 @@ test('a refused rating offers its words for another try', async () => {
 
 test("a second rating within a day lands in the first one's composer", async () => {
     const { guest, place } = await makeThread();
-    mockPhone.permission = { granted: false, status: 'denied' };
+    gps.permission = { granted: false, status: 'denied' };
     await renderApp({ session: guest });
     await screen.findByText(/Location is not allowed/);
     queue(place, { lat: place.lat, lng: place.lng, accuracy: 10 });

@@ -2,7 +2,7 @@ import { distanceMetres, durations, positionRefusal } from '@quietword/contract'
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { onSiteFix, presenceAt, withFix } from '@util/location/presence';
+import { onSiteFix, presenceAt, spotAfter, withFix } from '@util/location/presence';
 import { METRES_PER_DEGREE } from '@util/map/projection';
 import { presenceWithDraft } from '@util/rating/draft';
 
@@ -42,6 +42,11 @@ describe('presence', () => {
         const indoors = presence([fix(0, 900)]);
         expect(presenceWithDraft(indoors, fix(0, 5, 30), NOW).kind).toBe('here');
         expect(presenceWithDraft(indoors, fix(0, 5, 31), NOW).kind).toBe('poor_accuracy');
+    });
+
+    test('only a fix that rules the shown spot out moves it', () => {
+        expect(spotAfter(cafe, fix(800, 900))).toBe(cafe);
+        expect(spotAfter(cafe, fix(30, 10)).lat).toBe(fix(30, 10).lat);
     });
 
     test('a fix is found exactly when a good, fresh one is uncontradicted, whatever was pruned', () => {

@@ -1,7 +1,15 @@
 import { DAY_MS, limits } from '@quietword/contract';
 import { expect, test } from 'vitest';
 
-import { emptyDraft, givenAnswers, joinWords, overlongStep, phrasesFor, recentFeedback } from '@util/rating/draft';
+import {
+    emptyDraft,
+    givenAnswers,
+    joinWords,
+    overlongStep,
+    phrasesFor,
+    recentFeedback,
+    stepToShow
+} from '@util/rating/draft';
 
 test('phrases suit the score, and all of them fit one feedback', () => {
     expect(phrasesFor(2)[0]).toMatch(/^problem\./);
@@ -30,4 +38,14 @@ test('a rating stands in the way for 24 hours, at its own place', () => {
 test('offered words never replace what is typed, and come once', () => {
     expect(joinWords('', 'Cold soup')).toBe('Cold soup');
     expect(joinWords(joinWords('Hello', 'Cold soup'), 'Cold soup')).toBe('Hello\nCold soup');
+});
+
+test.each([
+    ['recommend', true, null, 'score'],
+    ['recommend', true, 2, 'recommend'],
+    ['questions', false, 2, 'opinion'],
+    ['nonsense', true, 2, 'opinion'],
+    [undefined, true, 2, 'score']
+])('an address for %s, with questions %s and score %s, shows %s', (wanted, hasQuestions, score, step) => {
+    expect(stepToShow(wanted, hasQuestions, score)).toBe(step);
 });

@@ -6,6 +6,8 @@ function setUp(access, answer = access) {
     const listeners = new Set();
     const device = {
         prompts: 0,
+        watches: 0,
+        access,
         listeners,
         report: (accuracy) =>
             listeners.forEach((listener) => listener({ lat: 1, lng: 2, accuracy, takenAt: Date.now(), mocked: false }))
@@ -13,9 +15,11 @@ function setUp(access, answer = access) {
     const tracker = createTracker({
         async access(asks) {
             if (asks) device.prompts++;
-            return device.prompts > 0 ? answer : access;
+            return device.prompts > 0 ? answer : device.access;
         },
-        watch(onFix) {
+        watch(onFix, onRefused) {
+            device.watches++;
+            device.refuse = onRefused;
             listeners.add(onFix);
             return () => listeners.delete(onFix);
         }
@@ -76,4 +80,48 @@ test('locating once waits for an accurate fix, then stops', async () => {
     device.report(15);
     expect(await located).toMatchObject({ accuracy: 15 });
     expect(device.listeners.size).toBe(0);
+});
+
+test('handing over from one screen to the next keeps the watch', async () => {
+    const { device, tracker } = setUp('granted');
+    const release = tracker.hold();
+    await pass();
+    release();
+    tracker.hold();
+    await pass();
+    expect([device.watches, device.listeners.size]).toEqual([1, 1]);
+});
+
+test('a device that lies still stays found, and one that comes back later is looked for afresh', async () => {
+    const { device, tracker, status } = setUp('granted');
+    const release = tracker.hold();
+    await pass();
+    device.report(10);
+    await pass(300_000);
+    expect(status()).toBe('found');
+
+    release();
+    await pass(600_000);
+    tracker.hold();
+    await pass();
+    expect(status()).toBe('locating');
+});
+
+test('access that is given in the settings is noticed without a tap', async () => {
+    const { device, tracker, status } = setUp('services_off');
+    tracker.hold();
+    await pass();
+    device.access = 'granted';
+    await pass(2000);
+    expect([status(), device.prompts]).toEqual(['locating', 0]);
+});
+
+test('a refusal during a watch forgets the position', async () => {
+    const { device, tracker } = setUp('granted');
+    tracker.hold();
+    await pass();
+    device.report(10);
+    device.refuse();
+    await pass(10_000);
+    expect(tracker.store.getState()).toEqual({ status: 'refused', fixes: [], spot: null });
 });

@@ -23,6 +23,10 @@ jest.mock('expo-constants', () => {
     const expoConfig = { extra: { apiUrl: JSON.parse(process.env.STAND_IN!).url } };
     return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+jest.mock('react-native-maps', () => {
+    const { View } = require('react-native');
+    return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: 'google' };
+});
 // Nothing is laid out under Jest, so a list needs to be told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     const size = (height: number) => () => ({ x: 0, y: 0, width: 390, height });

@@ -5,24 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@components/Button';
-import Chip from '@components/Chip';
-import ChipGroup from '@components/ChipGroup';
+import Line from '@components/Line';
+import Sheet from '@components/Sheet';
 import StarPicker from '@components/StarPicker';
 import Text from '@components/Text';
 
-import { goTo } from '@util/navigation/navigate';
+import { push } from '@util/navigation/navigate';
+import { type InRange, likeliest } from '@util/places/nearby';
 import { palette, radii, space } from '@util/theme';
 
+import EarlierRating from '../rating/EarlierRating';
 import { useEarlierRating } from '../rating/useEarlierRating';
 import { useRatingDraft } from '../rating/useRatingDraft';
-
-import type { Place } from '@quietword/contract';
-import type { Fix } from '@util/location/presence';
-
-export interface InRange {
-    place: Place;
-    fix: Fix;
-}
+import PlaceRow from './PlaceRow';
 
 interface HereCardProps {
     /** Nearest first. */
@@ -32,16 +27,19 @@ interface HereCardProps {
 /** Step 1 of rating, for the place that the user stands in. */
 export default function HereCard({ inRange }: HereCardProps): ReactElement {
     const { t } = useTranslation();
-    // The first guess is kept, so that a wandering fix can't swap the place under a thumb.
-    const [chosenId, setChosenId] = useState(inRange[0].place.id);
+    const [guessedId, setGuessedId] = useState<string>();
+    const [chosenId, setChosenId] = useState<string>();
     const [isChoosing, setChoosing] = useState(false);
-    const { place, fix } = inRange.find((entry) => entry.place.id === chosenId) ?? inRange[0];
-    const { draft, change } = useRatingDraft(place.id);
-    const openEarlier = useEarlierRating(place.id);
+    const guess = likeliest(inRange, guessedId);
+    if (guess.place.id !== guessedId) setGuessedId(guess.place.id);
 
-    function rate(score: number): void {
-        change({ score, fix, step: 'questions' });
-        goTo('Rate', { placeId: place.id });
+    const { place, fix } = inRange.find((entry) => entry.place.id === chosenId) ?? guess;
+    const { draft, change } = useRatingDraft(place.id);
+    const earlier = useEarlierRating(place.id);
+
+    function rate(score: number | null): void {
+        change({ score, fix });
+        push('Rate', { placeId: place.id, step: 'questions' });
     }
 
     function choose(id: string): void {
@@ -54,32 +52,30 @@ export default function HereCard({ inRange }: HereCardProps): ReactElement {
             <Text role='heading' aria-level={2} variant='heading' centered>
                 {t('nearby.youAreAt', { name: place.name })}
             </Text>
-            {openEarlier ? (
-                <>
-                    <Text centered>{t('common.errors.already_rated')}</Text>
-                    <Button kind='outlined' label={t('thanks.openChat')} onPress={openEarlier} />
-                </>
+            {earlier ? (
+                <EarlierRating earlier={earlier} />
             ) : (
                 <>
                     <Text centered>{t('rate.score')}</Text>
-                    <StarPicker label={t('rate.score')} size={38} value={draft.score} onChange={rate} />
+                    <StarPicker isOverall label={t('rate.score')} value={draft.score} onChange={rate} />
                 </>
             )}
-            {inRange.length > 1 && !isChoosing && (
-                <Button kind='plain' label={t('nearby.elsewhere')} onPress={() => setChoosing(true)} />
-            )}
+            <Line style={styles.more}>
+                {!earlier && draft.score !== null && (
+                    <Button kind='plain' label={t('nearby.resume')} onPress={() => rate(draft.score)} />
+                )}
+                {inRange.length > 1 && (
+                    <Button kind='plain' label={t('nearby.elsewhere')} onPress={() => setChoosing(true)} />
+                )}
+            </Line>
             {isChoosing && (
-                <ChipGroup role='radiogroup' label={t('nearby.elsewhere')}>
-                    {inRange.map(({ place: { id, name } }) => (
-                        <Chip
-                            key={id}
-                            role='radio'
-                            label={name}
-                            selected={id === place.id}
-                            onPress={() => choose(id)}
-                        />
-                    ))}
-                </ChipGroup>
+                <Sheet title={t('nearby.chooseHere')} onClose={() => setChoosing(false)}>
+                    <View style={styles.rows}>
+                        {inRange.map((entry) => (
+                            <PlaceRow key={entry.place.id} place={entry.place} from={entry.fix} onChoose={choose} />
+                        ))}
+                    </View>
+                </Sheet>
             )}
         </View>
     );
@@ -87,10 +83,12 @@ export default function HereCard({ inRange }: HereCardProps): ReactElement {
 
 const styles = StyleSheet.create({
     card: {
-        alignItems: 'center',
         gap: space.xs,
         padding: space.m,
+        paddingBottom: space.xs,
         borderRadius: radii.card,
         backgroundColor: palette.accentWash
-    }
+    },
+    more: { justifyContent: 'center', rowGap: 0 },
+    rows: { marginHorizontal: -space.m }
 });

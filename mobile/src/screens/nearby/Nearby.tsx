@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type GeocodeMatch, limits, type PlaceKind, placeKinds } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useLocation } from '@providers/LocationProvider';
 import { useDraft } from '@hooks/useDraft';
@@ -22,10 +23,12 @@ import SearchPill from '@components/SearchPill';
 import { mapRadius } from '@util/places/nearby';
 import { palette, sizes, space } from '@util/theme';
 
+import { useInterruptedPhoto } from '../rating/useInterruptedPhoto';
 import AreaSearch from './AreaSearch';
 import DemoSpots from './DemoSpots';
 import OnSite from './OnSite';
 import PlaceRow from './PlaceRow';
+import UnsentRatings from './UnsentRatings';
 import { useAnchor, useNearbyPlaces } from './useNearbyPlaces';
 
 const PreviewCard = deferred(() => import('./PreviewCard'));
@@ -36,17 +39,20 @@ export default function Nearby(): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const isWide = useIsWide();
-    const { fix } = useLocation({ watches: true });
+    const { store } = useLocation();
+    const spot = useStore(store, (whereabouts) => whereabouts.spot);
+    const isLocating = useStore(store, ({ status }) => status === 'locating');
     const [area, setArea] = useDraft<GeocodeMatch>('area');
     const [q, setQ] = useState('');
     const [kind, setKind] = useState<PlaceKind>();
     const [selectedId, setSelectedId] = useState<string | null>(null);
 
-    const origin = fix ?? area ?? null;
+    const origin = spot ?? area ?? null;
     const anchor = useAnchor(origin);
     const all = useNearbyPlaces(anchor, {});
     const listed = useNearbyPlaces(anchor, { kind, q: q || undefined });
     const selected = listed.items.find(({ id }) => id === selectedId);
+    useInterruptedPhoto();
 
     useEffect(() => {
         const timer = setTimeout(() => void PreviewCard.preload().catch(console.warn), PRELOAD_AFTER_MS);
@@ -56,8 +62,9 @@ export default function Nearby(): ReactElement {
     const lead = (
         <>
             <DemoSpots />
+            <UnsentRatings />
             <OnSite places={all.items} />
-            {!fix && <AreaSearch area={area} onChange={setArea} />}
+            {!spot && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}
         </>
     );
 
@@ -74,7 +81,7 @@ export default function Nearby(): ReactElement {
             <PlaceMap
                 centre={anchor}
                 radiusMetres={mapRadius(listed.items, anchor)}
-                user={fix}
+                user={spot}
                 pins={listed.items}
                 selectedId={selectedId}
                 onSelect={setSelectedId}

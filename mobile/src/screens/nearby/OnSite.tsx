@@ -1,14 +1,16 @@
 import { distanceMetres, limits, type Place } from '@quietword/contract';
 
-import { useLocation } from '@providers/LocationProvider';
+import { useAccount } from '@providers/AccountProvider';
+import { useWhereabouts } from '@providers/LocationProvider';
 
 import LocationNotice from '@components/LocationNotice';
 
-import { nearestFirst } from '@util/places/nearby';
+import { draftKey, type RatingDraft } from '@util/rating/draft';
 
 import { usePresence } from '../rating/usePresence';
-import HereCard, { type InRange } from './HereCard';
+import HereCard from './HereCard';
 
+import type { InRange } from '@util/places/nearby';
 import type { ReactElement } from 'react';
 
 interface OnSiteProps {
@@ -17,19 +19,27 @@ interface OnSiteProps {
 
 /** What Nearby leads with: the place to rate, or what stops the app from knowing it. */
 export default function OnSite({ places }: OnSiteProps): ReactElement | null {
-    const { status, fix } = useLocation();
+    const { status, fixes } = useWhereabouts();
+    const { drafts } = useAccount();
     const presenceAt = usePresence();
+    const latest = fixes.at(-1);
 
-    const [first, ...others] = (fix ? nearestFirst(places, fix) : []).flatMap((place): InRange[] => {
-        const presence = presenceAt(place);
-        return presence.kind === 'here' ? [{ place, fix: presence.fix }] : [];
-    });
+    // A begun rating keeps its card while the position is merely vague, as it is indoors.
+    const inSight = places
+        .filter((place) => !latest || distanceMetres(latest, place) <= limits.onSiteMetres + latest.accuracy)
+        .map((place) => {
+            const draft = drafts.store.getState()[draftKey(place.id)] as RatingDraft | undefined;
+            return { place, presence: presenceAt(place, draft?.fix ?? null) };
+        });
+
+    const [first, ...others] = inSight
+        .flatMap(({ place, presence }): InRange[] => (presence.kind === 'here' ? [{ place, fix: presence.fix }] : []))
+        .sort((a, b) => distanceMetres(a.fix, a.place) - distanceMetres(b.fix, b.place));
     if (first) return <HereCard inRange={[first, ...others]} />;
     if (status !== 'found') return <LocationNotice obstacle={{ kind: status }} />;
 
-    const doubt = places
-        .filter((place) => fix && distanceMetres(fix, place) <= limits.onSiteMetres + fix.accuracy)
-        .map((place) => presenceAt(place))
-        .find(({ kind }) => kind === 'poor_accuracy' || kind === 'mocked');
-    return doubt && doubt.kind !== 'here' ? <LocationNotice obstacle={doubt} /> : null;
+    const doubt = inSight
+        .map(({ presence }) => presence.kind)
+        .find((kind) => kind === 'poor_accuracy' || kind === 'mocked');
+    return doubt ? <LocationNotice obstacle={{ kind: doubt }} /> : null;
 }

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { useLocation } from '@providers/LocationProvider';
+import { useWhereabouts } from '@providers/LocationProvider';
 import { useFormats } from '@hooks/useFormats';
-import { useRead } from '@hooks/useRead';
 
 import Button from '@components/Button';
 import FlagSheet from '@components/FlagSheet';
@@ -18,9 +17,10 @@ import ScrollBody from '@components/ScrollBody';
 import Text from '@components/Text';
 import UserText from '@components/UserText';
 
-import { failedWith } from '@util/api/ApiError';
+import { eventClock } from '@util/places/nearby';
 import { space } from '@util/theme';
 
+import { usePlace } from '../rating/usePlace';
 import PlaceFacts from './PlaceFacts';
 import RateNow from './RateNow';
 
@@ -31,25 +31,17 @@ interface FactProps {
     value: string | null;
 }
 
-const EVENT_TIME = {
-    weekday: 'short',
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short'
-} as const;
+const IN_FULL = { weekday: 'short', year: 'numeric', timeZoneName: 'short' } as const;
 
 export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): ReactElement {
     const { placeId: id } = route.params;
     const { t } = useTranslation();
     const formats = useFormats();
-    const { fix } = useLocation();
-    const { data: place, error, refetch } = useRead('getPlace', { params: { id } });
+    const { fixes } = useWhereabouts();
+    const { place, error, refetch } = usePlace(id);
     const [isFlagging, setFlagging] = useState(false);
 
-    if (!place || failedWith(error, 'not_found')) {
+    if (!place) {
         return (
             <Screen title={t('placeDetail.title')}>
                 <Pending error={error} onRetry={refetch} />
@@ -57,9 +49,9 @@ export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): Reac
         );
     }
 
-    const { offer, ratingCount, timeZone } = place;
+    const { offer, ratingCount } = place;
     const eventTime = (at: string | null): string | null =>
-        place.kind === 'event' && at ? formats.time(at, { ...EVENT_TIME, timeZone }) : null;
+        place.kind === 'event' && at ? formats.time(at, { ...eventClock(place), ...IN_FULL }) : null;
 
     return (
         <Screen title={place.name}>
@@ -67,7 +59,7 @@ export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): Reac
                 <View style={styles.summary}>
                     <Logo name={place.name} url={place.logoUrl} size={64} />
                     <View style={styles.facts}>
-                        <PlaceFacts place={place} from={fix} />
+                        <PlaceFacts place={place} from={fixes.at(-1) ?? null} />
                         <Text variant='caption' tone='muted'>
                             {ratingCount === null
                                 ? t('placeDetail.fewRatings')

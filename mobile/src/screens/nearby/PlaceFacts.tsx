@@ -1,10 +1,13 @@
-import { type Coordinates, distanceMetres, type Place, type PlaceKind } from '@quietword/contract';
+import { type Coordinates, distanceMetres, eventPhase, type Place, type PlaceKind } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
 import Line from '@components/Line';
 import Tag from '@components/Tag';
+
+import { eventClock } from '@util/places/nearby';
+import { serverNow } from '@util/serverClock';
 
 import type { IconName } from '@components/Icon';
 import type { ReactElement } from 'react';
@@ -24,11 +27,20 @@ const KIND_ICONS: Record<PlaceKind, IconName> = {
 export default function PlaceFacts({ place, from }: PlaceFactsProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
+    const phase = eventPhase(place, serverNow());
 
     return (
         <Line>
             <Tag icon={KIND_ICONS[place.kind]} label={t(`common.placeKinds.${place.kind}`)} />
             {from && <Tag icon='navigate-outline' label={formats.distance(distanceMetres(from, place))} />}
+            {phase === 'upcoming' && place.startsAt !== null && (
+                <Tag
+                    icon='time-outline'
+                    tone='waiting'
+                    label={t('placeDetail.startsAt', { time: formats.time(place.startsAt, eventClock(place)) })}
+                />
+            )}
+            {phase === 'ended' && <Tag icon='time-outline' label={t('placeDetail.ended')} />}
             {place.avgScore !== null && (
                 <Tag
                     icon='star'

@@ -1,25 +1,28 @@
+import { memo, type ReactElement } from 'react';
+
 import Logo from '@components/Logo';
 import Row from '@components/Row';
 import UserText from '@components/UserText';
 
-import { goTo } from '@util/navigation/navigate';
+import { push } from '@util/navigation/navigate';
 
 import PlaceFacts from './PlaceFacts';
 
 import type { Coordinates, Place } from '@quietword/contract';
-import type { ReactElement } from 'react';
 
 export interface PlaceRowProps {
     place: Place;
     from: Coordinates | null;
+    /** In place of opening it. */
+    onChoose?: (id: string) => void;
 }
 
-export default function PlaceRow({ place, from }: PlaceRowProps): ReactElement {
+export default memo(function PlaceRow({ place, from, onChoose }: PlaceRowProps): ReactElement {
     return (
         <Row
             title={place.name}
             leading={<Logo name={place.name} url={place.logoUrl} />}
-            onPress={() => goTo('PlaceDetail', { placeId: place.id })}
+            onPress={() => (onChoose ? onChoose(place.id) : push('PlaceDetail', { placeId: place.id }))}
         >
             <UserText variant='caption' tone='muted' inRow numberOfLines={1}>
                 {place.address}
@@ -27,4 +30,4 @@ export default function PlaceRow({ place, from }: PlaceRowProps): ReactElement {
             <PlaceFacts place={place} from={from} />
         </Row>
     );
-}
+});

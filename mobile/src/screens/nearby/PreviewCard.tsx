@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import IconButton from '@components/IconButton';
 
+import { focusOn } from '@util/focusOn';
 import { palette, radii, raised, sizes } from '@util/theme';
 
 import PlaceRow, { type PlaceRowProps } from './PlaceRow';
@@ -21,12 +22,16 @@ export default function PreviewCard({ onClose, ...row }: PreviewCardProps): Reac
     const { t } = useTranslation();
     const drop = useSharedValue(RISE);
     const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+    const summary = useRef<View>(null);
 
+    useEffect(() => {
+        if (summary.current) focusOn(summary.current);
+    }, []);
     useEffect(() => drop.set(withSpring(0, { duration: 350, dampingRatio: 0.75 })), [drop]);
 
     return (
         <Animated.View style={[styles.card, rising]}>
-            <View style={styles.row}>
+            <View ref={summary} role='group' aria-label={row.place.name} tabIndex={-1} style={styles.row}>
                 <PlaceRow {...row} />
             </View>
             <IconButton icon='close' tone='muted' label={t('common.close')} onPress={onClose} />
@@ -45,5 +50,5 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: palette.white
     },
-    row: { flex: 1 }
+    row: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 }
 });

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@components/Button';
 import LocationNotice from '@components/LocationNotice';
-import Text from '@components/Text';
 
-import { goTo } from '@util/navigation/navigate';
+import { push } from '@util/navigation/navigate';
 
+import EarlierRating from '../rating/EarlierRating';
 import { useEarlierRating } from '../rating/useEarlierRating';
 import { usePresence } from '../rating/usePresence';
 import { useRatingDraft } from '../rating/useRatingDraft';
@@ -21,7 +21,7 @@ export default function RateNow({ place }: RateNowProps): ReactElement {
     const { t } = useTranslation();
     const { draft } = useRatingDraft(place.id);
     const presence = usePresence()(place, draft.fix);
-    const openEarlier = useEarlierRating(place.id);
+    const earlier = useEarlierRating(place.id);
     const isHere = presence.kind === 'here';
 
     return (
@@ -30,15 +30,9 @@ export default function RateNow({ place }: RateNowProps): ReactElement {
                 icon='star'
                 label={t('placeDetail.rateNow')}
                 disabled={!isHere}
-                onPress={openEarlier ?? (() => goTo('Rate', { placeId: place.id }))}
+                onPress={earlier?.open ?? (() => push('Rate', { placeId: place.id }))}
             />
-            {!isHere && <LocationNotice obstacle={presence} />}
-            {openEarlier && (
-                <>
-                    <Text tone='muted'>{t('common.errors.already_rated')}</Text>
-                    <Button kind='outlined' label={t('thanks.openChat')} onPress={openEarlier} />
-                </>
-            )}
+            {earlier ? <EarlierRating earlier={earlier} /> : !isHere && <LocationNotice obstacle={presence} />}
         </>
     );
 }

@@ -38,7 +38,10 @@ export function useNearbyPlaces(anchor: Coordinates | null, filter: PlaceFilter)
     if (!anchor || found.items.length > 0 || !isUnanswered) return found;
 
     const saved = reads.getQueriesData<Place>({ queryKey: ['getPlace'] }).flatMap(([, place]) => place ?? []);
-    return { ...found, items: nearestFirst(searchSaved(saved, anchor, filter, serverNow()), anchor) };
+    const items = nearestFirst(searchSaved(saved, anchor, filter, serverNow()), anchor);
+    // With no signal, the saved places are the whole answer, also when none of them matches.
+    const isFinal = (isOffline || !found.isLoading) && searchSaved(saved, anchor, {}, serverNow()).length > 0;
+    return isFinal ? { ...found, items, isLoading: false, error: null } : { ...found, items };
 }
 
 const keyOf = (id: string): unknown[] => ['getPlace', { params: { id } }];

@@ -1,4 +1,6 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
 
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,24 +11,32 @@ import { useAction } from '@hooks/useAction';
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import Footer from '@components/Footer';
-import Notice from '@components/Notice';
+import Screen from '@components/Screen';
 import ScrollBody from '@components/ScrollBody';
+import Stars from '@components/Stars';
 import UserText from '@components/UserText';
 
 import { goTo, leaveStack, replaceWith } from '@util/navigation/navigate';
-import { copyPhoto } from '@util/photos/pickPhoto';
+import { photoFiles } from '@util/photos/photoFiles';
+import { shrinkPhoto } from '@util/photos/shrinkPhoto';
 import { joinWords } from '@util/rating/draft';
+import { palette, radii, sizes, space } from '@util/theme';
 import { showToast } from '@util/toast';
 
+import DiscardSheet from './DiscardSheet';
 import Outcome from './Outcome';
 import { useRatingDraft } from './useRatingDraft';
 import { useWords } from './useWords';
 
+import type { FailureCode } from '@util/api/ApiError';
 import type { Queued, RatingParcel } from '@util/loop/outboxItems';
 
 interface FailedRatingProps {
     item: Queued<RatingParcel>;
 }
+
+/** No second try would get past these. */
+const FINAL: FailureCode[] = ['not_found', 'outside_event_dates', 'suspended', 'forbidden', 'already_rated'];
 
 /** A rating that the server refused, or that ran out of time. Its words stay until the user lets them go. */
 export default function FailedRating({ item }: FailedRatingProps): ReactElement {
@@ -36,13 +46,15 @@ export default function FailedRating({ item }: FailedRatingProps): ReactElement 
     const { draft, change } = useRatingDraft(rating.placeId);
     const { wordsOf, offerAsMessage } = useWords();
     const words = wordsOf(rating);
+    const code = failure?.code ?? 'internal';
+    const [isDiscarding, setDiscarding] = useState(false);
 
     const rateAgain = useAction(async () => {
         const { placeId, score, answers, opinionType, phraseKeys, recommend, text = '' } = rating;
-        // A photo that can't be read must not cost the words.
-        const photo = draft.photoUri ?? (photoUri && (await copyPhoto(photoUri).catch(() => null)));
+        // The parcel's photo goes with it, so the draft gets a copy. One that can't be read must not cost the words.
+        const photo =
+            draft.photoUri ?? (photoUri && (await shrinkPhoto(photoFiles.addressOf(photoUri)).catch(() => null)));
         change({
-            step: 'score',
             score,
             opinionType,
             recommend,
@@ -56,43 +68,48 @@ export default function FailedRating({ item }: FailedRatingProps): ReactElement 
         await outbox.remove(clientId);
     });
 
-    const discard = useAction(async () => {
-        leaveStack();
-        await outbox.remove(clientId);
-    });
-
     const moveToChat = useAction(async (feedbackId: string) => {
         await offerAsMessage(feedbackId, rating);
         leaveStack();
         goTo('Thread', { feedbackId });
-        showToast(t(words ? 'thanks.movedToChat' : 'common.errors.already_rated'));
+        showToast(t('thanks.movedToChat'));
         await outbox.remove(clientId);
     });
 
-    const earlierId = useIsFocused() && failure?.code === 'already_rated' ? failure.feedbackId : undefined;
+    const earlierId = useIsFocused() && code === 'already_rated' ? failure?.feedbackId : undefined;
     const openEarlier = useEffectEvent(moveToChat.run);
     useEffect(() => {
         if (earlierId) openEarlier(earlierId);
     }, [earlierId]);
 
     return (
-        <>
+        <Screen title={item.placeName} onBack={leaveStack}>
             <ScrollBody>
                 <Outcome
                     icon='alert-circle'
                     tone='deepAccent'
                     title={t('thanks.failed')}
-                    text={t(`common.errors.${failure?.code ?? 'internal'}`)}
+                    text={t(`common.errors.${code}`)}
                 />
-                <Notice icon='chatbubble-outline' text={item.placeName}>
+                <View style={styles.rating}>
+                    <Stars score={rating.score} size={sizes.icon} />
                     {words !== '' && <UserText selectable>{words}</UserText>}
-                </Notice>
+                </View>
             </ScrollBody>
             <Footer>
                 <ErrorText>{rateAgain.errorText ?? moveToChat.errorText}</ErrorText>
-                <Button label={t('thanks.rateAgain')} isBusy={rateAgain.isBusy} onPress={rateAgain.run} />
-                <Button kind='plain' label={t('thanks.discard')} onPress={discard.run} />
+                {!FINAL.includes(code) && (
+                    <Button label={t('thanks.rateAgain')} isBusy={rateAgain.isBusy} onPress={rateAgain.run} />
+                )}
+                <Button kind='plain' label={t('thanks.discard')} onPress={() => setDiscarding(true)} />
             </Footer>
-        </>
+            {isDiscarding && (
+                <DiscardSheet onDiscard={() => outbox.remove(clientId)} onClose={() => setDiscarding(false)} />
+            )}
+        </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    rating: { gap: space.s, padding: space.m, borderRadius: radii.card, backgroundColor: palette.wash }
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { usePhrase } from '@hooks/usePhrase';
 
 import Chip from '@components/Chip';
 import ChipGroup from '@components/ChipGroup';
-import Choice from '@components/Choice';
 import IconButton from '@components/IconButton';
 import Text from '@components/Text';
 
@@ -21,11 +20,13 @@ import LimitedText from './LimitedText';
 interface OpinionFieldsProps {
     opinion: Opinion;
     onChange: (changes: Partial<Opinion>) => void;
+    /** The photo. */
+    children: ReactNode;
 }
 
 const PHRASES_AT_FIRST = 5;
 
-export default function OpinionFields({ opinion, onChange }: OpinionFieldsProps): ReactElement {
+export default function OpinionFields({ opinion, onChange, children }: OpinionFieldsProps): ReactElement {
     const { t } = useTranslation();
     const phrase = usePhrase();
     const [showsAll, setShowsAll] = useState(false);
@@ -41,13 +42,36 @@ export default function OpinionFields({ opinion, onChange }: OpinionFieldsProps)
 
     return (
         <>
-            <Choice
-                label={t('rate.opinionType')}
-                options={opinionTypes.map((value) => ({ value, label: t(`common.opinionTypes.${value}`) }))}
-                value={opinionTypeOf(opinion)}
-                onChange={(opinionType) => onChange({ opinionType })}
-            />
-            <View style={styles.phrases}>
+            <View style={styles.field}>
+                <Text variant='caption' tone='muted'>
+                    {t('rate.opinionType')}
+                </Text>
+                <ChipGroup role='radiogroup' label={t('rate.opinionType')}>
+                    {opinionTypes.map((opinionType) => (
+                        <View key={opinionType} style={styles.half}>
+                            <Chip
+                                role='radio'
+                                label={t(`common.opinionTypes.${opinionType}`)}
+                                selected={opinionType === opinionTypeOf(opinion)}
+                                onPress={() => onChange({ opinionType })}
+                            />
+                        </View>
+                    ))}
+                </ChipGroup>
+            </View>
+            <View style={styles.field}>
+                <LimitedText
+                    label={t('rate.text')}
+                    placeholder={t('rate.textHint')}
+                    value={opinion.text}
+                    onChangeText={(text) => onChange({ text })}
+                    limit={textLimits.feedback}
+                    multiline
+                    style={styles.words}
+                />
+                {children}
+            </View>
+            <View style={styles.field}>
                 <Text variant='caption' tone='muted'>
                     {t('rate.phrases')}
                 </Text>
@@ -61,26 +85,22 @@ export default function OpinionFields({ opinion, onChange }: OpinionFieldsProps)
                             onPress={() => toggle(key)}
                         />
                     ))}
-                    {!showsAll && (
-                        <IconButton
-                            icon='ellipsis-horizontal'
-                            label={t('rate.morePhrases')}
-                            onPress={() => setShowsAll(true)}
-                        />
-                    )}
+                    <IconButton
+                        icon={showsAll ? 'chevron-up' : 'ellipsis-horizontal'}
+                        label={t(showsAll ? 'rate.fewerPhrases' : 'rate.morePhrases')}
+                        onPress={() => setShowsAll(!showsAll)}
+                    />
                 </ChipGroup>
             </View>
-            <LimitedText
-                label={t('rate.text')}
-                value={opinion.text}
-                onChangeText={(text) => onChange({ text })}
-                limit={textLimits.feedback}
-                multiline
-            />
         </>
     );
 }
 
+/** A phone's field grows with its text by itself, and a browser's when told to. */
+const growing = { fieldSizing: 'content' };
+
 const styles = StyleSheet.create({
-    phrases: { gap: space.xs }
+    field: { gap: space.xs },
+    half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+    words: { ...growing, maxHeight: 240 }
 });

@@ -1,3 +1,5 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { useSpoken } from '@hooks/useSpoken';
@@ -5,9 +7,8 @@ import { useSpoken } from '@hooks/useSpoken';
 import Icon, { type IconName } from '@components/Icon';
 import Text, { type Tone } from '@components/Text';
 
+import { focusOn } from '@util/focusOn';
 import { space } from '@util/theme';
-
-import type { ReactElement } from 'react';
 
 interface OutcomeProps {
     icon: IconName;
@@ -18,10 +19,15 @@ interface OutcomeProps {
 
 /** Where a submitted rating stands. */
 export default function Outcome({ icon, tone, title, text }: OutcomeProps): ReactElement {
+    const outcome = useRef<View>(null);
     useSpoken(title);
 
+    useEffect(() => {
+        if (outcome.current) focusOn(outcome.current);
+    }, []);
+
     return (
-        <View role='status' style={styles.outcome}>
+        <View ref={outcome} accessible role='status' tabIndex={-1} style={styles.outcome}>
             <Icon name={icon} size={72} tone={tone} />
             <Text variant='title' centered>
                 {title}
@@ -36,5 +42,5 @@ export default function Outcome({ icon, tone, title, text }: OutcomeProps): Reac
 }
 
 const styles = StyleSheet.create({
-    outcome: { alignItems: 'center', gap: space.s, paddingTop: space.l }
+    outcome: { alignItems: 'center', gap: space.s, paddingTop: space.l, outlineStyle: 'solid', outlineWidth: 0 }
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { StyleSheet } from 'react-native';
 
@@ -11,69 +11,62 @@ import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import Line from '@components/Line';
 import Notice from '@components/Notice';
+import Spinner from '@components/Spinner';
 
-import { photoFiles } from '@util/photos/photoFiles';
-import { type Picked, pickPhoto, recoverPhoto } from '@util/photos/pickPhoto';
-import { radii } from '@util/theme';
+import { type PhotoSource, type Picked, pickPhoto } from '@util/photos/pickPhoto';
+import { palette, radii } from '@util/theme';
 
 interface PhotoFieldProps {
-    uri: string | null;
-    onChange: (changes: { photoUri: string | null }) => void;
+    /** A sent photo has no `uri` until it has been fetched. */
+    photo: { uri: string | undefined } | null;
+    onChange: (uri: string | null) => void;
+    onPicking?: (isPicking: boolean) => void;
 }
 
-export default function PhotoField({ uri, onChange }: PhotoFieldProps): ReactElement {
+export default function PhotoField({ photo, onChange, onPicking }: PhotoFieldProps): ReactElement {
     const { t } = useTranslation();
     const [isDenied, setDenied] = useState(false);
 
-    function take(picked: Picked): void {
+    const take = useAction(async (picking: Promise<Picked>) => {
+        const picked = await picking.finally(() => onPicking?.(false));
         if (picked === 'denied') setDenied(true);
-        else if (picked !== 'cancelled') onChange({ photoUri: picked.uri });
-    }
+        else if (picked !== 'cancelled') onChange(picked.uri);
+    });
 
     // A browser opens its picker only in the tap itself, so the action is handed a pick that has begun.
-    const pick = useAction((picking: Promise<Picked>) => picking.then(take));
-    const takeRecovered = useEffectEvent(take);
-    useEffect(() => void recoverPhoto().then((picked) => takeRecovered(picked), console.error), []);
-
-    if (uri !== null) {
-        const remove = (): void => {
-            onChange({ photoUri: null });
-            photoFiles.discard(uri);
-        };
-        return (
-            <Line>
-                <Image source={{ uri }} alt={t('common.photo')} style={styles.photo} />
-                <Button kind='plain' icon='trash-outline' label={t('rate.removePhoto')} onPress={remove} />
-            </Line>
-        );
+    function pick(source: PhotoSource): void {
+        if (take.isBusy) return;
+        onPicking?.(true);
+        take.run(pickPhoto(source));
     }
 
+    // The last button stays mounted, so that the focus has somewhere to be when a photo comes or goes.
     return (
         <>
-            {isDenied && <Notice icon='camera-outline' text={t('rate.photoDenied')} />}
+            {isDenied && !photo && <Notice icon='camera-outline' text={t('rate.photoDenied')} />}
             <Line>
-                {!isDenied && (
+                {photo && <Image source={photo.uri} accessibilityLabel={t('common.photo')} style={styles.photo} />}
+                {!photo && !isDenied && (
                     <Button
                         kind='plain'
                         icon='camera-outline'
                         label={t('rate.takePhoto')}
-                        disabled={pick.isBusy}
-                        onPress={() => pick.run(pickPhoto('camera'))}
+                        onPress={() => pick('camera')}
                     />
                 )}
                 <Button
                     kind='plain'
-                    icon='image-outline'
-                    label={t('rate.choosePhoto')}
-                    disabled={pick.isBusy}
-                    onPress={() => pick.run(pickPhoto('library'))}
+                    icon={photo ? 'trash-outline' : 'image-outline'}
+                    label={t(photo ? 'rate.removePhoto' : 'rate.choosePhoto')}
+                    onPress={() => (photo ? onChange(null) : pick('library'))}
                 />
+                {take.isBusy && <Spinner />}
             </Line>
-            <ErrorText>{pick.errorText}</ErrorText>
+            <ErrorText>{take.errorText}</ErrorText>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    photo: { width: 96, height: 96, borderRadius: radii.button }
+    photo: { width: 96, height: 96, borderRadius: radii.button, backgroundColor: palette.wash }
 });

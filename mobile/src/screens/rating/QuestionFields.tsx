@@ -17,7 +17,7 @@ import type { ReactElement } from 'react';
 interface QuestionFieldsProps {
     questions: Wording[];
     answers: Answers;
-    onChange: (changes: { answers: Answers }) => void;
+    onChange: (answers: Answers) => void;
 }
 
 export default function QuestionFields({ questions, answers, onChange }: QuestionFieldsProps): ReactElement {
@@ -28,7 +28,7 @@ export default function QuestionFields({ questions, answers, onChange }: Questio
         const { [id]: given, ...others } = answers;
         // Choosing the same answer again takes it back, since every question is optional.
         const answer = (next: Answer): void =>
-            onChange({ answers: next === given && type !== 'text' ? others : { ...others, [id]: next } });
+            onChange(next === given && type !== 'text' ? others : { ...answers, [id]: next });
 
         if (type === 'stars') return <StarPicker label={label} value={Number(given ?? 0)} onChange={answer} />;
         if (type === 'yesno') {

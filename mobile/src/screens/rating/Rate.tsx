@@ -2,40 +2,53 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { useRead } from '@hooks/useRead';
+import { useAfter } from '@hooks/useAfter';
+import { useIsOffline } from '@hooks/useIsOffline';
 
 import Pending from '@components/Pending';
 import Screen from '@components/Screen';
 
 import { leaveStack } from '@util/navigation/navigate';
 
-import RateSteps from './RateSteps';
+import RateStep from './RateStep';
 import { useEarlierRating } from './useEarlierRating';
+import { usePlace } from './usePlace';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
 
+/** On a weak signal, the rating goes on without the questions after this long. */
+const QUESTIONS_WAIT_MS = 3000;
+const QUESTIONS_FRESH_MS = 60_000;
+
+/** Each step is a route of its own, so that every kind of Back goes one step back. */
 export default function Rate({ route }: ScreenProps<'Rate'>): ReactElement {
-    const { placeId } = route.params;
+    const { placeId, step } = route.params;
     const { t } = useTranslation();
-    const place = useRead('getPlace', { params: { id: placeId } });
+    const { place, isLoading, error, refetch } = usePlace(placeId, QUESTIONS_FRESH_MS);
+    const isOffline = useIsOffline();
+    const isSlow = useAfter(QUESTIONS_WAIT_MS);
 
     // Only as it stood on arrival, by a link: the rating made here must not count as an earlier one.
-    const earlier = useEarlierRating(placeId);
-    const [openEarlier] = useState(() => earlier);
+    const [earlier] = useState(useEarlierRating(placeId));
     useEffect(() => {
-        if (!openEarlier) return;
+        if (!earlier) return;
         // On a cold start, the navigators are ready only after this effect.
         const timer = setTimeout(() => {
             leaveStack();
-            openEarlier();
+            earlier.open();
         });
         return () => clearTimeout(timer);
-    }, [openEarlier]);
+    }, [earlier]);
 
-    if (place.data && !openEarlier) return <RateSteps place={place.data} />;
+    const [wasShown, setShown] = useState(false);
+    const awaitsQuestions = step === 'questions' && isLoading && !isOffline && !isSlow && !wasShown;
+    if (place && !earlier && !awaitsQuestions) {
+        if (!wasShown) setShown(true);
+        return <RateStep place={place} wanted={step} />;
+    }
     return (
-        <Screen title={t('placeDetail.rateNow')}>
-            <Pending error={place.error} onRetry={place.refetch} />
+        <Screen title={place?.name ?? t('placeDetail.rateNow')}>
+            <Pending error={error} onRetry={refetch} />
         </Screen>
     );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Text from '@components/Text';
@@ -16,15 +17,16 @@ interface StepHeadingProps {
     step: Step;
 }
 
-/** The progress and the step's question. It takes the focus when it appears. */
+/** The progress and the step's question. It takes the focus whenever its screen comes to the front. */
 export default function StepHeading({ steps, step }: StepHeadingProps): ReactElement {
     const { t } = useTranslation();
     const heading = useRef<View>(null);
     const index = steps.indexOf(step);
+    const isInFront = useIsFocused();
 
     useEffect(() => {
-        if (heading.current) focusOn(heading.current);
-    }, []);
+        if (isInFront && heading.current) focusOn(heading.current);
+    }, [isInFront]);
 
     return (
         <View ref={heading} accessible tabIndex={-1} style={styles.heading}>

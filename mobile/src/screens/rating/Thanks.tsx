@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
-
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
+import { useAfter } from '@hooks/useAfter';
 import { useIsOffline } from '@hooks/useIsOffline';
 
+import AlertsOffer from '@components/AlertsOffer';
 import Button from '@components/Button';
 import Footer from '@components/Footer';
 import Screen from '@components/Screen';
@@ -18,6 +18,7 @@ import FailedRating from './FailedRating';
 import Outcome from './Outcome';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
+import type { ReactElement } from 'react';
 
 /** After this long, "Sending" gives way to saying that the rating is safe and will go by itself. */
 const SLOW_AFTER_MS = 4000;
@@ -32,12 +33,9 @@ export default function Thanks({ route }: ScreenProps<'Thanks'>): ReactElement {
         [...state.feedback.values()].find((item) => item.clientId === clientId)
     );
     const isOffline = useIsOffline();
-    const [isSlow, setSlow] = useState(false);
+    const isSlow = useAfter(SLOW_AFTER_MS);
 
-    useEffect(() => {
-        const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    if (!feedback && queued?.kind === 'rating' && queued.failure) return <FailedRating item={queued} />;
 
     function outcome(): ReactElement {
         if (feedback) {
@@ -57,20 +55,15 @@ export default function Thanks({ route }: ScreenProps<'Thanks'>): ReactElement {
 
     return (
         <Screen title={t('thanks.title')} onBack={leaveStack}>
-            {!feedback && queued?.kind === 'rating' && queued.failure ? (
-                <FailedRating item={queued} />
-            ) : (
-                <>
-                    <ScrollBody>
-                        {outcome()}
-                        {feedback && <EarnedReward feedback={feedback} />}
-                    </ScrollBody>
-                    <Footer>
-                        {feedback && <Button label={t('thanks.openChat')} onPress={() => openChat(feedback.id)} />}
-                        <Button kind='outlined' label={t('thanks.done')} onPress={leaveStack} />
-                    </Footer>
-                </>
-            )}
+            <ScrollBody>
+                {outcome()}
+                {feedback && <EarnedReward feedback={feedback} />}
+            </ScrollBody>
+            <AlertsOffer />
+            <Footer>
+                {feedback && <Button label={t('thanks.openChat')} onPress={() => openChat(feedback.id)} />}
+                <Button kind='outlined' label={t('thanks.done')} onPress={leaveStack} />
+            </Footer>
         </Screen>
     );
 }

@@ -6,8 +6,13 @@ import { useNow } from '@hooks/useNow';
 import { goTo } from '@util/navigation/navigate';
 import { recentFeedback } from '@util/rating/draft';
 
-/** The way to this place's rating of the last 24 hours, sent or still waiting. Null when there is none. */
-export function useEarlierRating(placeId: string): (() => void) | null {
+export interface Earlier {
+    isWaiting: boolean;
+    open: () => void;
+}
+
+/** This place's rating of the last 24 hours, sent or still waiting. */
+export function useEarlierRating(placeId: string): Earlier | null {
     const { loop } = useAccount();
     const now = useNow();
     const feedbackId = useStore(loop.cache, ({ feedback }) => recentFeedback(feedback.values(), placeId, now)?.id);
@@ -17,6 +22,6 @@ export function useEarlierRating(placeId: string): (() => void) | null {
             items.find((item) => item.kind === 'rating' && !item.failure && item.rating.placeId === placeId)?.clientId
     );
 
-    if (feedbackId) return () => goTo('Thread', { feedbackId });
-    return clientId ? () => goTo('Thanks', { clientId }) : null;
+    if (feedbackId) return { isWaiting: false, open: () => goTo('Thread', { feedbackId }) };
+    return clientId ? { isWaiting: true, open: () => goTo('Thanks', { clientId }) } : null;
 }

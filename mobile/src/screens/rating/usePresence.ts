@@ -1,4 +1,4 @@
-import { useLocation } from '@providers/LocationProvider';
+import { useWhereabouts } from '@providers/LocationProvider';
 import { useNow } from '@hooks/useNow';
 
 import { type Fix, type Presence, presenceAt } from '@util/location/presence';
@@ -8,12 +8,12 @@ import { serverNow } from '@util/serverClock';
 import type { Place } from '@quietword/contract';
 
 /** Follows the position, and tells for any place whether it can be rated, given the fix that its draft holds. */
-export function usePresence(): (place: Place, draftFix?: Fix | null) => Presence {
-    const whereabouts = useLocation({ watches: true });
+export function usePresence(): (place: Place, draftFix: Fix | null) => Presence {
+    const whereabouts = useWhereabouts();
     // Fixes age and events begin while nothing else changes.
     useNow();
 
-    return (place, draftFix = null) => {
+    return (place, draftFix) => {
         const now = { device: Date.now(), server: serverNow() };
         return presenceWithDraft(presenceAt(place, whereabouts, now), draftFix, now.device);
     };

@@ -1,20 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 
 import { useAccount } from '@providers/AccountProvider';
-import { useDraft } from '@hooks/useDraft';
+import { useFocusedStore } from '@hooks/useFocusedStore';
 
-import { emptyDraft, type RatingDraft } from '@util/rating/draft';
+import { errorText } from '@util/language/errorTexts';
+import { photoFiles } from '@util/photos/photoFiles';
+import { draftKey, emptyDraft, type RatingDraft } from '@util/rating/draft';
+import { showToast } from '@util/toast';
 
 interface DraftControls {
     draft: Omit<RatingDraft, 'clientId'>;
     change: (changes: Partial<RatingDraft>) => RatingDraft;
-    clear: () => void;
+    discard: () => Promise<void>;
 }
 
-export function useRatingDraft(placeId: string): DraftControls {
-    const key = `rating.${placeId}`;
+/** Changes any place's draft without following it. */
+export function useDraftChange(): (placeId: string, changes: Partial<RatingDraft>) => RatingDraft {
     const { drafts, loop } = useAccount();
-    const [stored, save] = useDraft<RatingDraft>(key);
 
     // A draft outlives its sending when the app dies in between, and its id must not be used again.
     function unsent(draft: RatingDraft | undefined): RatingDraft | undefined {
@@ -22,15 +24,26 @@ export function useRatingDraft(placeId: string): DraftControls {
         return sent.some(({ clientId }) => clientId === draft?.clientId) ? undefined : draft;
     }
 
+    return (placeId, changes) => {
+        // Read afresh, since a photo arrives long after the render that asked for it.
+        const current = unsent(drafts.store.getState()[draftKey(placeId)] as RatingDraft | undefined);
+        const next = { ...(current ?? { ...emptyDraft, clientId: randomUUID() }), ...changes };
+        drafts.save(draftKey(placeId), next).catch((error: unknown) => showToast(errorText(error)));
+        return next;
+    };
+}
+
+export function useRatingDraft(placeId: string): DraftControls {
+    const { drafts } = useAccount();
+    const change = useDraftChange();
+    const stored = useFocusedStore(drafts.store, (all) => all[draftKey(placeId)] as RatingDraft | undefined);
+
     return {
         draft: stored ?? emptyDraft,
-        change(changes) {
-            // Read afresh, since a photo arrives long after the render that asked for it.
-            const current = unsent(drafts.store.getState()[key] as RatingDraft | undefined);
-            const next = { ...(current ?? { ...emptyDraft, clientId: randomUUID() }), ...changes };
-            save(next);
-            return next;
-        },
-        clear: () => save(undefined)
+        change: (changes) => change(placeId, changes),
+        async discard() {
+            await drafts.save(draftKey(placeId), undefined);
+            if (stored?.photoUri) photoFiles.discard(stored.photoUri);
+        }
     };
 }

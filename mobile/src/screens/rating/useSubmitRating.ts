@@ -5,21 +5,21 @@ import { type Action, useAction } from '@hooks/useAction';
 
 import { assertValid } from '@util/api/ApiError';
 import { useReaderLanguage } from '@util/language/readerLanguage';
-import { replaceWith } from '@util/navigation/navigate';
-import { givenAnswers, opinionTypeOf } from '@util/rating/draft';
+import { leaveStack, push } from '@util/navigation/navigate';
+import { draftKey, givenAnswers, opinionTypeOf } from '@util/rating/draft';
 
-import { useRatingDraft } from './useRatingDraft';
+import { useDraftChange } from './useRatingDraft';
 
 import type { Fix } from '@util/location/presence';
 
 /** Moves the draft into the outbox. The draft goes only once the outbox has stored it. */
 export function useSubmitRating(place: PlaceDetail): Action<Fix> {
-    const { loop } = useAccount();
-    const { change, clear } = useRatingDraft(place.id);
+    const { drafts, loop } = useAccount();
+    const change = useDraftChange();
     const languageHint = useReaderLanguage(({ language }) => language);
 
     return useAction(async (fix: Fix) => {
-        const draft = change({ fix });
+        const draft = change(place.id, { fix });
         const { clientId, photoUri, text, phraseKeys } = draft;
         const rating = {
             placeId: place.id,
@@ -35,7 +35,8 @@ export function useSubmitRating(place: PlaceDetail): Action<Fix> {
         assertValid(ratingInput, { ...rating, clientId });
 
         await loop.outbox.add({ kind: 'rating', clientId, placeName: place.name, rating, photoUri });
-        replaceWith('Thanks', { clientId });
-        clear();
+        leaveStack();
+        push('Thanks', { clientId });
+        await drafts.save(draftKey(place.id), undefined);
     });
 }

@@ -23,10 +23,13 @@ export interface Whereabouts {
     status: LocationStatus;
     /** Oldest first. */
     fixes: Fix[];
+    /** Where to show the user. Unlike the fixes, it holds still while they do. */
+    spot: Coordinates | null;
 }
 
 export type Obstacle =
-    | { kind: Exclude<LocationStatus, 'found'> | 'poor_accuracy' | 'mocked' | 'upcoming' | 'ended' }
+    | { kind: Exclude<LocationStatus, 'found'> | 'poor_accuracy' | 'mocked' | 'ended' }
+    | { kind: 'upcoming'; startsAt: string; timeZone: string }
     | { kind: 'too_far'; metres: number };
 
 export type Presence = { kind: 'here'; fix: Fix } | Obstacle;
@@ -37,6 +40,11 @@ export function isYoungerThan(fix: Fix, ms: number, deviceNow: number): boolean 
 
 export function withFix(fixes: Fix[], fix: Fix): Fix[] {
     return [...fixes.filter((held) => isYoungerThan(held, durations.freshFixMs, fix.takenAt)), fix];
+}
+
+/** A fix moves the spot only when it rules the spot out, so a vague one indoors doesn't throw it across town. */
+export function spotAfter(spot: Coordinates | null, fix: Fix): Coordinates {
+    return spot && distanceMetres(spot, fix) <= Math.max(fix.accuracy, 0) ? spot : { lat: fix.lat, lng: fix.lng };
 }
 
 function contradicts(fix: Fix, place: Coordinates): boolean {
@@ -54,12 +62,14 @@ export function onSiteFix(fixes: Fix[], place: Coordinates, deviceNow: number): 
 
 /** Whether the user may rate a place now, or what stands in the way. */
 export function presenceAt(
-    place: Pick<Place, 'lat' | 'lng' | 'kind' | 'startsAt' | 'endsAt'>,
-    { status, fixes }: Whereabouts,
+    place: Pick<Place, 'lat' | 'lng' | 'kind' | 'startsAt' | 'endsAt' | 'timeZone'>,
+    { status, fixes }: Omit<Whereabouts, 'spot'>,
     now: { device: number; server: number }
 ): Presence {
     const phase = eventPhase(place, now.server);
-    if (phase !== 'running') return { kind: phase };
+    if (phase === 'ended') return { kind: phase };
+    const { startsAt, timeZone } = place;
+    if (phase === 'upcoming' && startsAt !== null) return { kind: phase, startsAt, timeZone };
 
     const fix = onSiteFix(fixes, place, now.device);
     if (fix) return { kind: 'here', fix };

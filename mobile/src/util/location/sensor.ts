@@ -8,12 +8,18 @@ export interface Sensor {
     /** Shows the system's prompt only when `asks` is set. */
     access(asks: boolean): Promise<Access>;
     /** Returns the way to stop. */
-    watch(onFix: (fix: Fix) => void): () => void;
+    watch(onFix: (fix: Fix) => void, onRefused: () => void): () => void;
     openSettings?: () => Promise<void>;
 }
 
-// The default accuracy is about 100 m, which is exactly the limit for rating.
-const WATCH = { accuracy: Location.Accuracy.High, timeInterval: 2000, distanceInterval: 0 };
+const WATCH: Location.LocationOptions = {
+    // The default is about 100 m, which is exactly the limit for rating.
+    accuracy: Location.Accuracy.High,
+    timeInterval: 2000,
+    distanceInterval: 0,
+    // Android would otherwise open its dialog at every watch, with no tap behind it.
+    mayShowUserSettingsDialog: false
+};
 
 export const sensor: Sensor = {
     async access(asks) {
@@ -21,6 +27,8 @@ export const sensor: Sensor = {
             ? Location.requestForegroundPermissionsAsync()
             : Location.getForegroundPermissionsAsync());
         if (status === Location.PermissionStatus.UNDETERMINED && !asks) return 'not_asked';
+        // Android offers to switch location on. Declining rejects, and the next line tells the outcome.
+        if (asks && granted) await Location.enableNetworkProviderAsync().catch(() => undefined);
         if (!(await Location.hasServicesEnabledAsync())) return 'services_off';
         if (!granted) return 'refused';
         return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';

@@ -23,11 +23,12 @@ export const sensor: Sensor = {
         if (asks) answer = await ask();
         return answer;
     },
-    watch(onFix) {
+    watch(onFix, onRefused) {
         const id = navigator.geolocation.watchPosition(
             ({ coords: { latitude, longitude, accuracy } }) =>
                 onFix({ lat: latitude, lng: longitude, accuracy, takenAt: Date.now(), mocked: false }),
-            null,
+            // The site may be allowed while the system refuses the browser.
+            (error) => error.code === error.PERMISSION_DENIED && onRefused(),
             { enableHighAccuracy: true, maximumAge: 0 }
         );
         return () => navigator.geolocation.clearWatch(id);

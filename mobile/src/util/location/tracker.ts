@@ -1,13 +1,17 @@
-import { type Coordinates, durations, isAccurate } from '@quietword/contract';
+import { durations, isAccurate } from '@quietword/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Fix, type Whereabouts, withFix } from './presence';
+import { type Fix, isYoungerThan, type LocationStatus, spotAfter, type Whereabouts, withFix } from './presence';
 
 import type { Sensor } from './sensor';
 
 const NO_FIX_AFTER_MS = 10_000;
 /** A device that lies still may report only once per watch. */
 const RENEW_AFTER_MS = durations.freshFixMs / 5;
+/** A browser's site settings and Android's quick settings change while the app stays in front. */
+const RECHECK_AFTER_MS = 2000;
+
+const UNKNOWN: Whereabouts = { status: 'locating', fixes: [], spot: null };
 
 export interface Tracker {
     store: StoreApi<Whereabouts>;
@@ -20,19 +24,8 @@ export interface Tracker {
     setSensor(sensor: Sensor): void;
 }
 
-/** For the demo: a device that stands still at a spot. */
-export function sensorAt({ lat, lng }: Coordinates): Sensor {
-    return {
-        access: async () => 'granted',
-        watch(onFix) {
-            onFix({ lat, lng, accuracy: 10, takenAt: Date.now(), mocked: false });
-            return () => undefined;
-        }
-    };
-}
-
 export function createTracker(firstSensor: Sensor): Tracker {
-    const store = createStore<Whereabouts>(() => ({ status: 'locating', fixes: [] }));
+    const store = createStore<Whereabouts>(() => UNKNOWN);
     let sensor = firstSensor;
     let holders = 0;
     let round = 0;
@@ -45,20 +38,31 @@ export function createTracker(firstSensor: Sensor): Tracker {
     }
 
     function watch(isApproximate: boolean): void {
-        const silence = setTimeout(() => isApproximate || store.setState({ status: 'no_fix' }), NO_FIX_AFTER_MS);
+        const silence = setTimeout(() => {
+            if (store.getState().status === 'locating') store.setState({ status: 'no_fix' });
+        }, NO_FIX_AFTER_MS);
         const renewal = setTimeout(() => void start(), RENEW_AFTER_MS);
-        const unwatch = sensor.watch((fix) => {
-            clearTimeout(silence);
-            store.setState(({ fixes }) => ({
-                status: isApproximate ? 'approximate' : 'found',
-                fixes: withFix(fixes, fix)
-            }));
-        });
+        const unwatch = sensor.watch(
+            (fix) =>
+                store.setState(({ fixes, spot }) => ({
+                    status: isApproximate ? 'approximate' : 'found',
+                    fixes: withFix(fixes, fix),
+                    spot: spotAfter(spot, fix)
+                })),
+            () => store.setState({ ...UNKNOWN, status: 'refused' })
+        );
         stopWatching = () => {
             clearTimeout(silence);
             clearTimeout(renewal);
             unwatch();
         };
+    }
+
+    function awaitAccess(status: LocationStatus): void {
+        if (store.getState().status !== status) store.setState({ ...UNKNOWN, status });
+        if (holders === 0) return;
+        const recheck = setTimeout(() => void start(), RECHECK_AFTER_MS);
+        stopWatching = () => clearTimeout(recheck);
     }
 
     async function start(): Promise<void> {
@@ -67,18 +71,27 @@ export function createTracker(firstSensor: Sensor): Tracker {
         const access = await sensor.access(false).catch(() => 'no_fix' as const);
         if (ownRound !== round) return;
 
-        if (access !== 'granted') store.setState({ status: access });
-        else if (store.getState().status !== 'found') store.setState({ status: 'locating' });
-        if (holders > 0 && (access === 'granted' || access === 'approximate')) watch(access === 'approximate');
+        if (access !== 'granted' && access !== 'approximate') return awaitAccess(access);
+
+        const { status, fixes } = store.getState();
+        const isFound = status === 'found' && fixes.some((fix) => isYoungerThan(fix, durations.freshFixMs, Date.now()));
+        if (access === 'approximate') store.setState({ status: access });
+        else if (!isFound) store.setState({ status: 'locating' });
+        if (holders > 0) watch(access === 'approximate');
     }
 
     function hold(): () => void {
-        if (++holders === 1) void start();
-        return () => void (--holders === 0 && stop());
+        if (++holders === 1 && !stopWatching) void start();
+        // One screen lets go just before the next takes hold, which must not restart the search.
+        return () => {
+            holders--;
+            queueMicrotask(() => holders === 0 && stop());
+        };
     }
 
     async function request(): Promise<void> {
         await sensor.access(true).catch(console.warn);
+        store.setState({ status: 'locating' });
         await start();
     }
 
@@ -112,7 +125,7 @@ export function createTracker(firstSensor: Sensor): Tracker {
         locate,
         setSensor(next) {
             sensor = next;
-            store.setState({ status: 'locating', fixes: [] });
+            store.setState(UNKNOWN);
             void start();
         }
     };

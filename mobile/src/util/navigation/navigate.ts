@@ -31,6 +31,13 @@ export function goTo(...[screen, params]: Destination): void {
     );
 }
 
+/** Opens a screen of the current stack above the open one, also one of the same name. A double tap opens it once. */
+export function push(...[screen, params]: Destination): void {
+    const open = navigationRef.getCurrentRoute();
+    if (open?.name === screen && JSON.stringify(open.params) === JSON.stringify(params)) return;
+    navigationRef.dispatch(StackActions.push(screen, params));
+}
+
 /** Takes the place of the current screen, in the same stack. */
 export function replaceWith(...[screen, params]: Destination): void {
     navigationRef.dispatch(StackActions.replace(screen, params));

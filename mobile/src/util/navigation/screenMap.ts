@@ -21,7 +21,7 @@ export type ScreenParams = {
 
     Nearby: undefined;
     PlaceDetail: OfPlace;
-    Rate: OfPlace;
+    Rate: OfPlace & { step?: string };
     Thanks: { clientId: string };
     MyFeedback: undefined;
     EditFeedback: OfFeedback;

@@ -6,7 +6,8 @@ import {
     type OpinionType,
     phraseGroup,
     type PhraseKey,
-    textLimits
+    textLimits,
+    type Wording
 } from '@quietword/contract';
 
 import { type Fix, isYoungerThan, type Presence } from '@util/location/presence';
@@ -26,13 +27,11 @@ export interface Opinion {
 
 export interface RatingDraft extends Opinion {
     clientId: string;
-    step: Step;
     fix: Fix | null;
     photoUri: string | null;
 }
 
 export const emptyDraft: Omit<RatingDraft, 'clientId'> = {
-    step: 'score',
     score: null,
     answers: {},
     opinionType: null,
@@ -43,8 +42,24 @@ export const emptyDraft: Omit<RatingDraft, 'clientId'> = {
     photoUri: null
 };
 
-export function stepsOf(questions: unknown[]): Step[] {
-    return questions.length > 0 ? ['score', 'questions', 'opinion', 'recommend'] : ['score', 'opinion', 'recommend'];
+export const draftKey = (placeId: string): string => `rating.${placeId}`;
+
+/** The draft that names a place while the picker is open for its rating. */
+export const PICKING_PHOTO_FOR = 'pickingPhotoFor';
+
+export function stepsOf(hasQuestions: boolean): Step[] {
+    return hasQuestions ? ['score', 'questions', 'opinion', 'recommend'] : ['score', 'opinion', 'recommend'];
+}
+
+/** An address can name any step, but the stars come first and an empty questionnaire is skipped. */
+export function stepToShow(wanted: string | undefined, hasQuestions: boolean, score: number | null): Step {
+    if (wanted === undefined || score === null) return 'score';
+    return stepsOf(hasQuestions).find((step) => step === wanted) ?? 'opinion';
+}
+
+/** A questionnaire of one choice is done with one tap. */
+export function answersOnlyChoice([only, ...more]: Wording[], answers: Answers): boolean {
+    return only !== undefined && more.length === 0 && only.type !== 'text' && only.id in answers;
 }
 
 export function opinionTypeOf({ opinionType, score }: Opinion): OpinionType {

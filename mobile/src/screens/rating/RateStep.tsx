@@ -1,3 +1,5 @@
+import { type ReactElement, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
@@ -5,6 +7,7 @@ import { useAccount } from '@providers/AccountProvider';
 import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import Footer from '@components/Footer';
+import IconButton from '@components/IconButton';
 import LocationNotice from '@components/LocationNotice';
 import Notice from '@components/Notice';
 import Screen from '@components/Screen';
@@ -12,75 +15,88 @@ import ScrollBody from '@components/ScrollBody';
 import StarPicker from '@components/StarPicker';
 import Text from '@components/Text';
 
-import { goBack } from '@util/navigation/navigate';
-import { overlongStep, stepsOf } from '@util/rating/draft';
+import { answersOnlyChoice, overlongStep, type RatingDraft } from '@util/rating/draft';
 
+import DiscardSheet from './DiscardSheet';
+import DraftPhoto from './DraftPhoto';
 import OpinionFields from './OpinionFields';
-import PhotoField from './PhotoField';
 import QuestionFields from './QuestionFields';
 import StepHeading from './StepHeading';
 import { usePresence } from './usePresence';
 import { useRatingDraft } from './useRatingDraft';
+import { useStep } from './useStep';
 import { useSubmitRating } from './useSubmitRating';
 import YesNo from './YesNo';
 
 import type { PlaceDetail } from '@quietword/contract';
-import type { ReactElement } from 'react';
 
-interface RateStepsProps {
+interface RateStepProps {
     place: PlaceDetail;
+    /** As the address names it. */
+    wanted: string | undefined;
 }
 
-export default function RateSteps({ place }: RateStepsProps): ReactElement {
+export default function RateStep({ place, wanted }: RateStepProps): ReactElement {
     const { t } = useTranslation();
     const { user } = useAccount();
-    const { draft, change } = useRatingDraft(place.id);
+    const { draft, change, discard } = useRatingDraft(place.id);
+    const { step, steps, advance, goToPrevious } = useStep(place, wanted, draft.score);
     const submit = useSubmitRating(place);
     const presence = usePresence()(place, draft.fix);
     const fix = presence.kind === 'here' ? presence.fix : null;
-
-    const steps = stepsOf(place.questions);
-    const step = steps.includes(draft.step) ? draft.step : 'opinion';
-    const previous = steps[steps.indexOf(step) - 1];
-    const onward = { step: steps[steps.indexOf(step) + 1] ?? step, fix: fix ?? draft.fix };
     const needsFix = step === 'score' || step === 'recommend';
+    const [isDiscarding, setDiscarding] = useState(false);
+
+    function finishStep(changes: Partial<RatingDraft> = {}): void {
+        change({ ...changes, fix: fix ?? draft.fix });
+        advance();
+    }
+
+    const discardButton = draft.score !== null && (
+        <IconButton icon='trash-outline' tone='muted' label={t('thanks.discard')} onPress={() => setDiscarding(true)} />
+    );
 
     return (
-        <Screen title={place.name} onBack={previous ? () => change({ step: previous }) : goBack}>
-            <ScrollBody key={step}>
+        <Screen title={place.name} onBack={goToPrevious} actions={discardButton}>
+            <ScrollBody>
                 <StepHeading steps={steps} step={step} />
                 {step === 'score' && fix && (
                     <StarPicker
+                        isOverall
                         label={t('rate.score')}
-                        size={46}
                         value={draft.score}
-                        onChange={(score) => change({ score, ...onward })}
+                        onChange={(score) => finishStep({ score })}
                     />
                 )}
                 {step === 'questions' && (
                     <>
                         <Text tone='muted'>{t('rate.optional')}</Text>
-                        <QuestionFields questions={place.questions} answers={draft.answers} onChange={change} />
+                        <QuestionFields
+                            questions={place.questions}
+                            answers={draft.answers}
+                            onChange={(answers) =>
+                                (answersOnlyChoice(place.questions, answers) ? finishStep : change)({ answers })
+                            }
+                        />
                     </>
                 )}
                 {step === 'opinion' && (
-                    <>
-                        <OpinionFields opinion={draft} onChange={change} />
-                        <PhotoField uri={draft.photoUri} onChange={change} />
-                    </>
+                    <OpinionFields opinion={draft} onChange={change}>
+                        <DraftPhoto placeId={place.id} />
+                    </OpinionFields>
                 )}
                 {step === 'recommend' && (
-                    <>
-                        <YesNo
-                            isVerdict
-                            label={t('rate.recommend')}
-                            value={draft.recommend}
-                            onChange={(recommend) => change({ recommend })}
-                        />
-                        <Notice icon='lock-closed-outline' text={t('rate.whoSees', { name: user.displayName })} />
-                    </>
+                    <YesNo
+                        isVerdict
+                        label={t('rate.recommend')}
+                        value={draft.recommend}
+                        onChange={(recommend) => change({ recommend })}
+                    />
                 )}
                 {needsFix && presence.kind !== 'here' && <LocationNotice obstacle={presence} />}
+                {step === 'recommend' && (
+                    <Notice icon='lock-closed-outline' text={t('rate.whoSees', { name: user.displayName })} />
+                )}
             </ScrollBody>
             {step === 'recommend' && (
                 <Footer>
@@ -93,15 +109,16 @@ export default function RateSteps({ place }: RateStepsProps): ReactElement {
                     />
                 </Footer>
             )}
-            {!needsFix && (
+            {step !== 'recommend' && draft.score !== null && (
                 <Footer>
                     <Button
                         label={t('rate.next')}
-                        disabled={overlongStep(draft) === step}
-                        onPress={() => change(onward)}
+                        disabled={overlongStep(draft) === step || (needsFix && !fix)}
+                        onPress={finishStep}
                     />
                 </Footer>
             )}
+            {isDiscarding && <DiscardSheet onDiscard={discard} onClose={() => setDiscarding(false)} />}
         </Screen>
     );
 }

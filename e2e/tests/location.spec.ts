@@ -1,0 +1,107 @@
+import { expect } from '@playwright/test';
+
+import { DAY_MS } from '../../contract/src/limits';
+import { test } from '../support/fixtures';
+import { callAs, moveTo, radio, writeComplaint } from '../support/rating';
+import { button, field, row, text } from '../support/screens';
+import { COMPLAINT, northOf, PASSWORD } from '../support/seed';
+
+test('the position is asked for with its reason, and a refusal leaves a search by city', async ({ seed, open }) => {
+    const place = await seed.place(await seed.manager(), 'Sample Kiosk');
+    const guest = await open(await seed.consumer());
+    await guest.context().clearPermissions();
+    await guest.reload();
+    await expect(text(guest, 'confirms that you are on site')).toBeVisible();
+
+    await guest.context().grantPermissions([]);
+    await button(guest, 'Use my position').click();
+    await expect(text(guest, "Allow it in the browser's site settings")).toBeVisible();
+    await field(guest, 'City or postal code').fill('sample kiosk');
+    await row(guest, place.name).click();
+    await expect(row(guest, 'Around')).toBeVisible();
+    await guest.reload();
+    await row(guest, `${place.name} ${place.address} Business`).click();
+    await expect(button(guest, 'Rate now')).toBeDisabled();
+
+    await guest.context().grantPermissions(['geolocation']);
+    await expect(button(guest, 'Rate now')).toBeEnabled();
+});
+
+test('Place Detail follows the guest from far away, through a vague fix, to the door', async ({ seed, open, here }) => {
+    const place = await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer(), { at: northOf(here, 499.5) });
+    await row(guest, place.address).click();
+    await expect(text(guest, 'You are 500 m away. Come within 200 m to rate.')).toBeVisible();
+
+    await moveTo(guest, northOf(here, 299.5));
+    await expect(text(guest, 'You are 300 m away.')).toBeVisible();
+    await moveTo(guest, here, 150);
+    await expect(text(guest, 'Move outdoors to confirm you are here.')).toBeVisible();
+    await expect(button(guest, 'Rate now')).toBeDisabled();
+    await moveTo(guest, here);
+    await expect(button(guest, 'Rate now')).toBeEnabled();
+});
+
+test('with no position in 10 seconds, a retry is offered and the draft stays', async ({ seed, open, here }) => {
+    const manager = await seed.manager();
+    await seed.place(manager);
+    const guest = await open(await seed.consumer());
+    await writeComplaint(guest, COMPLAINT);
+    await guest.context().setGeolocation(null);
+    await guest.clock.install({ time: Date.now() + 31 * 60_000 });
+    await guest.reload();
+    await expect(text(guest, 'Finding your position').last()).toBeVisible();
+
+    await guest.clock.fastForward(10_000);
+    await expect(text(guest, "Your position couldn't be found.").last()).toBeVisible();
+    await expect(button(guest, 'Submit')).toBeDisabled();
+    await button(guest, 'Try again').click();
+    await expect(text(guest, 'Finding your position').last()).toBeVisible();
+    await moveTo(guest, here);
+    await button(guest, 'Submit').click();
+
+    await expect(text(guest, 'Sent to')).toBeVisible();
+    expect(await seed.list(manager, '/feedback')).toMatchObject([{ text: COMPLAINT }]);
+});
+
+test.describe('an event can be rated only while it is on', () => {
+    const phases = [
+        { startsInDays: 1, tag: /Starts/, words: /hasn't started yet. You can rate it from/ },
+        { startsInDays: -1.5, tag: /Ended/, words: /This event has ended/ }
+    ];
+    for (const { startsInDays, tag, words } of phases) {
+        test(startsInDays > 0 ? 'not before' : 'not after', async ({ server, seed, open }) => {
+            const manager = await seed.manager();
+            const place = await seed.place(manager);
+            const [startsAt, endsAt] = [0, 1].map((days) => new Date(Date.now() + (startsInDays + days) * DAY_MS));
+            await callAs(server, manager, 'PATCH', `/places/${place.id}`, { kind: 'event', startsAt, endsAt });
+            const guest = await open(await seed.consumer());
+
+            await expect(row(guest, place.address)).toContainText(tag);
+            await expect(radio(guest, '2 stars')).toHaveCount(0);
+            await row(guest, place.address).click();
+            await expect(text(guest, words)).toBeVisible();
+            await expect(button(guest, 'Rate now')).toBeDisabled();
+        });
+    }
+});
+
+test('over plain HTTP, the app says why it has no position', async ({ playwright, launchOptions, server, seed }) => {
+    const { user } = await seed.consumer();
+    const { hostname, port } = new URL(server.url);
+    // Browsers count localhost as secure, so the same server goes by another name.
+    const args = [`--host-resolver-rules=MAP plain.test ${hostname}`, '--no-proxy-server'];
+    const browser = await playwright.chromium.launch({ ...launchOptions, args });
+    try {
+        const guest = await browser.newPage({ locale: 'en' });
+        await guest.goto(`http://plain.test:${port}`);
+        await field(guest, 'E-mail').fill(user.email);
+        await field(guest, 'Password').fill(PASSWORD);
+        await button(guest, 'Sign in').click();
+
+        await expect(text(guest, "because it isn't secure")).toBeVisible();
+        await expect(field(guest, 'City or postal code')).toBeVisible();
+    } finally {
+        await browser.close();
+    }
+});

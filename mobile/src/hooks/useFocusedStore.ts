@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+
+import { useIsFocused } from '@react-navigation/native';
+
+import type { StoreApi } from 'zustand';
+
+const ignore = () => (): void => undefined;
+
+/** For state that changes often: the screens beneath the open one stay mounted, and catch up when they return. */
+export function useFocusedStore<State, Part>(store: StoreApi<State>, select: (state: State) => Part): Part {
+    return useSyncExternalStore(useIsFocused() ? store.subscribe : ignore, () => select(store.getState()));
+}

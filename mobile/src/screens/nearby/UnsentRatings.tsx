@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@providers/AccountProvider';
+
+import Button from '@components/Button';
+import Notice from '@components/Notice';
+
+import { push } from '@util/navigation/navigate';
+
+import type { ReactElement } from 'react';
+
+/** A rating may fail long after its guest has left Thanks, so the first screen tells of it. */
+export default function UnsentRatings(): ReactElement {
+    const { t } = useTranslation();
+    const queued = useStore(useAccount().loop.outbox.store, ({ items }) => items);
+    const failed = queued.flatMap((item) => (item.kind === 'rating' && item.failure ? [item] : []));
+
+    return (
+        <>
+            {failed.map(({ clientId, placeName }) => (
+                <Notice key={clientId} kind='bad' icon='alert-circle' text={t('nearby.unsent', { name: placeName })}>
+                    <Button
+                        kind='outlined'
+                        label={t('nearby.showRating')}
+                        onPress={() => push('Thanks', { clientId })}
+                    />
+                </Notice>
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@providers/AccountProvider';
+import { type Action, useAction } from '@hooks/useAction';
+import { useEdits } from '@hooks/useEdits';
+
+import { call } from '@util/account/session';
+import { useReaderLanguage } from '@util/language/readerLanguage';
+import { keepFeedback } from '@util/loop/cache';
+import { goTo } from '@util/navigation/navigate';
+import { photoFiles } from '@util/photos/photoFiles';
+import { givenAnswers, type Opinion } from '@util/rating/draft';
+import { showToast } from '@util/toast';
+import { changesFrom } from '@util/typed/changes';
+
+import { useWords } from './useWords';
+
+import type { Feedback } from '@quietword/contract';
+
+interface EditedOpinion extends Opinion {
+    /** The sent one, or one on this device. */
+    photo: 'sent' | { uri: string } | null;
+}
+
+interface Edit {
+    opinion: EditedOpinion;
+    hasEdits: boolean;
+    change: (changes: Partial<EditedOpinion>) => void;
+    discard: () => void;
+    save: Action<void>;
+    /** For an edit that came too late. */
+    sendAsMessage: Action<void>;
+}
+
+async function upload(photo: { uri: string } | null): Promise<string | null> {
+    const form = photo && (await photoFiles.formOf(photo.uri));
+    return form && (await call('uploadPhoto', { form })).id;
+}
+
+export function useEdit(feedback: Feedback): Edit {
+    const { id: feedbackId, score, answers, opinionType, text, phraseKeys, recommend, photoUrl } = feedback;
+    const { t } = useTranslation();
+    const { loop } = useAccount();
+    const { offerAsMessage } = useWords();
+    const languageHint = useReaderLanguage(({ language }) => language);
+    const sentPhoto = photoUrl === null ? null : 'sent';
+    const sent: EditedOpinion = { score, answers, opinionType, text, phraseKeys, recommend, photo: sentPhoto };
+    const edits = useEdits(`edit.${feedbackId}`, sent);
+    const opinion = edits.fields;
+    const { photo, ...changes } = changesFrom(sent, opinion);
+
+    function discardPhoto(): void {
+        if (photo && photo !== 'sent') photoFiles.discard(photo.uri);
+    }
+
+    function discard(): void {
+        edits.discard();
+        discardPhoto();
+    }
+
+    function finish(): void {
+        goTo('Thread', { feedbackId });
+        discard();
+    }
+
+    const save = useAction(async () => {
+        const body = {
+            score: opinion.score ?? score,
+            answers: givenAnswers(opinion.answers),
+            opinionType: opinion.opinionType ?? opinionType,
+            text: opinion.text,
+            phraseKeys: opinion.phraseKeys,
+            recommend: opinion.recommend ?? recommend,
+            photoId: photo === undefined || photo === 'sent' ? undefined : await upload(photo),
+            languageHint
+        };
+        keepFeedback(loop.cache, [await call('changeFeedback', { params: { id: feedbackId }, body })]);
+        showToast(t('common.saved'));
+        finish();
+    });
+
+    const sendAsMessage = useAction(async () => {
+        await offerAsMessage(feedbackId, {
+            ...changes,
+            answers: changesFrom(answers, opinion.answers),
+            phraseKeys: opinion.phraseKeys.filter((key) => !phraseKeys.includes(key))
+        });
+        finish();
+    });
+
+    return {
+        opinion,
+        hasEdits: photo !== undefined || Object.keys(changes).length > 0,
+        change(more) {
+            edits.change(more);
+            if (more.photo !== undefined) discardPhoto();
+        },
+        discard,
+        save,
+        sendAsMessage
+    };
+}

@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useDraft } from '@hooks/useDraft';
+
+import { goTo } from '@util/navigation/navigate';
+import { type Picked, recoverPhoto } from '@util/photos/pickPhoto';
+import { PICKING_PHOTO_FOR } from '@util/rating/draft';
+
+import { useDraftChange } from './useRatingDraft';
+
+/** Android may close the app while the camera is open. This returns the guest to their rating, with the photo. */
+export function useInterruptedPhoto(): void {
+    const [pickingFor, setPickingFor] = useDraft<string>(PICKING_PHOTO_FOR);
+    const [placeId] = useState(pickingFor);
+    const change = useDraftChange();
+
+    const resume = useEffectEvent((picked: Picked): void => {
+        setPickingFor(undefined);
+        if (placeId === undefined || typeof picked === 'string') return;
+        change(placeId, { photoUri: picked.uri });
+        goTo('Rate', { placeId, step: 'opinion' });
+    });
+    useEffect(() => {
+        if (placeId !== undefined) recoverPhoto().then((picked) => resume(picked), console.error);
+    }, [placeId]);
+}

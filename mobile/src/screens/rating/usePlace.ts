@@ -1,0 +1,31 @@
+import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
+
+import { useRead } from '@hooks/useRead';
+
+import { failedWith } from '@util/api/ApiError';
+
+import type { Page, Place, PlaceDetail } from '@quietword/contract';
+
+interface KnownPlace {
+    place: PlaceDetail | undefined;
+    /** Its questions and offer are still on their way. */
+    isLoading: boolean;
+    error: unknown;
+    refetch: () => unknown;
+}
+
+function listed(reads: QueryClient, id: string): PlaceDetail | undefined {
+    const place = reads
+        .getQueriesData<InfiniteData<Page<Place>>>({ queryKey: ['findPlaces'] })
+        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .find((item) => item.id === id);
+    return place && { ...place, questions: [], offer: null };
+}
+
+/** A place's details or, when the signal went before they came, what Nearby knew of it. That is enough to rate it. */
+export function usePlace(id: string, staleTime = 0): KnownPlace {
+    const reads = useQueryClient();
+    const { data, isLoading, error, refetch } = useRead('getPlace', { params: { id } }, { staleTime });
+    const place = failedWith(error, 'not_found') ? undefined : (data ?? listed(reads, id));
+    return { place, isLoading, error, refetch };
+}
