@@ -10,6 +10,7 @@ import {
     isolate,
     searchForm,
     shorten,
+    splitText,
     storableText
 } from '../src';
 
@@ -148,4 +149,17 @@ describe('asciiDigits', () => {
         expect(written.length).toBeGreaterThan(50);
         expect(new Set(written.map(asciiDigits))).toEqual(new Set(['1234567890']));
     });
+});
+
+it('a long text splits into pieces that fit and add up to it, between words where it can', () => {
+    expect(splitText('cold soup again', 12)).toEqual(['cold soup ', 'again']);
+    expect(splitText('寿司👨‍👩‍👧‍👦寿司', 3)).toEqual(['寿司👨‍👩‍👧‍👦', '寿司']);
+    fc.assert(
+        fc.property(fc.string({ unit: 'grapheme', size: 'medium' }), fc.integer({ min: 1, max: 20 }), (text, most) => {
+            const pieces = splitText(text, most);
+            expect(pieces.join('')).toBe(text);
+            expect(pieces.filter((piece) => countCharacters(piece) > most)).toEqual([]);
+        }),
+        seeded
+    );
 });

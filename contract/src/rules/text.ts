@@ -29,6 +29,20 @@ export function shorten(text: string, most: number): string {
     return line;
 }
 
+/** Pieces of at most `most` characters that add up to the text, cut after a space where there is one nearby. */
+export function splitText(text: string, most: number): string[] {
+    const characters = Array.from(graphemeSegments(text), ({ segment }) => segment);
+    const pieces = [];
+    for (let start = 0; start < characters.length;) {
+        const piece = characters.slice(start, start + most);
+        const afterSpace = piece.map((character) => character.trim()).lastIndexOf('') + 1;
+        const length = start + most < characters.length && afterSpace > most / 2 ? afterSpace : most;
+        pieces.push(piece.slice(0, length).join(''));
+        start += length;
+    }
+    return pieces;
+}
+
 export function firstCharacter(text: string): string {
     for (const { segment } of graphemeSegments(text.trim())) return segment;
     return '';
