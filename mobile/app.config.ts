@@ -6,7 +6,22 @@ const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const ACCENT = '#D42430';
 const LOCALES = 'en es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
-const CAMERA_REASON = 'To take a photo for your feedback or your place, or to scan a reward code.';
+
+const promptsIn = (locale: string): Record<'location' | 'camera' | 'photos', string> =>
+    require(`./src/locales/${locale}.json`).prompts;
+const prompts = promptsIn('en');
+
+/** iOS shows a permission's reason in the phone's language. Android words its own. */
+function iosPromptsIn(locale: string): { ios: Record<string, string> } {
+    const { location, camera, photos } = promptsIn(locale);
+    return {
+        ios: {
+            NSLocationWhenInUseUsageDescription: location,
+            NSCameraUsageDescription: camera,
+            NSPhotoLibraryUsageDescription: photos
+        }
+    };
+}
 
 const inter = Object.entries({ 400: 'Regular', 500: 'Medium', 700: 'Bold' }).map(([weight, name]) => ({
     weight: Number(weight),
@@ -34,6 +49,7 @@ const config: ExpoConfig = {
         blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW']
     },
     web: { output: 'single', favicon: './assets/mark.png' },
+    locales: Object.fromEntries(LOCALES.map((locale) => [locale, iosPromptsIn(locale)])),
     plugins: [
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FFFFFF' }],
         [
@@ -50,8 +66,7 @@ const config: ExpoConfig = {
         [
             'expo-location',
             {
-                locationWhenInUsePermission:
-                    'To find places near you, and to confirm that you are at a place you rate.',
+                locationWhenInUsePermission: prompts.location,
                 locationAlwaysAndWhenInUsePermission: false,
                 locationAlwaysPermission: false,
                 motionUsagePermission: false
@@ -60,12 +75,12 @@ const config: ExpoConfig = {
         [
             'expo-image-picker',
             {
-                photosPermission: 'To add a photo to your feedback or your place.',
-                cameraPermission: CAMERA_REASON,
+                photosPermission: prompts.photos,
+                cameraPermission: prompts.camera,
                 microphonePermission: false
             }
         ],
-        ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+        ['expo-camera', { cameraPermission: prompts.camera, microphonePermission: false, recordAudioAndroid: false }],
         [
             'react-native-maps',
             { iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }

@@ -4,14 +4,15 @@ import { fileURLToPath } from 'node:url';
 
 import { expect, test } from 'vitest';
 
-test('the phone builds ask only for the permissions that the app uses', () => {
+test('the phone builds ask only for the permissions that the app uses, and say why in each language', () => {
     const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
     const output = execFileSync(process.execPath, [cli, 'config', '--type', 'introspect', '--json'], {
         cwd: fileURLToPath(new URL('../..', import.meta.url)),
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         encoding: 'utf8'
     });
-    const { ios, android } = JSON.parse(output)._internal.modResults;
+    const { locales, _internal } = JSON.parse(output);
+    const { ios, android } = _internal.modResults;
     const asked = android.manifest.manifest['uses-permission']
         .filter(({ $ }: any) => $['tools:node'] !== 'remove')
         .map(({ $ }: any) => $['android:name'].replace('android.permission.', ''));
@@ -22,6 +23,11 @@ test('the phone builds ask only for the permissions that the app uses', () => {
             .flatMap((key) => key.match(/^NS(\w+)UsageDescription$/)?.[1] ?? [])
             .sort()
     ).toEqual(['Camera', 'LocalNetwork', 'LocationWhenInUse', 'PhotoLibrary']);
+    expect(ios.infoPlist).toMatchObject(locales.en.ios);
+    expect(Object.keys(locales)).toEqual(ios.infoPlist.CFBundleLocalizations);
+    // Expo writes each between quotation marks, unescaped.
+    for (const reason of Object.values(locales).flatMap(({ ios }: any) => Object.values(ios)))
+        expect(reason).toMatch(/^[^"\\]+$/);
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
     expect(asked.sort()).toEqual([
         'ACCESS_COARSE_LOCATION',
