@@ -5,13 +5,14 @@ import { useStore } from 'zustand';
 import { useAccount } from '@providers/AccountProvider';
 
 import { call, keepUser } from '@util/account/session';
+import { announceNews, tellOfRefusals } from '@util/alerts/foregroundNotices';
 import { refreshPermission, usePermission } from '@util/alerts/permission';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 
 import { useDeviceAlerts } from './useDeviceAlerts';
 import { useIsForeground } from './useIsForeground';
 
-/** Everything that reaches the user outside the app. It never asks for permission. Mount it once while signed in. */
+/** Everything that tells the user of news, whichever screen is open. It never asks for permission. Mount it once while signed in. */
 export function useAlerts(): void {
     const { loop, user } = useAccount();
     const language = useReaderLanguage((reader) => reader.language);
@@ -28,5 +29,7 @@ export function useAlerts(): void {
         }
     }, [isOnline, isForeground, user.language, language]);
 
+    useEffect(() => announceNews(loop, user.id), [loop, user.id]);
+    useEffect(() => tellOfRefusals(loop.outbox), [loop]);
     useDeviceAlerts(usePermission() === 'granted');
 }

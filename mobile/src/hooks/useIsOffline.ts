@@ -4,8 +4,14 @@ import { useOptionalAccount } from '@providers/AccountProvider';
 
 const never = () => (): void => undefined;
 
-/** True when the server has been out of reach for a moment, whether the network or the server is at fault. */
+/** True when the server has been slow or out of reach for a moment, whether it or the network is at fault. */
 export function useIsOffline(): boolean {
-    const store = useOptionalAccount()?.loop.connection.store;
-    return useSyncExternalStore(store?.subscribe ?? never, () => store?.getState().status === 'offline');
+    const loop = useOptionalAccount()?.loop;
+    const connection = loop?.connection.store;
+    const isCut = useSyncExternalStore(
+        connection?.subscribe ?? never,
+        () => connection?.getState().status === 'offline'
+    );
+    const isLate = useSyncExternalStore(loop?.isLate.subscribe ?? never, () => loop?.isLate.getState() === true);
+    return isCut || isLate;
 }

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { randomUUID } from 'node:crypto';
 
 import { durations } from '@quietword/contract';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from 'zustand';
 
 import * as session from '@util/account/session';
@@ -13,7 +13,7 @@ import { navigationRef } from '@util/navigation/navigate';
 
 import { device } from '../support/device';
 import { renderApp } from '../support/renderApp';
-import { makeThread, makeUser } from '../support/seed';
+import { callAs, makeThread, makeUser } from '../support/seed';
 
 const push = (data: object) => ({ request: { identifier: randomUUID(), content: { data } } });
 
@@ -50,6 +50,21 @@ test('the tap that launched the app opens its thread, whose pushes then stay qui
     expect(await device.handler.handleNotification(push({ ...data, feedbackId: randomUUID() }))).toMatchObject({
         shouldShowBanner: true
     });
+});
+
+test('a first reply takes two taps: the push, and a ready reply', async () => {
+    const { guest, owner, feedback } = await makeThread();
+    await renderApp({ session: owner });
+    const notification = push({ feedbackId: feedback.id, userId: owner.user.id });
+
+    act(() => device.tapListeners.forEach((listener) => listener({ notification })));
+    fireEvent.press(await screen.findByRole('button', { name: 'Someone is coming to you now.' }));
+
+    await waitFor(async () =>
+        expect(await callAs(guest, 'getFeedback', { params: { id: feedback.id } })).toMatchObject({
+            lastMessage: { phraseKey: 'reply.coming' }
+        })
+    );
 });
 
 test("another user's push is neither shown nor opened, and the icon counts what is unread", async () => {

@@ -1,7 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { connectAs } from '../../../server/tests/support/sockets';
 import { renderApp } from '../support/renderApp';
-import { callAs, makeThread } from '../support/seed';
+import { callAs, makeThread, server } from '../support/seed';
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -41,4 +44,20 @@ test('a guest loses edit and delete when the manager opens it, and may send 1,00
     fireEvent.changeText(screen.getByLabelText('Message'), longest);
     await press('Send');
     await screen.findByText('In conversation');
+});
+
+test("a new message is spoken by the phone's screen reader, and marked read", async () => {
+    const { guest, owner, feedback } = await makeThread();
+    await renderApp({ session: guest, path: `/thread/${feedback.id}` });
+    await screen.findByText('New');
+    const socket = await connectAs(server, owner);
+
+    await socket.say(feedback.id, 'Which table?');
+
+    await socket.next('message:read');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        expect.stringContaining('Which table?'),
+        { queue: true }
+    );
+    socket.close();
 });

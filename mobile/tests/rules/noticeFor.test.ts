@@ -10,11 +10,19 @@ test.each([
     [{ rewards: [{}] }, 'notice.reward', null],
     [{ state: 'resolved' }, null, 'notice.resolved']
 ])('the change %j tells the guest %s and the owner %s', (change, guest, owner) => {
-    expect(noticeFor(thread, { ...thread, ...change }, 'guest')).toBe(guest);
-    expect(noticeFor(thread, { ...thread, ...change }, 'owner')).toBe(owner);
+    expect(noticeFor({ before: thread, after: { ...thread, ...change } }, 'guest')).toBe(guest);
+    expect(noticeFor({ before: thread, after: { ...thread, ...change } }, 'owner')).toBe(owner);
 });
 
-test('new feedback is news to the owner only', () => {
-    expect(noticeFor(undefined, thread, 'owner')).toBe('notice.feedback');
-    expect(noticeFor(undefined, thread, 'guest')).toBeNull();
+test.each([
+    [{ state: 'new', unreadCount: 0 }, null, 'notice.feedback'],
+    [{ state: 'in_conversation', unreadCount: 2 }, 'notice.message', 'notice.message'],
+    [{ state: 'resolved', unreadCount: 0, rewards: [{}] }, null, null]
+])('an uncached thread with %j tells the guest %s and the owner %s', (fields, guest, owner) => {
+    const change = { before: undefined, after: { ...thread, ...fields } };
+    expect([noticeFor(change, 'guest'), noticeFor(change, 'owner')]).toEqual([guest, owner]);
+});
+
+test('reopening is news', () => {
+    expect(noticeFor({ before: { ...thread, state: 'resolved' }, after: thread }, 'guest')).toBe('notice.reopened');
 });

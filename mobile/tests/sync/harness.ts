@@ -1,32 +1,36 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-import { SOCKET_PATH } from '@quietword/contract';
-import WebSocket from 'ws';
+import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 
-import { ApiError } from '@util/api/ApiError';
 import { createClient, tokensOf } from '@util/api/client';
 import { createTransport } from '@util/api/transport';
+import { newestFirst } from '@util/loop/cache';
 import { openLoop } from '@util/loop/openLoop';
 
-const HERE = { lat: 40.4168, lng: -3.7038 };
-const timing = { heartbeatMs: 1000, answerWithinMs: 20_000, firstRetryMs: 2, graceMs: 50 };
+import { spawnStandIn } from '../../../server/tests/support/spawnStandIn';
+import { newNetwork } from './network';
 
-export async function startServer() {
-    const cwd = fileURLToPath(new URL('../../..', import.meta.url));
-    const child = spawn(process.execPath, ['--import', 'tsx', 'server/tests/support/standIn.ts'], {
-        cwd,
-        stdio: ['pipe', 'pipe', 'inherit']
+const HERE = { lat: 40.4168, lng: -3.7038 };
+const timing = { heartbeatMs: 1000, answerWithinMs: 20_000, firstRetryMs: 2, graceMs: 50, storeCacheAfterMs: 10 };
+const photos = { formOf: async () => null, discard: () => undefined };
+
+let server;
+let operator;
+const phones = [];
+
+export function runServer() {
+    beforeAll(async () => {
+        server = await spawnStandIn(fileURLToPath(new URL('../../..', import.meta.url)));
+        operator = callerFor(await callerFor(null)('signIn', { body: server.operator }));
     });
-    for await (const line of createInterface(child.stdout)) {
-        if (line.includes('"operator"'))
-            return { ...JSON.parse(line), stop: () => (child.stdin.end(), once(child, 'exit')) };
-    }
-    throw new Error('The server did not start');
+    afterEach(switchOffPhones);
+    afterAll(() => server.stop());
 }
+
+export const switchOffPhones = () => phones.splice(0).forEach(({ loop }) => loop.close());
+
+export const eventually = (check) => vi.waitFor(check, { timeout: 60_000, interval: 30 });
 
 export function clientOf(transport, session) {
     let tokens = session && tokensOf(session);
@@ -38,80 +42,67 @@ export function clientOf(transport, session) {
     return createClient({ transport, vault, userId: session?.user.id ?? null, onSessionEnded: () => (tokens = null) });
 }
 
-/** A user's phone: the app's own loop over a network that loses what `network.loses()` says. */
-export async function newPhone(server, role, network = { loses: () => false }) {
-    const direct = createTransport(server.url);
+const callerFor = (session) => clientOf(createTransport(server.url), session).call;
+
+/** `call` goes straight to the server, past the app and its network. */
+export async function newUser(role) {
     const body = { email: `${randomUUID()}@example.com`, password: 'sample-password', displayName: 'Sample', role };
-    const session = await clientOf(direct, null).call('signUp', { body });
-    const stored = new Map();
-    const storage = {
-        getItem: async (key) => stored.get(key) ?? null,
-        setItem: async (key, value) => void stored.set(key, value),
-        removeItem: async (key) => void stored.delete(key),
-        getAllKeys: async () => [...stored.keys()]
-    };
-    const lossy = async (...request) => {
-        if (network.loses()) throw new ApiError('offline');
-        const reply = await direct(...request);
-        if (network.loses()) throw new ApiError('offline');
-        return reply;
-    };
-    function newSocket() {
-        const socket = new WebSocket(server.url.replace('http', 'ws') + SOCKET_PATH);
-        const emit = socket.emit.bind(socket);
-        let isCut = false;
-        socket.emit = (event, ...data) => {
-            if (event !== 'message' || !(isCut ||= network.loses())) return emit(event, ...data);
-            socket.terminate();
-            return false;
+    const session = await callerFor(null)('signUp', { body });
+    return { session, id: session.user.id, call: callerFor(session), network: newNetwork(server.url) };
+}
+
+/** A user with the app's own loop running, over a network that can fail. */
+export async function newPhone(role, stored = new Map()) {
+    const user = await newUser(role);
+    let launches = 0;
+
+    function launch() {
+        // An app that was killed writes nothing more.
+        const own = ++launches;
+        const storage = {
+            getItem: async (key) => stored.get(key) ?? null,
+            setItem: async (key, value) => void (own === launches && stored.set(key, value)),
+            removeItem: async (key) => void (own === launches && stored.delete(key)),
+            getAllKeys: async () => [...stored.keys()]
         };
-        return socket;
+        const { transport, newSocket } = user.network;
+        const client = clientOf(transport, user.session);
+        return openLoop({ userId: user.id, isParty: true, client, storage, photos, newSocket, timing });
     }
-    const photos = { formOf: async () => null, discard: () => undefined };
-    const open = () =>
-        openLoop({
-            userId: session.user.id,
-            isParty: true,
-            client: clientOf(lossy, session),
-            storage,
-            photos,
-            newSocket,
-            timing
-        });
+
     const phone = {
-        session,
+        ...user,
         stored,
-        call: clientOf(direct, session).call,
-        loop: await open(),
+        loop: await launch(),
+        queued: () => phone.loop.outbox.store.getState().items,
+        cached: () => [...phone.loop.cache.getState().feedback.values()].sort(newestFirst),
+        thread: (id) => phone.loop.cache.getState().threads.get(id) ?? [],
+        status: () => phone.loop.connection.store.getState().status,
+        say: (feedbackId, text) =>
+            phone.loop.outbox.add({ kind: 'message', clientId: randomUUID(), message: { feedbackId, text } }),
         async restart() {
             phone.loop.close();
-            phone.loop = await open();
+            phone.loop = await launch();
         }
     };
+    phones.push(phone);
     return phone;
 }
 
-export async function newPlace(server, owner) {
-    const transport = createTransport(server.url);
-    server.operatorSession ??= await clientOf(transport, null).call('signIn', { body: server.operator });
-    const { id } = await owner.call('createPlace', {
-        body: { name: 'Sample café', kind: 'business', address: 'Sample street', ...HERE }
-    });
-    await clientOf(transport, server.operatorSession).call('reviewPlace', {
-        params: { id },
-        body: { status: 'active' }
-    });
+export async function newPlace(owner) {
+    const body = { name: 'Sample café', kind: 'business', address: 'Sample street', ...HERE };
+    const { id } = await owner.call('createPlace', { body });
+    await operator('reviewPlace', { params: { id }, body: { status: 'active' } });
     return id;
 }
 
-export function ratingOf(placeId) {
-    const rating = {
-        placeId,
-        score: 2,
-        opinionType: 'complaint',
-        text: 'The soup was cold.',
-        recommend: false,
-        position: { ...HERE, accuracy: 10 }
-    };
+export function ratingOf(placeId, text = 'The soup was cold.') {
+    const position = { ...HERE, accuracy: 10 };
+    const rating = { placeId, score: 2, opinionType: 'complaint', text, recommend: false, position };
     return { kind: 'rating', clientId: randomUUID(), placeName: 'Sample café', rating, photoUri: null };
+}
+
+export async function rate(guest, placeId, text?: string) {
+    const { rating, clientId } = ratingOf(placeId, text);
+    return (await guest.call('submitFeedback', { body: { ...rating, clientId } })).feedback;
 }

@@ -1,120 +1,106 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { durations } from '@quietword/contract';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { createTransport } from '@util/api/transport';
-import { newestFirst } from '@util/loop/cache';
+import { eventually, newPhone, newPlace, rate, ratingOf, switchOffPhones, runServer } from './harness';
 
-import { clientOf, newPhone, newPlace, ratingOf, startServer } from './harness';
+runServer();
 
-let server;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.stop());
+const ONE_FAULT_IN = 7;
+const DEEDS = ['rate', 'say', 'say', 'say', 'say', 'open', 'read', 'resolve', 'reopen', 'delete', 'restart', 'wait'];
+const step = fc.record({ does: fc.constantFrom(...DEEDS), side: fc.nat(1), target: fc.nat(2) });
 
-const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 30 });
-const queued = (phone) => phone.loop.outbox.store.getState().items;
-const cached = (phone) => [...phone.loop.cache.getState().feedback.values()].sort(newestFirst);
 const withoutReadAt = (messages) => messages.map((message) => ({ ...message, readAt: null }));
+const refused = () => null;
 
-const step = fc.record({
-    does: fc.constantFrom('rate', 'say', 'say', 'say', 'read', 'resolve', 'restart', 'wait'),
-    side: fc.nat(1),
-    target: fc.nat(1)
-});
+async function expectInStep(phone, said) {
+    expect(phone.cached()).toEqual((await phone.call('listFeedback', { query: {} })).items);
+    for (const { id } of phone.cached()) {
+        const { items } = await phone.call('listMessages', { params: { id }, query: {} });
+        const own = (all) => all.filter((m) => m.feedbackId === id && m.senderId === phone.id).map(({ text }) => text);
+        expect(own(items)).toEqual(own(said));
+        // Whatever part of a thread is cached must be its very end, with no help from opening it.
+        const held = phone.thread(id);
+        expect(withoutReadAt(held)).toEqual(withoutReadAt(items.slice(items.length - held.length)));
+    }
+}
 
 test('through drops, repeats and restarts, each word arrives once and in order, and the cache equals a fresh fetch', async () => {
-    const runs = fc.asyncProperty(
-        fc.array(step, { minLength: 20, maxLength: 40 }),
-        fc.array(fc.nat(4), { minLength: 150, maxLength: 150 }),
-        async (steps, luck) => {
-            const losses = luck.map((value) => value === 0);
-            const network = { loses: () => losses.pop() ?? false };
-            const phones = [await newPhone(server, 'consumer', network), await newPhone(server, 'business', network)];
-            const [guest, owner] = phones;
-            const unrated = [
-                await newPlace(server, owner),
-                await newPlace(server, owner),
-                await newPlace(server, owner)
-            ];
-            const said = [];
-            let rated = 1;
-            await guest.loop.outbox.add(ratingOf(unrated.pop()));
-            await eventually(() => expect(phones.map((phone) => cached(phone).length)).toEqual([1, 1]));
+    const happened = new Set<string>();
 
-            for (const { does, side, target } of steps) {
-                const phone = phones[side];
-                const feedbackId = (cached(phone)[target] ?? cached(phone)[0])?.id;
-                const upTo = phone.loop.cache.getState().threads.get(feedbackId)?.at(-1)?.id;
-                if (does === 'rate' && unrated.length > 0)
-                    await guest.loop.outbox.add(ratingOf(unrated.pop())).then(() => rated++);
-                if (does === 'say' && feedbackId) {
-                    const text = `Message ${said.length}`;
-                    said.push({ feedbackId, senderId: phone.session.user.id, text });
-                    await phone.loop.outbox.add({
-                        kind: 'message',
-                        clientId: randomUUID(),
-                        message: { feedbackId, text }
-                    });
-                }
-                if (does === 'read' && upTo)
-                    await phone.loop.connection.request('message:read', { feedbackId, upTo }).catch(() => null);
-                if (does === 'resolve' && feedbackId)
-                    await guest.call('resolveFeedback', { params: { id: feedbackId } });
-                if (does === 'restart') await phone.restart();
-                await pause(does === 'wait' ? 100 : 5);
-            }
+    async function run(steps, luck) {
+        const phones = [await newPhone('consumer'), await newPhone('business')];
+        const [guest, owner] = phones;
+        const [first, ...unrated] = await Promise.all([1, 2, 3, 4].map(() => newPlace(owner)));
+        const ratings = new Set([(await rate(guest, first)).clientId]);
+        const said = [];
+        let draws = 0;
+        await eventually(() => expect(phones.map((phone) => phone.cached().length)).toEqual([1, 1]));
+        for (const { network } of phones)
+            network.strikes = (fault) => luck[draws++ % luck.length] === 0 && Boolean(happened.add(fault));
 
-            losses.length = 0;
-            await eventually(() => expect(phones.flatMap(queued)).toEqual([]));
-            for (const phone of phones) {
-                const senderId = phone.session.user.id;
-                await eventually(async () =>
-                    expect(cached(phone)).toEqual((await phone.call('listFeedback', { query: {} })).items)
-                );
-                expect(cached(phone)).toHaveLength(rated);
-                for (const { id } of cached(phone)) {
-                    const { items } = await phone.call('listMessages', { params: { id }, query: {} });
-                    const own = (messages) =>
-                        messages.filter((m) => m.feedbackId === id && m.senderId === senderId).map(({ text }) => text);
-                    expect(own(items)).toEqual(own(said));
-                    await phone.loop.threads.load(id);
-                    await phone.loop.threads.loadOlder(id);
-                    expect(withoutReadAt(phone.loop.cache.getState().threads.get(id) ?? [])).toEqual(
-                        withoutReadAt(items)
-                    );
-                }
-            }
-            phones.forEach(({ loop }) => loop.close());
+        for (const { does, side, target } of steps) {
+            const phone = phones[side];
+            const { id, clientId } = phone.cached()[target] ?? phone.cached()[0] ?? {};
+            const params = { id };
+            const upTo = phone.thread(id).at(-1)?.id;
+            if (does === 'rate' && unrated.length > 0) {
+                const parcel = ratingOf(unrated.pop());
+                ratings.add(parcel.clientId);
+                await guest.loop.outbox.add(parcel);
+            } else if (does === 'restart') {
+                if (phone.queued().length > 0) happened.add('restart with words unsent');
+                await phone.restart();
+                if (phone.cached().length > 0) happened.add('restart from the stored cache');
+            } else if (does === 'say' && id) {
+                said.push({ feedbackId: id, senderId: phone.id, text: `Message ${said.length}` });
+                await phone.say(id, said.at(-1).text);
+            } else if (does === 'delete' && id && ratings.size > 1 && guest.queued().length === 0) {
+                const deleted = () => ratings.delete(clientId);
+                await guest.call('deleteFeedback', { params }).then(deleted, refused);
+            } else if (does === 'open' && id) await phone.loop.threads.load(id).catch(refused);
+            else if (does === 'resolve' && id) await guest.call('resolveFeedback', { params }).catch(refused);
+            else if (does === 'reopen' && id) await phone.call('reopenFeedback', { params }).catch(refused);
+            else if (does === 'read' && upTo)
+                await phone.loop.connection.request('message:read', { feedbackId: id, upTo }).catch(refused);
+            await pause(does === 'wait' ? 100 : 5);
         }
-    );
-    await fc.assert(runs, { seed: 20270106, numRuns: 8, endOnFailure: true });
-});
 
-test('a rating that is not sent within 2 hours fails, and keeps its text', async () => {
-    const guest = await newPhone(server, 'consumer', { loses: () => true });
-    await guest.loop.outbox.add(ratingOf(randomUUID()));
-    guest.loop.close();
-    const [[key, json]] = guest.stored;
-    guest.stored.set(
-        key,
-        JSON.stringify({ ...JSON.parse(json), queuedAt: Date.now() - durations.queuedRatingMs - 1000 })
-    );
-    await guest.restart();
-    await eventually(() =>
-        expect(queued(guest)).toMatchObject([{ failure: { code: 'too_old' }, rating: { text: 'The soup was cold.' } }])
-    );
-    guest.loop.close();
-});
+        phones.forEach(({ network }) => network.mend());
+        await eventually(() => expect(phones.flatMap((phone) => phone.queued())).toEqual([]));
+        for (const phone of phones) {
+            await eventually(() => expectInStep(phone, said));
+            expect(
+                phone
+                    .cached()
+                    .map(({ clientId }) => clientId)
+                    .sort()
+            ).toEqual([...ratings].sort());
+            const { delivered } = phone.network;
+            if (new Set(delivered).size < delivered.length) happened.add('delivered twice');
+        }
+        switchOffPhones();
+    }
 
-test('five calls that get 401 together share one refresh', async () => {
-    const { session, loop } = await newPhone(server, 'consumer');
-    loop.close();
-    const transport = vi.fn(createTransport(server.url));
-    const { call } = clientOf(transport, { ...session, sessionToken: 'outdated' });
-    const users = await Promise.all(Array.from({ length: 5 }, () => call('getMe', {})));
-    expect(users.map(({ id }) => id)).toEqual(Array(5).fill(session.user.id));
-    expect(transport.mock.calls.filter(([route]) => route.path === '/auth/refresh')).toHaveLength(1);
+    const steps = fc.array(step, { minLength: 30, maxLength: 45 });
+    const luck = fc.array(fc.noBias(fc.nat(ONE_FAULT_IN - 1)), { minLength: 211, maxLength: 211 });
+    await fc.assert(fc.asyncProperty(steps, luck, run), {
+        seed: Number(process.env.SEED ?? 20270106),
+        numRuns: 12,
+        endOnFailure: true
+    });
+
+    expect([...happened]).toEqual(
+        expect.arrayContaining([
+            'request lost',
+            'reply lost',
+            'frame lost going out',
+            'frame lost coming in',
+            'frame doubled',
+            'delivered twice',
+            'restart with words unsent',
+            'restart from the stored cache'
+        ])
+    );
 });

@@ -40,6 +40,7 @@ export async function openAccount({ id: userId, role }: User, client: Client): P
         reads,
         close() {
             loop.close();
+            drafts.close();
             stopPersisting();
             reads.clear();
         }

@@ -1,11 +1,15 @@
+import { isUnread } from '@quietword/contract';
+
 import { useReaderLanguage } from '../language/readerLanguage';
 import { goTo } from '../navigation/navigate';
-import { noticeFor } from './noticeFor';
+import { onNotice } from './noticeFor';
 
 import type { Loop } from '../loop/openLoop';
 import type { Feedback, PhraseKey } from '@quietword/contract';
 
 const CHIME = { hertz: 880, volume: 0.15, seconds: 0.4 };
+/** Long enough for another tab that shows the thread to mark it read. */
+const WAIT_FOR_READING_MS = 700;
 let audio: AudioContext | undefined;
 
 // Most desktops show a page's notification without a sound.
@@ -22,7 +26,7 @@ function chime(): void {
 }
 
 /** Tells a background tab's user what happened, never what was written. Returns the way to stop. */
-export function notifyInBackground({ cache, listen }: Loop, userId: string): () => void {
+export function notifyInBackground(loop: Loop, userId: string): () => void {
     const shown = new Map<string, Notification>();
 
     function show({ id, placeName }: Feedback, notice: PhraseKey): void {
@@ -44,22 +48,18 @@ export function notifyInBackground({ cache, listen }: Loop, userId: string): () 
         chime();
     }
 
-    // The cache takes an event before its listeners hear of it.
-    let earlier = cache.getState().feedback;
-    const stopWatching = cache.subscribe((_state, previous) => (earlier = previous.feedback));
-    const stopListening = listen((frame) => {
-        if (!document.hidden || (frame.event !== 'feedback:new' && frame.event !== 'feedback:state')) return;
-        const after = frame.data;
-        if (cache.getState().feedback.get(after.id) !== after) return;
-        // Of an old thread that isn't cached, only its unread messages are known to be news.
-        const before =
-            frame.event === 'feedback:new' ? undefined : (earlier.get(after.id) ?? { ...after, unreadCount: 0 });
-        const notice = noticeFor(before, after, userId);
-        if (notice) show(after, notice);
+    let isOn = true;
+    const stopListening = onNotice(loop, userId, (notice, about) => {
+        if (!document.hidden) return;
+        setTimeout(() => {
+            const latest = loop.cache.getState().feedback.get(about.id);
+            const wasRead = !latest || (isUnread(about, userId) && !isUnread(latest, userId));
+            if (isOn && !wasRead) show(latest, notice);
+        }, WAIT_FOR_READING_MS);
     });
 
     return () => {
-        stopWatching();
+        isOn = false;
         stopListening();
         shown.forEach((notification) => notification.close());
     };

@@ -6,8 +6,8 @@ import { call } from '../account/session';
 import { goTo, navigationRef } from '../navigation/navigate';
 import { createTurns } from '../turns';
 import { createChannel } from './systemPermission';
+import { threadOnScreen } from './threadOnScreen';
 
-import type { ScreenParams } from '../navigation/screenMap';
 import type { PushData } from '@quietword/contract';
 
 /** One user's clean-up must end before the next one's set-up starts. */
@@ -39,11 +39,6 @@ export function silenceDevice(): void {
 
 function dataOf({ request }: Notifications.Notification): Partial<PushData> {
     return request.content.data ?? {};
-}
-
-function threadOnScreen(): string | undefined {
-    const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
-    return route?.name === 'Thread' ? (route.params as ScreenParams['Thread']).feedbackId : undefined;
 }
 
 /** Shows this user's pushes while the app is open, and opens the thread of one that is tapped. Returns the way to stop. */

@@ -23,6 +23,12 @@ export interface CacheState {
     ranges: Readonly<Record<string, ListRange>>;
 }
 
+export interface Change {
+    /** Missing when the item wasn't cached. */
+    before: Feedback | undefined;
+    after: Feedback;
+}
+
 export type Cache = StoreApi<CacheState>;
 
 export const emptyCache: CacheState = {
@@ -43,15 +49,24 @@ export function newestFirst(a: Feedback, b: Feedback): number {
     return a.id === b.id ? 0 : a.id < b.id ? 1 : -1;
 }
 
-export function keepFeedback(cache: Cache, items: Feedback[]): void {
+// An equal copy is passed over, so that its row isn't drawn again. A reward expires without a new version.
+function isNewer(item: Feedback, held: Feedback | undefined): boolean {
+    if (item.version !== held?.version) return item.version > (held?.version ?? -1);
+    return JSON.stringify(item) !== JSON.stringify(held);
+}
+
+/** Keeps the items that are newer than their cached copies, and gives what changed. */
+export function keepFeedback(cache: Cache, items: Feedback[]): Change[] {
     const { feedback, deletedIds } = cache.getState();
-    const current = items.filter(
-        ({ id, version }) => !deletedIds.has(id) && version >= (feedback.get(id)?.version ?? 0)
-    );
-    if (current.length === 0) return;
-    const next = new Map(feedback);
-    for (const item of current) next.set(item.id, item);
-    cache.setState({ feedback: next });
+    const changes = items
+        .map((after) => ({ before: feedback.get(after.id), after }))
+        .filter(({ before, after }) => !deletedIds.has(after.id) && isNewer(after, before));
+    if (changes.length > 0) {
+        const next = new Map(feedback);
+        for (const { after } of changes) next.set(after.id, after);
+        cache.setState({ feedback: next });
+    }
+    return changes;
 }
 
 export function dropFeedback(cache: Cache, ids: string[]): void {

@@ -4,14 +4,16 @@ import { ApiError } from '../api/ApiError';
 import { setServerTime } from '../serverClock';
 import { createBackoff } from './backoff';
 
+import type { Lateness } from './lateness';
 import type { Link } from './link';
 
 export interface Timing {
     heartbeatMs: number;
     answerWithinMs: number;
     firstRetryMs: number;
-    /** How long a connection may be missing before the user is told. */
+    /** How long a connection or an answer may be missing before the user is told. */
     graceMs: number;
+    storeCacheAfterMs: number;
 }
 
 export interface ConnectionState {
@@ -32,10 +34,11 @@ interface ConnectionOptions {
     open: () => Promise<Link>;
     catchUp: () => Promise<void>;
     timing: Timing;
+    watch: Lateness['watch'];
 }
 
 /** Keeps one socket open, and catches up each time it has to be opened again. */
-export function keepConnected({ open, catchUp, timing }: ConnectionOptions): Connection {
+export function keepConnected({ open, catchUp, timing, watch }: ConnectionOptions): Connection {
     const store = createStore<ConnectionState>(() => ({ status: 'connecting' }));
     const backoff = createBackoff(timing.firstRetryMs);
     let link: Link | null = null;
@@ -47,7 +50,7 @@ export function keepConnected({ open, catchUp, timing }: ConnectionOptions): Con
     }
 
     function ping(): void {
-        link?.request('ping', null).then(({ serverTime }) => setServerTime(serverTime), link.close);
+        if (link) watch(link.request('ping', null)).then(({ serverTime }) => setServerTime(serverTime), link.close);
     }
 
     async function hold(): Promise<void> {
@@ -78,7 +81,7 @@ export function keepConnected({ open, catchUp, timing }: ConnectionOptions): Con
 
     return {
         store,
-        request: (event, data) => link?.request(event, data) ?? Promise.reject(new ApiError('offline')),
+        request: (event, data) => (link ? watch(link.request(event, data)) : Promise.reject(new ApiError('offline'))),
         check() {
             ping();
             backoff.skip();

@@ -3,20 +3,28 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { setServerTime } from '../serverClock';
 import { type KeyValueStorage, openShelf } from '../storage/shelf';
-import { type Cache, createCache, dropFeedback, keepFeedback } from './cache';
+import { type Cache, type Change, createCache, dropFeedback, keepFeedback } from './cache';
 import { type Connection, keepConnected, type Timing } from './connection';
 import { createCourier, type PhotoFiles } from './couriers';
+import { watchLateness } from './lateness';
 import { type Link, openLink } from './link';
 import { openOutbox, type Outbox } from './outbox';
+import { createSignal } from './signal';
 import { readCache, writeCache } from './storedCache';
 import { createSync, noSync, type Sync } from './sync';
 import { createThreads, type Threads } from './threads';
+import { tidyOutbox } from './tidyOutbox';
 
 import type { Call, Client } from '../api/client';
-import type { Reward, ServerEventFrame } from '@quietword/contract';
+import type { Feedback, Reward, ServerEventFrame } from '@quietword/contract';
 
-const USUAL_TIMING: Timing = { heartbeatMs: 15_000, answerWithinMs: 8000, firstRetryMs: 500, graceMs: 2500 };
-const STORE_CACHE_AFTER_MS = 400;
+const USUAL_TIMING: Timing = {
+    heartbeatMs: 15_000,
+    answerWithinMs: 8000,
+    firstRetryMs: 500,
+    graceMs: 2500,
+    storeCacheAfterMs: 400
+};
 
 export interface LoopOptions {
     userId: string;
@@ -35,25 +43,35 @@ export interface Loop {
     sync: Sync;
     threads: Threads;
     connection: Connection;
+    /** True while the server is slow to answer. */
+    isLate: StoreApi<boolean>;
     outbox: Outbox;
     /** Rewards that came with a rating's reply, by its `clientId`. */
     receipts: StoreApi<Record<string, Reward>>;
     /** Hears each socket event after the cache has it. Returns the way to stop. */
     listen(listener: (frame: ServerEventFrame) => void): () => void;
+    /** Hears how feedback changed, whether the socket told or a catch-up. Returns the way to stop. */
+    onChanges(listener: (changes: Change[]) => void): () => void;
     close(): void;
 }
 
 export async function openLoop(options: LoopOptions): Promise<Loop> {
     const { userId, isParty, client, storage, photos, newSocket, timing = USUAL_TIMING } = options;
     const cache = createCache(await readCache(storage, userId));
-    const sync = isParty ? createSync(cache, client.call) : noSync;
+    const frames = createSignal<ServerEventFrame>();
+    const changes = createSignal<Change[]>();
+    const keepNews = (items: Feedback[]): void => changes.tell(keepFeedback(cache, items));
+    const { store: isLate, watch } = watchLateness(timing.graceMs);
+    // A photo takes long on a weak signal, with nothing wrong.
+    const watchedCall: Call = (name, request) =>
+        name === 'uploadPhoto' ? client.call(name, request) : watch(client.call(name, request));
+    const sync = isParty ? createSync(cache, watchedCall, keepNews) : noSync;
     const call: Call = async (name, request) => {
         await sync.begun();
-        return client.call(name, request);
+        return watchedCall(name, request);
     };
     const threads = createThreads(cache, call);
     const receipts = createStore<Record<string, Reward>>(() => ({}));
-    const listeners = new Set<(frame: ServerEventFrame) => void>();
 
     const outbox = await openOutbox({
         shelf: openShelf(storage, userId, 'outbox'),
@@ -74,10 +92,10 @@ export async function openLoop(options: LoopOptions): Promise<Loop> {
     // A change of read state also comes as `feedback:state`, so `message:read` needs no handling.
     function onEvent(frame: ServerEventFrame): void {
         if (frame.event === 'ready') setServerTime(frame.data.serverTime);
-        if (frame.event === 'feedback:new' || frame.event === 'feedback:state') keepFeedback(cache, [frame.data]);
+        if (frame.event === 'feedback:new' || frame.event === 'feedback:state') keepNews([frame.data]);
         if (frame.event === 'feedback:deleted') dropFeedback(cache, [frame.data.id]);
         if (frame.event === 'message:new') threads.receive(frame.data).catch(connection.restart);
-        listeners.forEach((listener) => listener(frame));
+        frames.tell(frame);
     }
 
     async function open(): Promise<Link> {
@@ -90,26 +108,20 @@ export async function openLoop(options: LoopOptions): Promise<Loop> {
         outbox.flush();
         await sync.catchUp();
         await threads.completeAll();
-    }
-
-    // A rating whose reply was lost shows up here, even if it has since run out of time in the outbox.
-    function clearArrivedRatings(): void {
-        const ratings = outbox.store.getState().items.filter(({ kind }) => kind === 'rating');
-        if (ratings.length === 0) return;
-        const arrived = new Set([...cache.getState().feedback.values()].map(({ clientId }) => clientId));
-        for (const { clientId } of ratings) if (arrived.has(clientId)) outbox.remove(clientId).catch(console.error);
+        // What is unread should open at once, also when the signal has gone again.
+        threads.loadUnread().catch(() => null);
     }
 
     const storeCache = debounce(
         () => writeCache(storage, userId, cache.getState()).catch(console.error),
-        STORE_CACHE_AFTER_MS,
-        { maxWait: 5 * STORE_CACHE_AFTER_MS }
+        timing.storeCacheAfterMs,
+        { maxWait: 5 * timing.storeCacheAfterMs }
     );
-    const unsubscribe = cache.subscribe(() => {
-        clearArrivedRatings();
+    const unsubscribe = cache.subscribe((state) => {
+        tidyOutbox(outbox, state);
         if (isParty) void storeCache();
     });
-    const connection = keepConnected({ open, catchUp, timing });
+    const connection = keepConnected({ open, catchUp, timing, watch });
     outbox.flush();
 
     return {
@@ -117,12 +129,11 @@ export async function openLoop(options: LoopOptions): Promise<Loop> {
         sync,
         threads,
         connection,
+        isLate,
         outbox,
         receipts,
-        listen(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        listen: frames.listen,
+        onChanges: changes.listen,
         close() {
             unsubscribe();
             storeCache.cancel();

@@ -1,8 +1,9 @@
 import { durations } from '@quietword/contract';
+import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
-import { createBackoff } from './backoff';
+import { createLane } from './lane';
 
 import type { Shelf } from '../storage/shelf';
 import type { Parcel, Queued } from './outboxItems';
@@ -36,9 +37,14 @@ interface OutboxOptions {
     firstRetryMs: number;
 }
 
+/** A browser tab gets this long to send its own parcel. Then the other tabs try too, in case it was closed. */
+const TAKE_OVER_AFTER_MS = 3000;
+
+const inOrder = (items: Queued[]): Queued[] => items.sort((a, b) => a.order - b.order);
+
 /** Sends each parcel until the server answers. The server knows a repeat by its `clientId`, so each arrives once. */
 export async function openOutbox({ shelf, deliver, onRemoved, firstRetryMs }: OutboxOptions): Promise<Outbox> {
-    const stored = [...(await shelf.all()).values()].sort((a, b) => a.order - b.order);
+    const stored = inOrder([...(await shelf.all()).values()]);
     const store = createStore<OutboxState>(() => ({ items: stored }));
     const find = (clientId: string): Queued | undefined =>
         store.getState().items.find((item) => item.clientId === clientId);
@@ -51,23 +57,25 @@ export async function openOutbox({ shelf, deliver, onRemoved, firstRetryMs }: Ou
         return Math.round(Math.max(0, Date.now() - queuedAt, steadyAge));
     }
 
+    function hold(clientId: string, item: Queued | undefined): void {
+        const others = store.getState().items.filter((held) => held.clientId !== clientId);
+        store.setState({ items: item ? inOrder([...others, item]) : others });
+    }
+
     async function save(item: Queued): Promise<void> {
         if (stopped || !find(item.clientId)) return;
-        store.setState(({ items }) => ({
-            items: items.map((held) => (held.clientId === item.clientId ? item : held))
-        }));
+        hold(item.clientId, item);
         await shelf.put(item.clientId, item);
     }
 
     async function remove(clientId: string): Promise<void> {
         const item = find(clientId);
         if (stopped || !item) return;
-        store.setState(({ items }) => ({ items: items.filter((held) => held !== item) }));
+        hold(clientId, undefined);
         await shelf.remove(clientId);
         onRemoved(item);
     }
 
-    /** Resolves to false when the parcel has to wait. */
     async function attempt(item: Queued): Promise<boolean> {
         try {
             await deliver(item, { ageMs: () => ageOf(item), save });
@@ -85,25 +93,17 @@ export async function openOutbox({ shelf, deliver, onRemoved, firstRetryMs }: Ou
     }
 
     // Ratings and messages each go in order, and a slow photo holds up no message.
-    function createLane(kind: Parcel['kind']): () => void {
-        const backoff = createBackoff(firstRetryMs);
+    const lanes = (['rating', 'message'] as const).map((kind) => {
         const next = (): Queued | undefined =>
-            store.getState().items.find((item) => item.kind === kind && !item.failure);
-        let running = false;
-
-        async function run(): Promise<void> {
-            running = true;
-            for (let item = next(); item && !stopped; item = next()) {
-                if (await attempt(item)) backoff.reset();
-                else if (!stopped) await backoff.wait();
-            }
-            running = false;
-        }
-        return () => (running ? backoff.skip() : void run());
-    }
-
-    const lanes = [createLane('rating'), createLane('message')];
+            stopped ? undefined : store.getState().items.find((item) => item.kind === kind && !item.failure);
+        return createLane({ next, attempt, firstRetryMs });
+    });
     const flush = (): void => lanes.forEach((wake) => wake());
+    const takeOver = debounce(flush, TAKE_OVER_AFTER_MS);
+    const stopWatching = shelf.watch((clientId, item) => {
+        hold(clientId, item);
+        takeOver();
+    });
 
     return {
         store,
@@ -114,11 +114,11 @@ export async function openOutbox({ shelf, deliver, onRemoved, firstRetryMs }: Ou
             const order = Math.max(Date.now(), (store.getState().items.at(-1)?.order ?? 0) + 1);
             const item: Queued = { ...parcel, queuedAt: Date.now(), order };
             addedAt.set(item.clientId, performance.now());
-            store.setState(({ items }) => ({ items: [...items, item] }));
+            hold(item.clientId, item);
             try {
                 await shelf.put(item.clientId, item);
             } catch (error) {
-                store.setState(({ items }) => ({ items: items.filter((held) => held !== item) }));
+                hold(item.clientId, undefined);
                 throw error;
             }
             flush();
@@ -130,6 +130,8 @@ export async function openOutbox({ shelf, deliver, onRemoved, firstRetryMs }: Ou
         },
         stop() {
             stopped = true;
+            stopWatching();
+            takeOver.cancel();
             flush();
         }
     };

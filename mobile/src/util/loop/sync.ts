@@ -2,7 +2,7 @@ import { failedWith } from '../api/ApiError';
 import { type Cache, dropFeedback, emptyCache, keepFeedback } from './cache';
 
 import type { Call } from '../api/client';
-import type { FeedbackFilter } from '@quietword/contract';
+import type { Feedback, FeedbackFilter } from '@quietword/contract';
 
 /** Enough unread items for a badge that stops at 99. */
 const UNREAD_PAGES = 2;
@@ -23,7 +23,8 @@ export function rangeKey(filter: FeedbackFilter): string {
     return JSON.stringify(given.sort());
 }
 
-export function createSync(cache: Cache, call: Call): Sync {
+/** `keepNews` takes what changed while the app was away, as opposed to pages of older items. */
+export function createSync(cache: Cache, call: Call, keepNews: (items: Feedback[]) => void): Sync {
     let beginning: Promise<void> | null = null;
 
     async function begin(): Promise<void> {
@@ -55,7 +56,7 @@ export function createSync(cache: Cache, call: Call): Sync {
         for (let more = true; more;) {
             await begun();
             const changes = await call('listFeedback', { query: { since: cache.getState().syncToken ?? undefined } });
-            keepFeedback(cache, changes.items);
+            keepNews(changes.items);
             dropFeedback(cache, changes.deletedIds ?? []);
             cache.setState({ syncToken: changes.syncToken });
             more = changes.more === true;

@@ -1,17 +1,23 @@
+import { limits } from '@quietword/contract';
+
 import { failedWith } from '../api/ApiError';
-import { type Cache, type CachedMessage, dropFeedback, keepFeedback, keepMessages } from './cache';
+import { type Cache, type CachedMessage, dropFeedback, keepFeedback, keepMessages, newestFirst } from './cache';
 
 import type { Call } from '../api/client';
 
 export interface Threads {
-    /** Fetches the feedback, and the messages that its thread lacks at the end. */
+    /** Fetches the feedback, and whatever its thread lacks of the last page. */
     load(feedbackId: string): Promise<void>;
     loadOlder(feedbackId: string): Promise<void>;
     /** Adds a message from the socket, fetching any that were missed before it. */
     receive(message: CachedMessage): Promise<void>;
     /** After a catch-up, completes every cached thread. */
     completeAll(): Promise<void>;
+    /** Fetches the newest few threads that have unread messages. */
+    loadUnread(): Promise<void>;
 }
+
+const UNREAD_THREADS_AHEAD = 10;
 
 export function createThreads(cache: Cache, call: Call): Threads {
     const held = (id: string): CachedMessage[] => cache.getState().threads.get(id) ?? [];
@@ -45,6 +51,11 @@ export function createThreads(cache: Cache, call: Call): Threads {
         if ((held(id).at(-1)?.seq ?? 0) < count) await joinBackwards(id, await page(id));
     }
 
+    async function extend(id: string): Promise<void> {
+        const [oldest] = held(id);
+        if (oldest && oldest.seq > 1) keepMessages(cache, id, await page(id, oldest));
+    }
+
     async function refresh(id: string): Promise<void> {
         keepFeedback(cache, [await call('getFeedback', { params: { id } })]);
     }
@@ -54,13 +65,17 @@ export function createThreads(cache: Cache, call: Call): Threads {
             unlessDeleted(id, async () => {
                 await Promise.all([refresh(id), complete(id)]);
                 await complete(id);
+                // The socket may have brought just the last few.
+                if (held(id).length < limits.pageSize) await extend(id);
             }),
-        loadOlder: (id) =>
-            unlessDeleted(id, async () => {
-                const [oldest] = held(id);
-                if (oldest && oldest.seq > 1) keepMessages(cache, id, await page(id, oldest));
-            }),
+        loadOlder: (id) => unlessDeleted(id, () => extend(id)),
         receive: (message) => unlessDeleted(message.feedbackId, () => joinBackwards(message.feedbackId, [message])),
+        async loadUnread() {
+            const unread = [...cache.getState().feedback.values()].filter(({ unreadCount }) => unreadCount > 0);
+            for (const { id } of unread.sort(newestFirst).slice(0, UNREAD_THREADS_AHEAD)) {
+                await unlessDeleted(id, () => complete(id));
+            }
+        },
         async completeAll() {
             for (const id of cache.getState().threads.keys()) await unlessDeleted(id, () => complete(id));
         }

@@ -6,9 +6,10 @@ export interface Drafts {
     store: StoreApi<Record<string, unknown>>;
     /** `undefined` removes the draft. */
     save(key: string, draft: unknown): Promise<void>;
+    close(): void;
 }
 
-/** What the user has typed but not sent, kept across restarts. */
+/** What the user has typed but not sent, kept across restarts and alike in every browser tab. */
 export async function openDrafts(shelf: Shelf<unknown>): Promise<Drafts> {
     const stored = Object.fromEntries(await shelf.all());
     const store = createStore<Record<string, unknown>>(() => stored);
@@ -17,6 +18,7 @@ export async function openDrafts(shelf: Shelf<unknown>): Promise<Drafts> {
         save(key, draft) {
             store.setState({ [key]: draft });
             return draft === undefined ? shelf.remove(key) : shelf.put(key, draft);
-        }
+        },
+        close: shelf.watch((key, draft) => store.setState({ [key]: draft }))
     };
 }

@@ -1,3 +1,5 @@
+import { onStoredElsewhere } from './otherWindows';
+
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>;
@@ -11,6 +13,8 @@ export interface Shelf<Item> {
     put(id: string, item: Item): Promise<void>;
     remove(id: string): Promise<void>;
     clear(): Promise<void>;
+    /** Hears what another browser tab puts here, or removes. Returns the way to stop. */
+    watch(listener: (id: string, item: Item | undefined) => void): () => void;
 }
 
 /** The number is the format's version. A new format of the outbox or the drafts must still read the old one. */
@@ -39,6 +43,11 @@ export function openShelf<Item>(storage: KeyValueStorage, userId: string, name: 
         remove: (id) => storage.removeItem(prefix + id),
         async clear() {
             await Promise.all((await keys()).map((key) => storage.removeItem(key)));
-        }
+        },
+        watch: (listener) =>
+            onStoredElsewhere((key, json) => {
+                if (!key.startsWith(prefix)) return;
+                listener(key.slice(prefix.length), json === null ? undefined : (JSON.parse(json) as Item));
+            })
     };
 }
