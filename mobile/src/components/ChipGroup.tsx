@@ -1,6 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@util/theme';
+
+import SideScroller from './SideScroller';
 
 import type { ReactElement, ReactNode } from 'react';
 
@@ -19,23 +21,11 @@ export default function ChipGroup({ children, label, role = 'group', scrolls }: 
             {children}
         </View>
     );
-    if (!scrolls) return group;
-
-    return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps='handled'
-            style={styles.scroller}
-        >
-            {group}
-        </ScrollView>
-    );
+    return scrolls ? <SideScroller>{group}</SideScroller> : group;
 }
 
 const styles = StyleSheet.create({
     chips: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     wrapped: { flexWrap: 'wrap' },
-    line: { paddingHorizontal: space.m, paddingVertical: space.xs },
-    scroller: { flexGrow: 0, flexShrink: 0 }
+    line: { paddingHorizontal: space.m, paddingVertical: space.xs }
 });

@@ -6,6 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 
 import { palette, sizes, space } from '@util/theme';
 
+import ListCell from './ListCell';
 import Pending from './Pending';
 import Spinner from './Spinner';
 
@@ -38,6 +39,7 @@ export default function PagedList<Item extends { id: string }>({
             <FlashList
                 data={source.items}
                 keyExtractor={({ id }) => id}
+                CellRendererComponent={ListCell}
                 renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
                 ListHeaderComponent={header}
                 ListEmptyComponent={
