@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 
 import { useAccount } from '@providers/AccountProvider';
 import LocationProvider from '@providers/LocationProvider';
@@ -12,30 +13,38 @@ import TabBar from '@components/TabBar';
 import TabPage from '@components/TabPage';
 import InboxPanes from '@screens/feedback/InboxPanes';
 
-import { useReaderLanguage } from '@util/language/readerLanguage';
+import { navigationRef } from '@util/navigation/navigate';
 import { type ScreenParams, type TabName, tabs, tabsOfRole } from '@util/navigation/screenMap';
 
 import { named, screens } from './screens';
 import ScreenStack from './ScreenStack';
 
 const Tabs = createBottomTabNavigator();
+/** It only puts the rail first in its row, which a mirrored layout shows at the right. */
+const RAIL_SIDE = 'left';
 const PRELOAD_AFTER_MS = 1000;
+/** Signing out works offline, and ends here. */
+const ALSO_PRELOADED = ['SignIn'] as const;
 
 export default function RoleTabs(): ReactElement {
     const role = useAccount().user.role ?? 'consumer';
     const isWide = useIsWide();
-    const railSide = useReaderLanguage(({ direction }) => (direction === 'rtl' ? 'right' : 'left'));
     useLiveReads();
     useAlerts();
 
     // Once the first screen is up, the role's other screens are fetched, so that they open at once and offline.
     useEffect(() => {
         const names = tabsOfRole[role].flatMap((tab) => tabs[tab].screens);
-        const timer = setTimeout(
-            () => void Promise.allSettled(names.map((name) => screens[name].preload())),
-            PRELOAD_AFTER_MS
-        );
-        return () => clearTimeout(timer);
+        let isCurrent = true;
+        const timer = setTimeout(async () => {
+            await Promise.allSettled([...names, ...ALSO_PRELOADED].map((name) => screens[name].preload()));
+            // The Inbox is the heaviest screen and the one that a manager is in a hurry for, so it is drawn ahead too.
+            if (isCurrent && role === 'business') navigationRef.dispatch(CommonActions.preload('inbox'));
+        }, PRELOAD_AFTER_MS);
+        return () => {
+            isCurrent = false;
+            clearTimeout(timer);
+        };
     }, [role]);
 
     return (
@@ -43,7 +52,7 @@ export default function RoleTabs(): ReactElement {
             <Tabs.Navigator
                 backBehavior='history'
                 tabBar={(props) => <TabBar {...props} />}
-                screenOptions={{ headerShown: false, tabBarPosition: isWide ? railSide : 'bottom' }}
+                screenOptions={{ headerShown: false, tabBarPosition: isWide ? RAIL_SIDE : 'bottom' }}
             >
                 {tabsOfRole[role].map((tab) => (
                     <Tabs.Screen key={tab} name={tab} component={TabStack} />

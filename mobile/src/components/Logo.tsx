@@ -19,18 +19,26 @@ interface LogoProps {
 
 /** A place's logo, or the first letter of a name. */
 export default function Logo({ name, url = null, size = sizes.logo }: LogoProps): ReactElement {
-    const photo = usePhoto(url);
+    const initial = (
+        <Text variant={size > sizes.target ? 'title' : 'name'} tone='deepAccent' allowFontScaling={false}>
+            {firstCharacter(name).toUpperCase()}
+        </Text>
+    );
 
     return (
         <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-            {photo ? (
-                <Image source={photo} alt='' cachePolicy='memory' style={StyleSheet.absoluteFill} />
-            ) : (
-                <Text variant={size > sizes.target ? 'title' : 'name'} tone='deepAccent' allowFontScaling={false}>
-                    {firstCharacter(name).toUpperCase()}
-                </Text>
-            )}
+            {url === null ? initial : <Picture url={url} meanwhile={initial} />}
         </View>
+    );
+}
+
+function Picture({ url, meanwhile }: { url: string; meanwhile: ReactElement }): ReactElement {
+    const photo = usePhoto(url);
+
+    return photo ? (
+        <Image source={photo} accessibilityLabel='' cachePolicy='memory' style={StyleSheet.absoluteFill} />
+    ) : (
+        meanwhile
     );
 }
 

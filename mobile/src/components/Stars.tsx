@@ -20,18 +20,14 @@ export default function Stars({ score, size = sizes.smallIcon }: StarsProps): Re
 
     return (
         <View accessible role='img' aria-label={t('common.stars', { count: score })} style={styles.stars}>
-            {scores.map((star) => (
-                <Icon
-                    key={star}
-                    name={star <= score ? 'star' : 'star-outline'}
-                    size={size}
-                    tone={star <= score ? 'accent' : 'muted'}
-                />
-            ))}
+            <Icon name='star' times={score} size={size} tone='accent' />
+            {score < scores.length && (
+                <Icon name='star-outline' times={scores.length - score} size={size} tone='muted' />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    stars: { flexDirection: 'row', gap: 1 }
+    stars: { flexDirection: 'row' }
 });

@@ -13,12 +13,14 @@ export default function TabPage({ children }: TabPageProps): ReactElement {
     const reach = { inert: !useIsFocused() };
 
     return (
-        <View role='main' {...reach} style={styles.page}>
+        <View role='main' {...reach} style={[styles.page, reach.inert && styles.left]}>
             {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    page: { flex: 1 }
+    page: { flex: 1 },
+    // A browser neither lays it out nor paints it, yet its lists keep their size and their place.
+    left: { contentVisibility: 'hidden' } as object
 });
