@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from '../support/fixtures';
+import { test, timeline } from '../support/chat';
 import { button, field, openTab, openThread, row, text } from '../support/screens';
 import { COMPLAINT } from '../support/seed';
 
@@ -53,7 +53,7 @@ test('check 7: a reply reaches the consumer as a push and in the thread', async 
     const guest = await open(consumer);
     await openThread(guest, 'My Feedback', reply);
     await expect(field(guest, 'Message')).toBeVisible();
-    await expect(text(guest, reply)).toBeVisible();
+    await expect(timeline(guest).getByText(reply)).toBeVisible();
     await expect(text(guest, 'In conversation')).toBeVisible();
     await expect(text(inbox, /^Read$/)).toBeVisible();
 });

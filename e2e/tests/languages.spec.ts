@@ -39,4 +39,5 @@ test('a Japanese guest and an Arabic manager settle a complaint by phrases', asy
     await expect(row(inbox, ar.phrases['settled.yes'])).toContainText(ar.screens.common.feedbackStates.resolved);
     await expect(button(guest, ja.screens.thread.reopen)).toBeVisible();
     await expect(inbox.getByRole('navigation')).toHaveCSS('direction', 'rtl');
+    expect((await inbox.getByRole('navigation').boundingBox())!.x).toBeGreaterThan(inbox.viewportSize()!.width / 2);
 });

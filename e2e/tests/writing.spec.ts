@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from '../support/fixtures';
+import { test, timeline } from '../support/chat';
 import { button, field, openThread, text } from '../support/screens';
 import { COMPLAINT } from '../support/seed';
 
@@ -38,4 +38,38 @@ test('the Enter that confirms a word in an input method sends nothing', async ({
     await field(guest, 'Message').press('Enter');
     await expect(text(guest, /^Sent$/)).toHaveCount(1);
     await expect(button(guest, 'Send')).toBeDisabled();
+});
+
+test('words that are too long for one message can go as several, and the composer shrinks again', async ({
+    chat,
+    seed,
+    open
+}) => {
+    const words = 'The soup was cold, and so was the bread. '.repeat(50).trim();
+    const guest = await open(chat.consumer);
+    await openThread(guest, 'My Feedback', COMPLAINT);
+    const height = async () => (await field(guest, 'Message').boundingBox())!.height;
+    const oneLine = await height();
+
+    await field(guest, 'Message').fill(words);
+    await expect(button(guest, 'Send')).toBeDisabled();
+    expect(await height()).toBeGreaterThan(2 * oneLine);
+    await button(guest, 'Send as several messages').click();
+
+    const sent = async () =>
+        (await seed.list<{ text: string }>(chat.manager, `${chat.path}/messages`)).map(({ text }) => text);
+    await expect.poll(async () => (await sent()).join('')).toBe(words);
+    expect(await sent()).toHaveLength(3);
+    expect(await height()).toBe(oneLine);
+});
+
+test('Arabic in the English app runs right to left, and a draft survives a restart', async ({ chat, say, open }) => {
+    await say(chat.consumer, chat.feedback, 'الطعام بارد!');
+    const inbox = await open(chat.manager);
+    await openThread(inbox, 'Inbox', 'الطعام');
+    await expect(timeline(inbox).getByText('الطعام بارد!')).toHaveCSS('direction', 'rtl');
+
+    await field(inbox, 'Message').fill('We are so');
+    await inbox.reload();
+    await expect(field(inbox, 'Message')).toHaveValue('We are so');
 });

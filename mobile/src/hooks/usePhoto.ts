@@ -12,7 +12,8 @@ export function usePhoto(url: string | null): string | undefined {
         queryKey: ['getPhoto', id],
         queryFn: async () => dataAddressOf(await call('getPhoto', { params: { id } })),
         enabled: url !== null,
-        staleTime: 'static',
+        // A photo never changes, but one that failed to come is fetched again when the connection returns.
+        staleTime: ({ state }) => (state.data ? 'static' : 0),
         gcTime: KEEP_MS
     }).data;
 }

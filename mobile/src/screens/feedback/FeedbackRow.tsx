@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { type Feedback, shorten } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useAccount } from '@providers/AccountProvider';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 import { usePhrase } from '@hooks/usePhrase';
@@ -19,6 +21,7 @@ import Tag from '@components/Tag';
 import Text from '@components/Text';
 import UserText from '@components/UserText';
 
+import { unsentIn } from '@util/loop/timeline';
 import { goTo } from '@util/navigation/navigate';
 
 interface FeedbackRowProps {
@@ -28,23 +31,34 @@ interface FeedbackRowProps {
 }
 
 const PREVIEW_CHARACTERS = 90;
+const brief = (text: string): string => shorten(text, PREVIEW_CHARACTERS);
 
 export default memo(function FeedbackRow({ feedback, forOwner, selected }: FeedbackRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const phrase = usePhrase();
-    const { lastMessage, unreadCount, waitingSince } = feedback;
+    const { loop, user } = useAccount();
+    const { unreadCount, waitingSince } = feedback;
     const title = forOwner ? feedback.consumerName : feedback.placeName;
-    // The phrases are in the reader's language and the text is in its writer's, so each gets a line and a direction.
-    const previews = lastMessage
-        ? [phrase(lastMessage.phraseKey, lastMessage.text)]
-        : [
-              feedback.phraseKeys
-                  .map((key) => phrase(key))
-                  .filter(Boolean)
-                  .join(' · '),
-              feedback.text
-          ];
+    const unsent = useStore(loop.outbox.store, ({ items }) => {
+        const own = unsentIn(items, feedback.id);
+        return own.find(({ failure }) => failure) ?? own.at(-1);
+    });
+
+    function previews(): string[] {
+        const last = unsent ? { ...unsent.message, senderId: user.id } : feedback.lastMessage;
+        // The phrases are in the reader's language and the text is in its writer's, so each gets a line and a direction.
+        if (!last)
+            return [
+                feedback.phraseKeys
+                    .map((key) => phrase(key))
+                    .filter(Boolean)
+                    .join(' · '),
+                feedback.text
+            ].map(brief);
+        const text = brief(phrase(last.phraseKey, last.text));
+        return [last.senderId === user.id ? t('inbox.ownWords', { text }) : text];
+    }
 
     return (
         <Row
@@ -74,17 +88,19 @@ export default memo(function FeedbackRow({ feedback, forOwner, selected }: Feedb
                     </UserText>
                 )}
             </Line>
-            {previews.map(
+            {previews().map(
                 (preview, line) =>
-                    preview.trim() !== '' && (
+                    preview !== '' && (
                         <UserText key={line} inRow>
-                            {shorten(preview, PREVIEW_CHARACTERS)}
+                            {preview}
                         </UserText>
                     )
             )}
             <Line>
                 <StateTag state={feedback.state} />
-                {forOwner && waitingSince !== null && <Waiting since={waitingSince} />}
+                {unsent?.failure && <Tag icon='alert-circle' tone='deepAccent' label={t('thread.failed')} />}
+                {unsent && !unsent.failure && <Tag icon='time-outline' tone='waiting' label={t('thread.waiting')} />}
+                {forOwner && !unsent && waitingSince !== null && <Waiting since={waitingSince} />}
             </Line>
         </Row>
     );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type FeedbackFilter, feedbackStates, opinionTypes, scores } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useEveryPage } from '@hooks/useEveryPage';
 import { useReadPages } from '@hooks/useRead';
 
 import Button from '@components/Button';
@@ -25,7 +26,7 @@ interface Facet {
 export default function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {
     const { t } = useTranslation();
     const [isOpen, setOpen] = useState(false);
-    const places = useReadPages('listMyPlaces', { query: {} });
+    const places = useEveryPage(useReadPages('listMyPlaces', { query: {} }));
     const facets: Facet[] = [
         {
             field: 'placeId',
@@ -49,15 +50,10 @@ export default function InboxFilters({ filter, onChange }: InboxFiltersProps): R
         }
     ];
 
-    function open(): void {
-        places.loadMore();
-        setOpen(true);
-    }
-
     return (
         <>
             <ChipGroup label={t('inbox.filters')} scrolls>
-                <Chip icon='options-outline' label={t('inbox.filters')} onPress={open} />
+                <Chip icon='options-outline' label={t('inbox.filters')} onPress={() => setOpen(true)} />
                 <Chip
                     role='checkbox'
                     icon='time-outline'
@@ -73,15 +69,17 @@ export default function InboxFilters({ filter, onChange }: InboxFiltersProps): R
             </ChipGroup>
             {isOpen && (
                 <Sheet title={t('inbox.filters')} onClose={() => setOpen(false)}>
-                    {facets.map(({ field, label, options }) => (
-                        <Choice
-                            key={field}
-                            label={label}
-                            options={[{ value: undefined, label: t('common.all') }, ...options]}
-                            value={filter[field]}
-                            onChange={(value) => onChange({ ...filter, [field]: value })}
-                        />
-                    ))}
+                    {facets
+                        .filter(({ options }) => options.length > 1)
+                        .map(({ field, label, options }) => (
+                            <Choice
+                                key={field}
+                                label={label}
+                                options={[{ value: undefined, label: t('common.all') }, ...options]}
+                                value={filter[field]}
+                                onChange={(value) => onChange({ ...filter, [field]: value })}
+                            />
+                        ))}
                     <Button label={t('inbox.show')} onPress={() => setOpen(false)} />
                 </Sheet>
             )}

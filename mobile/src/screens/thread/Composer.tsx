@@ -1,18 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { fitsCharacters, textLimits } from '@quietword/contract';
+import { fitsCharacters, splitText, textLimits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useDraft } from '@hooks/useDraft';
 
+import Button from '@components/Button';
 import ErrorText from '@components/ErrorText';
 import IconButton from '@components/IconButton';
 import Input from '@components/Input';
 
-import { sendsOnEnter } from '@util/sendKey';
-import { palette, radii, sizes, space } from '@util/theme';
+import { composerProps, fitToText } from '@util/composing';
+import { palette, radii, space } from '@util/theme';
 
 import { useSend } from './useSend';
 
@@ -21,45 +22,54 @@ interface ComposerProps {
 }
 
 const TALLEST = 130;
+/** Room for the words of a whole rating, which land here when it can't be sent or changed. */
+const LONGEST_IN_PARTS = 8 * textLimits.message;
 
 export default function Composer({ feedbackId }: ComposerProps): ReactElement {
     const { t } = useTranslation();
     const [text = '', setText] = useDraft<string>(`message.${feedbackId}`);
-    const [contentHeight, setContentHeight] = useState(0);
+    const input = useRef<TextInput>(null);
     const [isFocused, setFocused] = useState(false);
     const sendWords = useSend(feedbackId);
     const fits = fitsCharacters(text, textLimits.message);
     const canSend = fits && text.trim() !== '';
 
-    function send(): void {
-        if (!canSend) return;
-        void sendWords({ text }).then((isStored) => isStored || setText(text));
+    useLayoutEffect(() => void (input.current && fitToText(input.current)), [text]);
+
+    function send(parts: string[]): void {
+        void Promise.all(parts.map((part) => sendWords({ text: part }))).then((areStored) => {
+            const unstored = parts.filter((_, at) => !areStored[at]);
+            if (unstored.length > 0) setText(unstored.join(''));
+        });
         setText(undefined);
+    }
+
+    // The button is about to be disabled or gone, and would drop the focus.
+    function sendByButton(): void {
+        send(splitText(text, textLimits.message).filter((part) => part.trim() !== ''));
+        input.current?.focus();
     }
 
     return (
         <View style={styles.composer}>
             <ErrorText>{fits ? null : t('common.problems.too_long', { limit: textLimits.message })}</ErrorText>
+            {!fits && fitsCharacters(text, LONGEST_IN_PARTS) && (
+                <Button kind='outlined' label={t('thread.sendInParts')} onPress={sendByButton} />
+            )}
             <View style={styles.line}>
                 <Input
-                    {...sendsOnEnter(send)}
+                    {...composerProps(() => canSend && send([text]))}
+                    ref={input}
                     multiline
                     value={text}
                     onChangeText={(typed) => setText(typed || undefined)}
-                    onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
                     onFocus={() => setFocused(true)}
                     onBlur={() => setFocused(false)}
                     placeholder={t('thread.message')}
                     aria-label={t('thread.message')}
-                    style={[
-                        styles.input,
-                        isFocused && styles.focused,
-                        text === ''
-                            ? styles.empty
-                            : { minHeight: Math.max(sizes.target, Math.min(contentHeight, TALLEST)) }
-                    ]}
+                    style={[styles.input, isFocused && styles.focused]}
                 />
-                <IconButton filled icon='send' label={t('common.send')} disabled={!canSend} onPress={send} />
+                <IconButton filled icon='send' label={t('common.send')} disabled={!canSend} onPress={sendByButton} />
             </View>
         </View>
     );
@@ -77,6 +87,5 @@ const styles = StyleSheet.create({
         borderColor: palette.wash,
         backgroundColor: palette.wash
     },
-    focused: { borderColor: palette.accent },
-    empty: { height: sizes.target }
+    focused: { borderColor: palette.accent }
 });

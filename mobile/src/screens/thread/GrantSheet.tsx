@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
+import { useEveryPage } from '@hooks/useEveryPage';
 import { useFormats } from '@hooks/useFormats';
 import { useReadPages } from '@hooks/useRead';
 
@@ -14,6 +15,7 @@ import Icon from '@components/Icon';
 import Pending from '@components/Pending';
 import Row from '@components/Row';
 import Sheet from '@components/Sheet';
+import Spinner from '@components/Spinner';
 import Text from '@components/Text';
 
 import { call } from '@util/account/session';
@@ -31,7 +33,7 @@ export default function GrantSheet({ feedback: { id, placeId }, onClose }: Grant
     const formats = useFormats();
     // One id for the whole sheet, so that a retry after a lost reply gives no second reward.
     const [clientId] = useState(() => randomUUID());
-    const offers = useReadPages('listOffers', { params: { id: placeId }, query: {} });
+    const offers = useEveryPage(useReadPages('listOffers', { params: { id: placeId }, query: {} }));
     const available = offers.items.filter(({ active, stock }) => active && stock !== 0);
     const grant = useAction(
         (offerId: string) => call('grantReward', { params: { id }, body: { offerId, clientId } }).then(onClose),
@@ -52,7 +54,13 @@ export default function GrantSheet({ feedback: { id, placeId }, onClose }: Grant
                     leading={<Icon name='gift-outline' tone='accent' />}
                     trailing={<Text tone='muted'>{formats.worth(offer)}</Text>}
                     onPress={() => grant.run(offer.id)}
-                />
+                >
+                    {offer.stock !== null && (
+                        <Text variant='caption' tone='muted'>
+                            {t('offers.inStock', { n: offer.stock })}
+                        </Text>
+                    )}
+                </Row>
             ))}
             {available.length === 0 &&
                 (offers.isLoading || offers.error ? (
@@ -62,6 +70,7 @@ export default function GrantSheet({ feedback: { id, placeId }, onClose }: Grant
                         <Button label={t('thread.addOffer')} onPress={addOffer} />
                     </EmptyState>
                 ))}
+            {grant.isBusy && <Spinner />}
             <ErrorText>{grant.errorText}</ErrorText>
         </Sheet>
     );

@@ -1,11 +1,11 @@
+import { memo, type ReactElement } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { type Answer, type Feedback, isPhraseKey, NO_LANGUAGE } from '@quietword/contract';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
-import { usePhoto } from '@hooks/usePhoto';
 import { usePhrase } from '@hooks/usePhrase';
 
 import Line from '@components/Line';
@@ -17,18 +17,17 @@ import UserText from '@components/UserText';
 
 import { palette, radii, sizes, space } from '@util/theme';
 
-import type { ReactElement } from 'react';
+import RatingPhoto from './RatingPhoto';
 
 interface RatingCardProps {
     feedback: Feedback;
 }
 
 /** What a thread opens with: the rating, its answers and its photo. */
-export default function RatingCard({ feedback }: RatingCardProps): ReactElement {
+export default memo(function RatingCard({ feedback }: RatingCardProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const phrase = usePhrase();
-    const photo = usePhoto(feedback.photoUrl);
 
     return (
         <View style={styles.card}>
@@ -42,15 +41,7 @@ export default function RatingCard({ feedback }: RatingCardProps): ReactElement 
                 </UserText>
             ))}
             {feedback.text.trim() !== '' && <TranslatableText text={feedback.text} language={feedback.language} />}
-            {photo && (
-                <Image
-                    source={photo}
-                    alt={t('common.photo')}
-                    contentFit='contain'
-                    cachePolicy='memory'
-                    style={styles.photo}
-                />
-            )}
+            {feedback.photoUrl !== null && <RatingPhoto url={feedback.photoUrl} />}
             {feedback.asked.map((question) => (
                 <View key={question.id}>
                     <TranslatableText
@@ -73,7 +64,7 @@ export default function RatingCard({ feedback }: RatingCardProps): ReactElement 
             </Line>
         </View>
     );
-}
+});
 
 function GivenAnswer({ answer, language }: { answer: Answer; language: string | null }): ReactElement {
     const { t } = useTranslation();
@@ -91,6 +82,5 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         borderWidth: 1,
         borderColor: palette.line
-    },
-    photo: { height: 260, borderRadius: radii.button, backgroundColor: palette.wash }
+    }
 });

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
-import { type Feedback, phraseGroup, type PhraseKey, repliesByOpinion } from '@quietword/contract';
+import { phraseGroup, type PhraseKey } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '@hooks/usePhrase';
@@ -12,57 +12,51 @@ import Sheet from '@components/Sheet';
 import { useSend } from './useSend';
 
 interface ReadyRepliesProps {
-    feedback: Feedback;
+    feedbackId: string;
     forOwner: boolean;
-    /** The phrases in the thread so far, unsent ones included. */
-    said: (string | null | undefined)[];
+    suggestions: PhraseKey[];
 }
 
 const OWNER_PHRASES: PhraseKey[] = [...phraseGroup('reply'), 'settled.ask'];
-
-function suggestions({ feedback, forOwner, said }: ReadyRepliesProps): PhraseKey[] {
-    const isOpen = feedback.state !== 'resolved';
-    const latest = said.filter((key) => key?.startsWith('settled.')).at(-1);
-    const isAsked = isOpen && latest === 'settled.ask';
-    if (!forOwner)
-        return isAsked ? ['settled.yes', 'settled.no'] : phraseGroup('guest').slice(0, isOpen ? undefined : 1);
-    if (!isOpen) return ['reply.thanks', 'reply.seeYou'];
-    const unsaid = repliesByOpinion[feedback.opinionType].filter((key) => !said.includes(key));
-    return said.length > 0 && !isAsked ? ['settled.ask', ...unsaid] : unsaid;
-}
+const HOLD_STILL_MS = 500;
 
 /** Phrases that one tap sends, and that each side reads in their own language. */
-export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
+export default function ReadyReplies({ feedbackId, forOwner, suggestions }: ReadyRepliesProps): ReactElement {
     const { t } = useTranslation();
     const phrase = usePhrase();
-    const send = useSend(props.feedback.id);
+    const send = useSend(feedbackId);
     const [showsAll, setShowsAll] = useState(false);
+    // The line holds still after a tap, or a double tap would also send whichever phrase moved under the finger.
+    const [held, hold] = useState<{ line: PhraseKey[]; sent: PhraseKey } | null>(null);
 
-    function chipFor(phraseKey: PhraseKey): ReactElement {
-        const choose = (): void => {
+    useEffect(() => {
+        const timer = setTimeout(() => hold(null), HOLD_STILL_MS);
+        return () => clearTimeout(timer);
+    }, [held]);
+
+    // Keyed by place, so that the keyboard's focus stays in the line when its phrase leaves.
+    function chipFor(phraseKey: PhraseKey, place: number): ReactElement {
+        function choose(): void {
             setShowsAll(false);
+            if (held?.sent === phraseKey) return;
+            hold({ line: held?.line ?? suggestions, sent: phraseKey });
             void send({ phraseKey });
-        };
+        }
         return (
-            <Chip
-                key={phraseKey}
-                label={phrase(phraseKey)}
-                selected={phraseKey.startsWith('settled.')}
-                onPress={choose}
-            />
+            <Chip key={place} label={phrase(phraseKey)} selected={phraseKey.startsWith('settled.')} onPress={choose} />
         );
     }
 
     return (
         <>
             <ChipGroup label={t('thread.readyReplies')} scrolls>
-                {suggestions(props).map(chipFor)}
+                {(held?.line ?? suggestions).map(chipFor)}
                 <Chip icon='ellipsis-horizontal' label={t('thread.moreReplies')} onPress={() => setShowsAll(true)} />
             </ChipGroup>
             {showsAll && (
                 <Sheet title={t('thread.readyReplies')} onClose={() => setShowsAll(false)}>
                     <ChipGroup label={t('thread.readyReplies')}>
-                        {(props.forOwner ? OWNER_PHRASES : phraseGroup('guest')).map(chipFor)}
+                        {(forOwner ? OWNER_PHRASES : phraseGroup('guest')).map(chipFor)}
                     </ChipGroup>
                 </Sheet>
             )}

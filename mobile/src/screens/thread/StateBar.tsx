@@ -17,7 +17,7 @@ import UserText from '@components/UserText';
 import { call } from '@util/account/session';
 import { dropFeedback } from '@util/loop/cache';
 import { goTo } from '@util/navigation/navigate';
-import { palette, sizes, space } from '@util/theme';
+import { palette, space } from '@util/theme';
 
 import { useThreadAction } from './useThreadAction';
 
@@ -33,6 +33,7 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
     const { loop, user } = useAccount();
     const { id, state } = feedback;
     const isAuthor = user.role === 'consumer';
+    const isResolved = state === 'resolved';
     const [isDeleting, setDeleting] = useState(false);
     const change = useThreadAction(id);
     const remove = useAction(async () => {
@@ -44,7 +45,7 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
 
     return (
         <Line style={styles.bar}>
-            <Line style={styles.state}>
+            <Line role='status' style={styles.state}>
                 <StateTag state={state} />
                 {!isAuthor && (
                     <UserText variant='caption' tone='muted' inRow>
@@ -62,20 +63,12 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
                     <IconButton icon='trash-outline' label={t('common.delete')} onPress={() => setDeleting(true)} />
                 </>
             )}
-            {isAuthor && state !== 'resolved' && (
+            {(isAuthor || (user.role === 'business' && isResolved)) && (
                 <Button
                     kind='plain'
-                    label={t('thread.resolve')}
+                    label={t(isResolved ? 'thread.reopen' : 'thread.resolve')}
                     isBusy={change.isBusy}
-                    onPress={() => change.run('resolveFeedback')}
-                />
-            )}
-            {user.role !== 'operator' && state === 'resolved' && (
-                <Button
-                    kind='plain'
-                    label={t('thread.reopen')}
-                    isBusy={change.isBusy}
-                    onPress={() => change.run('reopenFeedback')}
+                    onPress={() => change.run(isResolved ? 'reopenFeedback' : 'resolveFeedback')}
                 />
             )}
             {isDeleting && (
@@ -93,12 +86,13 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
 
 const styles = StyleSheet.create({
     bar: {
-        minHeight: sizes.target,
+        justifyContent: 'flex-end',
+        rowGap: 0,
         columnGap: 0,
         paddingStart: space.m,
         paddingEnd: space.xs,
         borderBottomWidth: StyleSheet.hairlineWidth,
         borderColor: palette.line
     },
-    state: { flexGrow: 1, flexShrink: 1 }
+    state: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs }
 });

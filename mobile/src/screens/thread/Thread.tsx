@@ -27,14 +27,12 @@ export default function Thread({ route }: ScreenProps<'Thread'>): ReactElement {
         queryFn: () => loop.threads.load(feedbackId).then(() => null)
     });
 
+    const pending = <Pending error={load.error} onRetry={load.refetch} />;
+
     if (!feedback) {
         return (
             <Screen title={t('thread.title')}>
-                {isGone ? (
-                    <EmptyState icon='trash-outline' title={t('common.errors.not_found')} />
-                ) : (
-                    <Pending error={load.error} onRetry={load.refetch} />
-                )}
+                {isGone ? <EmptyState icon='trash-outline' title={t('common.errors.not_found')} /> : pending}
             </Screen>
         );
     }
@@ -46,7 +44,7 @@ export default function Thread({ route }: ScreenProps<'Thread'>): ReactElement {
         >
             <StateBar feedback={feedback} />
             {user.role === 'consumer' && <AlertsOffer />}
-            <Conversation feedback={feedback} />
+            <Conversation feedback={feedback} pending={pending} />
         </Screen>
     );
 }

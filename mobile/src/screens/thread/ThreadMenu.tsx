@@ -6,6 +6,7 @@ import Button from '@components/Button';
 import FlagSheet from '@components/FlagSheet';
 import IconButton from '@components/IconButton';
 import Sheet from '@components/Sheet';
+import Text from '@components/Text';
 
 import GrantSheet from './GrantSheet';
 import { useThreadAction } from './useThreadAction';
@@ -42,6 +43,9 @@ export default function ThreadMenu({ feedback, forOwner }: ThreadMenuProps): Rea
                         onPress={() => setSheet('flag')}
                     />
                     <Button kind='outlined' icon='ban-outline' label={t(`thread.${blocking}`)} onPress={toggleBlock} />
+                    <Text variant='caption' tone='muted'>
+                        {t('thread.blockHint')}
+                    </Text>
                 </Sheet>
             )}
             {sheet === 'grant' && <GrantSheet feedback={feedback} onClose={close} />}

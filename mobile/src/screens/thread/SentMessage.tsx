@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@hooks/useFormats';
+
+import Line from '@components/Line';
+import Tag from '@components/Tag';
+import Text from '@components/Text';
+import TranslatableText from '@components/TranslatableText';
+import UserText from '@components/UserText';
+
+import Bubble from './Bubble';
+
+import type { CachedMessage } from '@util/loop/cache';
+
+interface SentMessageProps {
+    message: CachedMessage;
+    /** Null for the reader's own. */
+    sender: string | null;
+    isRead: boolean;
+    endsRun: boolean;
+    /** For an operator: the side that it goes on. */
+    watchedSide?: 'consumer' | 'owner';
+}
+
+export default memo(function SentMessage(props: SentMessageProps): ReactElement {
+    const { message, sender, isRead, endsRun, watchedSide } = props;
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const isOwn = sender === null;
+
+    function footer(): ReactElement {
+        return (
+            <Line>
+                <Text variant='caption' tone='muted'>
+                    {formats.moment(message.sentAt)}
+                </Text>
+                {isOwn && (
+                    <Tag
+                        icon={isRead ? 'checkmark-done' : 'checkmark'}
+                        label={t(isRead ? 'thread.read' : 'thread.sent')}
+                    />
+                )}
+            </Line>
+        );
+    }
+
+    return (
+        <Bubble
+            isOwn={isOwn || watchedSide === 'owner'}
+            sender={sender ?? t('thread.you')}
+            showsSender={watchedSide !== undefined}
+            footer={endsRun && footer()}
+        >
+            {isOwn && !message.phraseKey ? (
+                <UserText selectable>{message.text}</UserText>
+            ) : (
+                <TranslatableText text={message.text} language={message.language} phraseKey={message.phraseKey} />
+            )}
+        </Bubble>
+    );
+});
