@@ -1,12 +1,8 @@
-import { type ReactElement, useState } from 'react';
-
 import { StyleSheet, View } from 'react-native';
 
-import { type Coordinates, type GeocodeMatch, limits } from '@quietword/contract';
+import { limits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { useLocation } from '@providers/LocationProvider';
-import { useAction } from '@hooks/useAction';
 import { useFormats } from '@hooks/useFormats';
 
 import Button from '@components/Button';
@@ -17,68 +13,28 @@ import Notice from '@components/Notice';
 import Text from '@components/Text';
 import TextField from '@components/TextField';
 
-import { call } from '@util/account/session';
 import { radii, space } from '@util/theme';
-import { readCoordinates, writeCoordinates } from '@util/typed/coordinates';
+
+import { usePinFinder } from './usePinFinder';
 
 import type { Action } from '@hooks/useAction';
 import type { Edits } from '@hooks/useEdits';
 import type { PlaceFields } from '@util/places/placeFields';
+import type { ReactElement } from 'react';
 
 interface AddressFieldsProps {
     edits: Edits<PlaceFields>;
-    fieldError: Action<void>['fieldError'];
+    save: Action<void>;
 }
-
-const SHOWN_MATCHES = 4;
 
 const PlaceMap = deferred(() => import('@components/map/PlaceMap'));
 
-export default function AddressFields({ edits: { fields, change }, fieldError }: AddressFieldsProps): ReactElement {
+export default function AddressFields({ edits, save }: AddressFieldsProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
-    const { locate } = useLocation();
-    const pin = readCoordinates(fields.pin);
-    const [matches, setMatches] = useState<GeocodeMatch[]>([]);
-    const [chosen, setChosen] = useState<number>();
-    const [advice, setAdvice] = useState<'noMatch' | 'areaOnly' | 'noPosition'>();
-    // Apart from the pin, so that the map holds still while the pin is moved on it.
-    const [centre, setCentre] = useState(pin);
-    const shownCentre = centre ?? pin;
-
-    function movePin(to: Coordinates): void {
-        change({ pin: writeCoordinates(to) });
-        setAdvice(undefined);
-    }
-
-    function choose(found: GeocodeMatch[], index: number): void {
-        const match = found[index];
-        setMatches(found);
-        setChosen(index);
-        setAdvice(match ? 'areaOnly' : 'noMatch');
-        if (match) setCentre(match);
-        // A pin in the middle of a town would stop everyone on site from rating.
-        if (match?.kind === 'place') movePin(match);
-    }
-
-    const find = useAction(async () => {
-        const found = (await call('geocode', { query: { q: fields.address } })).items.slice(0, SHOWN_MATCHES);
-        if (!pin || found[0]?.kind !== 'place') return choose(found, 0);
-        // A pin that is already set moves only on a tap.
-        setMatches(found);
-        setChosen(undefined);
-        setAdvice(undefined);
-    });
-    const takePosition = useAction(
-        async () => {
-            const fix = await locate();
-            if (!fix) return setAdvice('noPosition');
-            movePin(fix);
-            setCentre(fix);
-        },
-        { toastsErrors: true }
-    );
-    const pinError = pin ? undefined : fieldError('pin');
+    const { fields, change } = edits;
+    const { pin, centre, matches, chosen, advice, find, takePosition, choose, typePin, movePin } = usePinFinder(edits);
+    const pinError = pin ? undefined : save.fieldError('pin');
 
     return (
         <View style={styles.fields}>
@@ -90,7 +46,8 @@ export default function AddressFields({ edits: { fields, change }, fieldError }:
                     if (find.error) find.reset();
                 }}
                 onSubmitEditing={() => find.run()}
-                error={find.errorText ?? fieldError('address')}
+                {...save.field('address')}
+                error={find.errorText ?? save.fieldError('address')}
                 enterKeyHint='search'
             />
             <Line>
@@ -116,7 +73,7 @@ export default function AddressFields({ edits: { fields, change }, fieldError }:
                     label={t('placeForm.find')}
                     options={matches.map(({ label }, value) => ({ label, value }))}
                     value={chosen}
-                    onChange={(index = 0) => choose(matches, index)}
+                    onChange={(index = 0) => choose(index)}
                 />
             )}
             {advice && <Notice kind='waiting' icon='location-outline' text={t(`placeForm.${advice}`)} />}
@@ -124,20 +81,17 @@ export default function AddressFields({ edits: { fields, change }, fieldError }:
                 label={t('placeForm.coordinates')}
                 hint={t('placeForm.coordinatesHint', { distance: formats.distance(limits.onSiteMetres) })}
                 value={fields.pin}
-                onChangeText={(typed) => {
-                    change({ pin: typed });
-                    setCentre(readCoordinates(typed) ?? centre);
-                    setAdvice(undefined);
-                }}
+                onChangeText={typePin}
+                {...save.field('pin')}
                 error={pinError && fields.pin.trim() === '' ? t('placeForm.pinRequired') : pinError}
                 autoCapitalize='none'
                 autoCorrect={false}
             />
-            {shownCentre && (
+            {centre && (
                 <>
                     <View style={styles.map}>
                         <PlaceMap
-                            centre={shownCentre}
+                            centre={centre}
                             radiusMetres={limits.onSiteMetres}
                             movable={{ at: pin, onMove: movePin }}
                         />

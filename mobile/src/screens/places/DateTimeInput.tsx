@@ -12,25 +12,20 @@ import Button from '@components/Button';
 
 import { serverNow } from '@util/serverClock';
 import { palette } from '@util/theme';
-import { asUtc, wallClockOf } from '@util/typed/wallClock';
+import { asUtc, dateAndTime, wallClockOf } from '@util/typed/wallClock';
 
 export interface DateTimeInputProps {
     label: string;
     /** A wall-clock time, or empty. */
     value: string;
     onChange: (value: string) => void;
+    /** For browsers, where this is an input. */
+    ref?: (input: { focus: () => void } | null) => void;
 }
 
 // The pickers work in UTC, so that the phone's own zone and its changes of clocks play no part.
 const timeZoneName = 'UTC';
-const SHOWN = {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: timeZoneName
-} as const;
+const SHOWN = { ...dateAndTime, timeZone: timeZoneName };
 
 export default function DateTimeInput({ value, onChange }: DateTimeInputProps): ReactElement {
     const { t } = useTranslation();

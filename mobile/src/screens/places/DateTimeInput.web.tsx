@@ -4,9 +4,10 @@ import { typeface } from '@util/typeface';
 import type { DateTimeInputProps } from './DateTimeInput';
 import type { CSSProperties, ReactElement } from 'react';
 
-export default function DateTimeInput({ label, value, onChange }: DateTimeInputProps): ReactElement {
+export default function DateTimeInput({ label, value, onChange, ref }: DateTimeInputProps): ReactElement {
     return (
         <input
+            ref={ref}
             type='datetime-local'
             aria-label={label}
             max='9998-12-31T23:59'

@@ -42,7 +42,7 @@ export default function LogoField({ edits: { fields, change }, savedUrl, error }
         <View>
             <Line>
                 {picked ? (
-                    <Image source={picked.uri} alt='' style={styles.logo} />
+                    <Image source={photoFiles.addressOf(picked.uri)} accessibilityLabel='' style={styles.logo} />
                 ) : (
                     <Logo name={fields.name} url={fields.logo && savedUrl} size={SIZE} />
                 )}

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useRead } from '@hooks/useRead';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
+
 import Icon from '@components/Icon';
 import Row from '@components/Row';
 import ScrollBody from '@components/ScrollBody';
+import UserText from '@components/UserText';
 
 import { goTo } from '@util/navigation/navigate';
 
@@ -22,12 +26,14 @@ const PARTS = [
 export default function ManagePlace({ route }: ScreenProps<'ManagePlace'>): ReactElement {
     const { placeId } = route.params;
     const { t } = useTranslation();
+    useRefreshWhileShown('getPlace');
 
     return (
         <PlaceScreen placeId={placeId}>
             {(place) => (
                 <ScrollBody rows>
                     <OwnPlaceRow place={place} />
+                    {place.status === 'suspended' && <OperatorContact />}
                     {PARTS.map(({ screen, icon, title }) => (
                         <Row
                             key={screen}
@@ -40,5 +46,20 @@ export default function ManagePlace({ route }: ScreenProps<'ManagePlace'>): Reac
                 </ScrollBody>
             )}
         </PlaceScreen>
+    );
+}
+
+/** No edit lifts a suspension, so this is the way on. */
+function OperatorContact(): ReactElement | null {
+    const { t } = useTranslation();
+    const contact = useRead('getSite', {}).data?.operatorContact;
+    if (!contact) return null;
+
+    return (
+        <Row title={t('privacy.contactTitle')} leading={<Icon name='mail-outline' tone='accent' />}>
+            <UserText inRow selectable>
+                {contact}
+            </UserText>
+        </Row>
     );
 }

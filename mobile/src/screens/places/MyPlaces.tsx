@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useReadPages } from '@hooks/useRead';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import IconButton from '@components/IconButton';
 import NoPlaces from '@components/NoPlaces';
@@ -16,6 +17,7 @@ import type { ReactElement } from 'react';
 export default function MyPlaces(): ReactElement {
     const { t } = useTranslation();
     const places = useReadPages('listMyPlaces', { query: {} });
+    useRefreshWhileShown('listMyPlaces');
 
     return (
         <Screen

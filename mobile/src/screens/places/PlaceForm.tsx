@@ -6,8 +6,7 @@ import { useAction } from '@hooks/useAction';
 import { useEdits } from '@hooks/useEdits';
 
 import Choice from '@components/Choice';
-import SaveActions from '@components/SaveActions';
-import ScrollBody from '@components/ScrollBody';
+import EditsForm from '@components/EditsForm';
 import TextField from '@components/TextField';
 
 import { call } from '@util/account/session';
@@ -71,12 +70,12 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
     );
 
     return (
-        <ScrollBody>
+        <EditsForm save={save} edits={{ ...edits, discard }}>
             <TextField
                 label={t('placeForm.name')}
                 value={fields.name}
                 onChangeText={(name) => change({ name })}
-                error={save.fieldError('name')}
+                {...save.field('name')}
             />
             <Choice
                 label={t('placeForm.kind')}
@@ -84,7 +83,7 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
                 value={fields.kind}
                 onChange={(kind) => change({ kind })}
             />
-            <AddressFields edits={edits} fieldError={save.fieldError} />
+            <AddressFields edits={edits} save={save} />
             {fields.kind === 'event' ? (
                 EVENT_DATES.map((field) => (
                     <DateTimeField
@@ -92,7 +91,7 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
                         label={t(`placeForm.${field}`)}
                         value={fields[field]}
                         onChange={(time) => change({ [field]: time })}
-                        error={save.fieldError(field)}
+                        {...save.field(field)}
                     />
                 ))
             ) : (
@@ -100,7 +99,7 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
                     label={t('placeForm.openingHours')}
                     value={fields.openingHours}
                     onChangeText={(openingHours) => change({ openingHours })}
-                    error={save.fieldError('openingHours')}
+                    {...save.field('openingHours')}
                     multiline
                 />
             )}
@@ -110,13 +109,12 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
                 value={fields.timeZone ?? pinZone ?? ''}
                 placeholder={pinZone}
                 onChangeText={(timeZone) => change({ timeZone })}
-                error={save.fieldError('timeZone')}
+                {...save.field('timeZone')}
                 autoCapitalize='none'
                 autoCorrect={false}
             />
             <LogoField edits={edits} savedUrl={place?.logoUrl} error={save.fieldError('photo')} />
-            <SaveActions save={save} edits={{ ...edits, discard }} />
-        </ScrollBody>
+        </EditsForm>
     );
 }
 

@@ -18,7 +18,7 @@ export default function PlaceScreen({ placeId, title, children }: PlaceScreenPro
     const { data: place, error, refetch } = useRead('getPlace', { params: { id: placeId } });
 
     return (
-        <Screen title={title ?? place?.name ?? '…'}>
+        <Screen title={title ?? place?.name ?? '…'} subtitle={title && place?.name}>
             {place ? children(place) : <Pending error={error} onRetry={refetch} />}
         </Screen>
     );

@@ -1,3 +1,5 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { questionTypes, type Wording } from '@quietword/contract';
@@ -13,9 +15,10 @@ import Text from '@components/Text';
 import TextField from '@components/TextField';
 import UserText from '@components/UserText';
 
+import { focusOn } from '@util/focusOn';
 import { palette, space } from '@util/theme';
 
-import type { ReactElement } from 'react';
+import type { Action } from '@hooks/useAction';
 
 /** `key` is the question's id, once it has been saved. */
 export type EditedQuestion = Pick<Wording, 'text' | 'type' | 'phraseKey'> & { key: string };
@@ -24,7 +27,9 @@ interface QuestionEditorProps {
     question: EditedQuestion;
     index: number;
     isLast: boolean;
-    error?: string;
+    field: ReturnType<Action<void>['field']>;
+    /** Each new object leads the focus here, since a move or a removal takes the pressed button away. */
+    lead?: object;
     onChange: (question: EditedQuestion) => void;
     onMove: (index: number) => void;
     onRemove: () => void;
@@ -34,7 +39,8 @@ export default function QuestionEditor({
     question,
     index,
     isLast,
-    error,
+    field,
+    lead,
     onChange,
     onMove,
     onRemove
@@ -42,13 +48,19 @@ export default function QuestionEditor({
     const { t } = useTranslation();
     const phrase = usePhrase();
     const n = index + 1;
+    const number = useRef<View>(null);
+    useEffect(() => {
+        if (lead && number.current) focusOn(number.current);
+    }, [lead]);
 
     return (
         <View style={styles.question}>
             <View style={styles.head}>
-                <Text variant='label' tone='muted' style={styles.number}>
-                    {t('questionnaire.question', { n })}
-                </Text>
+                <View ref={number} accessible role='heading' aria-level={2} tabIndex={-1} style={styles.number}>
+                    <Text variant='label' tone='muted'>
+                        {t('questionnaire.question', { n })}
+                    </Text>
+                </View>
                 <IconButton
                     icon='arrow-up'
                     tone='text'
@@ -80,7 +92,8 @@ export default function QuestionEditor({
                         label={t('questionnaire.question', { n })}
                         value={question.text}
                         onChangeText={(text) => onChange({ ...question, text })}
-                        error={error}
+                        autoFocus={question.text === ''}
+                        {...field}
                     />
                     <Choice
                         label={t('questionnaire.type')}
@@ -100,5 +113,5 @@ export default function QuestionEditor({
 const styles = StyleSheet.create({
     question: { gap: space.xs, borderTopWidth: 1, borderColor: palette.wash },
     head: { flexDirection: 'row', alignItems: 'center' },
-    number: { flex: 1 }
+    number: { flex: 1, padding: space.xs, marginStart: -space.xs }
 });

@@ -1,18 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
-import { limits, type PlaceDetail, questionBank } from '@quietword/contract';
+import { limits, type PlaceDetail } from '@quietword/contract';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 import { useEdits } from '@hooks/useEdits';
-import { usePhrase } from '@hooks/usePhrase';
 
 import Button from '@components/Button';
-import Row from '@components/Row';
-import SaveActions from '@components/SaveActions';
-import ScrollBody from '@components/ScrollBody';
-import Sheet from '@components/Sheet';
+import EditsForm from '@components/EditsForm';
 import Text from '@components/Text';
 
 import { call } from '@util/account/session';
@@ -20,11 +16,13 @@ import { goTo } from '@util/navigation/navigate';
 import { showToast } from '@util/toast';
 
 import PlaceScreen from './PlaceScreen';
+import QuestionBank from './QuestionBank';
 import QuestionEditor, { type EditedQuestion } from './QuestionEditor';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
 
-const BANK = Object.entries(questionBank);
+/** Those below the fold follow the first frame. */
+const DRAWN_FIRST = 4;
 
 export default function Questionnaire({ route }: ScreenProps<'Questionnaire'>): ReactElement {
     const { t } = useTranslation();
@@ -38,12 +36,13 @@ export default function Questionnaire({ route }: ScreenProps<'Questionnaire'>): 
 
 function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
     const { t } = useTranslation();
-    const phrase = usePhrase();
+    const [led, setLed] = useState<{ key?: string }>();
     const [isBankOpen, setBankOpen] = useState(false);
     const edits = useEdits<{ questions: EditedQuestion[] }>(`questions.${place.id}`, {
         questions: place.questions.map(({ id, text, type, phraseKey }) => ({ key: id, text, type, phraseKey }))
     });
     const { questions } = edits.fields;
+    const drawn = useDeferredValue(Infinity, DRAWN_FIRST);
     const isFull = questions.length >= limits.questionsPerPlace;
     const save = useAction(
         async () => {
@@ -73,21 +72,28 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
     function move(question: EditedQuestion, to: number): void {
         const others = questions.filter((other) => other !== question);
         arrange([...others.slice(0, to), question, ...others.slice(to)]);
+        setLed({ key: question.key });
+    }
+
+    function remove(index: number): void {
+        arrange(questions.filter((_other, at) => at !== index));
+        setLed({ key: (questions[index + 1] ?? questions[index - 1])?.key });
     }
 
     return (
-        <ScrollBody>
+        <EditsForm save={save} edits={edits}>
             <Text tone='muted'>{t('questionnaire.intro', { limit: limits.questionsPerPlace })}</Text>
-            {questions.map((question, index) => (
+            {questions.slice(0, drawn).map((question, index) => (
                 <QuestionEditor
                     key={question.key}
                     question={question}
                     index={index}
                     isLast={index === questions.length - 1}
-                    error={save.fieldError(`questions.${index}.text`)}
+                    field={save.field(`questions.${index}.text`)}
+                    lead={led?.key === question.key ? led : undefined}
                     onChange={(changed) => arrange(questions.map((other) => (other === question ? changed : other)))}
                     onMove={(to) => move(question, to)}
-                    onRemove={() => arrange(questions.filter((other) => other !== question))}
+                    onRemove={() => remove(index)}
                 />
             ))}
             <Button
@@ -104,25 +110,7 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
                 disabled={isFull}
                 onPress={() => add({ text: '', type: 'stars', phraseKey: null })}
             />
-            <SaveActions save={save} edits={edits} />
-            {isBankOpen && (
-                <Sheet title={t('questionnaire.addReady')} onClose={() => setBankOpen(false)}>
-                    <Text tone='muted'>{t('questionnaire.readyHint')}</Text>
-                    {BANK.filter(([key]) => !questions.some(({ phraseKey }) => phraseKey === key)).map(
-                        ([phraseKey, type]) => (
-                            <Row
-                                key={phraseKey}
-                                title={phrase(phraseKey)}
-                                onPress={() => add({ text: phrase(phraseKey), type, phraseKey })}
-                            >
-                                <Text variant='caption' tone='muted'>
-                                    {t(`questionnaire.types.${type}`)}
-                                </Text>
-                            </Row>
-                        )
-                    )}
-                </Sheet>
-            )}
-        </ScrollBody>
+            {isBankOpen && <QuestionBank asked={questions} onChoose={add} onClose={() => setBankOpen(false)} />}
+        </EditsForm>
     );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEveryPage } from '@hooks/useEveryPage';
-import { useReadPages } from '@hooks/useRead';
+import { useRead, useReadPages } from '@hooks/useRead';
 
 import Pending from '@components/Pending';
 import Screen from '@components/Screen';
@@ -17,14 +17,15 @@ export default function EditOffer({ route }: ScreenProps<'EditOffer'>): ReactEle
     const { placeId, offerId } = route.params;
     const { t } = useTranslation();
     const offers = useEveryPage(useReadPages('listOffers', { params: { id: placeId }, query: {} }));
+    const place = useRead('getPlace', { params: { id: placeId } }).data;
     const offer = offers.items.find(({ id }) => id === offerId);
     const isNew = offerId === 'new';
     const missing = offers.isLoading || offers.isLoadingMore ? null : new ApiError('not_found');
 
     return (
-        <Screen title={t(isNew ? 'offers.new' : 'offers.edit')}>
+        <Screen title={t(isNew ? 'offers.new' : 'offers.edit')} subtitle={place?.name}>
             {isNew || offer ? (
-                <OfferForm placeId={placeId} offer={offer} />
+                <OfferForm placeId={placeId} offer={offer} others={offers.items.filter((other) => other !== offer)} />
             ) : (
                 <Pending error={offers.error ?? missing} onRetry={offers.refresh} />
             )}

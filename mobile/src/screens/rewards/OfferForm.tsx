@@ -7,10 +7,10 @@ import { useEdits } from '@hooks/useEdits';
 
 import Button from '@components/Button';
 import Choice from '@components/Choice';
+import EditsForm from '@components/EditsForm';
 import Notice from '@components/Notice';
-import SaveActions from '@components/SaveActions';
-import ScrollBody from '@components/ScrollBody';
 import SwitchRow from '@components/SwitchRow';
+import Text from '@components/Text';
 import TextField from '@components/TextField';
 
 import { call } from '@util/account/session';
@@ -19,49 +19,59 @@ import { goTo } from '@util/navigation/navigate';
 import { blankOffer, offerBodyOf, offerChangeOf, type OfferFields, offerFieldsOf } from '@util/rewards/offerFields';
 import { showToast } from '@util/toast';
 
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 interface OfferFormProps {
     placeId: string;
     offer?: RewardOffer;
+    others: RewardOffer[];
 }
 
 const refreshes: RouteName[] = ['listOffers', 'getPlace'];
-const TYPED = ['title', 'description', 'value', 'currency', 'expiryDays', 'stock'] as const;
+const TYPED = ['title', 'value', 'currency', 'description', 'expiryDays', 'stock'] as const;
 
-export default function OfferForm({ placeId, offer }: OfferFormProps): ReactElement {
+export default function OfferForm({ placeId, offer, others }: OfferFormProps): ReactElement {
     const { t } = useTranslation();
     const locale = useReaderLanguage((reader) => reader.locale);
+    const currency = others.find((other) => other.currency)?.currency ?? getLocales()[0]?.currencyCode ?? '';
     const edits = useEdits<OfferFields>(
         `offer.${offer?.id ?? placeId}`,
-        offer ? offerFieldsOf(offer, locale) : { ...blankOffer, currency: getLocales()[0]?.currencyCode ?? '' }
+        offer ? offerFieldsOf(offer, locale) : { ...blankOffer, currency }
     );
     const { fields, change } = edits;
+    const replaced = fields.auto && offer?.active !== false && others.find(({ auto, active }) => auto && active);
+
+    function leave(): void {
+        showToast(t('common.saved'));
+        goTo('Offers', { placeId });
+    }
+
     const save = useAction(
         async () => {
             await (offer
                 ? call('changeOffer', { params: { id: offer.id }, body: offerChangeOf(offer, fields, locale) })
                 : call('createOffer', { params: { id: placeId }, body: offerBodyOf(fields, locale) }));
-            showToast(t('common.saved'));
-            goTo('Offers', { placeId });
+            leave();
             edits.discard();
         },
         { refreshes, fields: [...TYPED] }
     );
     const toggle = useAction(
-        ({ id, active }: RewardOffer) => call('changeOffer', { params: { id }, body: { active: !active } }),
+        async ({ id, active }: RewardOffer) => {
+            await call('changeOffer', { params: { id }, body: { active: !active } });
+            if (!edits.hasEdits) leave();
+        },
         { refreshes, toastsErrors: true }
     );
-    const typed = (
-        field: (typeof TYPED)[number]
-    ): { value: string; onChangeText(text: string): void; error?: string } => ({
+    const typed = (field: (typeof TYPED)[number]): Omit<ComponentProps<typeof TextField>, 'label'> => ({
         value: fields[field],
         onChangeText: (text) => change({ [field]: text }),
-        error: save.fieldError(field)
+        ...save.field(field)
     });
 
     return (
-        <ScrollBody>
+        <EditsForm save={save} edits={edits}>
+            {offer?.active === false && <Notice kind='waiting' icon='pause-circle' text={t('offers.stopped')} />}
             {offer && <Notice icon='information-circle-outline' text={t('offers.keepsTerms')} />}
             <TextField label={t('offers.name')} {...typed('title')} />
             <Choice
@@ -80,6 +90,7 @@ export default function OfferForm({ placeId, offer }: OfferFormProps): ReactElem
             {fields.kind === 'fixed' && (
                 <TextField
                     label={t('offers.currency')}
+                    hint={save.fieldError('currency') ? undefined : t('common.problems.not_currency')}
                     autoCapitalize='characters'
                     autoCorrect={false}
                     {...typed('currency')}
@@ -94,7 +105,12 @@ export default function OfferForm({ placeId, offer }: OfferFormProps): ReactElem
                 value={fields.auto}
                 onChange={(auto) => change({ auto })}
             />
-            <SaveActions save={save} edits={edits} />
+            <Text variant='caption' tone='muted'>
+                {t('offers.shown')}
+            </Text>
+            {replaced && (
+                <Notice kind='waiting' icon='swap-horizontal' text={t('offers.replaces', { title: replaced.title })} />
+            )}
             {offer && (
                 <Button
                     kind='outlined'
@@ -104,6 +120,6 @@ export default function OfferForm({ placeId, offer }: OfferFormProps): ReactElem
                     isBusy={toggle.isBusy}
                 />
             )}
-        </ScrollBody>
+        </EditsForm>
     );
 }

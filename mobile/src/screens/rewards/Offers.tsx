@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
-import { useReadPages } from '@hooks/useRead';
+import { useRead, useReadPages } from '@hooks/useRead';
 
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
@@ -24,11 +24,13 @@ export default function Offers({ route }: ScreenProps<'Offers'>): ReactElement {
     const { placeId } = route.params;
     const { t } = useTranslation();
     const offers = useReadPages('listOffers', { params: { id: placeId }, query: {} });
+    const place = useRead('getPlace', { params: { id: placeId } }).data;
     const add = (): void => goTo('EditOffer', { placeId, offerId: 'new' });
 
     return (
         <Screen
             title={t('offers.title')}
+            subtitle={place?.name}
             actions={offers.items.length > 0 && <IconButton icon='add' label={t('offers.new')} onPress={add} />}
         >
             <PagedList

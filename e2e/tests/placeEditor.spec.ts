@@ -1,0 +1,122 @@
+import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { test } from '../support/fixtures';
+import { button, field, openTab, row, text } from '../support/screens';
+
+import type { Place, PlaceDetail } from '@quietword/contract';
+
+async function openPart(page: Page, place: Place, part: string) {
+    await row(page, place.name).click();
+    await button(page, part).click();
+}
+
+test('a town only centres the map, a tap sets the pin, and the dates and the logo are kept', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const page = await open(manager);
+    await button(page, 'Add a place').click();
+    await field(page, 'Name').fill('Sample Festival');
+    await page.getByRole('radio', { name: 'Event' }).click();
+    await field(page, 'Address').fill('1 Sample Park, Osaka');
+    await button(page, 'Find address').click();
+    await expect(text(page, 'Only the area was found.')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(field(page, 'Coordinates')).toBeFocused();
+    await expect(field(page, 'Coordinates')).toBeEmpty();
+
+    await page.getByRole('group', { name: 'Map' }).click({ position: { x: 100, y: 100 } });
+    await expect(field(page, 'Coordinates')).toHaveValue(/^34\.\d+, 135\.\d+$/);
+    await expect(field(page, 'Time zone')).toHaveValue('Asia/Tokyo');
+    await page.getByLabel('Starts').fill('2040-03-02T10:00');
+    await page.getByLabel('Ends').fill('2040-03-01T18:00');
+    await button(page, 'Save').click();
+    await expect(text(page, 'The end must be after the start.')).toBeVisible();
+    await page.getByLabel('Ends').fill('2040-03-02T18:00');
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose logo').click()]);
+    const logo = sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } });
+    await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: await logo.png().toBuffer() });
+    await expect(button(page, 'Remove logo')).toBeVisible();
+    await button(page, 'Save').click();
+
+    await expect(row(page, 'Sample Festival').locator('img')).toBeVisible();
+    expect(await seed.list(manager, '/me/places')).toMatchObject([
+        { startsAt: '2040-03-02T01:00:00.000Z', endsAt: '2040-03-02T09:00:00.000Z', logoUrl: expect.any(String) }
+    ]);
+});
+
+test("the address of a known place gives that place's pin", async ({ seed, open, here }) => {
+    const manager = await seed.manager();
+    const address = `Sample Arcade ${Math.round(here.lat * 100)}`;
+    await seed.call(manager, 'POST', '/places', { name: 'Sample Kiosk', kind: 'business', address, ...here });
+    const page = await open(manager);
+    await button(page, 'Add a place').click();
+    await field(page, 'Address').fill(address);
+    await field(page, 'Address').press('Enter');
+    await expect(field(page, 'Coordinates')).toHaveValue(`${Number(here.lat.toFixed(6))}, ${here.lng}`);
+});
+
+test('questions are added, moved and removed, and Reports follows live', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    const asked = async () => (await seed.call<PlaceDetail>(manager, 'GET', `/places/${place.id}`)).questions;
+    const page = await open(manager, { wide: true });
+    await openPart(page, place, 'Questionnaire');
+    for (const wording of ['Was it warm?', 'Was it quick?', 'Was it loud?']) {
+        await button(page, 'Write your own').click();
+        await page.keyboard.type(wording);
+    }
+    await button(page, 'Add a ready question').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Yes or no' }).first().click();
+    await button(page, 'Move question 2 up').click();
+    await expect(page.getByRole('heading', { name: /Question \W?1/ })).toBeFocused();
+    await button(page, 'Remove question 3').click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Questionnaire')).toBeVisible();
+    const questions = await asked();
+    expect(questions).toMatchObject([{ text: 'Was it quick?' }, { text: 'Was it warm?' }, { type: 'yesno' }]);
+
+    await openTab(page, 'Reports');
+    await expect(text(page, 'No answers')).toHaveCount(3);
+    await seed.rating(await seed.consumer(), place, { answers: { [questions[0].id]: 4 } });
+    await expect(text(page, '1 answer')).toBeVisible();
+
+    await openTab(page, 'My Places');
+    await button(page, 'Questionnaire').click();
+    await field(page, 'Question 1').fill('Was it fast?');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Questionnaire')).toBeVisible();
+    await openTab(page, 'Reports');
+    for (const words of ['Was it fast?', 'Was it quick?', 'No longer asked', '1 answer'])
+        await expect(text(page, words)).toBeVisible();
+});
+
+test('an offer is edited, restocked and stopped, and its rewards keep their terms', async ({ seed, open }) => {
+    const [manager, consumer] = [await seed.manager(), await seed.consumer()];
+    const place = await seed.place(manager);
+    const promised = async () => (await seed.call<PlaceDetail>(consumer, 'GET', `/places/${place.id}`)).offer;
+    await seed.lastAutomaticOffer(manager, place);
+    await seed.rating(consumer, place);
+    const page = await open(manager);
+    await openPart(page, place, 'Reward Offers');
+    await row(page, 'Out of stock').click();
+
+    await field(page, 'Title').fill('Any drink');
+    await page.getByRole('radio', { name: 'Fixed amount' }).click();
+    await field(page, 'Amount off').fill('2,50');
+    await field(page, 'Currency').fill('eur');
+    await field(page, 'Stock').fill('١٠');
+    await button(page, 'Save').click();
+    await expect(row(page, 'Any drink')).toContainText('€2.50');
+    expect(await promised()).toMatchObject({ value: 2.5, currency: 'EUR', stock: 10 });
+    expect(await seed.list(consumer, '/rewards')).toMatchObject([{ title: 'Free coffee', kind: 'gift' }]);
+
+    await button(page, 'New offer').click();
+    await page.getByRole('switch', { name: 'Give after every rating' }).click();
+    await expect(text(page, /Saving stops your other automatic offer: \W?Any drink/)).toBeVisible();
+    await button(page, 'Back').click();
+
+    await row(page, 'Any drink').click();
+    await button(page, 'Stop offer').click();
+    await expect(row(page, 'Any drink')).toContainText('Stopped');
+    expect(await promised()).toBeNull();
+});
