@@ -10,7 +10,7 @@ import { useAccount } from '@providers/AccountProvider';
 import { call, keepUser } from '@util/account/session';
 import { failedWith } from '@util/api/ApiError';
 
-import { refreshReads } from './useRead';
+import { refreshReads, useReadPages } from './useRead';
 
 import type { RouteName } from '@quietword/contract';
 
@@ -22,7 +22,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Keeps the socket awake and the cached reads current, as the network, the app and the feedback change. */
 export function useLiveReads(): void {
-    const { loop, reads } = useAccount();
+    const { loop, reads, user } = useAccount();
+    // The Wallet must be there offline, also for a guest who has never opened it.
+    useReadPages('listRewards', { query: {} }, { enabled: user.role === 'consumer' });
 
     useEffect(() => {
         const { connection } = loop;

@@ -73,9 +73,10 @@ test('a scan redeems a reward once, and a second scan says so', async () => {
     await screen.findByText('10% off');
     expect((await callAs(guest, 'listRewards', { query: {} })).items[0].state).toBe('redeemed');
 
-    await press('Next code');
+    await press('Scan QR code');
     await scan(code);
     await screen.findByText('Already used.');
+    screen.getByText(/^Redeemed on /);
 
     await press('Scan QR code');
     await screen.findByTestId('camera');
@@ -95,6 +96,17 @@ test('the CSV reaches the share sheet with its byte order mark', async () => {
     expect(options).toMatchObject({ mimeType: 'text/csv' });
     expect([...csv.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
     expect(csv.toString().trim().split('\n')).toHaveLength(1 + 7);
+});
+
+test("a screen reader steps through a chart's days", async () => {
+    const { owner } = await makeThread();
+    await renderApp({ session: owner, path: '/reports' });
+    const chart = await screen.findByLabelText('Ratings');
+    expect(chart).toHaveAccessibilityValue({ text: /: 1$/ });
+
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+    expect(chart).toHaveAccessibilityValue({ text: /: No ratings$/ });
 });
 
 test("the table card is printed with the place's name as text", async () => {

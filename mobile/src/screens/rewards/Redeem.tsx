@@ -27,71 +27,72 @@ export default function Redeem(): ReactElement {
     const [code, setCode] = useState('');
     const [redeemed, setRedeemed] = useState<Reward>();
     const redeem = useAction(
-        async (text: string) => setRedeemed(await call('redeemReward', { body: { code: text } })),
+        async (text: string) => {
+            setRedeemed(await call('redeemReward', { body: { code: text } }));
+            setCode('');
+        },
         { fields: ['code'] }
     );
     const openCamera = useAction(
         async () => {
             const [{ granted }] = await Promise.all([Camera.requestCameraPermissionsAsync(), prepareScanner()]);
-            redeem.reset();
+            type('');
             setCamera(granted ? 'on' : 'unavailable');
         },
         { toastsErrors: true }
     );
-    const isScanning = camera === 'on' && isFocused && !redeem.isBusy && !redeem.error && !redeemed;
 
-    function scanned(text: string): void {
+    function type(text: string): void {
         setCode(text);
-        redeem.run(text);
+        setRedeemed(undefined);
+        if (redeem.error) redeem.reset();
     }
 
-    function next(): void {
-        setCode('');
-        setRedeemed(undefined);
-        redeem.reset();
+    // One code for each tap: a second one in view must not be spent by itself.
+    function submit(text: string): void {
+        if (camera === 'on') setCamera('off');
+        setCode(text);
+        redeem.run(text);
     }
 
     return (
         <Screen isRoot title={t('common.tabs.redeem')}>
             <ScrollBody>
-                <RedeemResult reward={redeemed} error={redeem.errorText === null ? null : redeem.error} />
-                {redeemed ? (
-                    <Button label={t('redeem.next')} onPress={next} />
-                ) : (
+                {(redeemed || redeem.errorText !== null) && <RedeemResult redeemed={redeemed} error={redeem.error} />}
+                {camera === 'on' && isFocused ? (
                     <>
-                        {isScanning ? (
-                            <Scanner onScan={scanned} onFail={() => setCamera('unavailable')} />
-                        ) : (
-                            <Button
-                                icon='qr-code-outline'
-                                label={t('redeem.scan')}
-                                onPress={openCamera.run}
-                                isBusy={openCamera.isBusy}
-                                disabled={redeem.isBusy}
-                            />
-                        )}
-                        {camera === 'unavailable' && (
-                            <Notice kind='waiting' icon='videocam-off-outline' text={t('redeem.noCamera')} />
-                        )}
-                        <TextField
-                            label={t('redeem.code')}
-                            value={code}
-                            onChangeText={setCode}
-                            onSubmitEditing={() => redeem.run(code)}
-                            error={redeem.fieldError('code')}
-                            autoCapitalize='characters'
-                            autoComplete='off'
-                            autoCorrect={false}
-                            enterKeyHint='done'
-                        />
-                        <Button
-                            kind='outlined'
-                            label={t('redeem.submit')}
-                            onPress={() => redeem.run(code)}
-                            isBusy={redeem.isBusy}
-                        />
+                        <Scanner onScan={submit} onFail={() => setCamera('unavailable')} />
+                        <Button kind='plain' label={t('common.cancel')} onPress={() => setCamera('off')} />
                     </>
+                ) : (
+                    <Button
+                        icon='qr-code-outline'
+                        label={t('redeem.scan')}
+                        onPress={openCamera.run}
+                        isBusy={openCamera.isBusy}
+                        disabled={redeem.isBusy}
+                    />
                 )}
+                {camera === 'unavailable' && (
+                    <Notice kind='waiting' icon='videocam-off-outline' text={t('redeem.noCamera')} />
+                )}
+                <TextField
+                    label={t('redeem.code')}
+                    value={code}
+                    onChangeText={type}
+                    onSubmitEditing={() => submit(code)}
+                    {...redeem.field('code')}
+                    autoCapitalize='characters'
+                    autoComplete='off'
+                    autoCorrect={false}
+                    enterKeyHint='done'
+                />
+                <Button
+                    kind='outlined'
+                    label={t('redeem.submit')}
+                    onPress={() => submit(code)}
+                    isBusy={redeem.isBusy}
+                />
             </ScrollBody>
         </Screen>
     );

@@ -1,48 +1,69 @@
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { useSpoken } from '@hooks/useSpoken';
+import { useNow } from '@hooks/useNow';
 
 import Icon from '@components/Icon';
 import Text from '@components/Text';
 
-import { failedWith } from '@util/api/ApiError';
+import { ApiError, failedWith } from '@util/api/ApiError';
+import { focusOn } from '@util/focusOn';
 import { errorText } from '@util/language/errorTexts';
 import { palette, radii, sizes, space } from '@util/theme';
 
+import RewardStatus from './RewardStatus';
 import RewardWorth from './RewardWorth';
 
 import type { Reward } from '@quietword/contract';
-import type { ReactElement } from 'react';
 
 interface RedeemResultProps {
-    reward?: Reward;
+    redeemed?: Reward;
     error: unknown;
 }
 
-export default function RedeemResult({ reward, error }: RedeemResultProps): ReactElement | null {
+/** A refused code shows what it was and when it ended: after a lost reply, it was this till that used it. */
+export default function RedeemResult({ redeemed, error }: RedeemResultProps): ReactElement {
     const { t } = useTranslation();
-    const refusal = failedWith(error, 'not_found') ? t('redeem.unknown') : error ? errorText(error) : null;
-    const verdict = reward ? t('redeem.done') : refusal;
-    const tone = reward ? 'resolved' : 'deepAccent';
-    useSpoken(verdict);
-    if (verdict === null) return null;
+    const now = useNow();
+    const card = useRef<View>(null);
+    const refused = error instanceof ApiError ? error.reward : undefined;
+    const reward = redeemed ?? refused;
+    const refusal = failedWith(error, 'not_found') ? t('redeem.unknown') : errorText(error);
+    const tone = redeemed ? 'resolved' : 'deepAccent';
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        if (card.current) focusOn(card.current);
+    }, []);
 
     return (
         <View
+            ref={card}
+            accessible
             role='alert'
-            style={[styles.result, { backgroundColor: reward ? palette.resolvedWash : palette.accentWash }]}
+            tabIndex={-1}
+            style={[styles.result, { backgroundColor: redeemed ? palette.resolvedWash : palette.accentWash }]}
         >
-            <Icon name={reward ? 'checkmark-circle' : 'close-circle'} size={sizes.target} tone={tone} />
+            <Icon name={redeemed ? 'checkmark-circle' : 'close-circle'} size={sizes.target} tone={tone} />
             <Text variant='heading' tone={tone} centered>
-                {verdict}
+                {redeemed ? t('redeem.done') : refusal}
             </Text>
-            {reward && <RewardWorth reward={reward} />}
+            {refused && <RewardStatus reward={refused} now={now} isOnlyTime />}
+            {reward && <RewardWorth reward={reward} isSpent={!redeemed} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    result: { alignItems: 'center', gap: space.s, padding: space.l, borderRadius: radii.card }
+    result: {
+        alignItems: 'center',
+        gap: space.s,
+        padding: space.l,
+        borderRadius: radii.card,
+        outlineWidth: 0,
+        outlineStyle: 'solid'
+    }
 });

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type Reward, rewardStateAt } from '@quietword/contract';
-
 import { useFormats } from '@hooks/useFormats';
 
 import DeferredQrCode from '@components/DeferredQrCode';
+import Icon from '@components/Icon';
 import Logo from '@components/Logo';
 import Row from '@components/Row';
 import Text from '@components/Text';
@@ -14,17 +13,21 @@ import { sizes, space } from '@util/theme';
 
 import RewardStatus from './RewardStatus';
 
+import type { WalletEntry } from '@util/rewards/wallet';
 import type { ReactElement } from 'react';
 
 interface RewardRowProps {
-    reward: Reward;
+    entry: WalletEntry;
     now: number;
     onShow: () => void;
 }
 
-export default function RewardRow({ reward, now, onShow }: RewardRowProps): ReactElement {
+export default function RewardRow({
+    entry: { reward, isUsable, isScannable },
+    now,
+    onShow
+}: RewardRowProps): ReactElement {
     const formats = useFormats();
-    const isUsable = rewardStateAt(reward, now) === 'issued';
 
     return (
         <Row title={reward.placeName} leading={<Logo name={reward.placeName} />} onPress={onShow}>
@@ -38,7 +41,11 @@ export default function RewardRow({ reward, now, onShow }: RewardRowProps): Reac
                         {reward.code}
                     </UserText>
                 </View>
-                {isUsable && <DeferredQrCode value={reward.code} size={sizes.logo * 2} />}
+                {isScannable ? (
+                    <DeferredQrCode value={reward.code} size={sizes.logo * 2} />
+                ) : (
+                    isUsable && <Icon name='qr-code-outline' size={sizes.target} tone='accent' />
+                )}
             </View>
             <RewardStatus reward={reward} now={now} />
         </Row>

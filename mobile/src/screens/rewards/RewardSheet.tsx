@@ -29,7 +29,7 @@ export default function RewardSheet({ reward, now, onClose }: RewardSheetProps):
     return (
         <Sheet title={state === 'issued' ? t('wallet.show') : t(`common.rewardStates.${state}`)} onClose={onClose}>
             <View style={styles.reward}>
-                <RewardWorth reward={reward} />
+                <RewardWorth reward={reward} isSpent={state !== 'issued'} />
                 {state === 'issued' && <DeferredQrCode value={reward.code} size={QR_SIZE} />}
                 <UserText variant='title' tone={state === 'issued' ? 'text' : 'muted'} selectable style={styles.code}>
                     {reward.code}

@@ -7,11 +7,15 @@ import Line from '@components/Line';
 import Tag from '@components/Tag';
 import Text from '@components/Text';
 
+import { dateAndTime } from '@util/typed/wallClock';
+
 import type { ReactElement } from 'react';
 
 interface RewardStatusProps {
     reward: Reward;
     now: number;
+    /** At the till, the time is what matters. */
+    isOnlyTime?: boolean;
 }
 
 const STATES = {
@@ -20,25 +24,26 @@ const STATES = {
     expired: { icon: 'time-outline', tone: 'muted', dated: 'wallet.expiredOn' }
 } as const;
 
-export default function RewardStatus({ reward, now }: RewardStatusProps): ReactElement {
+export default function RewardStatus({ reward, now, isOnlyTime }: RewardStatusProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const state = rewardStateAt(reward, now);
     const { icon, tone, dated } = STATES[state];
     // With the time of day, since a reward runs out at the hour it was given.
-    const date = formats.time(reward.redeemedAt ?? reward.expiresAt, {
-        year: 'numeric',
-        month: 'short',
-        day: 'numeric',
-        hour: 'numeric',
-        minute: '2-digit'
-    });
+    const date = formats.time(reward.redeemedAt ?? reward.expiresAt, dateAndTime);
+    const when = reward.expiredReason ? t('wallet.placeClosed') : t(dated, { date });
+    if (isOnlyTime)
+        return (
+            <Text variant='name' centered>
+                {when}
+            </Text>
+        );
 
     return (
         <Line>
             <Tag icon={icon} tone={tone} label={t(`common.rewardStates.${state}`)} />
             <Text variant='caption' tone='muted'>
-                {reward.expiredReason ? t('wallet.placeClosed') : t(dated, { date })}
+                {when}
             </Text>
         </Line>
     );

@@ -10,15 +10,16 @@ import type { ReactElement } from 'react';
 
 interface RewardWorthProps {
     reward: Reward;
+    isSpent: boolean;
 }
 
 /** What is handed over, as guest and staff both see it at the counter. */
-export default function RewardWorth({ reward }: RewardWorthProps): ReactElement {
+export default function RewardWorth({ reward, isSpent }: RewardWorthProps): ReactElement {
     const formats = useFormats();
 
     return (
         <View>
-            <Text variant='display' tone='accent' centered>
+            <Text variant='display' tone={isSpent ? 'muted' : 'accent'} centered>
                 {formats.worth(reward)}
             </Text>
             <UserText variant='button' centered>

@@ -10,6 +10,8 @@ import EmptyState from '@components/EmptyState';
 import PagedList from '@components/PagedList';
 import Screen from '@components/Screen';
 
+import { walletEntries } from '@util/rewards/wallet';
+
 import RewardRow from './RewardRow';
 import RewardSheet from './RewardSheet';
 
@@ -23,8 +25,14 @@ export default function Wallet(): ReactElement {
     return (
         <Screen isRoot title={t('common.tabs.wallet')}>
             <PagedList
-                source={rewards}
-                renderItem={(reward) => <RewardRow reward={reward} now={now} onShow={() => setShownId(reward.id)} />}
+                source={{ ...rewards, items: walletEntries(rewards.items, now) }}
+                renderItem={(entry) => (
+                    <RewardRow
+                        entry={shown ? { ...entry, isScannable: false } : entry}
+                        now={now}
+                        onShow={() => setShownId(entry.id)}
+                    />
+                )}
                 empty={<EmptyState icon='gift-outline' title={t('wallet.emptyTitle')} text={t('wallet.emptyText')} />}
             />
             {shown && <RewardSheet reward={shown} now={now} onClose={() => setShownId(undefined)} />}
