@@ -21,6 +21,7 @@ import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 import { writeCoordinates } from '@util/typed/coordinates';
 
+import Position from './Position';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
 import Verdicts from './Verdicts';
@@ -62,11 +63,13 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
                 {flag.address}
             </UserText>
             <Tag icon='flag' tone='waiting' label={t(`operator.flagKinds.${flag.kind}`)} />
-            <UserText inRow selectable>
-                {flag.reason}
-            </UserText>
-            {flag.kind === 'moved' && (
-                <Text selectable>{t('operator.nowAt', { position: writeCoordinates(flag) })}</Text>
+            {flag.kind === 'moved' ? (
+                <>
+                    <Position>{flag.reason}</Position>
+                    <Text selectable>{t('operator.nowAt', { position: writeCoordinates(flag) })}</Text>
+                </>
+            ) : (
+                <UserText inRow>{flag.reason}</UserText>
             )}
             <Line>
                 <Tag icon='time-outline' label={formats.moment(flag.createdAt)} />

@@ -22,6 +22,7 @@ import { call } from '@util/account/session';
 import { writeCoordinates } from '@util/typed/coordinates';
 import { dateAndTime } from '@util/typed/wallClock';
 
+import Position from './Position';
 import QueueSearch from './QueueSearch';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
@@ -79,9 +80,9 @@ function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
     return (
         <Row title={name} leading={<Logo name={name} url={place.logoUrl} />}>
             <UserText inRow>{place.address}</UserText>
-            <UserText variant='caption' tone='muted' inRow selectable>
+            <Position variant='caption' tone='muted'>
                 {writeCoordinates(place)}
-            </UserText>
+            </Position>
             <Line>
                 <Tag icon='pricetag-outline' label={t(`common.placeKinds.${place.kind}`)} />
                 {startsAt && endsAt && (

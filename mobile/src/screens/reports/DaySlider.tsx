@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { useReaderLanguage } from '@util/language/readerLanguage';
-import { palette } from '@util/theme';
+import { palette, space } from '@util/theme';
 
 import { spanOf } from './DayBars';
 
@@ -68,6 +68,21 @@ export default function DaySlider({ label, days, chosen, reading, onChoose, chil
 }
 
 const styles = StyleSheet.create({
-    slider: { borderBottomWidth: 1, borderColor: palette.line, cursor: 'pointer', userSelect: 'none' },
-    chosen: { position: 'absolute', top: 0, bottom: 0, backgroundColor: palette.wash, pointerEvents: 'none' }
+    slider: {
+        marginBottom: space.xs,
+        borderBottomWidth: 1,
+        borderColor: palette.line,
+        cursor: 'pointer',
+        userSelect: 'none'
+    },
+    chosen: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        marginBottom: -space.xs,
+        borderBottomWidth: space.xs,
+        borderColor: palette.text,
+        backgroundColor: palette.wash,
+        pointerEvents: 'none'
+    }
 });

@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+import { button, field, openTab, row, text } from '../support/screens';
+import { PASSWORD } from '../support/seed';
+
+// The operator sees every test's places, so each is told by its name.
+const verdict = (page: Page, about: string, name: string) =>
+    page.getByRole('group', { name: about, exact: true }).getByRole('button', { name, exact: true });
+const confirm = (page: Page) => page.getByRole('dialog').getByRole('button', { name: 'Suspend' }).click();
+
+test('a flag is dismissed, or leads to a suspension whose reason the manager sees', async ({ seed, open, server }) => {
+    const [manager, consumer] = [await seed.manager(), await seed.consumer()];
+    const [fair, unfair] = [await seed.place(manager, 'Sample Florist'), await seed.place(manager, 'Sample Garage')];
+    const [operator, owner] = [await open(await seed.operator(), { wide: true }), await open(manager)];
+    await expect(row(owner, unfair.name)).toContainText('Active');
+    await openTab(owner, 'Settings');
+    for (const { id } of [fair, unfair]) await seed.call(consumer, 'POST', `/places/${id}/flags`, { reason: 'Closed' });
+
+    await openTab(operator, 'Flags');
+    await verdict(operator, fair.name, 'Dismiss').click();
+    await expect(operator.getByRole('group', { name: fair.name })).toBeHidden();
+    await verdict(operator, unfair.name, 'Suspend place').click();
+    await field(operator, 'Reason, shown to the manager').fill('No such address.');
+    await confirm(operator);
+    await expect(operator.getByRole('group', { name: unfair.name })).toBeHidden();
+
+    await openTab(owner, 'My Places');
+    await expect(row(owner, fair.name)).toContainText('Active');
+    await expect(row(owner, unfair.name)).toContainText(/Suspended.*No such address\./);
+    await row(owner, unfair.name).click();
+    await expect(text(owner, server.operator.email)).toBeVisible();
+});
+
+test('a suspended user is signed out, and signs in again once restored', async ({ seed, open }) => {
+    const consumer = await seed.consumer();
+    const { email } = consumer.user;
+    const [operator, guest] = [await open(await seed.operator(), { wide: true }), await open(consumer)];
+    await openTab(operator, 'Users');
+    await operator.getByPlaceholder('Search by name or e-mail').fill(email);
+    await expect(button(operator, 'Suspend')).toHaveCount(1);
+    await button(operator, 'Suspend').click();
+    await confirm(operator);
+
+    await field(guest, 'E-mail').fill(email);
+    await field(guest, 'Password').fill(PASSWORD);
+    await button(guest, 'Sign in').click();
+    await expect(text(guest, 'This account is suspended.')).toBeVisible();
+
+    await button(operator, 'Restore').click();
+    await expect(text(operator, 'is restored.')).toBeVisible();
+    await button(guest, 'Sign in').click();
+    await expect(guest.getByRole('tab', { name: 'Nearby' })).toBeVisible();
+});
