@@ -3,6 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+
+import { endSession } from '@util/account/session';
+import { shelfKey } from '@util/storage/shelf';
 
 import { device, notifications } from '../support/device';
 import { renderApp } from '../support/renderApp';
@@ -62,4 +66,21 @@ test('a sign-in link leads a new address through its role and a password', async
 
     const { user } = await callAs(null, 'signIn', { body: { email, password: PASSWORD } });
     expect(user).toMatchObject({ role: 'business', displayName: 'Sample manager' });
+});
+
+test("signing out deletes the drafts' photos, and deleting the account also those that wait to be sent", async () => {
+    const { user } = await makeUser('consumer');
+    const files = ['logo', 'draft', 'queued'].map((name) => new File(Paths.document, `${name}.jpg`));
+    files.forEach((file) => file.write('sample'));
+    const [logo, draft, queued] = files.map(({ uri }) => uri);
+    await AsyncStorage.multiSet([
+        [shelfKey(user.id, 'drafts', 'a'), JSON.stringify({ logo: { uri: logo }, photoUri: draft })],
+        [shelfKey(user.id, 'drafts', 'b'), JSON.stringify({ photoUri: queued })],
+        [shelfKey(user.id, 'outbox', 'c'), JSON.stringify({ photoUri: queued })]
+    ]);
+
+    await endSession('signedOut', user);
+    expect(files.map(({ exists }) => exists)).toEqual([false, false, true]);
+    await endSession('deleted', user);
+    expect(files[2].exists).toBe(false);
 });

@@ -5,7 +5,7 @@ import { serverUrl } from '../api/serverUrl';
 import { type Loop, openLoop } from '../loop/openLoop';
 import { photoFiles } from '../photos/photoFiles';
 import { type Drafts, openDrafts } from '../storage/drafts';
-import { openShelf, type ShelfName } from '../storage/shelf';
+import { openShelf } from '../storage/shelf';
 import { createReads, persistReads } from './reads';
 
 import type { Client } from '../api/client';
@@ -45,8 +45,4 @@ export async function openAccount({ id: userId, role }: User, client: Client): P
             reads.clear();
         }
     };
-}
-
-export async function eraseStored(userId: string, shelves: ShelfName[]): Promise<void> {
-    await Promise.all(shelves.map((name) => openShelf(AsyncStorage, userId, name).clear()));
 }

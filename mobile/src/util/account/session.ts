@@ -5,7 +5,8 @@ import { type Call, type Client, createClient, tokensOf } from '../api/client';
 import { serverUrl } from '../api/serverUrl';
 import { onTokensChangedElsewhere, tokenVault } from '../api/tokenVault';
 import { createTransport } from '../api/transport';
-import { type Account, eraseStored, openAccount } from './openAccount';
+import { eraseStored } from './eraseStored';
+import { type Account, openAccount } from './openAccount';
 
 import type { ShelfName } from '../storage/shelf';
 import type { Session, User } from '@quietword/contract';
