@@ -1,7 +1,8 @@
 import { resolve } from 'node:path';
 
-import { createFirstOperator } from '../accounts/operators';
+import { createFirstOperator, DEFAULT_EMAIL, firstOperatorEmail } from '../accounts/operators';
 import { buildApp } from '../app';
+import { loadCities } from '../geocoding/cityList';
 import { loadLanguageDetector } from '../language/detector';
 import { createNoticeWorker } from '../notifications/worker';
 import { drainerOf } from './drain';
@@ -24,6 +25,9 @@ function describeWhatIsOff({ push, SMTP_URL, DATA_DIR }: Settings): void {
 /** Said before listening, so that a busy port cannot cost the only sight of the password. */
 async function welcomeFirstOperator({ services }: Server): Promise<void> {
     const operator = await createFirstOperator(services);
+    if ((await firstOperatorEmail(services.db)) === DEFAULT_EMAIL) {
+        console.log('No mail can reach the operator. Set OPERATOR_EMAIL, and the next start takes that address.');
+    }
     if (!operator) return;
     console.log("The first operator's sign-in, shown only this once:");
     console.log(`  E-mail:   ${operator.email}`);
@@ -51,6 +55,8 @@ export async function serve(
         worker.start();
         describeWhatIsOff(settings);
         console.log(`Quietword is running at ${services.publicUrl()}`);
+        // Now, so that the first search for a city need not wait.
+        void loadCities();
         await stopped;
     } finally {
         setTimeout(() => exitWithReason(new Error('Stopped before all work had finished')), DRAIN_MS).unref();

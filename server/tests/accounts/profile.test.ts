@@ -4,7 +4,7 @@ import { closeCodes } from '@quietword/contract';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
-import { createFirstOperator } from '../../src/accounts/operators';
+import { createFirstOperator, DEFAULT_EMAIL } from '../../src/accounts/operators';
 import { expectExactAggregates, outcome, stockOf } from '../support/checks';
 import { makeOffer, makePlace, makeThread, makeUser, rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
@@ -93,6 +93,19 @@ it('shuts a suspended user out until they are restored', async () => {
 it("creates one first operator, whose address is the site's contact", async () => {
     expect(await createFirstOperator(server.services)).toBeNull();
     expect(await server.ok(null, 'getSite')).toEqual({ publicUrl: server.url, operatorContact: 'boss@example.com' });
+});
+
+it('gives a later OPERATOR_EMAIL to an operator who has only the default address', async () => {
+    const startWith = (OPERATOR_EMAIL) =>
+        createFirstOperator({ ...server.services, settings: { ...server.settings, OPERATOR_EMAIL } });
+    await server.db
+        .updateTable('users')
+        .set({ email: DEFAULT_EMAIL })
+        .where('email', '=', 'boss@example.com')
+        .execute();
+    await expect(startWith((await makeUser(server, 'consumer')).email)).rejects.toThrow('has no account yet');
+    for (const email of [undefined, 'boss@example.com', 'other@example.com']) expect(await startWith(email)).toBeNull();
+    expect((await server.ok(null, 'signIn', { body: server.operator })).user.email).toBe('boss@example.com');
 });
 
 describe('deleting an account', () => {
