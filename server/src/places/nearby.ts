@@ -85,12 +85,13 @@ export async function nearbyPage(db: Db, query: NearbyQuery): Promise<string> {
     const radius = query.radius ?? limits.searchRadiusMetres;
     const after = query.cursor ? positionIn(query.cursor) : START;
     const neighbourhood = geohashOf(query).slice(0, NEIGHBOURHOOD_LETTERS) + (query.kind ?? '');
-    const pageReach = query.q ? radius : (pageReaches.get(neighbourhood) ?? radius);
+    const pageReach = pageReaches.get(neighbourhood) ?? radius;
 
     let reach = Math.min(Math.hypot(metresOf(after.gap), pageReach), radius);
     let found = await readWithin(db, query, after, reach);
     while (!found.hasMore && reach < radius) {
-        reach = Math.min(reach * WIDENING, radius);
+        // Words that nothing here matches are rare, and each wider try would read these places again.
+        reach = query.q && found.items === null ? radius : Math.min(reach * WIDENING, radius);
         found = await readWithin(db, query, after, reach);
     }
     const showsCrowd = after === START && !query.q && (found.hasMore || radius >= CROWDED_REACH_METRES);

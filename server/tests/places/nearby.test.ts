@@ -39,7 +39,7 @@ describe('nearby search', () => {
                 .map(([share, bearing]) => pointAt(centre, (most * share) / 1e6, bearing));
         const places = await Promise.all(
             [...spots(400, 130, 1), ...spots(7000, 60, 2)].map((spot, n) =>
-                makePlace(server, cast.owner, { ...spot, kind: n % 2 ? 'product' : 'business' })
+                makePlace(server, cast.owner, { ...spot, name: `Stall ${n}`, kind: n % 2 ? 'product' : 'business' })
             )
         );
 
@@ -49,7 +49,10 @@ describe('nearby search', () => {
             const expected = places
                 .filter((place) => distanceMetres(from, place) <= radius && (!kind || place.kind === kind))
                 .sort((a, b) => distanceMetres(from, a) - distanceMetres(from, b));
-            expect((await near(from, { radius, kind })).map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+            for (const q of [undefined, ['stall', '7', '15', '151'][n % 4]]) {
+                const named = expected.filter(({ name }) => name.toLowerCase().includes(q ?? ''));
+                expect((await near(from, { radius, kind, q })).map(({ id }) => id)).toEqual(named.map(({ id }) => id));
+            }
         }
     });
 
