@@ -10,14 +10,14 @@ import {
     writtenLanguage
 } from '@quietword/contract';
 
-import { prepared, retrying } from '../database/queries';
+import { retrying } from '../database/queries';
 import { readableFeedback } from '../feedback/access';
+import { preparedFeedback } from '../feedback/rows';
 import { ApiError } from '../http/errors';
 import { badCursor } from '../http/paging';
 
 import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
-import type { FeedbackRow } from '../feedback/view';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 import type * as z from 'zod';
@@ -25,9 +25,10 @@ import type * as z from 'zod';
 const PREVIEW_CHARACTERS = 120;
 const MESSAGES_PER_USER: RateLimit = { name: 'messages', most: 300, windowMs: 60_000 };
 
-const storeMessage = prepared<FeedbackRow, [draft: string, preview: string, from: readonly string[], to: string]>(
-    'select * from send_message($1, $2, $3, $4)'
-);
+const storeMessage =
+    preparedFeedback<[draft: string, preview: string, from: readonly string[], to: string]>(
+        'send_message($1, $2, $3, $4)'
+    );
 
 async function firstCopyOrRefusal(db: Db, caller: Caller, feedbackId: string, clientId: string): Promise<Message> {
     await readableFeedback(db, caller, feedbackId);

@@ -30,10 +30,12 @@ const DATE = 1082;
 const TIMESTAMPTZ = 1184;
 const NUMERIC = 1700;
 
+export const isoTime = (text: string): string => new Date(text).toISOString();
+
 /** By type id, so that both engines give the same values. */
 export const columnParsers: Record<number, (text: string) => unknown> = {
     [BIGINT]: Number,
     [NUMERIC]: Number,
     [DATE]: (text) => text,
-    [TIMESTAMPTZ]: (text) => new Date(text).toISOString()
+    [TIMESTAMPTZ]: isoTime
 };

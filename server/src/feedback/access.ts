@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { notFound } from '../http/errors';
+import { type FeedbackRow, preparedFeedback } from './rows';
 
 import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
@@ -15,13 +16,14 @@ export function visibleTo(caller: Caller): RawBuilder<boolean> {
     return caller.role === 'operator' ? sql`true` : asParty(caller);
 }
 
-export function readableFeedback(db: Db, caller: Caller, id: string): Promise<Row<'feedbackViews'>> {
-    return db
-        .selectFrom('feedbackViews')
-        .selectAll()
-        .where('id', '=', id)
-        .where(visibleTo(caller))
-        .executeTakeFirstOrThrow(notFound);
+// Planning the view takes longer than reading it.
+const findVisible = preparedFeedback<[id: string, readerId: string, isOperator: boolean]>(
+    'feedback_views',
+    'id = $1 and ($2 in (owner_id, consumer_id) or $3)'
+);
+
+export async function readableFeedback(db: Db, caller: Caller, id: string): Promise<FeedbackRow> {
+    return (await findVisible(db, id, caller.id, caller.role === 'operator'))[0] ?? notFound();
 }
 
 /** For the two parties only. The row stays locked until the transaction ends. */

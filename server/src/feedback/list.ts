@@ -10,10 +10,11 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { cutPage, readTimeCursor, ROWS_PER_PAGE, timeCursor } from '../http/paging';
 import { visibleTo } from './access';
-import { type FeedbackRow, toFeedback } from './view';
+import { toFeedback } from './view';
 
 import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { FeedbackRow } from './rows';
 
 const NEWEST_FIRST = sql`order by created_at desc, id desc limit ${sql.lit(ROWS_PER_PAGE)}`;
 

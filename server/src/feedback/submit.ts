@@ -17,7 +17,8 @@ import { checkOwnPhoto } from '../photos/queries';
 import { newRewardCode } from '../rewards/codes';
 import { toReward } from '../rewards/view';
 import { readAnswers, taggerFor } from './opinion';
-import { type FeedbackRow, toFeedback } from './view';
+import { type FeedbackRow, preparedFeedback } from './rows';
+import { toFeedback } from './view';
 
 import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
@@ -34,12 +35,12 @@ const SURELY_ON_SITE_DEGREES = (((limits.onSiteMetres - 1) / EARTH_RADIUS_METRES
 const findSite = prepared<Site, [placeId: string]>(
     "select lat, lng, kind, starts_at, ends_at from places where id = $1 and status = 'active'"
 );
-const storeRating = prepared<
-    FeedbackRow,
-    [row: string, age: string, gap: string, rewardCode: string, reach: number | null]
->('select * from submit_feedback($1, $2, $3, $4, $5)');
-const findByClientId = prepared<FeedbackRow, [consumerId: string, clientId: string]>(
-    'select * from feedback_views where consumer_id = $1 and client_id = $2'
+const storeRating = preparedFeedback<[row: string, age: string, gap: string, rewardCode: string, reach: number | null]>(
+    'submit_feedback($1, $2, $3, $4, $5)'
+);
+const findByClientId = preparedFeedback<[consumerId: string, clientId: string]>(
+    'feedback_views',
+    'consumer_id = $1 and client_id = $2'
 );
 const findRatingNear = prepared<{ id: string }, [consumerId: string, placeId: string, age: string, gap: string]>(
     'select id from rating_near($1, $2, now() - $3::interval, $4)'

@@ -5,7 +5,8 @@ import { prepared } from '../database/queries';
 import { ApiError, invalid, isId } from '../http/errors';
 import { ROWS_PER_PAGE } from '../http/paging';
 import { visibleTo } from './access';
-import { loadFeedback, toFeedback } from './view';
+import { loadFeedback } from './rows';
+import { toFeedback } from './view';
 
 import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';

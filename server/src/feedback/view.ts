@@ -1,13 +1,8 @@
-import { prepared } from '../database/queries';
 import { photoUrl } from '../photos/url';
 import { toReward } from '../rewards/view';
 
-import type { Row } from '../database/tables';
+import type { FeedbackRow } from './rows';
 import type { Feedback } from '@quietword/contract';
-
-export type FeedbackRow = Row<'feedbackViews'>;
-
-export const loadFeedback = prepared<FeedbackRow, [ids: string[]]>('select * from feedback_views where id = any ($1)');
 
 /** A feedback as one reader may see it. Socket frames pass through no schema, so every field is named here. */
 export function toFeedback(row: FeedbackRow, readerId: string): Feedback {

@@ -27,7 +27,7 @@ function chooseLanguage(engines: Engines, model: Model, sample: string, hint: st
     if (fastText[0]?.language === hint && fastText[0].confidence >= enough) return hint;
 
     const network = cld2 ? model.withCld2 : model.withoutCld2;
-    const evidence = gatherEvidence(engines, model.spelling, sample, fastText);
+    const evidence = gatherEvidence(engines, model.spelling, sample, { cld2, fastText });
     const candidates = candidatesOf(engines, model.spelling, evidence, hint);
     const scores = candidates.map((candidate) => scoreOf(network, hiddenUnits(network, candidate)));
     return candidates[scores.indexOf(Math.max(...scores))]?.language ?? NO_LANGUAGE;

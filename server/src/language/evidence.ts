@@ -32,7 +32,12 @@ const WORDS_ASKED = 8;
 const FASTTEXT_CANDIDATES = 3;
 const SPELLING_CANDIDATES = 3;
 
-export function gatherEvidence(engines: Engines, spelling: Spelling, sample: string, fastText: Guess[]): Evidence {
+export function gatherEvidence(
+    engines: Engines,
+    spelling: Spelling,
+    sample: string,
+    asked: Pick<Evidence, 'cld2' | 'fastText'>
+): Evidence {
     const { cld2, cld3 } = engines;
     const words = wordsOf(sample);
     const runs = runsOf(words);
@@ -42,10 +47,9 @@ export function gatherEvidence(engines: Engines, spelling: Spelling, sample: str
     return {
         sample,
         words,
-        cld2: cld2?.ask(sample),
+        ...asked,
         cld2Words: cld2 ? words.slice(0, WORDS_ASKED).map((word) => cld2.ask(word).language) : [],
         cld3: cld3.ask(sample),
-        fastText,
         runs,
         spellingGaps: sums.map((sum) => best - sum),
         scriptShare,

@@ -1,7 +1,8 @@
 import { closeCodes, type Message, type ServerEventFrame } from '@quietword/contract';
 
 import { prepared } from '../database/queries';
-import { type FeedbackRow, loadFeedback, toFeedback } from '../feedback/view';
+import { type FeedbackRow, loadFeedback } from '../feedback/rows';
+import { toFeedback } from '../feedback/view';
 import { Sockets } from './sockets';
 
 import type { Db } from '../database/tables';

@@ -1,8 +1,8 @@
 import { placeProblem, type RouteInput } from '@quietword/contract';
 import { type Insertable, sql } from 'kysely';
 
-import { retrying, transact } from '../database/queries';
-import { touchFeedback } from '../feedback/changes';
+import { transact } from '../database/queries';
+import { touchPlaceFeedback } from '../feedback/changes';
 import { postalCodeIn } from '../geocoding/postalCodes';
 import { invalid } from '../http/errors';
 import { flagEdit } from '../moderation/editFlags';
@@ -91,7 +91,7 @@ export async function changePlace(
     });
     // After the commit, so that a place with much feedback takes ratings meanwhile.
     if (after.name !== before.name || after.logoId !== before.logoId) {
-        await live.feedbackChanged(await retrying(() => touchFeedback(db, { placeId: id })));
+        await live.feedbackChanged(await touchPlaceFeedback(db, id));
     }
     return after;
 }

@@ -35,7 +35,10 @@ export function examplesOf(engines: Engines, rows: Row[], languages: string[], r
         for (const { text, lang, hints } of held.flatMap((row) => variantsOf(row, rows, random))) {
             const sample = sampleOf(text);
             if (sample === '') continue;
-            const evidence = gatherEvidence(engines, spelling, sample, engines.fastText.ask(sample));
+            const evidence = gatherEvidence(engines, spelling, sample, {
+                cld2: engines.cld2?.ask(sample),
+                fastText: engines.fastText.ask(sample)
+            });
             for (const { hint, weight } of hints) {
                 const candidates = candidatesOf(engines, spelling, evidence, hint).map((candidate) => ({
                     ...candidate,

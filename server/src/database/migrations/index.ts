@@ -9,6 +9,8 @@ import moderation from './008-moderation';
 import notices from './009-notices';
 import loop from './010-loop';
 import outcomes from './011-outcomes';
+import reading from './012-reading';
+import leanerRating from './013-leaner-rating';
 import placeWords from './014-place-words';
 
 export const migrations: Record<string, string> = {
@@ -23,5 +25,7 @@ export const migrations: Record<string, string> = {
     '009-notices': notices,
     '010-loop': loop,
     '011-outcomes': outcomes,
+    '012-reading': reading,
+    '013-leaner-rating': leanerRating,
     '014-place-words': placeWords
 };
