@@ -3,7 +3,7 @@ import { clientEvents, closeCodes, type ServerFrame } from '@quietword/contract'
 import { callerOfSession } from '../accounts/callers';
 import { ApiError, apiErrorOf, validated } from '../http/errors';
 import { actOn, type Frame, readFrame } from './frames';
-import { type Listener, sendText } from './sockets';
+import { type Listener, senderOn } from './sockets';
 
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
@@ -26,15 +26,19 @@ export async function recheck({ db }: Services, listener: Listener): Promise<voi
     }
 }
 
-/** Serves one socket: an `auth` frame, and then the others, one at a time in the order sent. */
-export function serveSocket(services: Services, socket: WebSocket, stream: Socket): void {
+/**
+ * Serves one socket: an `auth` frame, and then the others, one at a time in the order sent. Gives a way to end it
+ * that first answers the frame under way.
+ */
+export function serveSocket(services: Services, socket: WebSocket, stream: Socket): () => Promise<void> {
     const { callers, live, limiter, log } = services;
     let listener: Listener | undefined;
     let lastFrame = Promise.resolve();
     let waiting = 0;
     let dismissed = false;
 
-    const send = (frame: ServerFrame): void => sendText(socket, JSON.stringify(frame));
+    const sendText = senderOn(socket, stream);
+    const send = (frame: ServerFrame): void => sendText(JSON.stringify(frame));
 
     function close(code: number): void {
         dismissed = true;
@@ -48,7 +52,7 @@ export function serveSocket(services: Services, socket: WebSocket, stream: Socke
         if (!caller) throw new ApiError('unauthorized');
 
         clearTimeout(deadline);
-        listener = { socket, caller, close };
+        listener = { socket, caller, close, send: sendText };
         live.sockets.add(listener);
         send({ event: 'ready', data: { serverTime: new Date().toISOString() } });
         if (callers.changeCount() !== changesBefore) await recheck(services, listener);
@@ -105,4 +109,10 @@ export function serveSocket(services: Services, socket: WebSocket, stream: Socke
             if (--waiting === 0) socket.resume();
         });
     });
+
+    return async () => {
+        dismissed = true;
+        await lastFrame;
+        close(closeCodes.catchUp);
+    };
 }

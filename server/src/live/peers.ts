@@ -17,7 +17,7 @@ interface Envelope {
     /** Makes each payload unique, since PostgreSQL folds equal ones. */
     number: number;
     news?: News[];
-    /** `rejoin` follows a lost connection, during which the sender's news went nowhere. */
+    /** `rejoin` follows a time in which the sender's news went nowhere: it had no connection, or knew of no peer. */
     presence?: 'join' | 'rejoin' | 'leave';
     asks?: string;
     answers?: string;
@@ -33,6 +33,7 @@ export async function joinPeers(url: string, log: FastifyBaseLogger): Promise<Pe
     let batchTimer: NodeJS.Timeout | undefined;
     let sent = 0;
     let listening = true;
+    let hasWithheldNews = false;
 
     const gap = (): void => gapListeners.forEach((listener) => listener());
 
@@ -51,6 +52,10 @@ export async function joinPeers(url: string, log: FastifyBaseLogger): Promise<Pe
         if (presence === 'leave') silentBeats.delete(from);
         else silentBeats.set(from, 0);
         if (presence === 'rejoin') gap();
+        if (hasWithheldNews && silentBeats.size > 0) {
+            hasWithheldNews = false;
+            void flush({ presence: 'rejoin' });
+        }
 
         const question = questions.get(answers ?? '');
         if (question?.unanswered.delete(from) && question.unanswered.size === 0) question.settle();
@@ -87,6 +92,7 @@ export async function joinPeers(url: string, log: FastifyBaseLogger): Promise<Pe
 
     return {
         tell(news) {
+            if (silentBeats.size === 0) return void (hasWithheldNews = true);
             outgoing.push(news);
             batchTimer ??= setTimeout(() => void flush(), BATCH_MS);
         },

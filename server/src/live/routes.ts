@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import websocket from '@fastify/websocket';
-import { closeCodes, limits, SOCKET_PATH } from '@quietword/contract';
+import { limits, SOCKET_PATH } from '@quietword/contract';
 
 import { recheck, serveSocket } from './connection';
 
@@ -9,6 +11,9 @@ import type { Services } from '../services';
 import type { WebSocket } from 'ws';
 
 const HEARTBEAT_MS = 30_000;
+// Pinging thousands of sockets in one go would hold up every message meanwhile.
+const PINGS_AT_ONCE = 25;
+const PAUSE_BETWEEN_PINGS_MS = 5;
 // Pongs are sent by hand, so that they cannot pile up for a socket that never reads.
 const SOCKET_OPTIONS = { maxPayload: limits.frameBytes, autoPong: false, closeTimeout: 2000 };
 const SOCKETS_PER_ADDRESS: RateLimit = { name: 'sockets', most: 6000, windowMs: 60_000 };
@@ -16,14 +21,16 @@ const SOCKETS_PER_ADDRESS: RateLimit = { name: 'sockets', most: 6000, windowMs: 
 export async function socketRoutes({ app }: Api, services: Services): Promise<void> {
     const { callers, live, limiter, maintenance } = services;
     const unanswered = new WeakSet<WebSocket>();
+    const endings = new Set<() => Promise<void>>();
 
     await app.register(websocket, {
         options: SOCKET_OPTIONS,
         // A broken or oversized frame is the sender's fault, and the library has already begun to close.
         errorHandler: () => {},
-        preClose(done) {
-            for (const socket of app.websocketServer.clients) socket.close(closeCodes.catchUp);
-            app.websocketServer.close(() => done());
+        // A message that was stored after this process had left its peers would never be announced to them.
+        async preClose() {
+            const closed = new Promise((done) => app.websocketServer.close(done));
+            await Promise.all([closed, ...[...endings].map((end) => end())]);
         }
     });
 
@@ -32,7 +39,9 @@ export async function socketRoutes({ app }: Api, services: Services): Promise<vo
         { websocket: true, onRequest: async (request) => limiter.take(SOCKETS_PER_ADDRESS, request.ip) },
         (socket, request) => {
             for (const sign of ['pong', 'message']) socket.on(sign, () => unanswered.delete(socket));
-            serveSocket(services, socket, request.raw.socket);
+            const end = serveSocket(services, socket, request.raw.socket);
+            endings.add(end);
+            socket.once('close', () => endings.delete(end));
         }
     );
 
@@ -41,7 +50,8 @@ export async function socketRoutes({ app }: Api, services: Services): Promise<vo
     });
 
     maintenance.every('ping sockets', HEARTBEAT_MS, async () => {
-        for (const socket of app.websocketServer.clients) {
+        for (const [index, socket] of [...app.websocketServer.clients].entries()) {
+            if ((index + 1) % PINGS_AT_ONCE === 0) await sleep(PAUSE_BETWEEN_PINGS_MS);
             if (unanswered.has(socket)) socket.terminate();
             else socket.ping();
             unanswered.add(socket);

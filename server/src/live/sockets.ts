@@ -1,20 +1,29 @@
 import { closeCodes, type ServerFrame } from '@quietword/contract';
 
 import type { Caller } from '../accounts/callers';
+import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 
 const MOST_SOCKETS_PER_USER = 50;
 // Several of the largest frames. A reader that falls further behind is cut off, and catches up when it returns.
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
-export function sendText(socket: WebSocket, text: string): void {
-    if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
-    else socket.send(text);
+/** Frames of one turn, such as a message, its thread and the ack, leave in one write. */
+export function senderOn(socket: WebSocket, stream: Socket): (text: string) => void {
+    return (text) => {
+        if (!stream.writableCorked) {
+            if (socket.bufferedAmount > MOST_UNSENT_BYTES) return socket.terminate();
+            stream.cork();
+            process.nextTick(() => stream.uncork());
+        }
+        socket.send(text);
+    };
 }
 
 export interface Listener {
     socket: WebSocket;
     caller: Caller;
+    send: (text: string) => void;
     /** Also drops the frames that are still waiting. */
     close: (code: number) => void;
 }
@@ -45,7 +54,7 @@ export class Sockets {
 
     send(userId: string, frame: ServerFrame): void {
         const text = JSON.stringify(frame);
-        for (const { socket } of this.of(userId)) sendText(socket, text);
+        for (const listener of this.of(userId)) listener.send(text);
     }
 
     close(code: number, userIds: Iterable<string> = this.byUser.keys()): void {

@@ -18,7 +18,7 @@ const HERE = { lat: 40.4168, lng: -3.7038 };
 const password = 'sample-password';
 
 test(
-    'after kill -9 under load, all that was acknowledged is there, and aggregates and stock match',
+    'after kill -9 and SIGTERM under load, all that was acknowledged is there, and aggregates and stock match',
     { timeout: 900_000 },
     async () => {
         const DATA_DIR = mkdtempSync(join(tmpdir(), 'quietword-killed-'));
@@ -44,6 +44,11 @@ test(
             url = `${await vi.waitUntil(() => /running at (\S+)\n/.exec(said)?.[1], 120_000)}/api/v1`;
         }
         const kill = () => (child.kill('SIGKILL'), child);
+        async function drain() {
+            child.kill('SIGTERM');
+            const { exitCode, stdout } = await child;
+            expect([exitCode, stdout]).toEqual([0, expect.not.stringContaining('"level":')]);
+        }
         onTestFinished(() => kill().then(() => rmSync(DATA_DIR, { recursive: true })));
         async function call(session, path, body?) {
             const headers = { 'content-type': 'application/json', authorization: `Bearer ${session?.sessionToken}` };
@@ -101,7 +106,7 @@ test(
             socket.send(JSON.stringify({ event: 'message:send', ref: 1, data }));
         }
 
-        for (let round = 0; round < KILLS; round++) {
+        for (let round = 0; round <= KILLS; round++) {
             const enough = acknowledged.length + 10;
             const guests = Promise.allSettled(
                 Array.from({ length: 4 }, async () => {
@@ -109,7 +114,8 @@ test(
                 })
             );
             await vi.waitUntil(() => acknowledged.length >= enough, { timeout: 120_000, interval: 7 });
-            await kill();
+            if (round < KILLS) await kill();
+            else await drain();
             await guests;
             await serve();
         }

@@ -7,7 +7,7 @@ import { expect, it, vi } from 'vitest';
 import { makeThread, makeUser } from '../support/fixtures';
 import { startServer } from '../support/server';
 import { connectAs, openSocket } from '../support/sockets';
-import { seedFeedback } from '../support/syncing';
+import { mirrorOf, seedFeedback } from '../support/syncing';
 import { useServer } from '../support/useServer';
 
 const server = useServer({ RATE_LIMIT: 'on' });
@@ -114,8 +114,10 @@ it('has the parties catch up when very many threads change at once', async () =>
     const { owner, consumer, place } = await makeThread(server);
     await seedFeedback(server, consumer, place, 200);
     const socket = await connectAs(server, consumer);
+    const mirror = await mirrorOf(server, owner);
     await server.ok(owner, 'changePlace', { params: place, body: { name: 'Renamed' } });
     expect(await socket.closed).toBe(closeCodes.catchUp);
+    expect((await mirror.catchUp()).map(({ placeName }) => placeName)).toEqual(Array(201).fill('Renamed'));
 });
 
 it('has its sockets reconnect when it stops, and waits for none that is stuck', async () => {

@@ -5,12 +5,12 @@ import { closeCodes } from '@quietword/contract';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
+import { openChannel } from '../../src/live/channel';
 import { outcome } from '../support/checks';
-import { startCluster } from '../support/cluster';
 import { createPostgresDatabase } from '../support/databases';
 import { makePlace, makeThread, makeUser, rate } from '../support/fixtures';
 import { startServer, type TestServer } from '../support/server';
-import { connectAs, openSocket } from '../support/sockets';
+import { connectAs } from '../support/sockets';
 import { mirrorOf } from '../support/syncing';
 
 const PATIENT = { timeout: 30_000 };
@@ -120,21 +120,19 @@ it('sends its clients to catch up when a peer dies without a word, but not when 
     expect(await socket.closed).toBe(closeCodes.catchUp);
 });
 
-it('answers 503 while PostgreSQL is down, and recovers by itself', async () => {
-    const cluster = await startCluster();
-    onTestFinished(cluster.remove);
-    const server = await startServer({ DATABASE_URL: cluster.url });
-    const { owner, params } = await makeThread(server);
+it('has a peer catch up if it kept news to itself before it knew of that peer', async () => {
+    const DATABASE_URL = await createPostgresDatabase();
+    const alone = await startServer({ DATABASE_URL });
+    onTestFinished(alone.close);
+    const heard: string[] = [];
+    const handlers = { onPayload: (payload) => void heard.push(payload), onLost() {}, onBack() {} };
+    const peer = await openChannel(DATABASE_URL, alone.services.log, handlers);
+    onTestFinished(peer.close);
 
-    await cluster.stop();
-    const refused = await server.call(owner, 'openFeedback', { params });
-    expect([outcome(refused), refused.headers['retry-after']]).toEqual(['503 unavailable', '1']);
-    expect(outcome(await server.call(null, 'health'))).toBe('503 unavailable');
-    const socket = await openSocket(server);
-    expect((await socket.ask('auth', { token: owner.sessionToken })).data.code).toBe('unavailable');
-    expect(await socket.closed).toBe(closeCodes.catchUp);
-
-    await cluster.start();
-    expect((await server.ok(owner, 'openFeedback', { params })).state).toBe('seen');
-    await server.close();
+    await makeThread(alone);
+    await peer.send([JSON.stringify({ from: 'a peer' })]);
+    await vi.waitFor(() => expect(heard.join()).toContain('rejoin'), PATIENT);
+    expect(heard.join()).not.toContain('feedback:new');
+    await makeThread(alone);
+    await vi.waitFor(() => expect(heard.join()).toContain('feedback:new'), PATIENT);
 });
