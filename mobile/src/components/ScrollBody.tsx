@@ -1,5 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useInputInView } from '@hooks/useInputInView';
+
 import { palette, sizes, space } from '@util/theme';
 
 import type { ReactElement, ReactNode } from 'react';
@@ -12,9 +14,12 @@ interface ScrollBodyProps {
 
 /** A screen's scrolling content, in a column that stays readable in a wide window. */
 export default function ScrollBody({ children, rows }: ScrollBodyProps): ReactElement {
+    const inputInView = useInputInView();
+
     return (
         // The tab stop lets a keyboard scroll a page that has no controls.
         <ScrollView
+            {...inputInView}
             keyboardShouldPersistTaps='handled'
             tabIndex={0}
             style={rows && styles.wash}
