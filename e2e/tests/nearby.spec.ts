@@ -50,6 +50,7 @@ test('a cluster opens, one building is stepped through, and a preview leads to i
     await far.click();
     await expect(preview(guest, first === 'Gallery' ? 'Museum' : 'Gallery')).toBeVisible();
     await button(guest, 'Close').click();
+    await expect(far).toBeFocused();
 
     await near.click();
     await pin(guest, 'Florist').click();

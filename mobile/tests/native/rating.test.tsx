@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { BackHandler } from 'react-native';
+
+import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';

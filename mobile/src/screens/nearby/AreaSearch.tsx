@@ -1,4 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +14,9 @@ import SearchPill from '@components/SearchPill';
 import Spinner from '@components/Spinner';
 import Text from '@components/Text';
 
+import { focusOn } from '@util/focusOn';
 import { errorText } from '@util/language/errorTexts';
+import { space } from '@util/theme';
 
 import type { GeocodeMatch } from '@quietword/contract';
 
@@ -26,23 +30,34 @@ export default function AreaSearch({ area, onChange }: AreaSearchProps): ReactEl
     const { t } = useTranslation();
     const [q, setQ] = useState('');
     const matches = useRead('geocode', { query: { q } }, { enabled: q !== '' });
+    const frame = useRef<View>(null);
 
     function choose(match: GeocodeMatch | undefined): void {
         setQ('');
         onChange(match);
-    }
-
-    if (area) {
-        const label = t('nearby.around', { name: area.label });
-        return <Button kind='plain' icon='create-outline' label={label} onPress={() => choose(undefined)} />;
+        // The control that was used is about to go.
+        if (frame.current) focusOn(frame.current);
     }
 
     return (
-        <>
-            <SearchPill label={t('nearby.area')} onSearch={setQ} />
+        <View ref={frame} role='group' aria-label={t('nearby.area')} tabIndex={-1} style={styles.frame}>
+            {area ? (
+                <Button
+                    kind='plain'
+                    icon='create-outline'
+                    label={t('nearby.around', { name: area.label })}
+                    onPress={() => choose(undefined)}
+                />
+            ) : (
+                <SearchPill label={t('nearby.area')} onSearch={setQ} />
+            )}
             {matches.isLoading && <Spinner />}
             <ErrorText>{matches.error && errorText(matches.error)}</ErrorText>
-            {matches.data?.items.length === 0 && <Text tone='muted'>{t('nearby.noArea')}</Text>}
+            {matches.data?.items.length === 0 && (
+                <Text role='status' tone='muted'>
+                    {t('nearby.noArea')}
+                </Text>
+            )}
             {matches.data?.items.map((match) => (
                 <Row
                     key={`${match.label} ${match.lat} ${match.lng}`}
@@ -51,6 +66,10 @@ export default function AreaSearch({ area, onChange }: AreaSearchProps): ReactEl
                     onPress={() => choose(match)}
                 />
             ))}
-        </>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    frame: { gap: space.xs, paddingBottom: space.xs, outlineStyle: 'solid', outlineWidth: 0 }
+});

@@ -1,23 +1,20 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { type GeocodeMatch, limits, type PlaceKind, placeKinds } from '@quietword/contract';
+import { type GeocodeMatch, type PlaceKind, placeKinds } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useLocation } from '@providers/LocationProvider';
 import { useDraft } from '@hooks/useDraft';
-import { useFormats } from '@hooks/useFormats';
 import { useIsWide } from '@hooks/useIsWide';
 
 import Choice from '@components/Choice';
 import { deferred } from '@components/deferred';
-import EmptyState from '@components/EmptyState';
 import PlaceMap from '@components/map/PlaceMap';
 import PagedList from '@components/PagedList';
 import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
 import SearchPill from '@components/SearchPill';
 
 import { mapRadius } from '@util/places/nearby';
@@ -26,6 +23,7 @@ import { palette, sizes, space } from '@util/theme';
 import { useInterruptedPhoto } from '../rating/useInterruptedPhoto';
 import AreaSearch from './AreaSearch';
 import DemoSpots from './DemoSpots';
+import NoneNearby from './NoneNearby';
 import OnSite from './OnSite';
 import PlaceRow from './PlaceRow';
 import UnsentRatings from './UnsentRatings';
@@ -37,7 +35,6 @@ const PRELOAD_AFTER_MS = 3000;
 
 export default function Nearby(): ReactElement {
     const { t } = useTranslation();
-    const formats = useFormats();
     const isWide = useIsWide();
     const { store } = useLocation();
     const spot = useStore(store, (whereabouts) => whereabouts.spot);
@@ -50,7 +47,9 @@ export default function Nearby(): ReactElement {
     const origin = spot ?? area ?? null;
     const anchor = useAnchor(origin);
     const all = useNearbyPlaces(anchor, {});
-    const listed = useNearbyPlaces(anchor, { kind, q: q || undefined });
+    // The tapped chip answers first, and the rows follow.
+    const listedKind = useDeferredValue(kind);
+    const listed = useNearbyPlaces(anchor, { kind: listedKind, q: q || undefined });
     const selected = listed.items.find(({ id }) => id === selectedId);
     useInterruptedPhoto();
 
@@ -59,24 +58,7 @@ export default function Nearby(): ReactElement {
         return () => clearTimeout(timer);
     }, []);
 
-    const lead = (
-        <>
-            <DemoSpots />
-            <UnsentRatings />
-            <OnSite places={all.items} />
-            {!spot && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}
-        </>
-    );
-
-    if (!anchor) {
-        return (
-            <Screen isRoot title={t('common.tabs.nearby')}>
-                <ScrollBody>{lead}</ScrollBody>
-            </Screen>
-        );
-    }
-
-    const map = (
+    const map = anchor && (
         <View style={isWide ? styles.fill : styles.strip}>
             <PlaceMap
                 centre={anchor}
@@ -90,44 +72,38 @@ export default function Nearby(): ReactElement {
     );
 
     const header = (
-        <View style={styles.header}>
+        <View style={[styles.header, !anchor && styles.alone]}>
             <View style={styles.lead}>
-                {lead}
-                <SearchPill label={t('nearby.search')} onSearch={setQ} />
+                <DemoSpots />
+                <UnsentRatings />
+                <OnSite places={all.items} />
+                {!spot && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}
+                {anchor && <SearchPill label={t('nearby.search')} onSearch={setQ} />}
             </View>
-            <Choice
-                scrolls
-                label={t('nearby.kind')}
-                options={[
-                    { value: undefined, label: t('common.all') },
-                    ...placeKinds.map((value) => ({ value, label: t(`common.placeKinds.${value}`) }))
-                ]}
-                value={kind}
-                onChange={setKind}
-            />
+            {anchor && (
+                <Choice
+                    scrolls
+                    label={t('nearby.kind')}
+                    options={[
+                        { value: undefined, label: t('common.all') },
+                        ...placeKinds.map((value) => ({ value, label: t(`common.placeKinds.${value}`) }))
+                    ]}
+                    value={kind}
+                    onChange={setKind}
+                />
+            )}
             {!isWide && map}
         </View>
     );
 
-    const empty =
-        q || kind ? (
-            <EmptyState icon='search-outline' title={t('nearby.noMatch')} text={t('nearby.noMatchText')} />
-        ) : (
-            <EmptyState
-                icon='map-outline'
-                title={t('nearby.emptyTitle', { distance: formats.distance(limits.searchRadiusMetres) })}
-                text={t('nearby.emptyText')}
-            />
-        );
-
     return (
         <Screen isRoot title={t('common.tabs.nearby')}>
             <View style={styles.panes}>
-                <View style={isWide ? styles.listPane : styles.fill}>
+                <View style={isWide && anchor ? styles.listPane : styles.fill}>
                     <PagedList
                         source={listed}
                         header={header}
-                        empty={empty}
+                        empty={anchor ? <NoneNearby isFiltered={q !== '' || listedKind !== undefined} /> : <View />}
                         renderItem={(place) => <PlaceRow place={place} from={origin} />}
                     />
                 </View>
@@ -152,7 +128,15 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     listPane: { width: sizes.listPane, borderEndWidth: 1, borderColor: palette.line },
     header: { gap: space.s, backgroundColor: palette.white },
-    lead: { gap: space.s, paddingHorizontal: space.m },
+    alone: { paddingBottom: space.s },
+    lead: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.column,
+        gap: space.s,
+        paddingHorizontal: space.m,
+        paddingTop: space.xs
+    },
     strip: { height: 230 },
     preview: {
         position: 'absolute',

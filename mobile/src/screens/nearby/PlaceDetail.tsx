@@ -69,9 +69,15 @@ export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): Reac
                 </View>
                 <RateNow place={place} />
                 {offer && (
-                    <Notice kind='good' icon='gift-outline' text={t('placeDetail.offer')}>
+                    <Notice
+                        kind='good'
+                        icon='gift-outline'
+                        text={t(offer.auto ? 'placeDetail.offer' : 'placeDetail.manualOffer')}
+                    >
                         <View>
-                            <UserText variant='heading'>{offer.title}</UserText>
+                            <UserText variant='heading' inRow>
+                                {offer.title}
+                            </UserText>
                             <Text>{formats.worth(offer)}</Text>
                             {offer.description !== '' && <UserText>{offer.description}</UserText>}
                         </View>

@@ -1,13 +1,14 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { useScreenFocus } from '@hooks/useScreenFocus';
+
 import IconButton from '@components/IconButton';
 
-import { focusOn } from '@util/focusOn';
 import { palette, radii, raised, sizes } from '@util/theme';
 
 import PlaceRow, { type PlaceRowProps } from './PlaceRow';
@@ -22,11 +23,8 @@ export default function PreviewCard({ onClose, ...row }: PreviewCardProps): Reac
     const { t } = useTranslation();
     const drop = useSharedValue(RISE);
     const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-    const summary = useRef<View>(null);
+    const summary = useScreenFocus(true);
 
-    useEffect(() => {
-        if (summary.current) focusOn(summary.current);
-    }, []);
     useEffect(() => drop.set(withSpring(0, { duration: 350, dampingRatio: 0.75 })), [drop]);
 
     return (

@@ -41,7 +41,14 @@ export default function EarnedReward({ feedback }: EarnedRewardProps): ReactElem
             </UserText>
             <Text centered>{formats.worth(reward)}</Text>
             {code !== undefined && (
-                <UserText variant='display' tone='deepAccent' selectable centered style={styles.code}>
+                <UserText
+                    variant='display'
+                    tone='deepAccent'
+                    selectable
+                    centered
+                    maxFontSizeMultiplier={1.3}
+                    style={styles.code}
+                >
                     {code}
                 </UserText>
             )}
@@ -69,5 +76,5 @@ const styles = StyleSheet.create({
         borderColor: palette.accent,
         backgroundColor: palette.accentWash
     },
-    code: { letterSpacing: 3 }
+    code: { letterSpacing: 3, maxWidth: '100%' }
 });

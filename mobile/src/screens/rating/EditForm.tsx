@@ -41,12 +41,7 @@ export default function EditForm({ feedback }: EditFormProps): ReactElement {
         <>
             <ScrollBody>
                 <Text variant='name'>{t('rate.score')}</Text>
-                <StarPicker
-                    isOverall
-                    label={t('rate.score')}
-                    value={opinion.score}
-                    onChange={(score) => change({ score })}
-                />
+                <StarPicker label={t('rate.score')} value={opinion.score} onChange={(score) => change({ score })} />
                 <QuestionFields
                     questions={[...current, ...retired]}
                     answers={opinion.answers}

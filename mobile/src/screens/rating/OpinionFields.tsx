@@ -101,6 +101,6 @@ const growing = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
     field: { gap: space.xs },
-    half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+    half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
     words: { ...growing, maxHeight: 240 }
 });

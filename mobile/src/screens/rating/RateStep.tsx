@@ -44,7 +44,7 @@ export default function RateStep({ place, wanted }: RateStepProps): ReactElement
     const submit = useSubmitRating(place);
     const presence = usePresence()(place, draft.fix);
     const fix = presence.kind === 'here' ? presence.fix : null;
-    const needsFix = step === 'score' || step === 'recommend';
+    const isFirstOrLast = step === 'score' || step === 'recommend';
     const [isDiscarding, setDiscarding] = useState(false);
 
     function finishStep(changes: Partial<RatingDraft> = {}): void {
@@ -93,8 +93,8 @@ export default function RateStep({ place, wanted }: RateStepProps): ReactElement
                         onChange={(recommend) => change({ recommend })}
                     />
                 )}
-                {needsFix && presence.kind !== 'here' && <LocationNotice obstacle={presence} />}
-                {step === 'recommend' && (
+                {isFirstOrLast && presence.kind !== 'here' && <LocationNotice obstacle={presence} />}
+                {isFirstOrLast && (
                     <Notice icon='lock-closed-outline' text={t('rate.whoSees', { name: user.displayName })} />
                 )}
             </ScrollBody>
@@ -113,7 +113,7 @@ export default function RateStep({ place, wanted }: RateStepProps): ReactElement
                 <Footer>
                     <Button
                         label={t('rate.next')}
-                        disabled={overlongStep(draft) === step || (needsFix && !fix)}
+                        disabled={overlongStep(draft) === step || (isFirstOrLast && !fix)}
                         onPress={finishStep}
                     />
                 </Footer>

@@ -58,8 +58,8 @@ export default function Thanks({ route }: ScreenProps<'Thanks'>): ReactElement {
             <ScrollBody>
                 {outcome()}
                 {feedback && <EarnedReward feedback={feedback} />}
+                <AlertsOffer />
             </ScrollBody>
-            <AlertsOffer />
             <Footer>
                 {feedback && <Button label={t('thanks.openChat')} onPress={() => openChat(feedback.id)} />}
                 <Button kind='outlined' label={t('thanks.done')} onPress={leaveStack} />
