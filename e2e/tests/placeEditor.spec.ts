@@ -93,7 +93,7 @@ test('questions are added, moved and removed, and Reports follows live', async (
 test('an offer is edited, restocked and stopped, and its rewards keep their terms', async ({ seed, open }) => {
     const [manager, consumer] = [await seed.manager(), await seed.consumer()];
     const place = await seed.place(manager);
-    const promised = async () => (await seed.call<PlaceDetail>(consumer, 'GET', `/places/${place.id}`)).offer;
+    const shown = async () => (await seed.call<PlaceDetail>(consumer, 'GET', `/places/${place.id}`)).offer;
     await seed.lastAutomaticOffer(manager, place);
     await seed.rating(consumer, place);
     const page = await open(manager);
@@ -107,7 +107,7 @@ test('an offer is edited, restocked and stopped, and its rewards keep their term
     await field(page, 'Stock').fill('١٠');
     await button(page, 'Save').click();
     await expect(row(page, 'Any drink')).toContainText('€2.50');
-    expect(await promised()).toMatchObject({ value: 2.5, currency: 'EUR', stock: 10 });
+    expect(await shown()).toMatchObject({ value: 2.5, currency: 'EUR', stock: 10 });
     expect(await seed.list(consumer, '/rewards')).toMatchObject([{ title: 'Free coffee', kind: 'gift' }]);
 
     await button(page, 'New offer').click();
@@ -116,7 +116,15 @@ test('an offer is edited, restocked and stopped, and its rewards keep their term
     await button(page, 'Back').click();
 
     await row(page, 'Any drink').click();
+    await page.getByRole('switch', { name: 'Give after every rating' }).click();
+    await button(page, 'Save').click();
+    await expect(row(page, 'Any drink')).toContainText('Manual');
+    const guest = await open(consumer);
+    await guest.goto(new URL(`/place/${place.id}`, guest.url()).href);
+    await expect(text(guest, 'The person in charge may give this reward')).toBeVisible();
+
+    await row(page, 'Any drink').click();
     await button(page, 'Stop offer').click();
     await expect(row(page, 'Any drink')).toContainText('Stopped');
-    expect(await promised()).toBeNull();
+    expect(await shown()).toBeNull();
 });

@@ -63,7 +63,7 @@ export type Question = z.infer<typeof questionSchema>;
 
 export const placeDetailSchema = placeSchema.extend({
     questions: z.array(questionSchema),
-    /** The active automatic offer, while it has stock. */
+    /** An active offer with stock: the automatic one, or else the newest manual one, which promises nothing. */
     offer: offerSchema.nullable()
 });
 export type PlaceDetail = z.infer<typeof placeDetailSchema>;

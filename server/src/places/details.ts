@@ -1,5 +1,5 @@
 import { isId } from '../http/errors';
-import { promisedOffers } from '../rewards/offers';
+import { shownOffers } from '../rewards/offers';
 import { visiblePlaces } from './access';
 import { activeQuestions } from './questions';
 import { toPlace } from './view';
@@ -15,7 +15,7 @@ export async function readDetails(db: Db, caller: Caller, wantedIds: string[]): 
     const [places, questions, offers] = await Promise.all([
         visiblePlaces(db, caller).where('id', 'in', ids).execute(),
         activeQuestions(db, ids),
-        promisedOffers(db, ids)
+        shownOffers(db, ids)
     ]);
     return places
         .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))

@@ -10,14 +10,18 @@ import type { Db } from '../database/tables';
 
 type OfferFields = RouteInput<'createOffer'>['body'];
 
-/** What a rating of these places would earn now. */
-export function promisedOffers(db: Db, placeIds: string[]): Promise<RewardOffer[]> {
+/** Each place's running offer with stock: the automatic one, which a rating earns, or else the newest manual one. */
+export function shownOffers(db: Db, placeIds: string[]): Promise<RewardOffer[]> {
     return db
         .selectFrom('offers')
+        .distinctOn('placeId')
         .selectAll()
         .where('placeId', 'in', placeIds)
-        .where((eb) => eb.and({ auto: true, active: true }))
+        .where('active', '=', true)
         .where((eb) => eb('stock', 'is', null).or('stock', '>', 0))
+        .orderBy('placeId')
+        .orderBy('auto', 'desc')
+        .orderBy('createdAt', 'desc')
         .execute();
 }
 

@@ -142,7 +142,7 @@ describe('Place Detail', () => {
         expect((await detail(cast.owner, await ended(24.1))).status).toBe(200);
     });
 
-    it('gives several places with their own questions, and only offers that a rating would earn', async () => {
+    it('gives several places with their own questions, and only offers that have stock', async () => {
         const [stocked, soldOut, manual, pending] = await Promise.all(
             ['active', 'active', 'active', 'pending'].map((status) => makePlace(server, cast.owner, { status }))
         );
@@ -154,7 +154,7 @@ describe('Place Detail', () => {
 
         const ids = [manual.id, 'nonsense', pending.id, stocked.id.toUpperCase(), soldOut.id].join();
         expect((await server.ok(cast.guest, 'getPlaces', { query: { ids } })).items).toMatchObject([
-            { id: manual.id, offer: null, questions: [] },
+            { id: manual.id, offer: { auto: false }, questions: [] },
             { id: stocked.id, offer: { id: offer.id }, questions: [] },
             { id: soldOut.id, offer: null, questions: [question] }
         ]);

@@ -65,6 +65,24 @@ describe('an offer', () => {
     });
 });
 
+it('Place Detail shows the automatic offer, or else the newest manual one that runs and has stock', async () => {
+    const shown = async () => (await server.ok(cast.guest, 'getPlace', { params: place })).offer;
+    const [automatic, older] = [await offer(), await offer({ auto: false })];
+    await server.db
+        .updateTable('offers')
+        .set({ createdAt: '2020-01-01T00:00:00Z' })
+        .where('id', '=', older.id)
+        .execute();
+    const newer = await offer({ auto: false });
+    expect(await shown()).toEqual(automatic);
+    await change(automatic, { stock: 0 });
+    expect(await shown()).toEqual(newer);
+    await change(newer, { active: false });
+    expect(await shown()).toEqual(older);
+    await change(older, { stock: 0 });
+    expect(await shown()).toBeNull();
+});
+
 describe('automatic offers', () => {
     it('take over from each other, and leave manual ones alone', async () => {
         const [manual, first, second] = [await offer({ auto: false }), await offer(), await offer()];
