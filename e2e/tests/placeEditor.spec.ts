@@ -128,3 +128,20 @@ test('an offer is edited, restocked and stopped, and its rewards keep their term
     await expect(row(page, 'Any drink')).toContainText('Stopped');
     expect(await shown()).toBeNull();
 });
+
+test('saving again after a lost reply leaves one place', async ({ seed, open, here }) => {
+    const manager = await seed.manager();
+    const page = await open(manager);
+    await page.route('**/api/v1/places', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, 'Add a place').click();
+    await field(page, 'Name').fill('Sample Kiosk');
+    await field(page, 'Address').fill('Sample Street 2');
+    await field(page, 'Coordinates').fill(`${here.lat}, ${here.lng}`);
+    await button(page, 'Save').click();
+    await expect(text(page, "Can't reach the server")).toBeVisible();
+
+    await button(page, 'Save').click();
+
+    await expect(row(page, 'Sample Kiosk')).toBeVisible();
+    expect(await seed.list(manager, '/me/places')).toHaveLength(1);
+});

@@ -88,10 +88,12 @@ export const placeInput = z.object({
     openingHours: writtenText(textLimits.openingHours).nullish(),
     /** Derived from the pin when it is left out. */
     timeZone: z.string().trim().max(64).refine(isTimeZone, failsAs('not_time_zone')).optional(),
-    logoId: idInput.nullish()
+    logoId: idInput.nullish(),
+    /** Sending the same one again gets the first place. */
+    clientId: z.guid().optional()
 });
 
-export const placeChangeInput = placeInput.partial();
+export const placeChangeInput = placeInput.omit({ clientId: true }).partial();
 
 /** Checked on the whole place, after a change has been merged into it. */
 export function placeProblem(place: {

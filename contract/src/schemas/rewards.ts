@@ -67,10 +67,12 @@ export const offerInput = z.object({
         .nullish(),
     expiryDays: z.int().min(1).max(limits.longestExpiryDays),
     stock: z.int().min(0).max(limits.largestAmount).nullish(),
-    auto: z.boolean()
+    auto: z.boolean(),
+    /** Sending the same one again gets the first offer. */
+    clientId: z.guid().optional()
 });
 
-export const offerChangeInput = offerInput.extend({ active: z.boolean() }).partial();
+export const offerChangeInput = offerInput.omit({ clientId: true }).extend({ active: z.boolean() }).partial();
 
 /** Checked on the whole offer, after a change has been merged into it. */
 export function offerProblem({ kind, value }: { kind: OfferKind; value?: number | null }): FieldProblem | null {

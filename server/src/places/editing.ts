@@ -7,7 +7,7 @@ import { postalCodeIn } from '../geocoding/postalCodes';
 import { invalid } from '../http/errors';
 import { flagEdit } from '../moderation/editFlags';
 import { checkOwnPhoto } from '../photos/queries';
-import { lockManagedPlace } from './access';
+import { lockManagedPlace, managedPlaces } from './access';
 import { geohashOf } from './geohashCover';
 import { searchTextOf } from './searchText';
 import { likelyTimeZone, storableTimeZone } from './timeZones';
@@ -16,7 +16,8 @@ import type { Caller } from '../accounts/callers';
 import type { Db, Row, Tables } from '../database/tables';
 import type { Services } from '../services';
 
-type PlaceFields = RouteInput<'createPlace'>['body'];
+type NewPlace = RouteInput<'createPlace'>['body'];
+type PlaceFields = Omit<NewPlace, 'clientId'>;
 type PlaceChange = RouteInput<'changePlace'>['body'];
 
 async function checkLogo(db: Db, owner: Caller, { logoId }: PlaceChange): Promise<void> {
@@ -47,19 +48,28 @@ async function columnsOf(db: Db, place: PlaceFields): Promise<Omit<Insertable<Ta
     };
 }
 
-export function createPlace(db: Db, owner: Caller, fields: PlaceFields): Promise<Row<'places'>> {
+export function createPlace(
+    db: Db,
+    owner: Caller,
+    { clientId, ...fields }: NewPlace
+): Promise<{ place: Row<'places'>; isRepeat: boolean }> {
     return transact(db, async (trx) => {
         await checkLogo(trx, owner, fields);
         const created = await trx
             .insertInto('places')
-            .values({ ...(await columnsOf(trx, fields)), ownerId: owner.id })
+            .values({ ...(await columnsOf(trx, fields)), ownerId: owner.id, clientId })
+            .onConflict((conflict) => conflict.doNothing())
             .returningAll()
-            .executeTakeFirstOrThrow();
+            .executeTakeFirst();
+        if (!created) {
+            const first = managedPlaces(trx, owner).where((eb) => eb.and({ clientId }));
+            return { place: await first.executeTakeFirstOrThrow(), isRepeat: true };
+        }
         await sql`
             insert into notices (recipient_id, kind, place_id)
             select id, 'place_waiting', ${created.id}::uuid from users where role = 'operator'
         `.execute(trx);
-        return created;
+        return { place: created, isRepeat: false };
     });
 }
 

@@ -37,9 +37,11 @@ export function placeRoutes({ handle }: Api, services: Services): void {
         return { ...page, items: page.items.map((place) => toPlace(place, caller)) };
     });
 
-    handle('createPlace', async ({ caller, body }) => {
+    handle('createPlace', async ({ caller, body, reply }) => {
         limiter.take(NEW_PLACES, caller.id);
-        return toPlace(await createPlace(db, caller, body), caller);
+        const { place, isRepeat } = await createPlace(db, caller, body);
+        if (isRepeat) reply.code(200);
+        return toPlace(place, caller);
     });
 
     handle('changePlace', async ({ caller, params, body }) => {

@@ -31,7 +31,7 @@ export async function listOffers(db: Db, owner: Caller, placeId: string, cursor?
     return pageByTime(offers, { table: 'offers', by: 'createdAt', direction: 'desc' }, cursor);
 }
 
-function checkedWorth(offer: OfferFields): Pick<RewardTerms, 'value' | 'currency'> {
+function checkedWorth(offer: Omit<OfferFields, 'clientId'>): Pick<RewardTerms, 'value' | 'currency'> {
     const problem = offerProblem(offer);
     if (problem) throw invalid(problem);
     return { value: offer.value ?? 0, currency: offer.kind === 'fixed' ? (offer.currency ?? null) : null };
@@ -46,15 +46,28 @@ async function stopAutomaticOffer(trx: Db, placeId: string): Promise<void> {
         .execute();
 }
 
-export function createOffer(db: Db, owner: Caller, placeId: string, fields: OfferFields): Promise<RewardOffer> {
+export function createOffer(
+    db: Db,
+    owner: Caller,
+    placeId: string,
+    fields: OfferFields
+): Promise<{ offer: RewardOffer; isRepeat: boolean }> {
     return transact(db, async (trx) => {
         await lockManagedPlace(trx, owner, placeId);
+        const { clientId } = fields;
+        const sentBefore = trx
+            .selectFrom('offers')
+            .selectAll()
+            .where((eb) => eb.and({ placeId, clientId }));
+        const first = clientId && (await sentBefore.executeTakeFirst());
+        if (first) return { offer: first, isRepeat: true };
         if (fields.auto) await stopAutomaticOffer(trx, placeId);
-        return trx
+        const offer = await trx
             .insertInto('offers')
             .values({ ...fields, ...checkedWorth(fields), placeId })
             .returningAll()
             .executeTakeFirstOrThrow();
+        return { offer, isRepeat: false };
     });
 }
 

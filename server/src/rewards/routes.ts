@@ -13,7 +13,11 @@ export function rewardRoutes({ handle }: Api, services: Services): void {
     const { db, limiter } = services;
 
     handle('listOffers', ({ caller, params, query }) => listOffers(db, caller, params.id, query.cursor));
-    handle('createOffer', ({ caller, params, body }) => createOffer(db, caller, params.id, body));
+    handle('createOffer', async ({ caller, params, body, reply }) => {
+        const { offer, isRepeat } = await createOffer(db, caller, params.id, body);
+        if (isRepeat) reply.code(200);
+        return offer;
+    });
     handle('changeOffer', ({ caller, params, body }) => changeOffer(db, caller, params.id, body));
 
     handle('grantReward', async ({ caller, params, body, reply }) => {

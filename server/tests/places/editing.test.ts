@@ -13,6 +13,16 @@ const change = ({ id }, body, sender = cast.owner) => server.call(sender, 'chang
 const detail = (sender, { id }) => server.call(sender, 'getPlace', { params: { id } });
 
 describe('a new place', () => {
+    it('is created once under one clientId, for each manager', async () => {
+        const [owner, other] = [await makeUser(server, 'business'), await makeUser(server, 'business')];
+        const body = { ...CAFE, clientId: crypto.randomUUID() };
+        const send = (sender) => server.call(sender, 'createPlace', { body });
+        const replies = await Promise.all([send(owner), send(owner)]);
+        expect(replies.map(({ status }) => status).sort()).toEqual([200, 201]);
+        expect(await allPages(server, owner, 'listMyPlaces', {})).toEqual([replies[0].body]);
+        expect(await send(other)).toMatchObject({ status: 201, body: { ownerId: other.id } });
+    });
+
     it('waits, unseen, until an operator approves it', async () => {
         const place = await create({ name: '  Café   Río ', status: 'active' });
         const found = async () =>

@@ -22,6 +22,14 @@ const activeIds = async () =>
         .sort();
 
 describe('an offer', () => {
+    it('is created once under one clientId, and stays active', async () => {
+        const clientId = crypto.randomUUID();
+        const replies = await Promise.all([create({ clientId }), create({ clientId })]);
+        expect(replies.map(({ status }) => status).sort()).toEqual([200, 201]);
+        expect(await activeIds()).toEqual([replies[0].body.id]);
+        expect(replies[1].body).toEqual(replies[0].body);
+    });
+
     it('starts active, and unlimited unless it has a stock', async () => {
         expect(await create()).toMatchObject({
             status: 201,

@@ -3,6 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
+import { useClientId } from '@hooks/useClientId';
 import { useEdits } from '@hooks/useEdits';
 
 import Choice from '@components/Choice';
@@ -34,6 +35,7 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
     const { t } = useTranslation();
     const edits = useEdits(`place.${place?.id ?? 'new'}`, placeFieldsOf(place));
     const { fields, change } = edits;
+    const clientIdOf = useClientId();
     const pin = readCoordinates(fields.pin);
     const { data: pinZone = place?.timeZone } = useQuery({
         queryKey: ['getTimeZone', pin, place?.timeZone],
@@ -60,7 +62,7 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
                 });
                 goTo('ManagePlace', { placeId: place.id });
             } else {
-                await call('createPlace', { body: { ...body, logoId } });
+                await call('createPlace', { body: { ...body, logoId, clientId: clientIdOf(fields) } });
                 goTo('MyPlaces');
             }
             showToast(t('common.saved'));

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
+import { useClientId } from '@hooks/useClientId';
 import { useEdits } from '@hooks/useEdits';
 
 import Button from '@components/Button';
@@ -39,6 +40,7 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
         offer ? offerFieldsOf(offer, locale) : { ...blankOffer, currency }
     );
     const { fields, change } = edits;
+    const clientIdOf = useClientId();
     const replaced = fields.auto && offer?.active !== false && others.find(({ auto, active }) => auto && active);
 
     function leave(): void {
@@ -50,7 +52,10 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
         async () => {
             await (offer
                 ? call('changeOffer', { params: { id: offer.id }, body: offerChangeOf(offer, fields, locale) })
-                : call('createOffer', { params: { id: placeId }, body: offerBodyOf(fields, locale) }));
+                : call('createOffer', {
+                      params: { id: placeId },
+                      body: { ...offerBodyOf(fields, locale), clientId: clientIdOf(fields) }
+                  }));
             leave();
             edits.discard();
         },

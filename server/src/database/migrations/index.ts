@@ -12,6 +12,7 @@ import outcomes from './011-outcomes';
 import reading from './012-reading';
 import leanerRating from './013-leaner-rating';
 import placeWords from './014-place-words';
+import clientIds from './015-client-ids';
 
 export const migrations: Record<string, string> = {
     '001-accounts': accounts,
@@ -27,5 +28,6 @@ export const migrations: Record<string, string> = {
     '011-outcomes': outcomes,
     '012-reading': reading,
     '013-leaner-rating': leanerRating,
-    '014-place-words': placeWords
+    '014-place-words': placeWords,
+    '015-client-ids': clientIds
 };

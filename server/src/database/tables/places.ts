@@ -6,6 +6,7 @@ export interface PlaceTables {
     photos: { id: Generated<string>; ownerId: string; data: Buffer; createdAt: Generated<Time> };
     places: {
         id: Generated<string>;
+        clientId: string | null;
         ownerId: string;
         name: string;
         kind: PlaceKind;

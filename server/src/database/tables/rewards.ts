@@ -5,6 +5,7 @@ import type { Generated } from 'kysely';
 export interface RewardTables {
     offers: {
         id: Generated<string>;
+        clientId: string | null;
         placeId: string;
         title: string;
         description: Generated<string>;
