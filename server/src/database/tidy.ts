@@ -12,10 +12,12 @@ export async function tidyEmbedded(db: Db): Promise<void> {
     `.execute(db);
     if (due.length === 0) return;
 
-    const { rows: tables } = await sql<{ name: string }>`
-        select tablename as name from pg_tables where schemaname = current_schema()
+    // Analysing a large table holds everything up for most of a second, so it waits until a tenth has changed.
+    const { rows: tables } = await sql<{ name: string; isStale: boolean }>`
+        select relname as name, pg_stat_get_mod_since_analyze(oid) > reltuples / 10 as is_stale
+        from pg_class where relnamespace = current_schema()::regnamespace and relkind = 'r'
     `.execute(db);
     // One table at a time, so that requests get their turns in between.
-    for (const { name } of tables) await sql`vacuum (analyze) ${sql.id(name)}`.execute(db);
+    for (const { name, isStale } of tables) await sql`vacuum (analyze ${sql.lit(isStale)}) ${sql.id(name)}`.execute(db);
     await sql`checkpoint`.execute(db);
 }

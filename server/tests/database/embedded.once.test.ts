@@ -55,16 +55,18 @@ describe('the embedded database', () => {
         expect(await value('select array_agg(id) from notes where id >= 10')).toEqual([10]);
     });
 
-    it('reuses the room of old rows, and checkpoints', async () => {
+    it('reuses the room of old rows, keeps statistics, and checkpoints', async () => {
         await sql`create table churn as select n, repeat('x', 1000) as text from generate_series(1, 9000) n`.execute(
             db
         );
         const size = await value("select pg_relation_size('churn')");
         for (let round = 0; round < 4; round++) {
             await sql`update churn set n = n + 1`.execute(db);
+            await sql`select pg_stat_force_next_flush()`.execute(db);
             await tidyEmbedded(db);
         }
         expect(await value("select pg_relation_size('churn')")).toBeLessThan(2.5 * size);
+        expect(await value("select pg_stat_get_analyze_count('churn'::regclass)")).toBe(4);
         expect(await value('select pg_current_wal_insert_lsn() - redo_lsn from pg_control_checkpoint()')).toBeLessThan(
             100_000
         );
