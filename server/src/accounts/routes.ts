@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@quietword/contract';
+
 import { deleteAccount, previewDeletion } from './deletion';
 import { exchangeLink, forgetExpiredLinks, requestLink } from './links';
 import { setPassword, signIn, signUp } from './passwords';
@@ -6,8 +8,6 @@ import { forgetSpentSessions, refreshSession, signOut } from './sessions';
 
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-
-const HOUR_MS = 60 * 60_000;
 
 export function accountRoutes({ handle }: Api, services: Services): void {
     const { db, maintenance } = services;

@@ -24,7 +24,7 @@ export const SAVED_TABLES = [
     'pending_mail'
 ];
 
-/** Filled again by the server, or of use for minutes only. */
+/** Filled again by the server or its triggers, or of use for minutes only. */
 export const UNSAVED_TABLES = [
     'outcomes',
     'sync_epoch',

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@quietword/contract';
+import { HOUR_MS } from '@quietword/contract';
 
 import { readableFeedback } from './access';
 import { setBlock } from './blocks';
@@ -15,7 +15,7 @@ import type { Services } from '../services';
 
 export function feedbackRoutes({ handle }: Api, services: Services): void {
     const { db, maintenance } = services;
-    maintenance.every('forget outcomes', DAY_MS, () => forgetOldOutcomes(db));
+    maintenance.every('forget outcomes', HOUR_MS, () => forgetOldOutcomes(db));
 
     handle('submitFeedback', async ({ caller, body, reply }) => {
         const { result, isRepeat } = await submitFeedback(services, caller, body);

@@ -3,15 +3,13 @@ import { sql } from 'kysely';
 
 import { prepared } from '../database/queries';
 import { ApiError, invalid, isId } from '../http/errors';
-import { ROWS_PER_PAGE } from '../http/paging';
+import { LOWEST_ID, ROWS_PER_PAGE } from '../http/paging';
 import { visibleTo } from './access';
 import { loadFeedback } from './rows';
 import { toFeedback } from './view';
 
 import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
-
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 interface Horizon {
     epoch: string;

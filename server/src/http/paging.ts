@@ -6,6 +6,9 @@ import { invalid, isId } from './errors';
 /** One more than a page, to learn whether another follows. */
 export const ROWS_PER_PAGE = limits.pageSize + 1;
 
+/** Where a walk in order of ids begins. */
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
 export function badCursor(): never {
     throw invalid({ field: 'cursor', reason: 'not_allowed' });
 }

@@ -7,7 +7,7 @@ import { countUnseen, likelihoods, type Runs, runsOf, type Spelling } from './sp
 import type { Cld2Guess, Engines, Guess } from './engines';
 
 /** What the engines and the spelling table say of one sample, whatever the hint. */
-export interface Evidence {
+interface Evidence {
     sample: string;
     words: string[];
     cld2: Cld2Guess | undefined;

@@ -13,7 +13,7 @@ export interface ThreadNews {
     news: 'feedback' | 'message' | 'reminder';
 }
 
-export interface Stationery {
+interface Stationery {
     phrases: Phrasebook;
     publicUrl: string;
 }

@@ -18,7 +18,7 @@ export interface Mailer {
     close(): void;
 }
 
-export interface MailSettings {
+interface MailSettings {
     smtpUrl?: string;
     mailFrom: string;
     dataDir: string;

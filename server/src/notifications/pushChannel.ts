@@ -11,7 +11,7 @@ import type { PushKind } from '../database/tables/notices';
 import type { PushResult, PushSender } from './push/sender';
 
 type Platform = Row<'devices'>['platform'];
-export type PushSenders = Partial<Record<Platform, PushSender>>;
+type PushSenders = Partial<Record<Platform, PushSender>>;
 
 const KINDS_WITH_MAIL: PushKind[] = ['feedback', 'message', 'reminder'];
 const LARGEST_BADGE = 99;

@@ -1,4 +1,5 @@
 import multipart from '@fastify/multipart';
+import { HOUR_MS } from '@quietword/contract';
 
 import { cleanPhoto } from './cleaning';
 import { deleteUnusedPhotos, readPhoto, storePhoto } from './queries';
@@ -8,7 +9,6 @@ import type { Api } from '../http/api';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 
-const HOUR_MS = 3_600_000;
 const UPLOADS: RateLimit = { name: 'uploads', most: 60, windowMs: HOUR_MS / 6 };
 
 export async function photoRoutes({ app, handle }: Api, { db, limiter, maintenance }: Services): Promise<void> {

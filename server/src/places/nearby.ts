@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { prepared } from '../database/queries';
 import { isId } from '../http/errors';
-import { badCursor } from '../http/paging';
+import { badCursor, LOWEST_ID } from '../http/paging';
 import { coverCircle, geohashOf } from './geohashCover';
 import { wordPatterns } from './searchText';
 
@@ -23,7 +23,7 @@ interface Found {
     hasMore: boolean;
 }
 
-const START: Position = { gap: -1, id: '00000000-0000-0000-0000-000000000000' };
+const START: Position = { gap: -1, id: LOWEST_ID };
 /** About 1.2 by 0.6 km. */
 const NEIGHBOURHOOD_LETTERS = 6;
 const SPARE_REACH = 1.25;

@@ -2,7 +2,7 @@ import type { Time } from './columns';
 import type { Generated } from 'kysely';
 
 export type PushKind = 'feedback' | 'message' | 'reward' | 'resolved' | 'reopened' | 'reminder';
-export type MailKind = 'unread' | 'reminder' | 'place_waiting';
+type MailKind = 'unread' | 'reminder' | 'place_waiting';
 
 export interface NoticeTables {
     notices: {
