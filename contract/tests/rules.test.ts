@@ -153,7 +153,7 @@ describe('language tags', () => {
 
 describe('rewards', () => {
     it('has no look-alikes in its codes', () => {
-        expect(REWARD_CODE_ALPHABET).not.toMatch(/[01OIL]/);
+        expect(REWARD_CODE_ALPHABET).not.toMatch(/[01OILBGSUZ]/);
     });
 
     it('reads a code in any case, width and grouping', () => {

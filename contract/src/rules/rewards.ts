@@ -2,8 +2,8 @@ import { asciiDigits } from './text';
 
 import type { Reward, RewardState } from '../schemas/rewards';
 
-/** No 0, O, 1, I or L. */
-export const REWARD_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+/** For new codes. No 0, O, 1, I or L, and no B, G, S, U or Z, which pass for 8, 6, 5, V and 2. */
+export const REWARD_CODE_ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
 
 export function plainRewardCode(typed: string): string {
     return asciiDigits(typed.normalize('NFKC'))
