@@ -38,6 +38,8 @@ export default function RewardStatus({ reward, now, isOnlyTime }: RewardStatusPr
                 {when}
             </Text>
         );
+    // The date's own words name the state.
+    if (state !== 'issued' && !reward.expiredReason) return <Tag icon={icon} tone={tone} label={when} />;
 
     return (
         <Line>
