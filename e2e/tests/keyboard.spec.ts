@@ -51,7 +51,10 @@ test('a complaint is settled by keyboard alone, and a screen reader hears each s
     await expect(inbox.getByRole('log')).toContainText(`${chat.place.name}: You have new feedback.`);
 });
 
-test('the Tab key goes down a long Inbox in order, with a new item first', async ({ seed, open }) => {
+test('the Tab key goes down a long Inbox in order, with a new item first, and Back returns to the same row', async ({
+    seed,
+    open
+}) => {
     const [manager, consumer] = [await seed.manager(), await seed.consumer()];
     const rate = async (number: number) =>
         seed.rating(consumer, await seed.place(manager), { text: `Item ${number}.` });
@@ -68,4 +71,9 @@ test('the Tab key goes down a long Inbox in order, with a new item first', async
         await inbox.keyboard.press('Tab');
         await expect(row(inbox, `Item ${number}.`)).toBeFocused();
     }
+
+    await inbox.keyboard.press('Enter');
+    await use(button(inbox, 'Back'), 'Shift+Tab');
+    await expect(row(inbox, 'Item 18.')).toBeFocused();
+    await expect(row(inbox, 'Item 18.')).toBeInViewport();
 });

@@ -9,8 +9,8 @@ import { useAlerts } from '@hooks/useAlerts';
 import { useIsWide } from '@hooks/useIsWide';
 import { useLiveReads } from '@hooks/useLiveReads';
 
+import Coverable from '@components/Coverable';
 import TabBar from '@components/TabBar';
-import TabPage from '@components/TabPage';
 import InboxPanes from '@screens/feedback/InboxPanes';
 
 import { navigationRef } from '@util/navigation/navigate';
@@ -70,8 +70,8 @@ const besideInbox: ComponentProps<typeof ScreenStack>['layout'] = ({ state, chil
 function TabStack({ route }: { route: { name: string } }): ReactElement {
     const tab = route.name as TabName;
     return (
-        <TabPage>
+        <Coverable role='main'>
             <ScreenStack screens={named(tabs[tab].screens)} layout={tab === 'inbox' ? besideInbox : undefined} />
-        </TabPage>
+        </Coverable>
     );
 }

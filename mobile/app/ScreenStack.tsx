@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { createStackNavigator } from '@react-navigation/stack';
 
 import Contained from '@components/Contained';
+import Coverable from '@components/Coverable';
 
+import { detaching } from '@util/navigation/detaching';
 import { palette } from '@util/theme';
 
 import type { ComponentProps, ComponentType, ReactElement } from 'react';
@@ -18,7 +20,11 @@ const Stack = createStackNavigator();
 
 export default function ScreenStack({ screens, layout }: ScreenStackProps): ReactElement {
     return (
-        <Stack.Navigator layout={layout} screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        <Stack.Navigator
+            layout={layout}
+
+            screenOptions={{ ...detaching, headerShown: false, cardStyle: styles.card }}
+        >
             {screens.map(([name, component]) => (
                 <Stack.Screen
                     key={name}
@@ -33,7 +39,11 @@ export default function ScreenStack({ screens, layout }: ScreenStackProps): Reac
 
 /** A screen that is pointed at another place or thread starts afresh. */
 function freshPerParams({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
-    return <Contained key={JSON.stringify(route.params)}>{children}</Contained>;
+    return (
+        <Coverable>
+            <Contained key={JSON.stringify(route.params)}>{children}</Contained>
+        </Coverable>
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import debounce from 'lodash.debounce';
 
@@ -29,7 +29,7 @@ const sortSoon = debounce(() => {
 window.addEventListener('keydown', () => sortSoon.flush(), { capture: true });
 
 /** FlashList recycles rows out of order, but the Tab key and screen readers follow the document. This puts it right. */
-export default function ListCell({ index, ref, ...rest }: ListCellProps): ReactElement {
+export default function ListCell({ index, ref, onLayout, ...rest }: ListCellProps): ReactElement {
     const cell = useRef<View>(null);
     useImperativeHandle(ref, () => cell.current as View, []);
 
@@ -38,6 +38,16 @@ export default function ListCell({ index, ref, ...rest }: ListCellProps): ReactE
         if (list) unsorted.add(list);
         sortSoon();
     }, [index]);
+
+    // FlashList wants only the size. The usual `onLayout` also walks up the page for the position, 2 ms a row.
+    const report = useEffectEvent((layout: DOMRectReadOnly) =>
+        onLayout?.({ nativeEvent: { layout } } as unknown as LayoutChangeEvent)
+    );
+    useEffect(() => {
+        const observer = new ResizeObserver(([entry]) => entry && report(entry.contentRect));
+        observer.observe(cell.current as unknown as HTMLElement);
+        return () => observer.disconnect();
+    }, []);
 
     return <View {...rest} {...{ dataSet: { index } }} ref={cell} />;
 }

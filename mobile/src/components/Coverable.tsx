@@ -4,16 +4,17 @@ import { useIsFocused } from '@react-navigation/native';
 
 import type { ReactElement, ReactNode } from 'react';
 
-interface TabPageProps {
+interface CoverableProps {
+    role?: 'main';
     children: ReactNode;
 }
 
-/** A tab that was left stays in a web page, behind the open one. `inert` keeps the keyboard out of it. */
-export default function TabPage({ children }: TabPageProps): ReactElement {
+/** A tab or screen that was left stays in a web page, behind the open one. `inert` keeps the keyboard out of it. */
+export default function Coverable({ role, children }: CoverableProps): ReactElement {
     const reach = { inert: !useIsFocused() };
 
     return (
-        <View role='main' {...reach} style={[styles.page, reach.inert && styles.left]}>
+        <View role={role} {...reach} style={[styles.page, reach.inert && styles.covered]}>
             {children}
         </View>
     );
@@ -22,5 +23,5 @@ export default function TabPage({ children }: TabPageProps): ReactElement {
 const styles = StyleSheet.create({
     page: { flex: 1 },
     // A browser neither lays it out nor paints it, yet its lists keep their size and their place.
-    left: { contentVisibility: 'hidden' } as object
+    covered: { contentVisibility: 'hidden' } as object
 });
