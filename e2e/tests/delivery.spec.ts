@@ -70,7 +70,9 @@ test('a refused message says why, also in the Inbox, and can be sent again or de
     await expect(button(inbox, 'Try again')).toHaveCount(2);
     await expect(timeline(inbox)).toContainText('Not sentMessages in this conversation are blocked.');
     await button(inbox, 'Back').click();
+    await inbox.setViewportSize({ width: 390, height: 400 });
     await row(inbox, 'Not sent').click();
+    await expect(button(inbox, 'Try again').last()).toBeInViewport();
     await seed.call(chat.consumer, 'DELETE', `${chat.path}/block`);
     await button(inbox, 'Delete').last().click();
     await button(inbox, 'Try again').click();

@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { eventually, newPhone, newPlace, rate, ratingOf, switchOffPhones, runServer } from './harness';
+import { eventually, newPhone, newPlace, rate, ratingOf, runServer, switchOffPhones } from './harness';
 
 runServer();
 

@@ -36,10 +36,10 @@ export default function Timeline({ feedback, entries, pending }: TimelineProps):
     const scroller = useRef<ScrollView>(null);
     const { shown, hasOlder, fetching, showOlder, showNewestOnly } = useShownEntries(feedback, entries);
     const [isAway, setAway] = useState(false);
-    // Until someone writes, the rating is the last word, even with a reward below it.
-    const follows = useRef(feedback.messageCount > 0);
-    const lastOffset = useRef(0);
     const last = entries.at(-1);
+    // Until someone writes, the rating is the last word, even with a reward below it.
+    const follows = useRef(feedback.messageCount > 0 || last?.kind === 'unsent');
+    const lastOffset = useRef(0);
     const [keyAtOpening] = useState(last?.key);
 
     function keepToEnd(): void {
