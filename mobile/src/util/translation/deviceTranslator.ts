@@ -6,7 +6,7 @@ import { createTurns } from '../turns';
 
 import type { DeviceTranslator } from './translations';
 
-// The module can't be asked what it translates.
+// The module can't be asked what it translates. docs/phones.md says where these come from.
 const APPLE = 'ar de en es fr hi id it ja ko nl pl pt ru th tr uk vi zh-Hans zh-Hant'.split(' ');
 const ML_KIT = (
     'af ar be bg bn ca cs cy da de el en eo es et fa fi fr ga gl gu he hi hr ht hu id is it ja ka kn ko ' +
