@@ -8,13 +8,13 @@ const MOST_SOCKETS_PER_USER = 50;
 // Several of the largest frames. A reader that falls further behind is cut off, and catches up when it returns.
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
-/** Frames of one turn, such as a message, its thread and the ack, leave in one write. */
+/** Frames that are sent together, such as a message and its thread, leave in one write, ahead of any HTTP reply. */
 export function senderOn(socket: WebSocket, stream: Socket): (text: string) => void {
     return (text) => {
         if (!stream.writableCorked) {
             if (socket.bufferedAmount > MOST_UNSENT_BYTES) return socket.terminate();
             stream.cork();
-            process.nextTick(() => stream.uncork());
+            queueMicrotask(() => stream.uncork());
         }
         socket.send(text);
     };
