@@ -2,13 +2,12 @@ import { useMemo } from 'react';
 
 import { type Feedback, type FeedbackFilter, matchesFilter } from '@quietword/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 
 import { newestFirst } from '@util/loop/cache';
 import { rangeKey } from '@util/loop/sync';
-
-import { useFocusedStore } from './useFocusedStore';
 
 import type { PagedSource } from './useRead';
 
@@ -16,8 +15,8 @@ import type { PagedSource } from './useRead';
 export function useFeedbackList(filter: FeedbackFilter): PagedSource<Feedback> {
     const { loop, user } = useAccount();
     const key = rangeKey(filter);
-    const feedback = useFocusedStore(loop.cache, (cache) => cache.feedback);
-    const range = useFocusedStore(loop.cache, (cache) => cache.ranges[key]);
+    const feedback = useStore(loop.cache, (cache) => cache.feedback);
+    const range = useStore(loop.cache, (cache) => cache.ranges[key]);
     const first = useQuery({
         queryKey: ['listFeedback', key],
         queryFn: () => loop.sync.loadPage(filter, 'first').then(() => null)
