@@ -51,6 +51,6 @@ if (name === 'prepare') {
 }
 
 install(root);
-if (name === 'bench') install(join(root, 'bench'));
+if (name === 'bench' && process.argv[3] !== 'browser') install(join(root, 'bench'));
 (await import('tsx/esm/api')).register();
 await import(`./${name}.ts`);

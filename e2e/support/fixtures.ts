@@ -1,7 +1,8 @@
 import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
 
-import { northOf, seedAt, type Spot } from './seed';
+import { northOf, type Seed, seedAt, type Spot } from './seed';
 import { type Server, startServer } from './server';
+import { storedSession } from './storedSession';
 
 import type { Session } from '@quietword/contract';
 
@@ -18,19 +19,12 @@ interface WindowOptions {
 interface Fixtures {
     /** Tests share a server, so each one gets a spot that is out of the others' sight. */
     here: Spot;
-    seed: ReturnType<typeof seedAt>;
+    seed: Seed;
     /** A window with its own storage, signed in unless the session is null. */
     open: (session: Session | null, options?: WindowOptions) => Promise<Page>;
 }
 
 let spotsTaken = 0;
-
-function storedSession({ user, sessionToken, refreshToken }: Session) {
-    return [
-        { name: 'quietword.user', value: JSON.stringify(user) },
-        { name: 'quietword.tokens', value: JSON.stringify({ userId: user.id, sessionToken, refreshToken }) }
-    ];
-}
 
 export const test = base.extend<Fixtures, { server: Server }>({
     server: [
@@ -54,10 +48,7 @@ export const test = base.extend<Fixtures, { server: Server }>({
                 serviceWorkers: keepsApp ? 'allow' : 'block',
                 permissions: ['geolocation'],
                 geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
-                storageState: {
-                    cookies: [],
-                    origins: session ? [{ origin: server.url, localStorage: storedSession(session) }] : []
-                }
+                storageState: session ? storedSession(server.url, session) : undefined
             });
             contexts.push(context);
             await context.route(

@@ -3,8 +3,7 @@ import sharp from 'sharp';
 
 import { button, field, text } from './screens';
 
-import type { Spot } from './seed';
-import type { Server } from './server';
+import type { Seed, Spot } from './seed';
 import type { Place, Session } from '@quietword/contract';
 
 export const WORDS = 'Your words, in any language (optional)';
@@ -19,18 +18,8 @@ export const radio = (page: Page, name: string) => page.getByRole('radio', { nam
 
 export const step = (page: Page, number: number, total: number) => text(page, `Step ${number} of ${total}`);
 
-export async function callAs({ url }: Server, user: Session, method: string, path: string, body?: object) {
-    const response = await fetch(`${url}/api/v1${path}`, {
-        method,
-        headers: { authorization: `Bearer ${user.sessionToken}`, ...(body && { 'content-type': 'application/json' }) },
-        body: JSON.stringify(body)
-    });
-    if (!response.ok) throw new Error(`${method} ${path} gave ${response.status}: ${await response.text()}`);
-    return response;
-}
-
-export const addQuestions = (server: Server, owner: Session, { id }: Place, questions = QUESTIONS) =>
-    callAs(server, owner, 'PUT', `/places/${id}/questions`, { questions });
+export const addQuestions = (seed: Seed, owner: Session, { id }: Place, questions = QUESTIONS) =>
+    seed.call(owner, 'PUT', `/places/${id}/questions`, { questions });
 
 /** The web app saves the place's questions and the later screens a moment after Nearby appears. */
 export async function keptForOffline(guest: Page) {

@@ -17,6 +17,8 @@ export const newEmail = () => `${randomUUID()}@example.com`;
 
 export const northOf = ({ lat, lng }: Spot, metres: number): Spot => ({ lat: lat + metres / METRES_PER_DEGREE, lng });
 
+export type Seed = ReturnType<typeof seedAt>;
+
 /** Sets up, through the API, whatever a check takes as given. Its places are at `here`. */
 export function seedAt(server: Server, here: Spot) {
     async function call<Reply>(sender: Session | null, method: string, path: string, body?: object) {
@@ -28,9 +30,9 @@ export function seedAt(server: Server, here: Spot) {
             },
             body: JSON.stringify(body)
         });
-        const text = await response.text();
-        if (!response.ok) throw new Error(`${method} ${path} gave ${response.status}: ${text}`);
-        return (text && JSON.parse(text)) as Reply;
+        if (!response.ok) throw new Error(`${method} ${path} gave ${response.status}: ${await response.text()}`);
+        const isJson = response.headers.get('content-type')?.includes('json');
+        return (await (isJson ? response.json() : response.arrayBuffer())) as Reply;
     }
 
     const signUp = (role: string, displayName: string, language: string) =>

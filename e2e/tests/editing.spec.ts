@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test as base } from '../support/fixtures';
-import { attachPhoto, callAs, radio, sidewaysPhoto, WORDS } from '../support/rating';
+import { attachPhoto, radio, sidewaysPhoto, WORDS } from '../support/rating';
 import { button, field, openThread, text } from '../support/screens';
 import { COMPLAINT } from '../support/seed';
 
@@ -15,7 +15,7 @@ interface Editing {
 }
 
 const test = base.extend<{ editing: Editing }>({
-    async editing({ server, seed, open }, use) {
+    async editing({ seed, open }, use) {
         const [manager, consumer] = [await seed.manager(), await seed.consumer()];
         const { feedback } = await seed.rating(consumer, await seed.place(manager));
         const guest = await open(consumer);
@@ -24,7 +24,7 @@ const test = base.extend<{ editing: Editing }>({
         await use({
             guest,
             received: () => seed.list<Feedback>(manager, '/feedback'),
-            openAsManager: () => callAs(server, manager, 'POST', `/feedback/${feedback.id}/open`)
+            openAsManager: () => seed.call(manager, 'POST', `/feedback/${feedback.id}/open`)
         });
     }
 });

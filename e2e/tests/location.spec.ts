@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { DAY_MS } from '../../contract/src/limits';
 import { test } from '../support/fixtures';
-import { callAs, moveTo, radio, writeComplaint } from '../support/rating';
+import { moveTo, radio, writeComplaint } from '../support/rating';
 import { button, field, row, text } from '../support/screens';
 import { COMPLAINT, northOf, PASSWORD } from '../support/seed';
 
@@ -70,11 +70,11 @@ test.describe('an event can be rated only while it is on', () => {
         { startsInDays: -1.5, tag: /Ended/, words: /This event has ended/ }
     ];
     for (const { startsInDays, tag, words } of phases) {
-        test(startsInDays > 0 ? 'not before' : 'not after', async ({ server, seed, open }) => {
+        test(startsInDays > 0 ? 'not before' : 'not after', async ({ seed, open }) => {
             const manager = await seed.manager();
             const place = await seed.place(manager);
             const [startsAt, endsAt] = [0, 1].map((days) => new Date(Date.now() + (startsInDays + days) * DAY_MS));
-            await callAs(server, manager, 'PATCH', `/places/${place.id}`, { kind: 'event', startsAt, endsAt });
+            await seed.call(manager, 'PATCH', `/places/${place.id}`, { kind: 'event', startsAt, endsAt });
             const guest = await open(await seed.consumer());
 
             await expect(row(guest, place.address)).toContainText(tag);

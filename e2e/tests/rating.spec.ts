@@ -62,9 +62,9 @@ test('check 11: a rating made offline is queued, and sent when the connection re
     expect(await seed.list(manager, '/feedback')).toMatchObject([{ text: COMPLAINT }]);
 });
 
-test('questions of all three types are answered, and an answer can be taken back', async ({ server, seed, open }) => {
+test('questions of all three types are answered, and an answer can be taken back', async ({ seed, open }) => {
     const manager = await seed.manager();
-    await addQuestions(server, manager, await seed.place(manager));
+    await addQuestions(seed, manager, await seed.place(manager));
     const guest = await open(await seed.consumer());
 
     await radio(guest, '2 stars').click();
@@ -87,9 +87,9 @@ test('questions of all three types are answered, and an answer can be taken back
     expect(asked.map(({ id }) => answers[id])).toEqual([4, false, 'Sopa de ajo']);
 });
 
-test('a questionnaire of one choice moves on by itself', async ({ server, seed, open }) => {
+test('a questionnaire of one choice moves on by itself', async ({ seed, open }) => {
     const manager = await seed.manager();
-    await addQuestions(server, manager, await seed.place(manager), [{ text: 'Was it clean?', type: 'yesno' }]);
+    await addQuestions(seed, manager, await seed.place(manager), [{ text: 'Was it clean?', type: 'yesno' }]);
     const guest = await open(await seed.consumer());
 
     await radio(guest, '2 stars').click();
@@ -146,10 +146,10 @@ test('a draft survives a reload and a restart indoors, until it is discarded', a
     await expect(text(guest, 'Move outdoors to confirm you are here.')).toBeVisible();
 });
 
-test('a rating goes on without the questions when they never come', async ({ server, seed, open }) => {
+test('a rating goes on without the questions when they never come', async ({ seed, open }) => {
     const manager = await seed.manager();
     const place = await seed.place(manager);
-    await addQuestions(server, manager, place);
+    await addQuestions(seed, manager, place);
     const guest = await open(await seed.consumer(), { at: { lat: 0, lng: 0 } });
     await guest.route(new RegExp(`/place-details|/places/${place.id}`), () => undefined);
     await moveTo(guest, place);

@@ -3,16 +3,7 @@ import sharp from 'sharp';
 
 import { durations } from '../../contract/src/limits';
 import { test } from '../support/fixtures';
-import {
-    attachPhoto,
-    callAs,
-    complain,
-    keptForOffline,
-    radio,
-    sidewaysPhoto,
-    WORDS,
-    writeComplaint
-} from '../support/rating';
+import { attachPhoto, complain, keptForOffline, radio, sidewaysPhoto, WORDS, writeComplaint } from '../support/rating';
 import { button, field, text } from '../support/screens';
 import { COMPLAINT } from '../support/seed';
 
@@ -20,7 +11,7 @@ import type { Feedback } from '@quietword/contract';
 
 const SENDING = /\/api\/v1\/(feedback|photos)$/;
 
-test('a queued photo survives a reload, and arrives small, upright and bare', async ({ server, seed, open }) => {
+test('a queued photo survives a reload, and arrives small, upright and bare', async ({ seed, open }) => {
     const manager = await seed.manager();
     await seed.lastAutomaticOffer(manager, await seed.place(manager));
     const guest = await open(await seed.consumer(), { keepsApp: true });
@@ -42,8 +33,8 @@ test('a queued photo survives a reload, and arrives small, upright and bare', as
     await guest.context().setOffline(false);
     await expect(text(guest, 'Your reward')).toBeVisible();
     const [{ photoUrl }] = await seed.list<Feedback>(manager, '/feedback');
-    const reply = await callAs(server, manager, 'GET', `/photos/${photoUrl?.split('/').at(-1)}`);
-    const photo = sharp(Buffer.from(await reply.arrayBuffer()));
+    const bytes = await seed.call<ArrayBuffer>(manager, 'GET', `/photos/${photoUrl?.split('/').at(-1)}`);
+    const photo = sharp(Buffer.from(bytes));
     const { width, height, exif } = await photo.metadata();
     expect({ width, height, exif }).toEqual({ width: 810, height: 1080, exif: undefined });
     const [top, bottom] = await photo.greyscale().resize(1, 2, { fit: 'fill' }).raw().toBuffer();
@@ -102,11 +93,11 @@ test('a second rating opens the first, with its words ready as a message', async
     await expect(guest).toHaveURL(new RegExp(`/thread/${feedback.id}$`));
 });
 
-test('a rating of a suspended place keeps its words until they are discarded', async ({ server, seed, open }) => {
+test('a rating of a suspended place keeps its words until they are discarded', async ({ seed, open }) => {
     const place = await seed.place(await seed.manager());
     const guest = await open(await seed.consumer());
     await writeComplaint(guest, COMPLAINT);
-    await callAs(server, await seed.operator(), 'POST', `/places/${place.id}/review`, { status: 'suspended' });
+    await seed.call(await seed.operator(), 'POST', `/places/${place.id}/review`, { status: 'suspended' });
 
     await button(guest, 'Submit').click();
 
