@@ -12,7 +12,7 @@ interface AccountProviderProps {
     children: ReactNode;
 }
 
-export type SignedIn = Account & { user: User };
+type SignedIn = Account & { user: User };
 
 const AccountContext = createContext<SignedIn | null>(null);
 

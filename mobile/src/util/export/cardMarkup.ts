@@ -2,7 +2,7 @@ import { create } from 'qrcode';
 
 import { palette } from '../theme';
 
-export interface Card {
+interface Card {
     name: string;
     headline: string;
     invitation: string;

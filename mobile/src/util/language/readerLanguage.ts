@@ -15,7 +15,7 @@ import { english, isScreenLanguage, loadScreenTexts } from '@locales/index';
 
 import { isolateValue } from './isolateValue';
 
-export interface ReaderLanguage {
+interface ReaderLanguage {
     /** What the user reads and writes: phrases, pushes and translations come in it. */
     language: string;
     /** The screens' language, with the device's region when it is the device's own. It formats numbers and dates. */

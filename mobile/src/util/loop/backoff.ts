@@ -1,4 +1,4 @@
-export interface Backoff {
+interface Backoff {
     /** Waits twice as long as last time, or until `skip`. */
     wait(): Promise<void>;
     skip(): void;

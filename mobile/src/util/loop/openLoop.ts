@@ -26,7 +26,7 @@ const USUAL_TIMING: Timing = {
     storeCacheAfterMs: 400
 };
 
-export interface LoopOptions {
+interface LoopOptions {
     userId: string;
     /** An operator is party to no thread, so nothing is synced or stored for one. */
     isParty: boolean;

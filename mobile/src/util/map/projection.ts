@@ -5,7 +5,7 @@ export interface Point {
     y: number;
 }
 
-export interface Cluster<Item> extends Point {
+interface Cluster<Item> extends Point {
     items: [Item, ...Item[]];
 }
 

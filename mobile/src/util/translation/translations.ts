@@ -17,7 +17,7 @@ export interface DeviceTranslator {
     translate(text: string, pair: Pair, onDownload: (share: number) => void): Promise<string>;
 }
 
-export type Translation =
+type Translation =
     { status: 'working'; downloaded: number } | { status: 'failed' } | { status: 'shown' | 'setAside'; text: string };
 
 export const useSupport = create<Partial<Record<string, Support>>>(() => ({}));
