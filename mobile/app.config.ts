@@ -32,7 +32,7 @@ const config: ExpoConfig = {
     name: 'Quietword',
     slug: 'quietword',
     scheme: 'quietword',
-    version: '0.1.0',
+    version: '0.2.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'light',
     ios: { bundleIdentifier: APP_ID, supportsTablet: true },
