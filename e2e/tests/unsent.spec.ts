@@ -124,3 +124,24 @@ test('a rating whose reply is lost shows its one reward', async ({ seed, open })
     expect(rewards).toHaveLength(1);
     await expect(text(guest, rewards[0].code)).toBeVisible();
 });
+
+test('a double click on Next does not submit', async ({ seed, open }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await writeComplaint(guest, COMPLAINT);
+    await button(guest, 'Back').click();
+    await button(guest, 'Next').hover();
+    // The page's clock stands still, so the second click is a quick one however slow the machine is.
+    await guest.clock.install();
+    await guest.clock.pauseAt(Date.now() + 60_000);
+
+    await button(guest, 'Next').click();
+    await guest.clock.runFor(150);
+    await button(guest, 'Submit').click({ force: true });
+    await guest.clock.resume();
+
+    await radio(guest, 'Yes').click();
+    await button(guest, 'Submit').click();
+    await button(guest, 'Open chat').click();
+    await expect(text(guest, /^Recommended$/)).toBeVisible();
+});

@@ -1,10 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isPointerEventEnabled } from '@testing-library/react-native/build/helpers/pointer-events';
 
 import { gps } from './gps';
 import { callAs, makePlace, makeUser } from './seed';
 
-export const tap = async (role: string, name: string | RegExp) =>
-    fireEvent.press(await screen.findByRole(role, { name }));
+export async function tap(role: string, name: string | RegExp) {
+    const target = await screen.findByRole(role, { name });
+    await waitFor(() => expect(isPointerEventEnabled(target)).toBe(true));
+    fireEvent.press(target);
+}
 
 export const feedbackOf = async (user) => (await callAs(user, 'listFeedback', { query: {} })).items;
 
