@@ -74,11 +74,34 @@ test('a refused message says why, also in the Inbox, and can be sent again or de
     await row(inbox, 'Not sent').click();
     await expect(button(inbox, 'Try again').last()).toBeInViewport();
     await seed.call(chat.consumer, 'DELETE', `${chat.path}/block`);
-    await button(inbox, 'Delete').last().click();
-    await button(inbox, 'Try again').click();
+    for (const name of ['Delete', 'Try again']) {
+        await button(inbox, name).last().click();
+        await expect(timeline(inbox)).toBeFocused();
+    }
 
     await expect(timeline(inbox)).toContainText(/Sorry about that.*Sent$/);
     expect(await seed.list(chat.consumer, `${chat.path}/messages`)).toMatchObject([{ text: 'Sorry about that' }]);
+});
+
+test('words written to a thread that is then deleted stay until they are discarded', async ({ chat, seed, open }) => {
+    const guest = await open(chat.consumer);
+    const setLine = await tapLine(guest);
+    await guest.goto(guest.url());
+    await openThread(guest, 'My Feedback', COMPLAINT);
+    await setLine('down');
+    await write(guest, 'Table 4');
+    await field(guest, 'Message').fill('And the bread');
+    await seed.call(chat.consumer, 'DELETE', chat.path);
+    await setLine('up');
+    await expect(field(guest, 'Message')).toHaveCount(0);
+
+    await button(guest, 'Back').click();
+    await guest.reload();
+    const notice = text(guest, 'A conversation was deleted before this was sent.');
+    await expect(notice.locator('../..')).toContainText('Table 4And the bread');
+    await button(guest, 'Discard').click();
+    await expect(notice).toHaveCount(0);
+    expect(await guest.evaluate(() => Object.values(localStorage).join())).not.toMatch(/Table 4|the bread/);
 });
 
 test('two tabs share drafts and unsent messages, and one sends what the other left', async ({ chat, seed, open }) => {

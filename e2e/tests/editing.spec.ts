@@ -51,6 +51,8 @@ test('an edit survives a reload, and adds or removes the photo', async ({ editin
 test('an edit that loses the race with the manager is offered as a message', async ({ editing }) => {
     const { guest, received, openAsManager } = editing;
     await field(guest, WORDS).fill('The soup was frozen.');
+    await attachPhoto(guest, await sidewaysPhoto(400, 300));
+    await expect(button(guest, 'Remove photo')).toBeVisible();
     await guest.route(/\/api\/v1\/feedback\/[^/]+$/, async (route) => {
         if (route.request().method() === 'PATCH') await openAsManager();
         await route.continue();
@@ -59,6 +61,7 @@ test('an edit that loses the race with the manager is offered as a message', asy
     await button(guest, 'Save').click();
 
     await expect(text(guest, 'The business has opened this feedback')).toBeVisible();
+    await expect(text(guest, "Messages can't carry a photo.")).toBeVisible();
     await button(guest, 'Send as a message').click();
     await expect(field(guest, 'Message')).toHaveValue('The soup was frozen.');
     expect(await received()).toMatchObject([{ text: COMPLAINT, state: 'seen' }]);

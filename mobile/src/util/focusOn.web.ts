@@ -1,5 +1,5 @@
 import type { FocusNote } from './focusOn';
-import type { View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 
 export function focusOn(view: View): void {
     (view as unknown as HTMLElement).focus({ preventScroll: true });
@@ -10,6 +10,10 @@ const isLost = (): boolean => document.activeElement === document.body;
 // A screen's code may come only after the control that opened it was hidden, and has dropped the focus.
 let lastHolder: HTMLElement | undefined;
 document.addEventListener('focusin', ({ target }) => (lastHolder = target as HTMLElement));
+
+export function catchFocus(view: ScrollView): void {
+    if (isLost() && lastHolder?.isConnected === false) focusOn(view.getScrollableNode() as View);
+}
 
 export function noteFocus(): FocusNote {
     const holder = lastHolder;

@@ -5,7 +5,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { serverNow } from '@util/serverClock';
 
-import { clientOf, eventually, newPhone, newPlace, newUser, rate, ratingOf, runServer } from './harness';
+import { clientOf, eventually, newPhone, newPlace, newUser, photos, rate, ratingOf, runServer } from './harness';
 
 runServer();
 afterEach(() => void vi.restoreAllMocks());
@@ -15,6 +15,12 @@ const realNow = Date.now;
 const setClockBy = (ms: number) => vi.spyOn(Date, 'now').mockImplementation(() => realNow() + ms);
 const textsOf = (messages) => messages.map(({ text }) => text);
 const times = <Item>(count: number, make: () => Promise<Item>) => Promise.all(Array.from({ length: count }, make));
+
+function formWithNoPicture() {
+    const form = new FormData();
+    form.append('photo', new Blob(['No picture']), 'photo.jpg');
+    return form;
+}
 
 async function newThread() {
     const [guest, owner] = [await newPhone('consumer'), await newPhone('business')];
@@ -80,15 +86,37 @@ describe('the outbox', () => {
         await eventually(() => expect(a.cached()).toMatchObject([{ consumerId: a.id }]));
     });
 
-    test('messages to a thread that was deleted meanwhile leave the device', async () => {
+    test('typed messages to a thread that was deleted meanwhile are handed back, and ready replies are dropped', async () => {
         const { guest, owner, id } = await newThread();
         owner.network.cut();
         await owner.say(id, 'Sorry');
+        const ready = { feedbackId: id, text: 'Is this settled?', phraseKey: 'settled.ask' };
+        await owner.loop.outbox.add({ kind: 'message', clientId: randomUUID(), message: ready });
         await guest.call('deleteFeedback', { params: { id } });
         owner.network.mend();
 
         await eventually(() => expect([owner.cached(), owner.queued()]).toEqual([[], []]));
-        await eventually(() => expect([...owner.stored.values()].join()).not.toContain('Sorry'));
+        expect(owner.stranded()).toEqual(['Sorry']);
+    });
+
+    test('a message to a thread that the server never had is handed back too', async () => {
+        const guest = await newPhone('consumer');
+        await guest.say(randomUUID(), 'Hello?');
+
+        await eventually(() => expect([guest.queued(), guest.stranded()]).toEqual([[], ['Hello?']]));
+    });
+
+    test.each([
+        ['is gone from the device', () => null],
+        ['the server refuses', formWithNoPicture]
+    ])('a rating with a photo that %s arrives, and its guest is told', async (_, formOf) => {
+        const [guest, owner] = [await newPhone('consumer'), await newUser('business')];
+        photos.formOf.mockResolvedValueOnce(formOf());
+
+        await guest.loop.outbox.add({ ...ratingOf(await newPlace(owner)), photoUri: 'soup.jpg' });
+
+        await eventually(() => expect(guest.onPhotoLeftOut.mock.calls).toEqual([['Sample café']]));
+        expect(guest.cached()).toMatchObject([{ text: 'The soup was cold.', photoUrl: null }]);
     });
 });
 

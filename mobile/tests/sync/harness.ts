@@ -13,7 +13,7 @@ import { newNetwork } from './network';
 
 const HERE = { lat: 40.4168, lng: -3.7038 };
 const timing = { heartbeatMs: 1000, answerWithinMs: 20_000, firstRetryMs: 2, graceMs: 50, storeCacheAfterMs: 10 };
-const photos = { formOf: async () => null, discard: () => undefined };
+export const photos = { formOf: vi.fn(async () => null), discard: () => undefined };
 
 let server;
 let operator;
@@ -55,6 +55,9 @@ export async function newUser(role) {
 export async function newPhone(role, stored = new Map()) {
     const user = await newUser(role);
     let launches = 0;
+    const stranded = new Map();
+    const keepStranded = async ({ clientId, message }) => void stranded.set(clientId, message.text);
+    const onPhotoLeftOut = vi.fn();
 
     function launch() {
         // An app that was killed writes nothing more.
@@ -67,12 +70,15 @@ export async function newPhone(role, stored = new Map()) {
         };
         const { transport, newSocket } = user.network;
         const client = clientOf(transport, user.session);
-        return openLoop({ userId: user.id, isParty: true, client, storage, photos, newSocket, timing });
+        const device = { client, storage, photos, newSocket, keepStranded, onPhotoLeftOut };
+        return openLoop({ userId: user.id, isParty: true, timing, ...device });
     }
 
     const phone = {
         ...user,
         stored,
+        onPhotoLeftOut,
+        stranded: () => [...stranded.values()],
         loop: await launch(),
         queued: () => phone.loop.outbox.store.getState().items,
         cached: () => [...phone.loop.cache.getState().feedback.values()].sort(newestFirst),

@@ -16,6 +16,10 @@ const refused = () => null;
 
 async function expectInStep(phone, said) {
     expect(phone.cached()).toEqual((await phone.call('listFeedback', { query: {} })).items);
+    const isGone = ({ feedbackId }) => !phone.cached().some(({ id }) => id === feedbackId);
+    // Feedback can be deleted only before its first message arrives, so none of these did.
+    const unsendable = said.filter((message) => message.senderId === phone.id && isGone(message));
+    expect(phone.stranded().sort()).toEqual(unsendable.map(({ text }) => text).sort());
     for (const { id } of phone.cached()) {
         const { items } = await phone.call('listMessages', { params: { id }, query: {} });
         const own = (all) => all.filter((m) => m.feedbackId === id && m.senderId === phone.id).map(({ text }) => text);

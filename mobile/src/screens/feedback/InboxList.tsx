@@ -17,6 +17,7 @@ import { palette, space } from '@util/theme';
 import FeedbackRow from './FeedbackRow';
 import InboxFigures from './InboxFigures';
 import InboxFilters from './InboxFilters';
+import StrandedWords from './StrandedWords';
 
 import type { FeedbackFilter } from '@quietword/contract';
 
@@ -38,6 +39,7 @@ export default function InboxList({ openId }: InboxListProps): ReactElement {
                 renderItem={(item) => <FeedbackRow feedback={item} forOwner selected={item.id === openId} />}
                 header={
                     <View style={styles.head}>
+                        <StrandedWords />
                         <InboxFigures placeId={filter.placeId} />
                         <InboxFilters filter={filter} onChange={setFilter} />
                     </View>

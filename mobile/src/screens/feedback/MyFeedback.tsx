@@ -16,6 +16,7 @@ import Tag from '@components/Tag';
 import { goTo } from '@util/navigation/navigate';
 
 import FeedbackRow from './FeedbackRow';
+import StrandedWords from './StrandedWords';
 
 import type { Queued, RatingParcel } from '@util/loop/outboxItems';
 import type { ReactElement } from 'react';
@@ -35,6 +36,7 @@ export default function MyFeedback(): ReactElement {
                 renderItem={(row) =>
                     'item' in row ? <UnsentRow item={row.item} /> : <FeedbackRow feedback={row} forOwner={false} />
                 }
+                header={<StrandedWords />}
                 empty={
                     <EmptyState
                         icon='chatbubbles-outline'

@@ -64,6 +64,7 @@ export default function EditForm({ feedback }: EditFormProps): ReactElement {
             {isLocked ? (
                 <Footer>
                     <ErrorText>{sendAsMessage.errorText ?? t('common.errors.locked')}</ErrorText>
+                    {photo !== null && photo !== 'sent' && <Text tone='muted'>{t('thread.noPhotos')}</Text>}
                     <Button
                         label={t(hasEdits ? 'editFeedback.asMessage' : 'thanks.openChat')}
                         onPress={sendAsMessage.run}

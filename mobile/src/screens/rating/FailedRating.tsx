@@ -72,7 +72,7 @@ export default function FailedRating({ item }: FailedRatingProps): ReactElement 
         await offerAsMessage(feedbackId, rating);
         leaveStack();
         goTo('Thread', { feedbackId });
-        showToast(t('thanks.movedToChat'));
+        showToast([t('thanks.movedToChat'), photoUri && t('thread.noPhotos')].filter(Boolean).join('\n'));
         await outbox.remove(clientId);
     });
 

@@ -5,6 +5,7 @@ import { type Action, useAction } from '@hooks/useAction';
 import { useEdits } from '@hooks/useEdits';
 
 import { call } from '@util/account/session';
+import { ApiError } from '@util/api/ApiError';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { keepFeedback } from '@util/loop/cache';
 import { goTo } from '@util/navigation/navigate';
@@ -33,8 +34,11 @@ interface Edit {
 }
 
 async function upload(photo: { uri: string } | null): Promise<string | null> {
-    const form = photo && (await photoFiles.formOf(photo.uri));
-    return form && (await call('uploadPhoto', { form })).id;
+    if (!photo) return null;
+    const form = await photoFiles.formOf(photo.uri);
+    // Saving would otherwise take the sent photo away and put none in its place.
+    if (!form) throw new ApiError('invalid', [{ field: 'photo', reason: 'not_image' }]);
+    return (await call('uploadPhoto', { form })).id;
 }
 
 export function useEdit(feedback: Feedback): Edit {

@@ -4,6 +4,7 @@ import { useAccount } from '@providers/AccountProvider';
 import { usePhrase } from '@hooks/usePhrase';
 
 import { joinWords, type Opinion } from '@util/rating/draft';
+import { messageDraftKey } from '@util/storage/threadDrafts';
 
 import type { Answers } from '@quietword/contract';
 
@@ -37,7 +38,7 @@ export function useWords(): Words {
     return {
         wordsOf,
         offerAsMessage(feedbackId, said) {
-            const key = `message.${feedbackId}`;
+            const key = messageDraftKey(feedbackId);
             const typed = drafts.store.getState()[key] as string | undefined;
             return drafts.save(key, joinWords(typed ?? '', wordsOf(said) || verdictOf(said)) || undefined);
         }

@@ -13,6 +13,7 @@ import IconButton from '@components/IconButton';
 import Input from '@components/Input';
 
 import { composerProps, fitToText } from '@util/composing';
+import { messageDraftKey } from '@util/storage/threadDrafts';
 import { palette, radii, space } from '@util/theme';
 
 import { useSend } from './useSend';
@@ -27,7 +28,7 @@ const LONGEST_IN_PARTS = 8 * textLimits.message;
 
 export default function Composer({ feedbackId }: ComposerProps): ReactElement {
     const { t } = useTranslation();
-    const [text = '', setText] = useDraft<string>(`message.${feedbackId}`);
+    const [text = '', setText] = useDraft<string>(messageDraftKey(feedbackId));
     const input = useRef<TextInput>(null);
     const [isFocused, setFocused] = useState(false);
     const sendWords = useSend(feedbackId);

@@ -2,10 +2,13 @@ import { SOCKET_PATH } from '@quietword/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { serverUrl } from '../api/serverUrl';
+import { i18n } from '../language/readerLanguage';
 import { type Loop, openLoop } from '../loop/openLoop';
 import { photoFiles } from '../photos/photoFiles';
 import { type Drafts, openDrafts } from '../storage/drafts';
 import { openShelf } from '../storage/shelf';
+import { strandComposers, strandMessage } from '../storage/threadDrafts';
+import { showToast } from '../toast';
 import { createReads, persistReads } from './reads';
 
 import type { Client } from '../api/client';
@@ -22,18 +25,23 @@ export interface Account {
 
 export async function openAccount({ id: userId, role }: User, client: Client): Promise<Account> {
     const reads = createReads();
-    const [stopPersisting, drafts, loop] = await Promise.all([
+    const drafts = await openDrafts(openShelf(AsyncStorage, userId, 'drafts'));
+    const [stopPersisting, loop] = await Promise.all([
         persistReads(reads, userId),
-        openDrafts(openShelf(AsyncStorage, userId, 'drafts')),
         openLoop({
             userId,
             isParty: role !== 'operator',
             client,
             storage: AsyncStorage,
             photos: photoFiles,
-            newSocket: () => new WebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH)
+            newSocket: () => new WebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH),
+            keepStranded: ({ order, message }) => strandMessage(drafts, order, message.text),
+            onPhotoLeftOut: (name) => showToast(i18n.t('thanks.withoutPhoto', { name }))
         })
     ]);
+    loop.cache.subscribe(({ deletedIds }, before) => {
+        if (deletedIds !== before.deletedIds) strandComposers(drafts, deletedIds).catch(console.error);
+    });
     return {
         loop,
         drafts,

@@ -21,11 +21,12 @@ interface CourierOptions {
     threads: Threads;
     photos: PhotoFiles;
     onReward: (clientId: string, reward: Reward) => void;
+    onPhotoLeftOut: (placeName: string) => void;
 }
 
 /** How each kind of parcel reaches the server. */
 export function createCourier(options: CourierOptions): (item: Queued, delivery: Delivery) => Promise<void> {
-    const { call, request, cache, threads, photos, onReward } = options;
+    const { call, request, cache, threads, photos, onReward, onPhotoLeftOut } = options;
 
     async function upload(uri: string): Promise<string | undefined> {
         const form = await photos.formOf(uri);
@@ -47,6 +48,7 @@ export function createCourier(options: CourierOptions): (item: Queued, delivery:
         const body = { ...rating, clientId: item.clientId, ageMs: ageMs() };
         const { feedback, reward } = await call('submitFeedback', { body });
         if (reward) onReward(item.clientId, reward);
+        if (item.photoUri !== null && feedback.photoUrl === null) onPhotoLeftOut(item.placeName);
         keepFeedback(cache, [feedback]);
     }
 

@@ -13,7 +13,7 @@ import { createSignal } from './signal';
 import { readCache, writeCache } from './storedCache';
 import { createSync, noSync, type Sync } from './sync';
 import { createThreads, type Threads } from './threads';
-import { tidyOutbox } from './tidyOutbox';
+import { type KeepStranded, tidyOutbox } from './tidyOutbox';
 
 import type { Call, Client } from '../api/client';
 import type { Feedback, Reward, ServerEventFrame } from '@quietword/contract';
@@ -34,6 +34,8 @@ interface LoopOptions {
     storage: KeyValueStorage;
     photos: PhotoFiles;
     newSocket: () => WebSocket;
+    keepStranded: KeepStranded;
+    onPhotoLeftOut: (placeName: string) => void;
     timing?: Timing;
 }
 
@@ -56,7 +58,8 @@ export interface Loop {
 }
 
 export async function openLoop(options: LoopOptions): Promise<Loop> {
-    const { userId, isParty, client, storage, photos, newSocket, timing = USUAL_TIMING } = options;
+    const { userId, isParty, client, storage, photos, newSocket, keepStranded, onPhotoLeftOut } = options;
+    const { timing = USUAL_TIMING } = options;
     const cache = createCache(await readCache(storage, userId));
     const frames = createSignal<ServerEventFrame>();
     const changes = createSignal<Change[]>();
@@ -82,6 +85,7 @@ export async function openLoop(options: LoopOptions): Promise<Loop> {
             cache,
             threads,
             photos,
+            onPhotoLeftOut,
             onReward: (clientId, reward) => receipts.setState({ [clientId]: reward })
         }),
         onRemoved(item) {
@@ -117,11 +121,10 @@ export async function openLoop(options: LoopOptions): Promise<Loop> {
         timing.storeCacheAfterMs,
         { maxWait: 5 * timing.storeCacheAfterMs }
     );
-    const unsubscribe = cache.subscribe((state) => {
-        tidyOutbox(outbox, state);
-        if (isParty) void storeCache();
-    });
+    const tidy = (): void => tidyOutbox(outbox, cache.getState(), keepStranded);
+    const stops = [cache.subscribe(tidy), outbox.store.subscribe(tidy), cache.subscribe(() => isParty && storeCache())];
     const connection = keepConnected({ open, catchUp, timing, watch });
+    tidy();
     outbox.flush();
 
     return {
@@ -135,7 +138,7 @@ export async function openLoop(options: LoopOptions): Promise<Loop> {
         listen: frames.listen,
         onChanges: changes.listen,
         close() {
-            unsubscribe();
+            stops.forEach((stop) => stop());
             storeCache.cancel();
             outbox.stop();
             connection.stop();
