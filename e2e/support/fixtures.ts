@@ -14,6 +14,8 @@ interface WindowOptions {
     wide?: boolean;
     /** Lets the browser keep the app's files, which takes requests out of Playwright's sight. */
     keepsApp?: boolean;
+    /** Another name for the server. */
+    origin?: string;
 }
 
 interface Fixtures {
@@ -41,18 +43,18 @@ export const test = base.extend<Fixtures, { server: Server }>({
         const contexts: BrowserContext[] = [];
         const crashes: Error[] = [];
         const outsideRequests: string[] = [];
-        await use(async (session, { at = here, wide = false, keepsApp = false } = {}) => {
+        await use(async (session, { at = here, wide = false, keepsApp = false, origin = server.url } = {}) => {
             const context = await browser.newContext({
                 viewport: wide ? DESKTOP : PHONE,
                 locale: session?.user.language ?? 'en',
                 serviceWorkers: keepsApp ? 'allow' : 'block',
                 permissions: ['geolocation'],
                 geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
-                storageState: session ? storedSession(server.url, session) : undefined
+                storageState: session ? storedSession(origin, session) : undefined
             });
             contexts.push(context);
             await context.route(
-                (url) => url.protocol.startsWith('http') && url.origin !== server.url,
+                (url) => url.protocol.startsWith('http') && url.origin !== origin,
                 (route) => {
                     outsideRequests.push(route.request().url());
                     return route.abort();
@@ -60,7 +62,7 @@ export const test = base.extend<Fixtures, { server: Server }>({
             );
             const page = await context.newPage();
             page.on('pageerror', (error) => crashes.push(error));
-            await page.goto(server.url);
+            await page.goto(origin);
             return page;
         });
         await Promise.all(contexts.map((context) => context.close()));

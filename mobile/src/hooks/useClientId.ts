@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@util/newId';
 
 /** Gives the same id for as long as the same thing is sent, so that trying again after a lost reply creates it once. */
 export function useClientId(): (sent: object) => string {
@@ -8,7 +8,7 @@ export function useClientId(): (sent: object) => string {
 
     return (fields) => {
         const sent = JSON.stringify(fields);
-        if (last.current?.sent !== sent) last.current = { sent, id: randomUUID() };
+        if (last.current?.sent !== sent) last.current = { sent, id: newId() };
         return last.current.id;
     };
 }

@@ -1,7 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { limits, type PlaceDetail } from '@quietword/contract';
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
@@ -13,6 +12,7 @@ import Text from '@components/Text';
 
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
+import { newId } from '@util/newId';
 import { showToast } from '@util/toast';
 
 import PlaceScreen from './PlaceScreen';
@@ -65,7 +65,7 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
     }
 
     function add(question: Omit<EditedQuestion, 'key'>): void {
-        arrange([...questions, { key: randomUUID(), ...question }]);
+        arrange([...questions, { key: newId(), ...question }]);
         setBankOpen(false);
     }
 

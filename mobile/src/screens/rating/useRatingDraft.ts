@@ -1,9 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-
 import { useAccount } from '@providers/AccountProvider';
 import { useFocusedStore } from '@hooks/useFocusedStore';
 
 import { errorText } from '@util/language/errorTexts';
+import { newId } from '@util/newId';
 import { photoFiles } from '@util/photos/photoFiles';
 import { draftKey, emptyDraft, type RatingDraft } from '@util/rating/draft';
 import { showToast } from '@util/toast';
@@ -27,7 +26,7 @@ export function useDraftChange(): (placeId: string, changes: Partial<RatingDraft
     return (placeId, changes) => {
         // Read afresh, since a photo arrives long after the render that asked for it.
         const current = unsent(drafts.store.getState()[draftKey(placeId)] as RatingDraft | undefined);
-        const next = { ...(current ?? { ...emptyDraft, clientId: randomUUID() }), ...changes };
+        const next = { ...(current ?? { ...emptyDraft, clientId: newId() }), ...changes };
         drafts.save(draftKey(placeId), next).catch((error: unknown) => showToast(errorText(error)));
         return next;
     };

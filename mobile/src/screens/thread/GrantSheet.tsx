@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
@@ -20,6 +19,7 @@ import Text from '@components/Text';
 
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
+import { newId } from '@util/newId';
 
 import type { Feedback } from '@quietword/contract';
 
@@ -32,7 +32,7 @@ export default function GrantSheet({ feedback: { id, placeId }, onClose }: Grant
     const { t } = useTranslation();
     const formats = useFormats();
     // One id for the whole sheet, so that a retry after a lost reply gives no second reward.
-    const [clientId] = useState(() => randomUUID());
+    const [clientId] = useState(() => newId());
     const offers = useEveryPage(useReadPages('listOffers', { params: { id: placeId }, query: {} }));
     const available = offers.items.filter(({ active, stock }) => active && stock !== 0);
     const grant = useAction(

@@ -1,10 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-
 import { useAccount } from '@providers/AccountProvider';
 import { usePhrase } from '@hooks/usePhrase';
 
 import { errorText } from '@util/language/errorTexts';
 import { useReaderLanguage } from '@util/language/readerLanguage';
+import { newId } from '@util/newId';
 import { showToast } from '@util/toast';
 
 import type { PhraseKey } from '@quietword/contract';
@@ -21,7 +20,7 @@ export function useSend(feedbackId: string): (words: { text: string } | { phrase
         try {
             await loop.outbox.add({
                 kind: 'message',
-                clientId: randomUUID(),
+                clientId: newId(),
                 message: { feedbackId, text, phraseKey, languageHint },
                 resolves: phraseKey === 'settled.yes'
             });

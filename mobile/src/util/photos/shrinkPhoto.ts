@@ -1,6 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { newId } from '@util/newId';
 
 import { fitted, JPEG_QUALITY, refusePhoto } from './photoRules';
 
@@ -13,7 +14,7 @@ export async function shrinkPhoto(source: string): Promise<string> {
     // A camera's picture takes some 50 MB until it is released.
     [whole, small, context].forEach((native) => native.release());
 
-    const kept = new File(Paths.document, `${randomUUID()}.jpg`);
+    const kept = new File(Paths.document, `${newId()}.jpg`);
     await new File(uri).move(kept);
     return kept.uri;
 }
