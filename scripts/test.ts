@@ -13,7 +13,7 @@ const steps: Record<string, () => Promise<void>> = {
     format: () => run('prettier', ['--check', '.']),
     lint: () => run('eslint', ['--max-warnings', '0', '.']),
     async types() {
-        for (const project of ['contract', 'server', 'mobile', 'mobile/web', 'scripts'])
+        for (const project of ['contract', 'server', 'server/demo/bar', 'mobile', 'mobile/web', 'scripts'])
             await run('tsc', ['--project', project]);
     },
     contract: () => run('vitest', ['run'], inside('contract')),

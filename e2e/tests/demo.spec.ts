@@ -1,41 +1,59 @@
-import { expect, test } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { execa } from 'execa';
 
-import { button, openTab, row, text } from '../support/screens';
-import { ROOT, WEB_DIR } from '../support/server';
+import { complain } from '../support/rating';
+import { button, row, text } from '../support/screens';
+import { ROOT, startServer, WEB_DIR } from '../support/server';
 
-test.use({ serviceWorkers: 'block' });
-
-test('the demo signs in each role with one tap, and stands at a place from a desk', async ({ browser }) => {
-    const demo = execa(process.execPath, ['--import', 'tsx', 'server/demo/main.ts'], {
-        cwd: ROOT,
-        env: { PORT: '0', WEB_DIR },
-        reject: false
-    });
-    try {
-        let output = '';
-        demo.stdout.on('data', (chunk) => (output += chunk));
-        await expect.poll(() => output, { timeout: 100_000 }).toMatch(/running at \S+\n/);
-        const url = /running at (\S+)/.exec(output)![1];
-        const signIn = async (role: string) => {
-            const page = await browser.newPage();
-            await page.goto(url);
-            await button(page, role).click();
-            return page;
-        };
-
-        const guest = await signIn('Consumer');
-        await button(guest, 'Demo: stand at a place').click();
-        await guest.getByRole('dialog').getByRole('button', { name: 'Café Río' }).click();
-        await expect(text(guest, /You.re at/)).toBeVisible();
-
-        const manager = await signIn('Business');
-        await openTab(manager, 'Inbox');
-        await expect(row(manager, 'Sample guest').first()).toBeVisible();
-
-        await expect(button(await signIn('Operator'), 'Approve').first()).toBeVisible();
-    } finally {
-        demo.kill();
-        await demo;
+const test = base.extend<{ startDemo: (port?: string) => Promise<string> }>({
+    async startDemo({}, use) {
+        const stop = new AbortController();
+        let ended;
+        await use(async (PORT = '0') => {
+            const options = { cwd: ROOT, env: { PORT, WEB_DIR }, cancelSignal: stop.signal, reject: false };
+            const demo = (ended = execa(process.execPath, ['--import', 'tsx', 'server/demo/main.ts'], options));
+            let output = '';
+            demo.stdout.on('data', (chunk) => (output += chunk));
+            await expect.poll(() => output, { timeout: 100_000 }).toMatch(/running at \S+\n/);
+            return /running at (\S+)/.exec(output)![1];
+        });
+        stop.abort();
+        await ended;
     }
+});
+
+test('the demo gives each tab a role with one tap, and stands at a place from a desk', async ({
+    context,
+    startDemo
+}) => {
+    const url = await startDemo();
+    const become = async (role: string) => {
+        const tab = await context.newPage();
+        await tab.goto(url);
+        await button(tab, role).click();
+        return tab;
+    };
+    const [guest, manager] = [await become('Guest'), await become('Manager')];
+    await expect(text(guest, /You.re at .*Café Río/)).toBeVisible();
+    await expect(row(manager, 'Sample guest').first()).toBeVisible();
+
+    await guest.getByLabel('Stand at').selectOption('Bakery Luna (sample)');
+    await expect(text(guest, /You.re at .*Bakery Luna/)).toBeVisible();
+    await complain(guest, 'The bread was stale.');
+    await expect(row(manager, 'The bread was stale.')).toBeVisible();
+
+    await expect(button(await become('Operator'), 'Approve').first()).toBeVisible();
+});
+
+test('the demo shows in a browser that has kept the real app at the same address', async ({ page, startDemo }) => {
+    const server = await startServer();
+    try {
+        await page.goto(server.url);
+        await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+        await expect(button(page, 'Guest')).toHaveCount(0);
+    } finally {
+        await server.stop();
+    }
+    await page.goto(await startDemo(new URL(server.url).port));
+    await expect(button(page, 'Guest')).toBeVisible();
 });

@@ -43,8 +43,8 @@ export async function checkPackage(): Promise<void> {
 
 async function checkSite(url: string): Promise<void> {
     assert.equal((await fetch(`${url}/api/v1/health`)).status, 200);
-    assert.doesNotMatch(await (await fetch(`${url}/api/v1/site`)).text(), /"demo"/);
     const page = await (await fetch(`${url}/inbox`)).text();
+    assert.doesNotMatch(page, /demo/);
     const script = await fetch(new URL(/<script[^>]* src="([^"]+)"/.exec(page)?.[1] ?? 'missing.js', url));
     await script.arrayBuffer();
     assert.match(script.headers.get('content-type') ?? '', /javascript/);

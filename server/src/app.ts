@@ -1,4 +1,4 @@
-import { limits, type Site } from '@quietword/contract';
+import { limits } from '@quietword/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { createCallers } from './accounts/callers';
@@ -37,11 +37,11 @@ export interface AppOptions {
     /** From `openDatabase`. Whoever opened it destroys it, after closing the app. */
     db: Db;
     detectLanguage: LanguageDetector;
-    demo?: Site['demo'];
     logStream?: LogStream;
 }
 
 const AREAS = [
+    siteRoutes,
     accountRoutes,
     placeRoutes,
     geocodingRoutes,
@@ -102,7 +102,6 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
     if (!settings.DATABASE_URL) services.maintenance.every('tidy database', TIDY_EVERY_MS, () => tidyEmbedded(db));
 
     const api = createApi(app, services);
-    siteRoutes(api, services, options.demo);
     for (const area of AREAS) await area(api, services);
     await serveWebApp(app, settings);
     return { app, services };

@@ -3,9 +3,8 @@ import { firstOperatorEmail } from './operators';
 
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-import type { Site } from '@quietword/contract';
 
-export function siteRoutes({ handle }: Api, { db, settings, publicUrl }: Services, demo: Site['demo']): void {
+export function siteRoutes({ handle }: Api, { db, settings, publicUrl }: Services): void {
     handle('health', async () => {
         await checkDatabase(db);
         return { ok: true };
@@ -13,7 +12,6 @@ export function siteRoutes({ handle }: Api, { db, settings, publicUrl }: Service
 
     handle('getSite', async () => ({
         publicUrl: publicUrl(),
-        operatorContact: settings.OPERATOR_CONTACT ?? (await firstOperatorEmail(db)) ?? '',
-        demo
+        operatorContact: settings.OPERATOR_CONTACT ?? (await firstOperatorEmail(db)) ?? ''
     }));
 }

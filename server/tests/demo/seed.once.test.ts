@@ -6,12 +6,12 @@ import { rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
 import { useServer } from '../support/useServer';
 
-const server = useServer({}, { demo });
+const server = useServer();
 const as: Record<string, any> = {};
 
 beforeAll(async () => {
     await seed(server);
-    for (const body of (await server.ok(null, 'getSite')).demo!.accounts) {
+    for (const body of demo.accounts) {
         as[body.role] = await server.ok(null, 'signIn', { body });
     }
 });

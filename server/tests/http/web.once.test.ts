@@ -15,8 +15,7 @@ writeFileSync(join(WEB_DIR, BUNDLE), 'plain');
 writeFileSync(join(WEB_DIR, `${BUNDLE}.br`), brotliCompressSync('packed'));
 afterAll(() => rmSync(WEB_DIR, { recursive: true }));
 
-const demo = { accounts: [], spots: [{ name: 'Sample', lat: 1, lng: 2 }] };
-const server = useServer({ WEB_DIR, CORS_ORIGINS: 'http://localhost:8081', OPERATOR_CONTACT: 'Desk 4' }, { demo });
+const server = useServer({ WEB_DIR, CORS_ORIGINS: 'http://localhost:8081', OPERATOR_CONTACT: 'Desk 4' });
 const get = (path: string, headers = {}) => fetch(server.url + path, { headers });
 
 describe('the web app', () => {
@@ -69,7 +68,7 @@ it('lets only the listed origins call from a browser', async () => {
         'http://localhost:8081',
         null
     ]);
-    expect(await server.ok(null, 'getSite')).toMatchObject({ operatorContact: 'Desk 4', demo });
+    expect(await server.ok(null, 'getSite')).toMatchObject({ operatorContact: 'Desk 4' });
 });
 
 describe('settings', () => {

@@ -22,7 +22,7 @@ let detector: Promise<LanguageDetector> | undefined;
  */
 export async function startServer(
     env: Record<string, string | undefined> = {},
-    options: Partial<Pick<AppOptions, 'db' | 'demo' | 'logStream'>> = {}
+    options: Partial<Pick<AppOptions, 'db' | 'logStream'>> = {}
 ) {
     const dataDir = mkdtempSync(join(tmpdir(), 'quietword-test-'));
     const settings = readSettings({

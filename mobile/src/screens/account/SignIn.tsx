@@ -14,7 +14,6 @@ import { goTo } from '@util/navigation/navigate';
 
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
-import SampleAccounts from './SampleAccounts';
 import { useTypedEmail } from './useTypedEmail';
 import Welcome from './Welcome';
 
@@ -26,17 +25,14 @@ export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
     const endedBy = useSession((session) => session.endedBy);
     const [email, setEmail] = useTypedEmail();
     const [password, setPassword] = useState('');
-    const signIn = useAction(
-        async (body: { email: string; password: string }) => startSession(await call('signIn', { body }), next),
-        { fields: ['email', 'password'] }
-    );
-    const submit = (): void => signIn.run({ email, password });
+    const signIn = useAction(async () => startSession(await call('signIn', { body: { email, password } }), next), {
+        fields: ['email', 'password']
+    });
 
     return (
         <Welcome>
             {endedBy === 'expired' && <Notice kind='waiting' icon='time-outline' text={t('account.expired')} />}
             {endedBy === 'deleted' && <Notice icon='trash-outline' text={t('account.deleted')} />}
-            <SampleAccounts onChoose={signIn.run} />
             <EmailField
                 value={email}
                 onChangeText={setEmail}
@@ -48,10 +44,10 @@ export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
                 value={password}
                 onChangeText={setPassword}
                 {...signIn.field('password')}
-                onSubmit={submit}
+                onSubmit={signIn.run}
             />
             <ErrorText>{signIn.errorText}</ErrorText>
-            <Button label={t('account.signIn')} onPress={submit} isBusy={signIn.isBusy} />
+            <Button label={t('account.signIn')} onPress={signIn.run} isBusy={signIn.isBusy} />
             <Button kind='outlined' label={t('account.signUp')} onPress={() => goTo('SignUp', { next })} />
             <OtherWays next={next} />
         </Welcome>

@@ -22,7 +22,6 @@ import { palette, sizes, space } from '@util/theme';
 
 import { useInterruptedPhoto } from '../rating/useInterruptedPhoto';
 import AreaSearch from './AreaSearch';
-import DemoSpots from './DemoSpots';
 import NoneNearby from './NoneNearby';
 import OnSite from './OnSite';
 import PlaceRow from './PlaceRow';
@@ -74,7 +73,6 @@ export default function Nearby(): ReactElement {
     const header = (
         <View style={[styles.header, !anchor && styles.alone]}>
             <View style={styles.lead}>
-                <DemoSpots />
                 <UnsentRatings />
                 <OnSite places={all.items} />
                 {!spot && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}

@@ -11,7 +11,7 @@ export const tokenVault: TokenVault = {
         else localStorage.removeItem(KEY);
     },
     // Plain HTTP pages have no locks. There, the server's grace period covers two tabs that refresh together.
-    exclusively: async (job) => (window.isSecureContext ? await navigator.locks.request(KEY, job) : job())
+    exclusively: async (job) => ('locks' in navigator ? await navigator.locks.request(KEY, job) : job())
 };
 
 export function onTokensChangedElsewhere(listener: () => void): void {

@@ -21,12 +21,10 @@ export interface Tracker {
     request(): Promise<void>;
     /** For a tap: one accurate fix, or else null, with the reason in the store. */
     locate(): Promise<Fix | null>;
-    setSensor(sensor: Sensor): void;
 }
 
-export function createTracker(firstSensor: Sensor): Tracker {
+export function createTracker(sensor: Sensor): Tracker {
     const store = createStore<Whereabouts>(() => UNKNOWN);
-    let sensor = firstSensor;
     let holders = 0;
     let round = 0;
     let stopWatching: (() => void) | undefined;
@@ -118,15 +116,5 @@ export function createTracker(firstSensor: Sensor): Tracker {
         });
     }
 
-    return {
-        store,
-        hold,
-        request,
-        locate,
-        setSensor(next) {
-            sensor = next;
-            store.setState(UNKNOWN);
-            void start();
-        }
-    };
+    return { store, hold, request, locate };
 }
