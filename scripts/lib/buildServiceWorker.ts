@@ -6,12 +6,12 @@ import { globSync } from 'tinyglobby';
 import { ROOT } from './processes';
 import { fingerprint } from './staleness';
 
-// Left out: the scanner, since redeeming needs the server anyway, and the typeface's other scripts.
+// Left out: the scanner, since redeeming needs the server anyway, Paper's unused icons, and Inter's other scripts.
 const KEPT = [
     'index.html',
     'favicon.ico',
     '_expo/**/*.js',
-    'assets/**',
+    'assets/**/{Ionicons*,*.png}',
     'inter/wght.css',
     'inter/*/inter-latin-wght-*'
 ];
