@@ -10,10 +10,12 @@ interface ScrollBodyProps {
     children: ReactNode;
     /** For a few `Row`s on the wash, in place of a padded form. */
     rows?: boolean;
+    /** For charts, which gain from more room than text does. */
+    wide?: boolean;
 }
 
 /** A screen's scrolling content, in a column that stays readable in a wide window. */
-export default function ScrollBody({ children, rows }: ScrollBodyProps): ReactElement {
+export default function ScrollBody({ children, rows, wide }: ScrollBodyProps): ReactElement {
     const inputInView = useInputInView();
 
     return (
@@ -25,7 +27,7 @@ export default function ScrollBody({ children, rows }: ScrollBodyProps): ReactEl
             style={rows && styles.wash}
             contentContainerStyle={styles.content}
         >
-            <View style={rows ? styles.rows : styles.column}>{children}</View>
+            <View style={[rows ? styles.rows : styles.column, wide && styles.wide]}>{children}</View>
         </ScrollView>
     );
 }
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     wash: { backgroundColor: palette.wash },
     content: { flexGrow: 1 },
     column: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.column, padding: space.m, gap: space.l },
+    wide: { maxWidth: sizes.wideColumn },
     rows: { flexGrow: 1, gap: sizes.rowGap, paddingVertical: sizes.rowGap }
 });

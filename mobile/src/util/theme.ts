@@ -16,6 +16,9 @@ export const palette = {
 
 export const typeSizes = { caption: 12, body: 16, button: 18, heading: 20, title: 24, display: 30 } as const;
 
+/** What never scrolls away grows only this much with the reader's text size, which leaves room for the content. */
+export const MOST_FRAME_SCALE = 1.6;
+
 export const weights = { regular: '400', medium: '500', bold: '700' } as const;
 
 export const space = { xs: 5, s: 10, m: 15, l: 20, xl: 30 } as const;
@@ -34,7 +37,8 @@ export const sizes = {
     wideWindow: 900,
     rail: 220,
     listPane: 400,
-    column: 640
+    column: 640,
+    wideColumn: 1100
 } as const;
 
 export const raised = { boxShadow: '0 4px 20px rgba(20, 20, 20, 0.16)' } as const;

@@ -64,6 +64,6 @@ export default function DayChart({ figure, report: { days, total }, chosen, onCh
 }
 
 const styles = StyleSheet.create({
-    chart: { flexGrow: 1, flexShrink: 1, flexBasis: 270 },
+    chart: { flexGrow: 1, flexBasis: '40%', minWidth: 270 },
     spread: { alignItems: 'baseline', justifyContent: 'space-between' }
 });

@@ -28,7 +28,7 @@ export default function Reports(): ReactElement {
     return (
         <Screen isRoot title={t('common.tabs.reports')}>
             {place ? (
-                <ScrollBody>
+                <ScrollBody wide>
                     <View style={styles.choices}>
                         <Choice
                             scrolls
