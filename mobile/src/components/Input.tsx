@@ -5,7 +5,7 @@ import { directionOf } from '@quietword/contract';
 import { inputIn } from '@util/language/directionProps';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { palette, sizes, space, typeSizes } from '@util/theme';
-import { typeface } from '@util/typeface';
+import { scalable, typeface } from '@util/typeface';
 
 import type { ReactElement, Ref } from 'react';
 
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.s,
         paddingHorizontal: 0,
         fontFamily: typeface,
-        fontSize: typeSizes.body,
+        fontSize: scalable(typeSizes.body),
         color: palette.text,
         outlineWidth: 0,
         outlineStyle: 'solid'

@@ -20,7 +20,7 @@ interface LogoProps {
 /** A place's logo, or the first letter of a name. */
 export default function Logo({ name, url = null, size = sizes.logo }: LogoProps): ReactElement {
     const initial = (
-        <Text variant={size > sizes.target ? 'title' : 'name'} tone='deepAccent' allowFontScaling={false}>
+        <Text variant={size > sizes.target ? 'title' : 'name'} tone='deepAccent' maxFontSizeMultiplier={1}>
             {firstCharacter(name).toUpperCase()}
         </Text>
     );

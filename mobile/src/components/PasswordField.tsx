@@ -1,14 +1,12 @@
 import { type ReactElement, type Ref, useState } from 'react';
 
-import { StyleSheet, type TextInput, View } from 'react-native';
-
 import { limits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { sizes, space } from '@util/theme';
-
 import IconButton from './IconButton';
 import TextField from './TextField';
+
+import type { TextInput } from 'react-native';
 
 interface PasswordFieldProps {
     label: string;
@@ -26,31 +24,23 @@ export default function PasswordField({ onSubmit, isNew, ...field }: PasswordFie
     const [isShown, setShown] = useState(false);
 
     return (
-        <View>
-            <TextField
-                {...field}
-                hint={isNew ? t('account.passwordHint', { limit: limits.shortestPassword }) : undefined}
-                secureTextEntry={!isShown}
-                autoComplete={isNew ? 'new-password' : 'current-password'}
-                autoCapitalize='none'
-                autoCorrect={false}
-                enterKeyHint='go'
-                onSubmitEditing={() => onSubmit()}
-                style={styles.input}
-            />
-            <View style={styles.toggle}>
+        <TextField
+            {...field}
+            hint={isNew ? t('account.passwordHint', { limit: limits.shortestPassword }) : undefined}
+            secureTextEntry={!isShown}
+            autoComplete={isNew ? 'new-password' : 'current-password'}
+            autoCapitalize='none'
+            autoCorrect={false}
+            enterKeyHint='go'
+            onSubmitEditing={() => onSubmit()}
+            trailing={
                 <IconButton
                     icon={isShown ? 'eye-off-outline' : 'eye-outline'}
                     tone='muted'
                     label={t(isShown ? 'account.hidePassword' : 'account.showPassword')}
                     onPress={() => setShown(!isShown)}
                 />
-            </View>
-        </View>
+            }
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    input: { marginEnd: sizes.target },
-    toggle: { position: 'absolute', top: space.l, end: 0 }
-});

@@ -7,7 +7,7 @@ import { useIsOffline } from '@hooks/useIsOffline';
 import { useScreenFocus } from '@hooks/useScreenFocus';
 
 import { goBack } from '@util/navigation/navigate';
-import { palette, sizes, space } from '@util/theme';
+import { MOST_FRAME_SCALE, palette, sizes, space } from '@util/theme';
 
 import IconButton from './IconButton';
 import Notice from './Notice';
@@ -55,6 +55,7 @@ export default function Screen({
                         tone='accent'
                         inRow
                         numberOfLines={2}
+                        maxFontSizeMultiplier={MOST_FRAME_SCALE}
                         style={styles.title}
                     >
                         {title}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@hooks/useIsWide';
 
-import { palette, radii, sizes, space } from '@util/theme';
+import { MOST_FRAME_SCALE, palette, radii, sizes, space } from '@util/theme';
 
 import Directed from './Directed';
 import IconButton from './IconButton';
@@ -17,10 +17,12 @@ interface SheetProps {
     title: string;
     onClose: () => void;
     children: ReactNode;
+    /** Stays in view below the children. */
+    footer?: ReactNode;
 }
 
 /** A dialog, open while it is rendered. React Native's `Modal` holds the keyboard's focus, which Paper's doesn't. */
-export default function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export default function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
     const isWide = useIsWide();
@@ -32,7 +34,12 @@ export default function Sheet({ title, onClose, children }: SheetProps): ReactEl
                 <KeyboardAvoidingView behavior='padding' style={[styles.scrim, isWide && styles.centered]}>
                     <View style={[styles.card, margins]}>
                         <View style={styles.header}>
-                            <Text role='heading' variant='heading' style={styles.title}>
+                            <Text
+                                role='heading'
+                                variant='heading'
+                                maxFontSizeMultiplier={MOST_FRAME_SCALE}
+                                style={styles.title}
+                            >
                                 {title}
                             </Text>
                             <IconButton icon='close' label={t('common.close')} onPress={onClose} />
@@ -40,6 +47,7 @@ export default function Sheet({ title, onClose, children }: SheetProps): ReactEl
                         <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>
                             {children}
                         </ScrollView>
+                        {footer && <View style={styles.body}>{footer}</View>}
                     </View>
                     <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
                 </KeyboardAvoidingView>
@@ -61,6 +69,6 @@ const styles = StyleSheet.create({
         backgroundColor: palette.white
     },
     header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingStart: space.m },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: space.xs },
     body: { padding: space.m, paddingTop: space.xs, gap: space.m }
 });

@@ -7,7 +7,8 @@ import { useIsWide } from '@hooks/useIsWide';
 import { useUnreadCount } from '@hooks/useUnreadCount';
 
 import { screensWithoutTabBar, type TabName, tabs } from '@util/navigation/screenMap';
-import { palette, radii, sizes, space } from '@util/theme';
+import { MOST_FRAME_SCALE, palette, radii, sizes, space } from '@util/theme';
+import { scalable } from '@util/typeface';
 
 import CountBadge from './CountBadge';
 import Icon from './Icon';
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
     barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 54 },
     floatingBadge: { position: 'absolute', top: 3, start: '55%' },
     rail: {
-        width: sizes.rail,
+        width: scalable(sizes.rail, MOST_FRAME_SCALE),
         paddingHorizontal: space.s,
         gap: space.l,
         borderEndWidth: StyleSheet.hairlineWidth,

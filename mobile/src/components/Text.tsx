@@ -1,17 +1,19 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { textIn } from '@util/language/directionProps';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { palette, typeSizes, weights } from '@util/theme';
-import { typeface } from '@util/typeface';
+import { scalable, typeface } from '@util/typeface';
 
 import type { Direction } from '@quietword/contract';
 import type { ReactElement } from 'react';
 
 export type Tone = 'text' | 'muted' | 'accent' | 'deepAccent' | 'white' | 'resolved' | 'waiting';
 
+type Variant = keyof typeof VARIANTS;
+
 export interface TextProps extends NativeTextProps {
-    variant?: keyof typeof variants;
+    variant?: Variant;
     tone?: Tone;
     centered?: boolean;
     /** For `UserText`. The app's own words follow the layout. */
@@ -36,7 +38,7 @@ export default function Text({
             {...rest}
             style={[
                 styles.text,
-                variants[variant],
+                rest.maxFontSizeMultiplier ? styleOf(variant, rest.maxFontSizeMultiplier) : variants[variant],
                 { color: palette[tone] },
                 directed.style,
                 centered && styles.centered,
@@ -46,16 +48,26 @@ export default function Text({
     );
 }
 
-const variants = StyleSheet.create({
-    caption: { fontSize: typeSizes.caption, lineHeight: 18 },
-    label: { fontSize: typeSizes.caption, lineHeight: 18, fontWeight: weights.medium },
-    body: { fontSize: typeSizes.body, lineHeight: 24 },
-    name: { fontSize: typeSizes.body, lineHeight: 24, fontWeight: weights.medium },
-    button: { fontSize: typeSizes.button, lineHeight: 26, fontWeight: weights.medium },
-    heading: { fontSize: typeSizes.heading, lineHeight: 28, fontWeight: weights.bold },
-    title: { fontSize: typeSizes.title, lineHeight: 34, fontWeight: weights.bold },
-    display: { fontSize: typeSizes.display, lineHeight: 40, fontWeight: weights.bold }
-});
+/** Size, line height and weight. */
+const VARIANTS = {
+    caption: [typeSizes.caption, 18, weights.regular],
+    label: [typeSizes.caption, 18, weights.medium],
+    body: [typeSizes.body, 24, weights.regular],
+    name: [typeSizes.body, 24, weights.medium],
+    button: [typeSizes.button, 26, weights.medium],
+    heading: [typeSizes.heading, 28, weights.bold],
+    title: [typeSizes.title, 34, weights.bold],
+    display: [typeSizes.display, 40, weights.bold]
+} as const;
+
+function styleOf(variant: Variant, mostScale?: number | null): TextStyle {
+    const [size, lineHeight, fontWeight] = VARIANTS[variant];
+    return { fontSize: scalable(size, mostScale), lineHeight: scalable(lineHeight, mostScale), fontWeight };
+}
+
+const variants = StyleSheet.create(
+    Object.fromEntries((Object.keys(VARIANTS) as Variant[]).map((variant) => [variant, styleOf(variant)]))
+);
 
 const styles = StyleSheet.create({
     text: { fontFamily: typeface, flexShrink: 1, minWidth: 0 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { countCharacters } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { palette, space } from '@util/theme';
+import { palette, sizes, space } from '@util/theme';
 
 import ErrorText from './ErrorText';
 import Input, { type InputProps } from './Input';
@@ -19,6 +19,8 @@ interface TextFieldProps extends InputProps {
     error?: string;
     /** Shows a counter of characters against this limit. Typing past it is allowed, so nothing is cut off. */
     limit?: number;
+    /** An `IconButton` at the end of the line. */
+    trailing?: ReactElement;
 }
 
 export default function TextField({
@@ -27,6 +29,7 @@ export default function TextField({
     hint,
     error,
     limit,
+    trailing,
     style,
     ...input
 }: TextFieldProps): ReactElement {
@@ -48,26 +51,30 @@ export default function TextField({
                     {label}
                 </Text>
             )}
-            <Input
-                aria-label={label}
-                {...described}
-                {...input}
-                onFocus={(event) => {
-                    setFocused(true);
-                    input.onFocus?.(event);
-                }}
-                onBlur={(event) => {
-                    setFocused(false);
-                    input.onBlur?.(event);
-                }}
-                style={[
-                    styles.input,
-                    input.multiline && styles.multiline,
-                    error !== undefined && styles.refused,
-                    isFocused && styles.focused,
-                    style
-                ]}
-            />
+            <View>
+                <Input
+                    aria-label={label}
+                    {...described}
+                    {...input}
+                    onFocus={(event) => {
+                        setFocused(true);
+                        input.onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setFocused(false);
+                        input.onBlur?.(event);
+                    }}
+                    style={[
+                        styles.input,
+                        input.multiline && styles.multiline,
+                        error !== undefined && styles.refused,
+                        isFocused && styles.focused,
+                        trailing && styles.beforeTrailing,
+                        style
+                    ]}
+                />
+                {trailing && <View style={styles.trailing}>{trailing}</View>}
+            </View>
             <View id={notesId}>
                 <ErrorText>{error}</ErrorText>
                 {(hint !== undefined || limit !== undefined) && (
@@ -93,6 +100,8 @@ const styles = StyleSheet.create({
     multiline: { minHeight: 88, textAlignVertical: 'top' },
     refused: { borderColor: palette.accent },
     focused: { borderBottomWidth: 2, borderColor: palette.accent, paddingBottom: space.s - 1 },
+    beforeTrailing: { paddingEnd: sizes.target },
+    trailing: { position: 'absolute', end: 0, height: '100%', justifyContent: 'center' },
     foot: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s },
     counter: { flexShrink: 0 }
 });

@@ -17,7 +17,7 @@ export default function Dot({ kind, count }: DotProps): ReactElement {
         <View style={styles.box}>
             <View style={[styles.dot, kinds[kind]]}>
                 {count !== undefined && (
-                    <Text variant='label' tone='white' allowFontScaling={false}>
+                    <Text variant='label' tone='white' maxFontSizeMultiplier={1}>
                         {count}
                     </Text>
                 )}

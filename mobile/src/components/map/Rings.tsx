@@ -35,7 +35,7 @@ export default function Rings({ pixelsPerMetre, reach }: RingsProps): ReactEleme
                         aria-hidden
                         style={[styles.ring, { width: 2 * radius, height: 2 * radius, borderRadius: radius }]}
                     >
-                        <Text variant='caption' tone='muted' allowFontScaling={false} style={styles.label}>
+                        <Text variant='caption' tone='muted' maxFontSizeMultiplier={1} style={styles.label}>
                             {formats.distance(metres)}
                         </Text>
                     </View>

@@ -68,7 +68,11 @@ export default function InboxFilters({ filter, onChange }: InboxFiltersProps): R
                 })}
             </ChipGroup>
             {isOpen && (
-                <Sheet title={t('inbox.filters')} onClose={() => setOpen(false)}>
+                <Sheet
+                    title={t('inbox.filters')}
+                    onClose={() => setOpen(false)}
+                    footer={<Button label={t('inbox.show')} onPress={() => setOpen(false)} />}
+                >
                     {facets
                         .filter(({ options }) => options.length > 1)
                         .map(({ field, label, options }) => (
@@ -80,7 +84,6 @@ export default function InboxFilters({ filter, onChange }: InboxFiltersProps): R
                                 onChange={(value) => onChange({ ...filter, [field]: value })}
                             />
                         ))}
-                    <Button label={t('inbox.show')} onPress={() => setOpen(false)} />
                 </Sheet>
             )}
         </>

@@ -1,5 +1,5 @@
 import { palette, sizes, typeSizes } from '@util/theme';
-import { typeface } from '@util/typeface';
+import { scalable, typeface } from '@util/typeface';
 
 import type { DateTimeInputProps } from './DateTimeInput';
 import type { CSSProperties, ReactElement } from 'react';
@@ -26,5 +26,5 @@ const style: CSSProperties = {
     background: 'none',
     color: palette.text,
     fontFamily: typeface,
-    fontSize: typeSizes.body
+    fontSize: scalable(typeSizes.body)
 };

@@ -29,7 +29,7 @@ function DayBars({ values, top, format }: DayBarsProps): ReactElement {
                     value !== null && (
                         <View key={day} style={[styles.day, spanOf(day, values.length)]}>
                             {hasRoomForValues && (
-                                <Text variant='caption' allowFontScaling={false} numberOfLines={1}>
+                                <Text variant='caption' maxFontSizeMultiplier={1} numberOfLines={1}>
                                     {format(value)}
                                 </Text>
                             )}
