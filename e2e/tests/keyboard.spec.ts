@@ -77,3 +77,35 @@ test('the Tab key goes down a long Inbox in order, with a new item first, and Ba
     await expect(row(inbox, 'Item 18.')).toBeFocused();
     await expect(row(inbox, 'Item 18.')).toBeInViewport();
 });
+
+for (const [language, ahead] of [
+    ['en', 'ArrowRight'],
+    ['ar', 'ArrowLeft']
+]) {
+    test(`arrow keys move through the stars and the tabs, in ${language}`, async ({ seed, open }) => {
+        await seed.place(await seed.manager());
+        const guest = await open(await seed.consumer(language));
+        const stars = guest.getByRole('radiogroup').filter({ has: guest.getByRole('radio', { name: '5' }) });
+        await stars.getByRole('radio').first().focus();
+        await guest.keyboard.press(ahead);
+        await expect(stars.getByRole('radio').nth(1)).toBeFocused();
+
+        await guest.getByRole('tab').first().focus();
+        await guest.keyboard.press('ArrowUp');
+        await expect(guest.getByRole('tab').last()).toBeFocused();
+        await guest.keyboard.press('Space');
+        await expect(guest).toHaveURL(/\/settings$/);
+    });
+}
+
+test('the Tab key stays out of a tab that was left', async ({ seed, open }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await expect(guest.getByRole('radio', { name: '2 stars' })).toBeVisible();
+    await guest.getByRole('tab', { name: 'Wallet' }).click();
+
+    for (let presses = 0; presses < 12; presses++) {
+        await guest.keyboard.press('Tab');
+        await expect(guest.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    }
+});
