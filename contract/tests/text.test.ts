@@ -110,6 +110,8 @@ describe('searchForm', () => {
         ["joe's", 'Joe´s'],
         ["hawai'i", 'Hawaiʻi'],
         ['saint-denis', 'Saint–Denis'],
+        ['渋谷2-21-1', '渋谷２ー２１ｰ１'],
+        ['תל-אביב', 'תל־אביב'],
         ['kaffeehaus', 'Kaffee\u00adhaus'],
         ['paris', '\u2068Paris\u2069'],
         ['cafe 24', ' Café\u00a0 ٢٤'],
@@ -123,6 +125,7 @@ describe('searchForm', () => {
 
     it.each([
         ['カス', 'ガス'],
+        ['-', 'ラーメン'],
         ['कल', 'काल'],
         ['서우', '서울']
     ])('keeps %s apart from %s', (query, name) => expect(searchForm(name)).not.toContain(searchForm(query)));

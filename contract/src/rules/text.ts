@@ -66,8 +66,10 @@ export function isolate(text: string): string {
 
 // Accents, Hebrew points, Arabic vowel signs and invisible controls.
 // Marks that spell a word, as in Hindi, Thai and kana, stay.
-const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670\ufe00-\ufe0f\p{Cf}]/gu;
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u0670\ufe00-\ufe0f\p{Cf}]/gu;
 const APOSTROPHES = /[‘’ʻʼ´`]/g;
+// A Japanese keyboard's hyphen key types the long vowel mark.
+const HYPHENS = /[\p{Pd}\u2212]|(?<=\d)ー/gu;
 const PLAIN_LETTERS: Record<string, string> = {
     ß: 'ss',
     æ: 'ae',
@@ -89,8 +91,8 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 /** The form in which texts are compared for search: without case, accents or width. */
 export function searchForm(text: string): string {
     return asciiDigits(text.replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase())
-        .replace(/[\p{Pd}\u2212]/gu, '-')
         .replace(OPTIONAL_MARKS, '')
+        .replace(HYPHENS, '-')
         .replace(VARIANT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
         .replace(/\s+/g, ' ')
         .trim()

@@ -7,20 +7,19 @@ import { gzipSync } from 'node:zlib';
 
 import { DAY_MS } from '@quietword/contract';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { restore } from '../../src/backup/restore';
 import { embeddedEngine, startPglite } from '../../src/database/embedded';
 import { migrations } from '../../src/database/migrations';
 import { databaseOn } from '../../src/database/open';
 import { openPostgres } from '../../src/database/postgres';
+import { searchTextOf } from '../../src/places/searchText';
 import { expectExactAggregates, expectExactSummary } from '../support/checks';
 import { createPostgresDatabase, onPostgres } from '../support/databases';
 import { makeUser, rate } from '../support/fixtures';
 import { startServer, type TestServer } from '../support/server';
 import { connectAs } from '../support/sockets';
-
-const RELEASED_MIGRATIONS = 'c6148b1fa90512fd060d4ae6e164bcb2361aa9b29e9708a93be81353fa22de91';
 
 const original = readFileSync(new URL('sampleFromRelease.jsonl', import.meta.url), 'utf8');
 // Moved on by whole days, so that it stays within the periods of reports and summaries.
@@ -62,27 +61,32 @@ async function expectWhole(server: TestServer) {
     await expectExactSummary(server, owner);
 }
 
-test('the released migrations are as they were', () => {
-    expect(createHash('sha256').update(JSON.stringify(released)).digest('hex')).toBe(RELEASED_MIGRATIONS);
+test.each([
+    ['0.1.0', 10, 'c6148b1fa90512fd060d4ae6e164bcb2361aa9b29e9708a93be81353fa22de91'],
+    ['0.2.0', 16, 'db98fd545d6cfa7bc1d251800188c804b29bb02163ca9d809d5fe0a57fcc216b']
+])('the migrations of release %s are as they were', (_, count, hash) => {
+    const ofRelease = Object.fromEntries(Object.entries(migrations).slice(0, count));
+    expect(createHash('sha256').update(JSON.stringify(ofRelease)).digest('hex')).toBe(hash);
 });
 
-test("the release's backup restores whole", async () => {
+async function fromBackup(stored: typeof tables) {
     const server = await startServer();
     onTestFinished(server.close);
     const folder = mkdtempSync(join(tmpdir(), 'quietword-released-'));
     onTestFinished(() => rmSync(folder, { recursive: true }));
-    writeFileSync(join(folder, 'backup'), gzipSync(sample));
+    const saved = [header, ...stored.flatMap(({ rows }) => rows)].map((line) => `${JSON.stringify(line)}\n`);
+    writeFileSync(join(folder, 'backup'), gzipSync(saved.join('')));
+
     await server.db.deleteFrom('users').execute();
-
     await restore(server.db, join(folder, 'backup'), () => {});
-    await expectWhole(server);
-});
+    return server;
+}
 
-test("the release's database opens whole", async () => {
+async function fromDatabase(stored: typeof tables) {
     const DATABASE_URL = onPostgres ? await createPostgresDatabase('template0') : undefined;
     const engine = DATABASE_URL ? openPostgres(DATABASE_URL, 4) : embeddedEngine(await startPglite());
     const old = await databaseOn(engine, released);
-    for (const { name, columns, rows } of tables) {
+    for (const { name, columns, rows } of stored) {
         const names = sql.join(columns.map((column) => sql.id(column)));
         await sql`
             insert into ${sql.id(name)} (${names})
@@ -92,5 +96,25 @@ test("the release's database opens whole", async () => {
 
     const server = await startServer({ DATABASE_URL }, { db: await databaseOn(engine) });
     onTestFinished(server.close);
-    await expectWhole(server);
+    return server;
+}
+
+describe.each([
+    ['backup', fromBackup],
+    ['database', fromDatabase]
+])("the release's %s", (_, start) => {
+    test('opens whole', async () => expectWhole(await start(tables)));
+
+    test('has its addresses with Japanese hyphens searched like new ones', async () => {
+        const place = { name: 'ラーメン', address: '〒１５０ー０００２ 渋谷２ー２１ー１' };
+        const old = { ...place, search_text: 'ラーメン\n〒150ー0002 渋谷2ー21ー1', postal_code: '0002' };
+        const stored = structuredClone(tables);
+        for (const row of stored.find(({ name }) => name === 'places').rows) Object.assign(row, old);
+
+        const { db } = await start(stored);
+        expect(await db.selectFrom('places').select(['searchText', 'postalCode']).executeTakeFirst()).toEqual({
+            searchText: searchTextOf(place),
+            postalCode: '1500002'
+        });
+    });
 });

@@ -17,6 +17,7 @@ it.each([
     ['Av. Paulista, 1578, São Paulo, 01310-200', '01310200'],
     ['MG Road, Bengaluru 560 001', '560001'],
     ['〒１５０−０００２ 東京都渋谷区2-21-1', '150-0002'],
+    ['〒100-0005 東京都千代田区', '１００ー０００５'],
     ['101000, Москва, Тверская 7', '101000']
 ])('finds the code of %s when %s is typed', (address, typed) => {
     expect(postalCodeIn(address)).not.toBeNull();

@@ -11,7 +11,7 @@ const GROUPED = /^[1-9]\d{0,2}(( \d{3})*|( \d{2})+ \d{3})$/;
 export function plainFigures(typed: string): string {
     return asciiDigits(typed.normalize('NFKC'))
         .replace(/\p{Cf}/gu, '')
-        .replace(/[\p{Pd}\u2212]/gu, '-')
+        .replace(/[\p{Pd}\u2212\u30fc]/gu, '-')
         .replace(/[\u060c\u3001]/g, ',')
         .replace(/\u3002/g, '.')
         .replace(/\s+/g, ' ')

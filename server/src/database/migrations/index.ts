@@ -13,6 +13,7 @@ import reading from './012-reading';
 import leanerRating from './013-leaner-rating';
 import placeWords from './014-place-words';
 import clientIds from './015-client-ids';
+import japaneseHyphens from './016-japanese-hyphens';
 
 export const migrations: Record<string, string> = {
     '001-accounts': accounts,
@@ -29,5 +30,9 @@ export const migrations: Record<string, string> = {
     '012-reading': reading,
     '013-leaner-rating': leanerRating,
     '014-place-words': placeWords,
-    '015-client-ids': clientIds
+    '015-client-ids': clientIds,
+    '016-japanese-hyphens': japaneseHyphens
 };
+
+/** These only rewrite rows, so those of an older backup need them too. */
+export const rowRewrites: string[] = [japaneseHyphens];
