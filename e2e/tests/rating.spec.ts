@@ -181,6 +181,7 @@ test("a table card's guest signs up, lands on the place and rates it", async ({ 
     const guest = await open(null);
     await guest.goto(`${server.url}/place/${place.id}`);
     await field(guest, 'Your name').fill('Sample Guest');
+    await expect(radio(guest, 'Business')).toHaveCount(0);
     await field(guest, 'E-mail').fill(newEmail());
     await field(guest, 'Password').fill(PASSWORD);
     await button(guest, 'Create account').click();

@@ -36,11 +36,12 @@ export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
             startSession(await call('signUp', { body: { role, displayName, email, password, language } }), next),
         { fields: ['displayName', 'email', 'password'] }
     );
+    const isFromCard = Boolean(placeIdIn(next));
     const isTaken = failedWith(signUp.error, 'email_taken');
 
     return (
-        <Welcome intro={placeIdIn(next) && t('account.fromCard')}>
-            <RolePicker value={role} onChange={setRole} />
+        <Welcome intro={isFromCard ? t('account.fromCard') : undefined}>
+            {!isFromCard && <RolePicker value={role} onChange={setRole} />}
             <NameField
                 value={displayName}
                 onChangeText={setDisplayName}
