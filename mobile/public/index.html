@@ -30,6 +30,24 @@
                     700 30px system-ui,
                     sans-serif;
             }
+            /* On a slow connection this shows for many seconds, and must not look stuck. */
+            #root:empty::after {
+                content: '';
+                position: fixed;
+                inset: 110px 0 0;
+                width: 22px;
+                height: 22px;
+                margin: auto;
+                border: 3px solid #f0f0f0;
+                border-top-color: #d42430;
+                border-radius: 50%;
+                animation: turn 1s linear infinite;
+            }
+            @keyframes turn {
+                to {
+                    rotate: 1turn;
+                }
+            }
         </style>
     </head>
     <body>

@@ -36,5 +36,5 @@ export default function Toast(): ReactElement | null {
 
 const styles = StyleSheet.create({
     aboveTabBar: { bottom: 70, alignItems: 'center', pointerEvents: 'none' },
-    toast: { maxWidth: sizes.column, width: '92%', borderRadius: radii.button }
+    toast: { maxWidth: sizes.listPane, width: '92%', borderRadius: radii.button }
 });

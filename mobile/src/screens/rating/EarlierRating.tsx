@@ -1,7 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 
 import Button from '@components/Button';
 import Text from '@components/Text';
+
+import { space } from '@util/theme';
 
 import type { Earlier } from './useEarlierRating';
 import type { ReactElement } from 'react';
@@ -14,9 +18,13 @@ export default function EarlierRating({ earlier: { isWaiting, open } }: EarlierR
     const { t } = useTranslation();
 
     return (
-        <>
+        <View style={styles.earlier}>
             <Text centered>{t(isWaiting ? 'thread.waiting' : 'common.errors.already_rated')}</Text>
             <Button kind='outlined' label={t(isWaiting ? 'nearby.showRating' : 'thanks.openChat')} onPress={open} />
-        </>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    earlier: { gap: space.s, paddingBottom: space.xs }
+});
