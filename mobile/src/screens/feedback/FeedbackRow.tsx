@@ -74,7 +74,7 @@ export default memo(function FeedbackRow({ feedback, forOwner, selected }: Feedb
                         </View>
                     )}
                     <Text variant='caption' tone='muted'>
-                        {formats.moment(feedback.createdAt)}
+                        {formats.timeOrDay(feedback.createdAt)}
                     </Text>
                 </>
             }

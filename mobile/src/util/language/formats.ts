@@ -20,9 +20,19 @@ export interface Formats {
     date(at: string): string;
     /** The time of day for today, and the date too for any other day. */
     moment(at: string): string;
+    /** The time of day for today, and only the date for any other day. */
+    timeOrDay(at: string): string;
     /** What a reward is worth, such as "10% off". */
     worth(terms: Pick<RewardTerms, 'kind' | 'value' | 'currency'>): string;
     languageName(tag: string): string;
+}
+
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+
+function otherDay(at: string): Intl.DateTimeFormatOptions | null {
+    const now = serverNow();
+    if (isSameDay(at, now)) return null;
+    return { year: isSameYear(at, now) ? undefined : 'numeric', month: 'short', day: 'numeric' };
 }
 
 // Intl's formatters are slow to create and quick to use.
@@ -62,12 +72,8 @@ export function createFormats(locale: string, t: TFunction): Formats {
             return t('common.units.days', { count: Math.floor(minutes / (24 * 60)) });
         },
         date: (at) => time(at, { year: 'numeric', month: 'short', day: 'numeric' }),
-        moment(at) {
-            const now = serverNow();
-            const day = isSameDay(at, now) ? {} : ({ month: 'short', day: 'numeric' } as const);
-            const year = isSameYear(at, now) ? undefined : 'numeric';
-            return time(at, { ...day, year, hour: 'numeric', minute: '2-digit' });
-        },
+        moment: (at) => time(at, { ...otherDay(at), ...CLOCK }),
+        timeOrDay: (at) => time(at, otherDay(at) ?? CLOCK),
         worth({ kind, value, currency }) {
             if (kind === 'gift') return t('common.worth.gift');
             const amount =
