@@ -41,3 +41,13 @@ test('a Japanese guest and an Arabic manager settle a complaint by phrases', asy
     await expect(inbox.getByRole('navigation')).toHaveCSS('direction', 'rtl');
     expect((await inbox.getByRole('navigation').boundingBox())!.x).toBeGreaterThan(inbox.viewportSize()!.width / 2);
 });
+
+test('in Arabic, a Latin password stays clear of the button that shows it', async ({ server, seed, open }) => {
+    const page = await open(await seed.consumer('ar'));
+    await page.goto(`${server.url}/settings/password`);
+    const password = page.locator('input[type=password]').first();
+    await password.fill('sample-password');
+
+    const [input, eye] = [await password.boundingBox(), await password.locator('..').getByRole('button').boundingBox()];
+    expect(eye.x + eye.width).toBeLessThanOrEqual(input.x);
+});

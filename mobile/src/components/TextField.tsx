@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { countCharacters } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import { palette, sizes, space } from '@util/theme';
+import { palette, space } from '@util/theme';
 
 import ErrorText from './ErrorText';
 import Input, { type InputProps } from './Input';
@@ -51,7 +51,7 @@ export default function TextField({
                     {label}
                 </Text>
             )}
-            <View>
+            <View style={[styles.line, error !== undefined && styles.refused, isFocused && styles.focused]}>
                 <Input
                     aria-label={label}
                     {...described}
@@ -64,16 +64,9 @@ export default function TextField({
                         setFocused(false);
                         input.onBlur?.(event);
                     }}
-                    style={[
-                        styles.input,
-                        input.multiline && styles.multiline,
-                        error !== undefined && styles.refused,
-                        isFocused && styles.focused,
-                        trailing && styles.beforeTrailing,
-                        style
-                    ]}
+                    style={[styles.input, input.multiline && styles.multiline, style]}
                 />
-                {trailing && <View style={styles.trailing}>{trailing}</View>}
+                {trailing}
             </View>
             <View id={notesId}>
                 <ErrorText>{error}</ErrorText>
@@ -96,12 +89,17 @@ export default function TextField({
 
 const styles = StyleSheet.create({
     field: { gap: 2 },
-    input: { borderBottomWidth: 1, borderColor: palette.text, marginBottom: 1 },
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderBottomWidth: 1,
+        borderColor: palette.text,
+        marginBottom: 1
+    },
+    input: { flex: 1 },
     multiline: { minHeight: 88, textAlignVertical: 'top' },
     refused: { borderColor: palette.accent },
-    focused: { borderBottomWidth: 2, borderColor: palette.accent, paddingBottom: space.s - 1 },
-    beforeTrailing: { paddingEnd: sizes.target },
-    trailing: { position: 'absolute', end: 0, height: '100%', justifyContent: 'center' },
+    focused: { borderBottomWidth: 2, borderColor: palette.accent, marginBottom: 0 },
     foot: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s },
     counter: { flexShrink: 0 }
 });
