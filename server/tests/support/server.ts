@@ -6,6 +6,7 @@ import { type Route, type RouteName, type RouteReply, routes } from '@quietword/
 
 import { createFirstOperator } from '../../src/accounts/operators';
 import { type AppOptions, buildApp } from '../../src/app';
+import { drainerOf } from '../../src/cli/drain';
 import { openDatabase } from '../../src/database/open';
 import { type LanguageDetector, loadLanguageDetector } from '../../src/language/detector';
 import { readSettings } from '../../src/settings';
@@ -40,6 +41,7 @@ export async function startServer(
 
     const { app, services } = await buildApp({ ...options, settings, db, detectLanguage });
     const operator = await createFirstOperator(services);
+    const drain = drainerOf(app);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
 
     async function call(sender: Sender, name: RouteName, request: Request = {}) {
@@ -63,7 +65,7 @@ export async function startServer(
     }
 
     async function close() {
-        await app.close();
+        await drain();
         await db.destroy();
         rmSync(dataDir, { recursive: true, force: true });
     }
