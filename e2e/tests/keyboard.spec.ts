@@ -27,6 +27,8 @@ test('a complaint is settled by keyboard alone, and a screen reader hears each s
     await expect(inbox.getByRole('heading', { name: 'Sample Guest' })).toBeFocused();
     await use(button(inbox, 'Someone is coming to you now.'));
     await expect(guest.getByRole('log')).toContainText(/New message: .?Someone is coming to you now/);
+    await expect(timeline(inbox)).toContainText('Read');
+    await inbox.keyboard.press('Tab');
     await expect(button(inbox, 'Is this settled?')).toBeFocused();
 
     await tabTo(field(guest, 'Message'));

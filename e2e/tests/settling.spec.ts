@@ -76,6 +76,23 @@ test('a double tap sends one ready reply, and a mouse reaches the ones out of si
     }).toPass({ intervals: [0] });
 });
 
+test('a ready reply that changes under the finger is not sent', async ({ chat, open }) => {
+    const [inbox, guest] = [await open(chat.manager), await open(chat.consumer)];
+    await openThread(inbox, 'Inbox', COMPLAINT);
+    await openThread(guest, 'My Feedback', COMPLAINT);
+    await button(inbox, 'Someone is coming to you now.').click();
+
+    await button(guest, 'Thank you.').hover();
+    await guest.mouse.down();
+    await button(inbox, 'Is this settled?').click();
+    await button(guest, "Yes, it's settled.").hover();
+    await guest.mouse.up();
+
+    await write(guest, 'Still waiting');
+    await expect(timeline(inbox)).toContainText('Still waiting');
+    await expect(timeline(guest).getByText('You', { exact: true })).toHaveCount(1);
+});
+
 test('a block stops both sides until its maker lifts it, and a report reaches the operator', async ({
     chat,
     seed,

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, type ScrollView, type View } from 'react-native';
+import { AccessibilityInfo, type View } from 'react-native';
 
 export interface FocusNote {
     hasMoved: () => boolean;
@@ -12,7 +12,7 @@ export function focusOn(view: View): void {
 }
 
 /** Takes the focus if the control that had it is gone. A phone's screen reader moves on by itself. */
-export function catchFocus(_view: ScrollView): void {}
+export function catchFocus(_view: View): void {}
 
 /** Notes what has the focus. A phone's screen reader can't be asked, and finds its own way back. */
 export function noteFocus(): FocusNote {

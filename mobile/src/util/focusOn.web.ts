@@ -1,5 +1,5 @@
 import type { FocusNote } from './focusOn';
-import type { ScrollView, View } from 'react-native';
+import type { View } from 'react-native';
 
 export function focusOn(view: View): void {
     (view as unknown as HTMLElement).focus({ preventScroll: true });
@@ -11,8 +11,8 @@ const isLost = (): boolean => document.activeElement === document.body;
 let lastHolder: HTMLElement | undefined;
 document.addEventListener('focusin', ({ target }) => (lastHolder = target as HTMLElement));
 
-export function catchFocus(view: ScrollView): void {
-    if (isLost() && lastHolder?.isConnected === false) focusOn(view.getScrollableNode() as View);
+export function catchFocus(view: View): void {
+    if (isLost() && lastHolder?.isConnected === false) focusOn(view);
 }
 
 export function noteFocus(): FocusNote {

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { randomUUID } from 'node:crypto';
 
 import { durations } from '@quietword/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from 'zustand';
 
 import * as session from '@util/account/session';
@@ -12,6 +12,7 @@ import { remindOfRatings } from '@util/alerts/ratingReminders';
 import { navigationRef } from '@util/navigation/navigate';
 
 import { device } from '../support/device';
+import { tap } from '../support/onSite';
 import { renderApp } from '../support/renderApp';
 import { callAs, makeThread, makeUser } from '../support/seed';
 
@@ -58,7 +59,7 @@ test('a first reply takes two taps: the push, and a ready reply', async () => {
     const notification = push({ feedbackId: feedback.id, userId: owner.user.id });
 
     act(() => device.tapListeners.forEach((listener) => listener({ notification })));
-    fireEvent.press(await screen.findByRole('button', { name: 'Someone is coming to you now.' }));
+    await tap('button', 'Someone is coming to you now.');
 
     await waitFor(async () =>
         expect(await callAs(guest, 'getFeedback', { params: { id: feedback.id } })).toMatchObject({

@@ -3,10 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { connectAs } from '../../../server/tests/support/sockets';
+import { tap } from '../support/onSite';
 import { renderApp } from '../support/renderApp';
 import { callAs, makeThread, server } from '../support/seed';
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = (name: string) => tap('button', name);
 
 test('a manager opens a thread from a link, and answers with a ready reply and their own words', async () => {
     const { guest, owner, feedback } = await makeThread();

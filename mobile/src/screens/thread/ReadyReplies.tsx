@@ -1,12 +1,16 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+
+import { View } from 'react-native';
 
 import { phraseGroup, type PhraseKey } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useCaughtFocus } from '@hooks/useCaughtFocus';
 import { usePhrase } from '@hooks/usePhrase';
 
 import Chip from '@components/Chip';
 import ChipGroup from '@components/ChipGroup';
+import DeafAtFirst from '@components/DeafAtFirst';
 import Sheet from '@components/Sheet';
 
 import { useSend } from './useSend';
@@ -18,7 +22,6 @@ interface ReadyRepliesProps {
 }
 
 const OWNER_PHRASES: PhraseKey[] = [...phraseGroup('reply'), 'settled.ask'];
-const HOLD_STILL_MS = 500;
 
 /** Phrases that one tap sends, and that each side reads in their own language. */
 export default function ReadyReplies({ feedbackId, forOwner, suggestions }: ReadyRepliesProps): ReactElement {
@@ -26,33 +29,42 @@ export default function ReadyReplies({ feedbackId, forOwner, suggestions }: Read
     const phrase = usePhrase();
     const send = useSend(feedbackId);
     const [showsAll, setShowsAll] = useState(false);
-    // The line holds still after a tap, or a double tap would also send whichever phrase moved under the finger.
-    const [held, hold] = useState<{ line: PhraseKey[]; sent: PhraseKey } | null>(null);
+    const [timesSent, setTimesSent] = useState(0);
+    // A new line replaces the old one whole, so that no press ends on a phrase that it was not aimed at.
+    const lineKey = [timesSent, ...suggestions].join();
+    const frame = useRef<View>(null);
+    useCaughtFocus(frame, lineKey);
 
-    useEffect(() => {
-        const timer = setTimeout(() => hold(null), HOLD_STILL_MS);
-        return () => clearTimeout(timer);
-    }, [held]);
-
-    // Keyed by place, so that the keyboard's focus stays in the line when its phrase leaves.
-    function chipFor(phraseKey: PhraseKey, place: number): ReactElement {
+    function chipFor(phraseKey: PhraseKey): ReactElement {
         function choose(): void {
             setShowsAll(false);
-            if (held?.sent === phraseKey) return;
-            hold({ line: held?.line ?? suggestions, sent: phraseKey });
+            setTimesSent(timesSent + 1);
             void send({ phraseKey });
         }
         return (
-            <Chip key={place} label={phrase(phraseKey)} selected={phraseKey.startsWith('settled.')} onPress={choose} />
+            <Chip
+                key={phraseKey}
+                label={phrase(phraseKey)}
+                selected={phraseKey.startsWith('settled.')}
+                onPress={choose}
+            />
         );
     }
 
     return (
         <>
-            <ChipGroup label={t('thread.readyReplies')} scrolls>
-                {(held?.line ?? suggestions).map(chipFor)}
-                <Chip icon='ellipsis-horizontal' label={t('thread.moreReplies')} onPress={() => setShowsAll(true)} />
-            </ChipGroup>
+            <View ref={frame} tabIndex={-1}>
+                <DeafAtFirst key={lineKey}>
+                    <ChipGroup label={t('thread.readyReplies')} scrolls>
+                        {suggestions.map(chipFor)}
+                        <Chip
+                            icon='ellipsis-horizontal'
+                            label={t('thread.moreReplies')}
+                            onPress={() => setShowsAll(true)}
+                        />
+                    </ChipGroup>
+                </DeafAtFirst>
+            </View>
             {showsAll && (
                 <Sheet title={t('thread.readyReplies')} onClose={() => setShowsAll(false)}>
                     <ChipGroup label={t('thread.readyReplies')}>

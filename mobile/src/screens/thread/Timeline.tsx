@@ -1,13 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { type NativeScrollEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
+import { useCaughtFocus } from '@hooks/useCaughtFocus';
+
 import Button from '@components/Button';
 import IconButton from '@components/IconButton';
 
-import { catchFocus } from '@util/focusOn';
 import { space } from '@util/theme';
 
 import Entry from './Entry';
@@ -70,12 +71,7 @@ export default function Timeline({ feedback, entries, pending }: TimelineProps):
 
     // Try again, Delete, Unblock and the jump to the end each remove their own button.
     const failures = entries.filter((entry) => entry.kind === 'unsent' && entry.item.failure).length;
-    const buttons = [failures, feedback.blockedByConsumer, feedback.blockedByOwner, isAway].join();
-    const buttonsBefore = useRef(buttons);
-    useEffect(() => {
-        if (scroller.current && buttons !== buttonsBefore.current) catchFocus(scroller.current);
-        buttonsBefore.current = buttons;
-    }, [buttons]);
+    useCaughtFocus(scroller, [failures, feedback.blockedByConsumer, feedback.blockedByOwner, isAway].join());
 
     return (
         <View style={styles.timeline}>
