@@ -52,3 +52,25 @@ test('a suspended user is signed out, and signs in again once restored', async (
     await button(guest, 'Sign in').click();
     await expect(guest.getByRole('tab', { name: 'Nearby' })).toBeVisible();
 });
+
+test('a double click approves one place, and not also the one that moves up', async ({ seed, open }) => {
+    const [manager, operator] = [await seed.manager(), await seed.operator()];
+    const twins = [await seed.pendingPlace(manager, 'Sample Twin'), await seed.pendingPlace(manager, 'Sample Twin')];
+    const panel = await open(operator, { wide: true });
+    await Promise.all([panel.waitForResponse(/q=Twin/), panel.getByRole('textbox').fill('Twin')]);
+    await expect(button(panel, 'Approve')).toHaveCount(2);
+
+    await button(panel, 'Approve').first().click();
+    await expect(button(panel, 'Approve')).toHaveCount(1);
+    await button(panel, 'Approve').hover();
+    await panel.mouse.down({ clickCount: 2 });
+    await panel.mouse.up({ clickCount: 2 });
+
+    await panel.getByRole('radio', { name: 'Active' }).click();
+    await expect(button(panel, 'Approve')).toHaveCount(0);
+    await expect(button(panel, 'Suspend').first()).toBeVisible();
+    const places = await Promise.all(twins.map(({ id }) => seed.call(manager, 'GET', `/places/${id}`)));
+    expect(places.map(({ status }) => status).sort()).toEqual(['active', 'pending']);
+    // Other tests share the operator's queue.
+    for (const { id } of twins) await seed.call(operator, 'POST', `/places/${id}/review`, { status: 'active' });
+});

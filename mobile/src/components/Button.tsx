@@ -34,6 +34,7 @@ export default function Button({
 
     return (
         <Touchable
+            ignoresDoubleTap
             onPress={onPress}
             disabled={disabled}
             aria-label={label}

@@ -2,9 +2,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useAfter } from '@hooks/useAfter';
 
-import type { ReactElement } from 'react';
+import { DOUBLE_TAP_MS } from '@util/theme';
 
-const DOUBLE_TAP_MS = 300;
+import type { ReactElement } from 'react';
 
 /** Ignores taps for a moment after it appears, since those were aimed at what stood here before. */
 export default function DeafAtFirst({ style, ...view }: ViewProps): ReactElement {

@@ -2,12 +2,15 @@ import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } f
 
 import { TouchableRipple } from 'react-native-paper';
 
+import { endsDoubleTap } from '@util/doubleTap';
 import { sizes } from '@util/theme';
 
 import type { ReactElement, ReactNode } from 'react';
 
 interface TouchableProps extends AccessibilityProps {
     children: ReactNode;
+    /** Set for an action, which may put another button in its place. */
+    ignoresDoubleTap?: boolean;
     onPress: () => void;
     disabled?: boolean;
     style?: StyleProp<ViewStyle>;
@@ -22,6 +25,7 @@ interface KeyPress {
 export default function Touchable({
     children,
     onPress,
+    ignoresDoubleTap,
     disabled,
     style,
     role = 'button',
@@ -41,7 +45,9 @@ export default function Touchable({
             {...rest}
             {...keyboard}
             role={role}
-            onPress={() => onPress()}
+            onPress={(tap) => {
+                if (!ignoresDoubleTap || !endsDoubleTap(tap)) onPress();
+            }}
             disabled={disabled}
             borderless
             style={[styles.target, style]}

@@ -41,4 +41,6 @@ export const sizes = {
     wideColumn: 1100
 } as const;
 
+export const DOUBLE_TAP_MS = 300;
+
 export const raised = { boxShadow: '0 4px 20px rgba(20, 20, 20, 0.16)' } as const;

@@ -62,3 +62,21 @@ test("a new message is spoken by the phone's screen reader, and marked read", as
     );
     socket.close();
 });
+
+test('a double tap resolves a thread, and does not reopen it', async () => {
+    const { guest, feedback } = await makeThread();
+    await renderApp({ session: guest, path: `/thread/${feedback.id}` });
+    const tapAt = async (name: string, timestamp: number) =>
+        fireEvent.press(await screen.findByRole('button', { name }), {
+            nativeEvent: { pageX: 300, pageY: 80, timestamp }
+        });
+
+    await tapAt('Mark as resolved', 1000);
+    await tapAt('Reopen', 1200);
+    await press('Thank you.');
+    await screen.findByText('Sent');
+    expect(await callAs(guest, 'getFeedback', { params: { id: feedback.id } })).toMatchObject({ state: 'resolved' });
+
+    await tapAt('Reopen', 3000);
+    await screen.findByRole('button', { name: 'Mark as resolved' });
+});

@@ -5,9 +5,9 @@ import { gps } from './gps';
 import { callAs, makePlace, makeUser } from './seed';
 
 export async function tap(role: string, name: string | RegExp) {
-    const target = await screen.findByRole(role, { name });
-    await waitFor(() => expect(isPointerEventEnabled(target)).toBe(true));
-    fireEvent.press(target);
+    const target = () => screen.getByRole(role, { name });
+    await waitFor(() => expect(isPointerEventEnabled(target())).toBe(true));
+    fireEvent.press(target());
 }
 
 export const feedbackOf = async (user) => (await callAs(user, 'listFeedback', { query: {} })).items;
