@@ -36,10 +36,22 @@ const notAbove = (...layers) => [
     'The layers are app > screens > components > providers and hooks > util.'
 ];
 
+/** From the bottom up. A folder of the server imports only those before it. */
+const SERVER_FOLDERS =
+    `database http access jobs language live notifications photos geocoding rewards places spots teams
+    feedback chat translation reports accounts moderation cards backup cli`.split(/\s+/);
+
 const SIDED_STYLE = '/^(margin|padding|border)(Top|Bottom)?(Left|Right)/';
 
 export default defineConfig(
-    globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', 'data/', 'mobile/{ios,android,public}/']),
+    globalIgnores([
+        '**/dist/',
+        '**/.expo/',
+        '**/test-results/',
+        'data/',
+        '**/generated.ts',
+        'mobile/{ios,android,public}/'
+    ]),
     {
         files: ['mobile/**/*.{js,ts,tsx,mts}'],
         extends: [expo],
@@ -73,10 +85,24 @@ export default defineConfig(
     // Metro loads assets and optional native modules through require, and Jest its mocks.
     { files: ['mobile/**/*.{js,ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
-    mayNotImport(['contract/src/**/*.ts'], [folders('server', 'mobile'), 'The contract imports neither side.']),
+    mayNotImport(
+        ['contract/src/**/*.ts'],
+        [folders('client', 'server', 'mobile'), 'The contract imports no other package.']
+    ),
+    mayNotImport(
+        ['client/src/**/*.ts'],
+        [folders('server', 'mobile'), 'The client imports only the contract.'],
+        ['^(react|@react|expo|@expo|zustand$)', 'The client has no React and no Expo: take the device as an argument.']
+    ),
     mayNotImport(['server/{demo,tools}/**/*.ts'], NOT_THE_APP),
     mayNotImport(['server/src/**/*.ts'], NOT_THE_APP, NOT_THE_DEMO),
-    mayNotImport(['mobile/{app,src}/**/*.{ts,tsx}'], NOT_THE_SERVER),
+    SERVER_FOLDERS.slice(0, -1).map((name, at) =>
+        mayNotImport([`server/src/${name}/**/*.ts`], NOT_THE_APP, NOT_THE_DEMO, [
+            `^(\\.\\./)+(${SERVER_FOLDERS.slice(at + 1).join('|')})/`,
+            'Imports run one way: see SERVER_FOLDERS in eslint.config.mjs.'
+        ])
+    ),
+    mayNotImport(['mobile/{app,card,src}/**/*.{ts,tsx}'], NOT_THE_SERVER),
     mayNotImport(['mobile/src/screens/**/*.{ts,tsx}'], NOT_THE_SERVER, notAbove('app')),
     mayNotImport(['mobile/src/components/**/*.{ts,tsx}'], NOT_THE_SERVER, notAbove('app', 'screens')),
     mayNotImport(
@@ -103,7 +129,7 @@ export default defineConfig(
     },
 
     {
-        files: ['mobile/{app,src}/**/*.{ts,tsx}'],
+        files: ['mobile/{app,card,src}/**/*.{ts,tsx}'],
         rules: {
             'no-restricted-syntax': [
                 'error',

@@ -8,7 +8,7 @@ const ACCENT = '#D42430';
 const LOCALES = 'en es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
 
 const promptsIn = (locale: string): Record<'location' | 'camera' | 'photos', string> =>
-    require(`./src/locales/${locale}.json`).prompts;
+    require(`./src/locales/${locale === 'en' ? 'en/prompts' : locale}.json`).prompts;
 const prompts = promptsIn('en');
 
 /** iOS shows a permission's reason in the phone's language. Android words its own. */

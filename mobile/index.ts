@@ -2,8 +2,8 @@ import '@util/language/intlPolyfills';
 
 import { registerRootComponent } from 'expo';
 
-import { followArrowKeys } from '@util/arrowKeys';
-import { keepOfflineCopy } from '@util/offlineCopy';
+import { followArrowKeys } from '@util/accessibility/arrowKeys';
+import { keepOfflineCopy } from '@util/device/offlineCopy';
 
 import Root from './app/Root';
 

@@ -13,10 +13,11 @@ const steps: Record<string, () => Promise<void>> = {
     format: () => run('prettier', ['--check', '.']),
     lint: () => run('eslint', ['--max-warnings', '0', '.']),
     async types() {
-        for (const project of ['contract', 'server', 'server/demo/bar', 'mobile', 'mobile/web', 'scripts'])
+        for (const project of ['contract', 'client', 'server', 'server/demo/bar', 'mobile', 'mobile/web', 'scripts'])
             await run('tsc', ['--project', project]);
     },
     contract: () => run('vitest', ['run'], inside('contract')),
+    client: () => run('vitest', ['run'], inside('client')),
     server: () => run('vitest', ['run'], inside('server')),
     mobile: () => run('vitest', ['run'], inside('mobile')),
     screens: () => run('jest', [], inside('mobile')),

@@ -2,12 +2,14 @@ import type * as z from 'zod';
 
 export const errorStatuses = {
     invalid: 400,
+    wrong_code: 400,
     unauthorized: 401,
     wrong_credentials: 401,
     link_expired: 401,
     forbidden: 403,
     suspended: 403,
     blocked: 403,
+    sign_in_again: 403,
     not_found: 404,
     email_taken: 409,
     already_rated: 409,
@@ -15,6 +17,10 @@ export const errorStatuses = {
     already_used: 409,
     expired: 409,
     out_of_stock: 409,
+    unconfirmed: 409,
+    already_taken: 409,
+    outdated: 409,
+    limit_reached: 409,
     too_large: 413,
     too_far: 422,
     poor_accuracy: 422,
@@ -22,7 +28,9 @@ export const errorStatuses = {
     too_old: 422,
     too_fast: 429,
     internal: 500,
-    unavailable: 503
+    mail_failed: 502,
+    unavailable: 503,
+    storage_full: 507
 } as const;
 export type ErrorCode = keyof typeof errorStatuses;
 
@@ -45,6 +53,11 @@ export const fieldReasons = [
     'not_currency',
     'not_reward_code',
     'not_image',
+    'short_link',
+    'ambiguous_direction',
+    'too_precise',
+    'not_above_zero',
+    'not_labels',
     'wrong_password',
     'not_allowed'
 ] as const;

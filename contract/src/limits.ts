@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
@@ -15,7 +15,8 @@ export const textLimits = {
     offerTitle: 120,
     offerDescription: 500,
     reason: 1000,
-    search: 100
+    search: 100,
+    spotLabel: 20
 } as const;
 
 export const limits = {
@@ -24,6 +25,11 @@ export const limits = {
     longestPassword: 256,
     pageSize: 50,
     questionsPerPlace: 10,
+    spotsPerPlace: 1000,
+    membersPerPlace: 100,
+    offersPerPlace: 200,
+    retiredQuestionsPerPlace: 500,
+    mailedCodeLength: 6,
     phrasesPerFeedback: 20,
     ratingsBeforePublic: 3,
     searchRadiusMetres: 5000,
@@ -43,6 +49,8 @@ export const durations = {
     freshFixMs: 10 * MINUTE_MS,
     draftFixMs: 30 * MINUTE_MS,
     endedEventListedMs: DAY_MS,
+    invitationMs: 7 * DAY_MS,
+    rewardClaimMs: DAY_MS,
     signInLinkMs: 15 * MINUTE_MS,
     replyReminderMs: 15 * MINUTE_MS,
     unreadMailMs: MINUTE_MS

@@ -1,10 +1,8 @@
-import * as z from 'zod';
-
-import { tokenInput } from './schemas/fields';
-import { type Message, messageInput, readInput } from './schemas/messages';
-
 import type { ErrorDetail } from './schemas/failures';
 import type { Feedback } from './schemas/feedback';
+import type { clientEvents } from './schemas/frames';
+import type { Message } from './schemas/messages';
+import type * as z from 'zod';
 
 export const SOCKET_PATH = '/api/v1/socket';
 
@@ -16,12 +14,6 @@ export const closeCodes = {
     catchUp: 1012
 } as const;
 
-export const clientEvents = {
-    auth: z.object({ token: tokenInput }),
-    ping: z.unknown(),
-    'message:send': messageInput,
-    'message:read': readInput
-} as const;
 export type ClientEvent = keyof typeof clientEvents;
 export type ClientData<Event extends ClientEvent> = z.input<(typeof clientEvents)[Event]>;
 

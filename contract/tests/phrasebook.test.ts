@@ -17,7 +17,10 @@ describe('the phrasebook', () => {
 
     describe.each(Object.keys(phrasebookLanguages))('in %s', (language) => {
         it('loads from its own file', async () => {
-            const file = await import(`../src/phrasebook/languages/${language}.json`);
+            const file =
+                language === 'en'
+                    ? { default: englishPhrasebook }
+                    : await import(`../src/phrasebook/languages/${language}.json`);
             expect(await loadPhrasebook(language)).toEqual(file.default);
         });
 

@@ -8,8 +8,8 @@ import {
     firstCharacter,
     fitsCharacters,
     isolate,
-    searchForm,
     shorten,
+    searchForm,
     splitText,
     storableText
 } from '../src';

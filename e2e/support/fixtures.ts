@@ -1,6 +1,6 @@
 import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
 
-import { northOf, type Seed, seedAt, type Spot } from './seed';
+import { northOf, type Point, type Seed, seedAt } from './seed';
 import { type Server, startServer } from './server';
 import { storedSession } from './storedSession';
 
@@ -10,7 +10,7 @@ const PHONE = { width: 390, height: 844 };
 const DESKTOP = { width: 1280, height: 800 };
 
 interface WindowOptions {
-    at?: Spot;
+    at?: Point;
     wide?: boolean;
     /** Lets the browser keep the app's files, which takes requests out of Playwright's sight. */
     keepsApp?: boolean;
@@ -20,7 +20,7 @@ interface WindowOptions {
 
 interface Fixtures {
     /** Tests share a server, so each one gets a spot that is out of the others' sight. */
-    here: Spot;
+    here: Point;
     seed: Seed;
     /** A window with its own storage, signed in unless the session is null. */
     open: (session: Session | null, options?: WindowOptions) => Promise<Page>;

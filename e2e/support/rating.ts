@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 import { button, field, text } from './screens';
 
-import type { Seed, Spot } from './seed';
+import type { Point, Seed } from './seed';
 import type { Place, Session } from '@quietword/contract';
 
 export const WORDS = 'Your words, in any language (optional)';
@@ -63,5 +63,5 @@ export async function attachPhoto(guest: Page, file: { name: string; mimeType: s
     await (await choosing).setFiles(file);
 }
 
-export const moveTo = (guest: Page, { lat, lng }: Spot, accuracy = 10) =>
+export const moveTo = (guest: Page, { lat, lng }: Point, accuracy = 10) =>
     guest.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Server } from './server';
 import type { Place, RatingInput, RatingResult, RewardOffer, Session } from '@quietword/contract';
 
-export interface Spot {
+export interface Point {
     lat: number;
     lng: number;
 }
@@ -15,12 +15,12 @@ const METRES_PER_DEGREE = 111_195;
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
-export const northOf = ({ lat, lng }: Spot, metres: number): Spot => ({ lat: lat + metres / METRES_PER_DEGREE, lng });
+export const northOf = ({ lat, lng }: Point, metres: number): Point => ({ lat: lat + metres / METRES_PER_DEGREE, lng });
 
 export type Seed = ReturnType<typeof seedAt>;
 
 /** Sets up, through the API, whatever a check takes as given. Its places are at `here`. */
-export function seedAt(server: Server, here: Spot) {
+export function seedAt(server: Server, here: Point) {
     async function call<Reply>(sender: Session | null, method: string, path: string, body?: object) {
         const response = await fetch(`${server.url}/api/v1${path}`, {
             method,

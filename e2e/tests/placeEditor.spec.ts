@@ -120,7 +120,7 @@ test('an offer is edited, restocked and stopped, and its rewards keep their term
     await button(page, 'Save').click();
     await expect(row(page, 'Any drink')).toContainText('Manual');
     const guest = await open(consumer);
-    await guest.goto(new URL(`/place/${place.id}`, guest.url()).href);
+    await guest.goto(new URL(`/nearby/${place.id}`, guest.url()).href);
     await expect(text(guest, 'The person in charge may give this reward')).toBeVisible();
 
     await row(page, 'Any drink').click();

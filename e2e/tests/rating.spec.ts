@@ -179,7 +179,7 @@ test('the whole rating works by keyboard', async ({ seed, open }) => {
 test("a table card's guest signs up, lands on the place and rates it", async ({ server, seed, open }) => {
     const place = await seed.place(await seed.manager());
     const guest = await open(null);
-    await guest.goto(`${server.url}/place/${place.id}`);
+    await guest.goto(`${server.url}/nearby/${place.id}`);
     await field(guest, 'Your name').fill('Sample Guest');
     await expect(radio(guest, 'Business')).toHaveCount(0);
     await field(guest, 'E-mail').fill(newEmail());

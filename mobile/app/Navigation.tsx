@@ -39,7 +39,7 @@ export default function Navigation(): ReactElement {
             <ScreenStack
                 screens={
                     role
-                        ? [['Tabs', RoleTabs], ...named(['SignInLink'])]
+                        ? [['Tabs', RoleTabs], ...named(['SignInLink', 'Join'])]
                         : named(role === null ? ['ChooseRole'] : signedOutScreens)
                 }
             />

@@ -4,13 +4,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CommonActions } from '@react-navigation/native';
 
 import { useAccount } from '@providers/AccountProvider';
-import LocationProvider from '@providers/LocationProvider';
+import TrackerProvider from '@providers/TrackerProvider';
 import { useAlerts } from '@hooks/useAlerts';
 import { useIsWide } from '@hooks/useIsWide';
-import { useLiveReads } from '@hooks/useLiveReads';
+import { useLiveQueries } from '@hooks/useLiveQueries';
 
-import Coverable from '@components/Coverable';
-import TabBar from '@components/TabBar';
+import Coverable from '@components/layout/Coverable';
+import TabBar from '@components/layout/TabBar';
 import InboxPanes from '@screens/feedback/InboxPanes';
 
 import { navigationRef } from '@util/navigation/navigate';
@@ -29,7 +29,7 @@ const ALSO_PRELOADED = ['SignIn'] as const;
 export default function RoleTabs(): ReactElement {
     const role = useAccount().user.role ?? 'consumer';
     const isWide = useIsWide();
-    useLiveReads();
+    useLiveQueries();
     useAlerts();
 
     // Once the first screen is up, the role's other screens are fetched, so that they open at once and offline.
@@ -48,7 +48,7 @@ export default function RoleTabs(): ReactElement {
     }, [role]);
 
     return (
-        <LocationProvider>
+        <TrackerProvider>
             <Tabs.Navigator
                 backBehavior='history'
                 tabBar={(props) => <TabBar {...props} />}
@@ -58,7 +58,7 @@ export default function RoleTabs(): ReactElement {
                     <Tabs.Screen key={tab} name={tab} component={TabStack} />
                 ))}
             </Tabs.Navigator>
-        </LocationProvider>
+        </TrackerProvider>
     );
 }
 

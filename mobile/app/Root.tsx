@@ -5,10 +5,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AccountProvider from '@providers/AccountProvider';
 import { useStartUp } from '@hooks/useStartUp';
 
-import Directed from '@components/Directed';
-import GestureRoot from '@components/GestureRoot';
-import Pending from '@components/Pending';
-import Toast from '@components/Toast';
+import Directed from '@components/layout/Directed';
+import GestureRoot from '@components/layout/GestureRoot';
+import Pending from '@components/status/Pending';
+import Toast from '@components/status/Toast';
 
 import { useSession } from '@util/account/session';
 import { paperTheme } from '@util/paperTheme';

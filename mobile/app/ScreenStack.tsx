@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { createStackNavigator } from '@react-navigation/stack';
 
-import Contained from '@components/Contained';
-import Coverable from '@components/Coverable';
+import Coverable from '@components/layout/Coverable';
+import ScreenErrorBoundary from '@components/layout/ScreenErrorBoundary';
 
 import { detaching } from '@util/navigation/detaching';
 import { palette } from '@util/theme';
@@ -41,7 +41,7 @@ export default function ScreenStack({ screens, layout }: ScreenStackProps): Reac
 function freshPerParams({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
     return (
         <Coverable>
-            <Contained key={JSON.stringify(route.params)}>{children}</Contained>
+            <ScreenErrorBoundary key={JSON.stringify(route.params)}>{children}</ScreenErrorBoundary>
         </Coverable>
     );
 }

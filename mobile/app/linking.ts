@@ -13,8 +13,15 @@ type Linking = LinkingOptions<ParamListBase>;
 
 const prefixes = ['quietword://', serverUrl];
 
+/** In a browser a card's address opens the card page, so the app's own screens for it live elsewhere. */
+const ALIASES: Partial<Record<ScreenName, string[]>> = {
+    PlaceDetail: [appPaths.place(':placeId')],
+    Rate: [`${appPaths.place(':placeId')}/rate`],
+    SpotCard: [appPaths.spot(':code')]
+};
+
 function pathsOf(names: readonly ScreenName[]): PathConfigMap<ParamListBase> {
-    return Object.fromEntries(names.map((name) => [name, screenPaths[name]]));
+    return Object.fromEntries(names.map((name) => [name, { path: screenPaths[name], alias: ALIASES[name] }]));
 }
 
 function signedOutLinking(): Linking {
@@ -38,7 +45,7 @@ function signedInLinking(role: Role): Linking {
         return [tab, { initialRouteName: screens[0], screens: pathsOf(screens) }];
     });
     const Tabs = { screens: Object.fromEntries(stacks) } as PathConfigMap<ParamListBase>[string];
-    return { prefixes, config: { initialRouteName: 'Tabs', screens: { Tabs, ...pathsOf(['SignInLink']) } } };
+    return { prefixes, config: { initialRouteName: 'Tabs', screens: { Tabs, ...pathsOf(['SignInLink', 'Join']) } } };
 }
 
 /** `undefined` when no one is signed in, and `null` for a user who has no role yet. */

@@ -1,4 +1,4 @@
-import { type Deferred, deferred } from '@components/deferred';
+import { type Deferred, deferred } from '@components/layout/deferred';
 
 import type { ScreenName, ScreenProps } from '@util/navigation/screenMap';
 
@@ -30,6 +30,13 @@ export const screens: { [Name in ScreenName]: Deferred<ScreenProps<Name>> } = {
     PlaceQueue: deferred(() => import('@screens/operator/PlaceQueue')),
     Flags: deferred(() => import('@screens/operator/Flags')),
     Users: deferred(() => import('@screens/operator/Users')),
+    Terms: deferred(() => import('@screens/settings/Terms')),
+    Email: deferred(() => import('@screens/settings/Email')),
+    Team: deferred(() => import('@screens/team/Team')),
+    Join: deferred(() => import('@screens/team/Join')),
+    ScanCard: deferred(() => import('@screens/rating/ScanCard')),
+    SpotCard: deferred(() => import('@screens/rating/SpotCard')),
+    Call: deferred(() => import('@screens/rating/Call')),
     Settings: deferred(() => import('@screens/settings/Settings')),
     Profile: deferred(() => import('@screens/settings/Profile')),
     Password: deferred(() => import('@screens/settings/Password')),

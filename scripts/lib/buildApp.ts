@@ -22,7 +22,7 @@ const IN_MOBILE: Options = {
 export async function buildWeb(): Promise<void> {
     await buildIfStale({
         output: 'web',
-        inputs: ['mobile/*.{js,json,ts}', 'mobile/{app,assets,public,src,web}/**'],
+        inputs: ['client/src/**', 'mobile/*.{js,json,ts}', 'mobile/{app,assets,card,public,src,web}/**'],
         async prepare() {
             console.error('Building the web app. This takes about a minute.');
             await run(

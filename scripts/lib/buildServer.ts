@@ -1,4 +1,8 @@
+import { cp, rm } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+
 import { build } from 'esbuild';
+import { glob } from 'tinyglobby';
 
 import manifest from '../../package.json';
 import { ROOT } from './processes';
@@ -19,6 +23,11 @@ export async function buildServer(): Promise<void> {
                 target: 'node20',
                 external: Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies })
             });
+            const folder = join(dirname(outfile), 'sql');
+            await rm(folder, { recursive: true, force: true });
+            for (const file of await glob('server/src/*/sql/*.sql', { cwd: ROOT, absolute: true })) {
+                await cp(file, join(folder, basename(file)));
+            }
         }
     });
 }

@@ -4,7 +4,9 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { createCallers } from './accounts/callers';
 import { accountRoutes } from './accounts/routes';
 import { siteRoutes } from './accounts/siteRoutes';
+import { cardRoutes } from './cards/routes';
 import { chatRoutes } from './chat/routes';
+import { socketRoutes } from './chat/socketRoutes';
 import { TIDY_EVERY_MS, tidyEmbedded } from './database/tidy';
 import { feedbackRoutes } from './feedback/routes';
 import { geocodingRoutes } from './geocoding/routes';
@@ -17,7 +19,6 @@ import { serveWebApp, setBrowserRules } from './http/web';
 import { createLive } from './live/events';
 import { noPeers, type Peers } from './live/news';
 import { joinPeers } from './live/peers';
-import { socketRoutes } from './live/routes';
 import { createMaintenance } from './maintenance';
 import { moderationRoutes } from './moderation/routes';
 import { createMailer } from './notifications/mailer';
@@ -26,6 +27,9 @@ import { placeRoutes } from './places/routes';
 import { reportRoutes } from './reports/routes';
 import { rewardRoutes } from './rewards/routes';
 import { publicUrlOf, type Settings } from './settings';
+import { spotRoutes } from './spots/routes';
+import { teamRoutes } from './teams/routes';
+import { translationRoutes } from './translation/routes';
 
 import type { Db } from './database/tables';
 import type { LanguageDetector } from './language/detector';
@@ -51,6 +55,10 @@ const AREAS = [
     rewardRoutes,
     reportRoutes,
     moderationRoutes,
+    teamRoutes,
+    spotRoutes,
+    cardRoutes,
+    translationRoutes,
     socketRoutes
 ];
 

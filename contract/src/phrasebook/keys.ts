@@ -1,7 +1,11 @@
-import english from './languages/en.json';
+import accounts from './en/accounts.json';
+import alerts from './en/alerts.json';
+import phrases from './en/phrases.json';
 
-import type { OpinionType } from '../schemas/feedback';
-import type { QuestionType } from '../schemas/places';
+import type { OpinionType } from '../rules/feedbackStates';
+import type { QuestionType } from '../rules/placeKinds';
+
+const english = { ...phrases, ...alerts, ...accounts };
 
 export type PhraseKey = keyof typeof english;
 export type Phrasebook = Record<PhraseKey, string>;

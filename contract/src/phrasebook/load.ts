@@ -2,7 +2,7 @@ import { englishPhrasebook, type Phrasebook } from './keys';
 import { type PhrasebookLanguage, phrasebookLanguageOf } from './languageNames';
 
 // Spelled out, because bundlers split only on a literal path.
-const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default: Phrasebook }>> = {
+const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default: Partial<Phrasebook> }>> = {
     af: () => import('./languages/af.json'),
     ar: () => import('./languages/ar.json'),
     az: () => import('./languages/az.json'),
@@ -69,5 +69,7 @@ const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default
 /** The phrasebook for any BCP 47 tag, or English when there is none. */
 export async function loadPhrasebook(tag: string): Promise<Phrasebook> {
     const language = phrasebookLanguageOf(tag);
-    return language === null || language === 'en' ? englishPhrasebook : (await loaders[language]()).default;
+    return language === null || language === 'en'
+        ? englishPhrasebook
+        : { ...englishPhrasebook, ...(await loaders[language]()).default };
 }

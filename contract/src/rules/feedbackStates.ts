@@ -1,4 +1,12 @@
-import type { Feedback, FeedbackFilter, FeedbackState } from '../schemas/feedback';
+import type { Feedback, FeedbackFilter } from '../schemas/feedback';
+
+export const opinionTypes = ['praise', 'suggestion', 'criticism', 'complaint'] as const;
+export type OpinionType = (typeof opinionTypes)[number];
+
+export const feedbackStates = ['new', 'seen', 'in_conversation', 'resolved'] as const;
+export type FeedbackState = (typeof feedbackStates)[number];
+
+export const scores = [1, 2, 3, 4, 5] as const;
 
 export const stateChanges = {
     open: { from: ['new'], to: 'seen' },

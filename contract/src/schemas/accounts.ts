@@ -1,10 +1,8 @@
 import * as z from 'zod';
 
 import { textLimits } from '../limits';
+import { roles } from '../rules/roles';
 import { emailInput, languageInput, lineOfText, newPasswordInput, passwordInput, time, tokenInput } from './fields';
-
-export const roles = ['consumer', 'business', 'operator'] as const;
-export type Role = (typeof roles)[number];
 
 export const userSchema = z.object({
     id: z.string(),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { failsAs } from '../errors';
 import { limits, textLimits } from '../limits';
+import { feedbackStates, opinionTypes } from '../rules/feedbackStates';
 import {
     booleanInQuery,
     clientIdInput,
@@ -18,14 +19,6 @@ import {
 } from './fields';
 import { wordingSchema } from './places';
 import { rewardSchema, threadRewardSchema } from './rewards';
-
-export const opinionTypes = ['praise', 'suggestion', 'criticism', 'complaint'] as const;
-export type OpinionType = (typeof opinionTypes)[number];
-
-export const feedbackStates = ['new', 'seen', 'in_conversation', 'resolved'] as const;
-export type FeedbackState = (typeof feedbackStates)[number];
-
-export const scores = [1, 2, 3, 4, 5] as const;
 
 export type Answer = number | boolean | string;
 export type Answers = Record<string, Answer>;

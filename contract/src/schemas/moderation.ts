@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import { textLimits } from '../limits';
+import { placeStatuses } from '../rules/placeKinds';
 import { userSchema } from './accounts';
 import { booleanInQuery, pageQuery, requiredText, time, writtenText } from './fields';
-import { placeSchema, placeStatuses, searchInput } from './places';
+import { placeSchema, searchInput } from './places';
 
 const optionalReason = writtenText(textLimits.reason).nullish();
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { failsAs, type FieldProblem } from '../errors';
 import { limits, textLimits } from '../limits';
+import { type PlaceKind, placeKinds, placeStatuses, questionTypes } from '../rules/placeKinds';
 import {
     idInput,
     latitudeInput,
@@ -15,15 +16,6 @@ import {
     writtenText
 } from './fields';
 import { offerSchema } from './rewards';
-
-export const placeKinds = ['business', 'public_service', 'event', 'product'] as const;
-export type PlaceKind = (typeof placeKinds)[number];
-
-export const placeStatuses = ['pending', 'active', 'suspended'] as const;
-export type PlaceStatus = (typeof placeStatuses)[number];
-
-export const questionTypes = ['stars', 'yesno', 'text'] as const;
-export type QuestionType = (typeof questionTypes)[number];
 
 export const placeSchema = z.object({
     id: z.string(),

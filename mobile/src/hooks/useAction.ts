@@ -1,17 +1,17 @@
 import { useRef, useState } from 'react';
 
+import { ApiError } from '@quietword/client/api/ApiError';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '@util/api/ApiError';
 import { errorText, problemText } from '@util/language/errorTexts';
 import { showToast } from '@util/toast';
 
-import { refreshReads } from './useRead';
+import { refreshQueries } from './useApi';
 
 import type { FieldProblem, RouteName } from '@quietword/contract';
 
 interface ActionOptions {
-    /** The reads that the action outdates. */
+    /** The queries that the action outdates. */
     refreshes?: RouteName[];
     /** The fields that show their own errors, in the form's order. A prefix such as `questions` covers `questions.2.text`. */
     fields?: string[];
@@ -46,7 +46,7 @@ export function useAction<Input = void>(
     perform: (input: Input) => Promise<unknown>,
     { refreshes = [], fields = [], toastsErrors = false }: ActionOptions = {}
 ): Action<Input> {
-    const reads = useQueryClient();
+    const queryClient = useQueryClient();
     // A second tap can come before the next render.
     const isRunning = useRef(false);
     const [inputs] = useState(() => new Map<string, Focusable | null>());
@@ -64,7 +64,7 @@ export function useAction<Input = void>(
         },
         onSettled() {
             isRunning.current = false;
-            void refreshReads(reads, refreshes);
+            void refreshQueries(queryClient, refreshes);
         }
     });
     const problems = problemsOf(error);

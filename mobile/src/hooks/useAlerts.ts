@@ -14,9 +14,9 @@ import { useIsForeground } from './useIsForeground';
 
 /** Everything that tells the user of news, whichever screen is open. It never asks for permission. Mount it once while signed in. */
 export function useAlerts(): void {
-    const { loop, user } = useAccount();
+    const { conversations, user } = useAccount();
     const language = useReaderLanguage((reader) => reader.language);
-    const isOnline = useStore(loop.connection.store, ({ status }) => status === 'online');
+    const isOnline = useStore(conversations.connection.store, ({ status }) => status === 'online');
     const isForeground = useIsForeground();
 
     // The user may come back from the system's settings.
@@ -29,7 +29,7 @@ export function useAlerts(): void {
         }
     }, [isOnline, isForeground, user.language, language]);
 
-    useEffect(() => announceNews(loop, user.id), [loop, user.id]);
-    useEffect(() => tellOfRefusals(loop.outbox), [loop]);
+    useEffect(() => announceNews(conversations, user.id), [conversations, user.id]);
+    useEffect(() => tellOfRefusals(conversations.outbox), [conversations]);
     useDeviceAlerts(usePermission() === 'granted');
 }

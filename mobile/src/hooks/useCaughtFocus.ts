@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useRef } from 'react';
 
-import { catchFocus } from '@util/focusOn';
+import { catchFocus } from '@util/accessibility/focusOn';
 
 import type { ScrollView, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { newId } from '@util/newId';
+import { newId } from '@util/device/newId';
 
 /** Gives the same id for as long as the same thing is sent, so that trying again after a lost reply creates it once. */
 export function useClientId(): (sent: object) => string {

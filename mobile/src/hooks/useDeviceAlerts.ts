@@ -14,15 +14,18 @@ import { useUnreadCount } from './useUnreadCount';
 /** Pushes, the icon's badge, and reminders of queued ratings. */
 export function useDeviceAlerts(isAllowed: boolean): void {
     const {
-        loop,
+        conversations,
         user: { id: userId }
     } = useAccount();
     const unread = useUnreadCount();
-    const isOnline = useStore(loop.connection.store, ({ status }) => status === 'online');
+    const isOnline = useStore(conversations.connection.store, ({ status }) => status === 'online');
 
     useEffect(() => answerPushes(userId), [userId]);
     useEffect(() => (isAllowed && isOnline ? registerDevice() : undefined), [isAllowed, isOnline]);
-    useEffect(() => (isAllowed ? remindOfRatings(loop.outbox, userId) : undefined), [isAllowed, loop, userId]);
+    useEffect(
+        () => (isAllowed ? remindOfRatings(conversations.outbox, userId) : undefined),
+        [isAllowed, conversations, userId]
+    );
     useEffect(() => void inTurn(() => setBadgeCountAsync(unread)).catch(console.warn), [unread, isAllowed]);
 
     // Android also unmounts the app when it is merely closed, and pushes must outlive that.

@@ -14,14 +14,14 @@ import { useUnreadCount } from './useUnreadCount';
 export function useDeviceAlerts(isAllowed: boolean): void {
     const { t } = useTranslation();
     const {
-        loop,
+        conversations,
         user: { id: userId, role, notifyByPush }
     } = useAccount();
     const unread = useUnreadCount();
 
     useEffect(
-        () => (isAllowed && notifyByPush ? notifyInBackground(loop, userId) : undefined),
-        [isAllowed, notifyByPush, loop, userId]
+        () => (isAllowed && notifyByPush ? notifyInBackground(conversations, userId) : undefined),
+        [isAllowed, notifyByPush, conversations, userId]
     );
 
     useEffect(() => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { PagedSource } from './useRead';
+import type { PagedSource } from './useApi';
 
 /** Loads a list to its end, for a screen that picks from it rather than scrolls it. */
 export function useEveryPage<Item>(source: PagedSource<Item>): PagedSource<Item> {

@@ -6,12 +6,15 @@ const never = () => (): void => undefined;
 
 /** True when the server has been slow or out of reach for a moment, whether it or the network is at fault. */
 export function useIsOffline(): boolean {
-    const loop = useOptionalAccount()?.loop;
-    const connection = loop?.connection.store;
+    const conversations = useOptionalAccount()?.conversations;
+    const connection = conversations?.connection.store;
     const isCut = useSyncExternalStore(
         connection?.subscribe ?? never,
         () => connection?.getState().status === 'offline'
     );
-    const isLate = useSyncExternalStore(loop?.isLate.subscribe ?? never, () => loop?.isLate.getState() === true);
+    const isLate = useSyncExternalStore(
+        conversations?.isLate.subscribe ?? never,
+        () => conversations?.isLate.getState() === true
+    );
     return isCut || isLate;
 }

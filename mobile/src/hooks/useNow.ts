@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { serverNow } from '@util/serverClock';
+import { serverNow } from '@quietword/client/api/serverClock';
 
 const TICK_MS = 15_000;
 

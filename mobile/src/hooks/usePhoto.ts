@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { call } from '@util/account/session';
-import { dataAddressOf } from '@util/dataAddress';
+import { dataAddressOf } from '@util/photos/dataAddress';
 
 const KEEP_MS = 10 * 60_000;
 

@@ -11,16 +11,17 @@ const EVERY_MS = 15_000;
 
 /** For a read that others change and no socket event announces: fetches it whenever its screen shows, and again meanwhile. */
 export function useRefreshWhileShown(name: RouteName): void {
-    const reads = useQueryClient();
+    const queryClient = useQueryClient();
     const isForeground = useIsForeground();
 
     useFocusEffect(
         useCallback(() => {
             if (!isForeground) return;
-            const refresh = (): void => void reads.invalidateQueries({ queryKey: [name] }, { cancelRefetch: false });
+            const refresh = (): void =>
+                void queryClient.invalidateQueries({ queryKey: [name] }, { cancelRefetch: false });
             refresh();
             const timer = setInterval(refresh, EVERY_MS);
             return () => clearInterval(timer);
-        }, [reads, name, isForeground])
+        }, [queryClient, name, isForeground])
     );
 }

@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 
-import { focusOn, noteFocus } from '@util/focusOn';
+import { focusOn, noteFocus } from '@util/accessibility/focusOn';
 
 import type { View } from 'react-native';
 

@@ -7,8 +7,8 @@ import { useAccount } from '@providers/AccountProvider';
 
 /** How many threads hold something that the user hasn't seen. */
 export function useUnreadCount(): number {
-    const { loop, user } = useAccount();
-    const feedback = useStore(loop.cache, (cache) => cache.feedback);
+    const { conversations, user } = useAccount();
+    const feedback = useStore(conversations.cache, (cache) => cache.feedback);
     return useMemo(
         () => (user.role === 'operator' ? 0 : [...feedback.values()].filter((item) => isUnread(item, user.id)).length),
         [feedback, user]

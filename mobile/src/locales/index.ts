@@ -1,4 +1,4 @@
-import english from './en.json';
+import { english } from './en';
 
 export { english };
 

@@ -2,8 +2,8 @@ import { createContext, type ReactElement, type ReactNode, useContext, useMemo, 
 
 import { QueryClientProvider } from '@tanstack/react-query';
 
-import { createReads } from '@util/account/reads';
 import { useSession } from '@util/account/session';
+import { createQueryClient } from '@util/queries/queryClient';
 
 import type { User } from '@quietword/contract';
 import type { Account } from '@util/account/openAccount';
@@ -19,12 +19,12 @@ const AccountContext = createContext<SignedIn | null>(null);
 export default function AccountProvider({ children }: AccountProviderProps): ReactElement {
     const user = useSession((session) => session.user);
     const account = useSession((session) => session.account);
-    const [signedOutReads] = useState(createReads);
+    const [signedOutQueries] = useState(createQueryClient);
     const signedIn = useMemo(() => user && account && { ...account, user }, [user, account]);
 
     return (
         <AccountContext value={signedIn}>
-            <QueryClientProvider client={account?.reads ?? signedOutReads}>{children}</QueryClientProvider>
+            <QueryClientProvider client={account?.queryClient ?? signedOutQueries}>{children}</QueryClientProvider>
         </AccountContext>
     );
 }

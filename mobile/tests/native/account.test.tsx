@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { storageKey } from '@quietword/client/storage/collection';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
 import { endSession } from '@util/account/session';
-import { shelfKey } from '@util/storage/shelf';
 
 import { device, notifications } from '../support/device';
 import { renderApp } from '../support/renderApp';
@@ -74,9 +74,9 @@ test("signing out deletes the drafts' photos, and deleting the account also thos
     files.forEach((file) => file.write('sample'));
     const [logo, draft, queued] = files.map(({ uri }) => uri);
     await AsyncStorage.multiSet([
-        [shelfKey(user.id, 'drafts', 'a'), JSON.stringify({ logo: { uri: logo }, photoUri: draft })],
-        [shelfKey(user.id, 'drafts', 'b'), JSON.stringify({ photoUri: queued })],
-        [shelfKey(user.id, 'outbox', 'c'), JSON.stringify({ photoUri: queued })]
+        [storageKey(user.id, 'drafts', 'a'), JSON.stringify({ logo: { uri: logo }, photoUri: draft })],
+        [storageKey(user.id, 'drafts', 'b'), JSON.stringify({ photoUri: queued })],
+        [storageKey(user.id, 'outbox', 'c'), JSON.stringify({ photoUri: queued })]
     ]);
 
     await endSession('signedOut', user);

@@ -25,8 +25,14 @@ jest.mock('react-native-map-clustering', () => {
 function queue(place, position) {
     const clientId = randomUUID();
     const rating = { placeId: place.id, score: 1, opinionType: 'complaint', text: 'Still cold.', recommend: false };
-    const parcel = { kind: 'rating', clientId, placeName: place.name, photoUri: null, rating: { ...rating, position } };
-    void useSession.getState().account.loop.outbox.add(parcel);
+    const outgoing = {
+        kind: 'rating',
+        clientId,
+        placeName: place.name,
+        photoUri: null,
+        rating: { ...rating, position }
+    };
+    void useSession.getState().account.conversations.outbox.add(outgoing);
     act(() => goTo('Thanks', { clientId }));
 }
 
@@ -154,7 +160,7 @@ test("a second rating within a day lands in the first one's composer", async () 
     queue(place, { lat: place.lat, lng: place.lng, accuracy: 10 });
 
     await screen.findByDisplayValue('Still cold.');
-    await waitFor(() => expect(useSession.getState().account.loop.outbox.store.getState().items).toEqual([]));
+    await waitFor(() => expect(useSession.getState().account.conversations.outbox.store.getState().items).toEqual([]));
 });
 
 test("with a key, Google's map shows, and a pin opens the preview", async () => {

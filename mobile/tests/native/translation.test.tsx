@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { onTranslateTask } from 'expo-translate-text';
 
-import TranslatableText from '@components/TranslatableText';
+import TranslatableText from '@components/text/TranslatableText';
 
 import { usePreferences } from '@util/storage/preferences';
 import { useSupport } from '@util/translation/translations';

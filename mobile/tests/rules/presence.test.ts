@@ -1,10 +1,10 @@
+import { centreAfter, onSiteFix, presenceAt, withFix } from '@quietword/client/location/presence';
+import { presenceWithDraft } from '@quietword/client/rating/draft';
 import { distanceMetres, durations, positionRefusal } from '@quietword/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { onSiteFix, presenceAt, spotAfter, withFix } from '@util/location/presence';
 import { METRES_PER_DEGREE } from '@util/map/projection';
-import { presenceWithDraft } from '@util/rating/draft';
 
 const NOW = Date.parse('2027-03-01T12:00:00Z');
 const MINUTE = 60_000;
@@ -45,8 +45,8 @@ describe('presence', () => {
     });
 
     test('only a fix that rules the shown spot out moves it', () => {
-        expect(spotAfter(cafe, fix(800, 900))).toBe(cafe);
-        expect(spotAfter(cafe, fix(30, 10)).lat).toBe(fix(30, 10).lat);
+        expect(centreAfter(cafe, fix(800, 900))).toBe(cafe);
+        expect(centreAfter(cafe, fix(30, 10)).lat).toBe(fix(30, 10).lat);
     });
 
     test('a fix is found exactly when a good, fresh one is uncontradicted, whatever was pruned', () => {

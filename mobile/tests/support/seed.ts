@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createTransport, type RequestParts } from '@quietword/client/api/transport';
 import { type RouteName, routes, type Session } from '@quietword/contract';
-
-import { createTransport, type RequestParts } from '@util/api/transport';
 
 export const server: { url: string; operator: { email: string; password: string }; dataDir: string } = JSON.parse(
     process.env.STAND_IN!

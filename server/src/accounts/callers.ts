@@ -4,13 +4,8 @@ import { prepared } from '../database/queries';
 import { hashToken } from './tokens';
 
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Peers } from '../live/news';
-import type { User } from '@quietword/contract';
-
-/** A signed-in user, and the session through which they call. */
-export interface Caller extends User {
-    sessionId: string;
-}
 
 export interface Callers {
     find: (sessionToken: string) => Promise<Caller | undefined>;

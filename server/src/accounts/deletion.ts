@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
-import { type Thread, THREAD_COLUMNS } from '../feedback/changes';
+import { type Thread, THREAD_COLUMNS } from '../live/changes';
 
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
-import type { Caller } from './callers';
 import type { RouteReply } from '@quietword/contract';
 
 const STILL_VALID = sql`redeemed_at is null and expired_reason is null and expires_at > now()`;

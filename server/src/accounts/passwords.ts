@@ -4,9 +4,9 @@ import { transact } from '../database/queries';
 import { ApiError, invalid } from '../http/errors';
 import { endSessions, startSession } from './sessions';
 
+import type { Caller } from '../http/caller';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
-import type { Caller } from './callers';
 import type { RouteInput, Session } from '@quietword/contract';
 
 const WINDOW_MS = 15 * 60_000;

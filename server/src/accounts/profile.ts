@@ -1,9 +1,10 @@
 import { transact } from '../database/queries';
-import { touchFeedback } from '../feedback/changes';
 import { ApiError, invalid, notFound } from '../http/errors';
-import { type Caller, callerOfSession } from './callers';
+import { touchFeedback } from '../live/changes';
+import { callerOfSession } from './callers';
 
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { RouteInput } from '@quietword/contract';
 

@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 
 import { fromNow, transact } from '../database/queries';
 import { ApiError } from '../http/errors';
-import { type Caller, callerOfSession, confirmGeneration } from './callers';
+import { callerOfSession, confirmGeneration } from './callers';
 import { hashToken, newToken } from './tokens';
 
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
 const REFRESH_TOKEN_MS = 90 * DAY_MS;

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import split from 'split2';
 
 import { DatabaseUnavailable } from '../database/engine';
-import { migrations, rowRewrites } from '../database/migrations';
+import { migrations } from '../database/migrations';
 import { renewSyncEpoch } from '../database/syncEpoch';
 import { countRows, FORMAT_VERSION, headerSchema, versionSchema } from './format';
 import { holdsData, SAVED_TABLES } from './tables';
@@ -60,12 +60,6 @@ async function load(db: Db, header: Header, lines: Lines, progress: Progress): P
     if (!(await lines.next()).done) throw new Error('It goes on after its last row');
 }
 
-async function rewriteOlderRows(db: Db, header: Header): Promise<void> {
-    for (const [name, statement] of Object.entries(migrations)) {
-        if (rowRewrites.includes(statement) && !header.migrations.includes(name)) await sql.raw(statement).execute(db);
-    }
-}
-
 /** The database's own messages may quote a row, so only the cause's code is passed on. */
 function explain(file: string, error: NodeJS.ErrnoException): Error {
     if (error instanceof Refusal || error instanceof DatabaseUnavailable) return error;
@@ -95,7 +89,6 @@ export async function restore(db: Db, file: string, progress: Progress): Promise
             await sql`lock table ${sql.join(SAVED_TABLES.map((name) => sql.id(name)))} in exclusive mode`.execute(trx);
             await refuseData();
             await load(trx, header, lines, progress);
-            await rewriteOlderRows(trx, header);
             await renewSyncEpoch(trx);
             await sql`analyze`.execute(trx);
         });

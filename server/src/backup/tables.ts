@@ -27,6 +27,7 @@ export const SAVED_TABLES = [
 /** Filled again by the server or its triggers, or of use for minutes only. */
 export const UNSAVED_TABLES = [
     'outcomes',
+    'routines',
     'sync_epoch',
     'kysely_migration',
     'kysely_migration_lock',

@@ -10,14 +10,14 @@ import {
     writtenLanguage
 } from '@quietword/contract';
 
+import { readableFeedback } from '../access/feedback';
+import { preparedFeedback } from '../database/feedbackRows';
 import { retrying } from '../database/queries';
-import { readableFeedback } from '../feedback/access';
-import { preparedFeedback } from '../feedback/rows';
 import { ApiError } from '../http/errors';
 import { badCursor } from '../http/paging';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 import type * as z from 'zod';

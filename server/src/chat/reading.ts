@@ -1,9 +1,9 @@
+import { readableFeedback } from '../access/feedback';
+import { preparedFeedback } from '../database/feedbackRows';
 import { retrying } from '../database/queries';
-import { readableFeedback } from '../feedback/access';
-import { preparedFeedback } from '../feedback/rows';
 import { notFound } from '../http/errors';
 
-import type { Caller } from '../accounts/callers';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { readInput } from '@quietword/contract';
 import type * as z from 'zod';

@@ -1,7 +1,7 @@
-import { CamelCasePlugin, Kysely, type Migration, Migrator, PostgresDialect, type PostgresPool, sql } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 
 import { openEmbedded } from './embedded';
-import { migrations } from './migrations';
+import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { renewSyncEpochIfMoved } from './syncEpoch';
 
@@ -9,25 +9,19 @@ import type { Settings } from '../settings';
 import type { Engine } from './engine';
 import type { Db, Tables } from './tables';
 
-/** Kysely's migrator holds an advisory lock, so processes that start together take turns. */
-async function migrate(db: Db, schema: Record<string, string>): Promise<void> {
-    const steps = Object.entries(schema).map(([name, text]): [string, Migration] => [
-        name,
-        { up: async (trx) => void (await sql.raw(text).execute(trx)) }
-    ]);
-    const provider = { getMigrations: async (): Promise<Record<string, Migration>> => Object.fromEntries(steps) };
-    const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
-    if (error) throw error;
-}
-
-/** Brings an engine's schema up to date. `destroy()` closes it. */
-export async function databaseOn(engine: Engine, schema = migrations): Promise<Db> {
-    const db = new Kysely<Tables>({
+/** The database as it stands, at whatever schema. `destroy()` closes it. */
+export function connect(engine: Engine): Db {
+    return new Kysely<Tables>({
         dialect: new PostgresDialect({ pool: engine as unknown as PostgresPool }),
         plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })]
     });
+}
+
+/** Brings an engine's schema up to date. `destroy()` closes it. */
+export async function databaseOn(engine: Engine): Promise<Db> {
+    const db = connect(engine);
     try {
-        await migrate(db, schema);
+        await db.transaction().execute(migrate);
         await renewSyncEpochIfMoved(db);
         return db;
     } catch (error) {
@@ -36,6 +30,10 @@ export async function databaseOn(engine: Engine, schema = migrations): Promise<D
     }
 }
 
-export async function openDatabase({ DATABASE_URL, DATABASE_POOL, DATA_DIR }: Settings): Promise<Db> {
-    return databaseOn(DATABASE_URL ? openPostgres(DATABASE_URL, DATABASE_POOL) : await openEmbedded(DATA_DIR));
+export async function openEngine({ DATABASE_URL, DATABASE_POOL, DATA_DIR }: Settings): Promise<Engine> {
+    return DATABASE_URL ? openPostgres(DATABASE_URL, DATABASE_POOL) : openEmbedded(DATA_DIR);
+}
+
+export async function openDatabase(settings: Settings): Promise<Db> {
+    return databaseOn(await openEngine(settings));
 }

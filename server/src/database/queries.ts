@@ -18,8 +18,8 @@ export async function retrying<Result>(work: () => Promise<Result>): Promise<Res
         try {
             return await work();
         } catch (error) {
-            const passing = (error as { code?: string }).code === DEADLOCK || violates(error, 'rewards_code_key');
-            if (!passing || tries === MOST_TRIES) throw error;
+            const isTransient = (error as { code?: string }).code === DEADLOCK || violates(error, 'rewards_code_key');
+            if (!isTransient || tries === MOST_TRIES) throw error;
         }
     }
 }

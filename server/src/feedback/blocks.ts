@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
+import { readableFeedback } from '../access/feedback';
 import { transact } from '../database/queries';
-import { readableFeedback } from './access';
-import { touchFeedback } from './changes';
+import { touchFeedback } from '../live/changes';
 import { toFeedback } from './view';
 
-import type { Caller } from '../accounts/callers';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { Feedback } from '@quietword/contract';
 

@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 
+import { lockOwnFeedback, readableFeedback } from '../access/feedback';
 import { prepared, transact } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { checkOwnPhoto } from '../photos/queries';
-import { lockOwnFeedback, readableFeedback } from './access';
 import { readAnswers, taggerFor } from './opinion';
 import { toFeedback } from './view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { Feedback, RouteInput } from '@quietword/contract';
 

@@ -8,13 +8,13 @@ import {
 } from '@quietword/contract';
 import { type RawBuilder, sql } from 'kysely';
 
+import { visibleTo } from '../access/feedback';
 import { cutPage, readTimeCursor, ROWS_PER_PAGE, timeCursor } from '../http/paging';
-import { visibleTo } from './access';
 import { toFeedback } from './view';
 
-import type { Caller } from '../accounts/callers';
+import type { FeedbackRow } from '../database/feedbackRows';
 import type { Db } from '../database/tables';
-import type { FeedbackRow } from './rows';
+import type { Caller } from '../http/caller';
 
 const NEWEST_FIRST = sql`order by created_at desc, id desc limit ${sql.lit(ROWS_PER_PAGE)}`;
 

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@quietword/contract';
 
-import { readableFeedback } from './access';
+import { readableFeedback } from '../access/feedback';
 import { setBlock } from './blocks';
 import { deleteFeedback, editFeedback } from './edit';
 import { listFeedback } from './list';

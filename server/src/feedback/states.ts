@@ -1,10 +1,10 @@
 import { type Feedback, stateAfter } from '@quietword/contract';
 
+import { lockOwnFeedback, readableFeedback } from '../access/feedback';
 import { transact } from '../database/queries';
-import { lockOwnFeedback, readableFeedback } from './access';
 import { toFeedback } from './view';
 
-import type { Caller } from '../accounts/callers';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
 const NOTICES = { resolve: 'resolved', reopen: 'reopened' } as const;

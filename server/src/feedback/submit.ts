@@ -11,17 +11,17 @@ import {
     type RouteInput
 } from '@quietword/contract';
 
+import { type FeedbackRow, preparedFeedback } from '../database/feedbackRows';
 import { prepared, retrying } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
 import { checkOwnPhoto } from '../photos/queries';
 import { newRewardCode } from '../rewards/codes';
 import { toReward } from '../rewards/view';
 import { readAnswers, taggerFor } from './opinion';
-import { type FeedbackRow, preparedFeedback } from './rows';
 import { toFeedback } from './view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
 type Rating = RouteInput<'submitFeedback'>['body'];

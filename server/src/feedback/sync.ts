@@ -1,15 +1,15 @@
 import { limits, type RouteReply } from '@quietword/contract';
 import { sql } from 'kysely';
 
+import { visibleTo } from '../access/feedback';
+import { loadFeedback } from '../database/feedbackRows';
 import { prepared } from '../database/queries';
 import { ApiError, invalid, isId } from '../http/errors';
 import { LOWEST_ID, ROWS_PER_PAGE } from '../http/paging';
-import { visibleTo } from './access';
-import { loadFeedback } from './rows';
 import { toFeedback } from './view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 
 interface Horizon {
     epoch: string;

@@ -1,7 +1,7 @@
 import { photoUrl } from '../photos/url';
 import { toReward } from '../rewards/view';
 
-import type { FeedbackRow } from './rows';
+import type { FeedbackRow } from '../database/feedbackRows';
 import type { Feedback } from '@quietword/contract';
 
 /** A feedback as one reader may see it. Socket frames pass through no schema, so every field is named here. */

@@ -3,8 +3,8 @@ import * as z from 'zod';
 
 import { ApiError, isId, notFound, validated } from './errors';
 
-import type { Caller } from '../accounts/callers';
 import type { Services } from '../services';
+import type { Caller } from './caller';
 import type { RateLimit } from './rateLimits';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 

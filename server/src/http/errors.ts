@@ -12,7 +12,7 @@ const MESSAGES: Record<ErrorCode, string> = {
     link_expired: 'This sign-in link has expired or was already used.',
     forbidden: 'This account may not do that.',
     suspended: 'This account is suspended.',
-    blocked: 'Messages between this customer and this place are blocked.',
+    blocked: 'Messages between this guest and this place are blocked.',
     not_found: 'Not found.',
     email_taken: 'This e-mail address already has an account.',
     already_rated: 'You have rated this place within 24 hours.',
@@ -26,6 +26,14 @@ const MESSAGES: Record<ErrorCode, string> = {
     outside_event_dates: 'This event takes ratings only while it runs.',
     too_old: 'This rating waited too long to be sent.',
     too_fast: 'Too many requests. Try again shortly.',
+    wrong_code: 'The code is wrong, or has expired.',
+    sign_in_again: 'Sign in again to do this.',
+    unconfirmed: 'This address has an account that never confirmed it.',
+    already_taken: 'Somebody else has just taken this.',
+    outdated: 'This was changed elsewhere in the meantime.',
+    limit_reached: 'The limit for these has been reached.',
+    mail_failed: 'The mail server did not take the mail.',
+    storage_full: 'The server has no room for this.',
     internal: 'Something failed on the server.',
     unavailable: 'The server is unavailable. Try again shortly.'
 };

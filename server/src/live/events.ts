@@ -1,12 +1,12 @@
 import { closeCodes, type Message, type ServerEventFrame } from '@quietword/contract';
 
+import { type FeedbackRow, loadFeedback } from '../database/feedbackRows';
 import { prepared } from '../database/queries';
-import { type FeedbackRow, loadFeedback } from '../feedback/rows';
 import { toFeedback } from '../feedback/view';
 import { Sockets } from './sockets';
 
 import type { Db } from '../database/tables';
-import type { Thread } from '../feedback/changes';
+import type { Thread } from './changes';
 import type { News, Peers } from './news';
 import type { FastifyBaseLogger } from 'fastify';
 

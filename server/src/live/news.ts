@@ -1,4 +1,4 @@
-import type { Thread } from '../feedback/changes';
+import type { Thread } from './changes';
 
 /** What one process tells the others. It holds ids only, and they read the rest from the database. */
 export type News =

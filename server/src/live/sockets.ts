@@ -1,6 +1,6 @@
 import { closeCodes, type ServerFrame } from '@quietword/contract';
 
-import type { Caller } from '../accounts/callers';
+import type { Caller } from '../http/caller';
 import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 

@@ -1,13 +1,13 @@
 import { sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
 
+import { lockOwnFeedback } from '../access/feedback';
+import { visiblePlaces } from '../access/places';
 import { transact } from '../database/queries';
-import { lockOwnFeedback } from '../feedback/access';
 import { notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
-import { visiblePlaces } from '../places/access';
 
-import type { Caller } from '../accounts/callers';
 import type { Db, Row, Tables } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Flag, Page } from '@quietword/contract';
 
 type Complaint = Pick<Row<'flags'>, 'kind' | 'reason' | 'placeId' | 'accusedId'> & {

@@ -4,8 +4,8 @@ import { pageByTime } from '../http/paging';
 import { wordPatterns } from '../places/searchText';
 import { toPlace } from '../places/view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Page, QueuedPlace, QueuedUser, RouteInput } from '@quietword/contract';
 
 /** Users have no stored search form. Most names are close enough to it without case and Latin accents. */

@@ -1,12 +1,12 @@
+import { lockManagedPlace } from '../access/places';
 import { endSessions } from '../accounts/sessions';
 import { transact } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
-import { lockManagedPlace } from '../places/access';
-import { acceptEdit } from './editFlags';
+import { acceptEdit } from '../places/editFlags';
 import { closeFlags } from './flags';
 
-import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { QueuedUser, RouteInput } from '@quietword/contract';
 

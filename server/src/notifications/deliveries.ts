@@ -1,7 +1,7 @@
 import { DAY_MS } from '@quietword/contract';
 import { sql } from 'kysely';
 
-import { gathering } from '../database/gathering';
+import { batchWrites } from '../database/batchWrites';
 import { fromNow } from '../database/queries';
 
 import type { Db, Row } from '../database/tables';
@@ -70,7 +70,7 @@ export async function deliver(db: Db, channel: Channel): Promise<boolean> {
     const claimed = (await claim(db, channel)).sort((one, other) => one.id - other.id);
     if (claimed.length === 0) return false;
     const send = await channel.senderFor(claimed);
-    const strikeOff = gathering((ids: number[]) => db.deleteFrom('deliveries').where('id', 'in', ids).execute());
+    const strikeOff = batchWrites((ids: number[]) => db.deleteFrom('deliveries').where('id', 'in', ids).execute());
 
     const endings = claimed.map(async (delivery) => {
         const retry = delivery.attempts <= MOST_ATTEMPTS && (await send(delivery));

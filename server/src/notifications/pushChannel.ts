@@ -2,7 +2,7 @@ import { feedbackStates, opinionTypes, scores } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 import { sql } from 'kysely';
 
-import { gathering } from '../database/gathering';
+import { batchWrites } from '../database/batchWrites';
 import { type Channel, type Delivery, keyOf, type Send } from './deliveries';
 import { AWAITS_FIRST_REPLY } from './planning';
 
@@ -71,8 +71,10 @@ async function callOffMail(db: Db, accepted: Target[]): Promise<void> {
 }
 
 export function pushChannel(db: Db, senders: PushSenders, warn: (line: string) => void): Channel {
-    const spareMail = gathering((accepted: Target[]) => callOffMail(db, accepted));
-    const dropDevice = gathering((tokens: string[]) => db.deleteFrom('devices').where('token', 'in', tokens).execute());
+    const spareMail = batchWrites((accepted: Target[]) => callOffMail(db, accepted));
+    const dropDevice = batchWrites((tokens: string[]) =>
+        db.deleteFrom('devices').where('token', 'in', tokens).execute()
+    );
 
     async function push(target: Target, key: string): Promise<PushResult | undefined> {
         const result = await senders[target.platform]?.send(target.token, {

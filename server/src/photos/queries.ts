@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import { fromNow } from '../database/queries';
 import { invalid, isId, notFound } from '../http/errors';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 
 export function storePhoto(db: Db, owner: Caller, data: Buffer): Promise<{ id: string }> {
     return db.insertInto('photos').values({ ownerId: owner.id, data }).returning('id').executeTakeFirstOrThrow();

@@ -1,11 +1,11 @@
+import { visiblePlaces } from '../access/places';
 import { isId } from '../http/errors';
 import { shownOffers } from '../rewards/offers';
-import { visiblePlaces } from './access';
 import { activeQuestions } from './questions';
 import { toPlace } from './view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { PlaceDetail } from '@quietword/contract';
 
 /** In the order asked for, without those that the caller may not see. */

@@ -1,19 +1,19 @@
 import { placeProblem, type RouteInput } from '@quietword/contract';
 import { type Insertable, sql } from 'kysely';
 
+import { lockManagedPlace, managedPlaces } from '../access/places';
 import { transact } from '../database/queries';
-import { touchPlaceFeedback } from '../feedback/changes';
 import { postalCodeIn } from '../geocoding/postalCodes';
 import { invalid } from '../http/errors';
-import { flagEdit } from '../moderation/editFlags';
+import { touchPlaceFeedback } from '../live/changes';
 import { checkOwnPhoto } from '../photos/queries';
-import { lockManagedPlace, managedPlaces } from './access';
+import { flagEdit } from './editFlags';
 import { geohashOf } from './geohashCover';
 import { searchTextOf } from './searchText';
 import { likelyTimeZone, storableTimeZone } from './timeZones';
 
-import type { Caller } from '../accounts/callers';
 import type { Db, Row, Tables } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
 type NewPlace = RouteInput<'createPlace'>['body'];

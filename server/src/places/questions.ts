@@ -1,11 +1,11 @@
 import { type Question, type RouteInput, writtenLanguage } from '@quietword/contract';
 
+import { lockManagedPlace } from '../access/places';
 import { transact } from '../database/queries';
 import { invalid, notFound } from '../http/errors';
-import { lockManagedPlace } from './access';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
 type Wanted = RouteInput<'setQuestions'>['body']['questions'][number];

@@ -1,6 +1,6 @@
+import { managedPlaces } from '../access/places';
 import { notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
-import { managedPlaces } from './access';
 import { readDetails } from './details';
 import { changePlace, createPlace } from './editing';
 import { nearbyPage } from './nearby';

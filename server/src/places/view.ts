@@ -2,8 +2,8 @@ import { limits, type Place } from '@quietword/contract';
 
 import { photoUrl } from '../photos/url';
 
-import type { Caller } from '../accounts/callers';
 import type { Row } from '../database/tables';
+import type { Caller } from '../http/caller';
 
 /** A place as one reader may see it. Search builds the public form in SQL, and a test holds the two alike. */
 export function toPlace<Stored extends Row<'places'>>(row: Stored, reader: Caller): Place & Omit<Stored, keyof Place> {

@@ -1,4 +1,4 @@
-import { managedPlace } from '../places/access';
+import { managedPlace } from '../access/places';
 import { reportCsv } from './csv';
 import { readFigures, readReport } from './report';
 

@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 
+import { lockOwnFeedback } from '../access/feedback';
 import { transact } from '../database/queries';
-import { lockOwnFeedback } from '../feedback/access';
-import { touchFeedback } from '../feedback/changes';
 import { ApiError, notFound } from '../http/errors';
+import { touchFeedback } from '../live/changes';
 import { newRewardCode } from './codes';
 import { toReward } from './view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db, Row } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { Reward, RouteInput } from '@quietword/contract';
 

@@ -1,12 +1,12 @@
 import { offerProblem, type Page, type RewardOffer, type RewardTerms, type RouteInput } from '@quietword/contract';
 
+import { lockManagedPlace, managedPlace } from '../access/places';
 import { transact } from '../database/queries';
 import { invalid, notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
-import { lockManagedPlace, managedPlace } from '../places/access';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 
 type OfferFields = RouteInput<'createOffer'>['body'];
 

@@ -2,13 +2,13 @@ import { type Page, type Reward, rewardSchema } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
-import { touchFeedback } from '../feedback/changes';
 import { ApiError, notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
+import { touchFeedback } from '../live/changes';
 import { toReward } from './view';
 
-import type { Caller } from '../accounts/callers';
 import type { Db } from '../database/tables';
+import type { Caller } from '../http/caller';
 import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 

@@ -9,6 +9,7 @@ import pg from 'pg';
 import { embeddedEngine, startPglite } from '../../src/database/embedded';
 import { migrations } from '../../src/database/migrations';
 import { databaseOn } from '../../src/database/open';
+import { routines } from '../../src/database/routines';
 
 import type { Db } from '../../src/database/tables';
 
@@ -17,7 +18,10 @@ export const onPostgres = process.env.TEST_ENGINE === 'postgres';
 
 /** The path of a migrated in-memory database, made once for each state of the migrations. */
 export async function migratedSnapshot(): Promise<string> {
-    const name = createHash('sha256').update(JSON.stringify(migrations)).digest('hex').slice(0, 16);
+    const name = createHash('sha256')
+        .update(JSON.stringify([migrations, routines]))
+        .digest('hex')
+        .slice(0, 16);
     const path = fileURLToPath(new URL(`../../../node_modules/.cache/quietword/${name}.tgz`, import.meta.url));
     if (existsSync(path)) return path;
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import IconButton from '@components/IconButton';
-import Touchable from '@components/Touchable';
+import IconButton from '@components/controls/IconButton';
+import Touchable from '@components/controls/Touchable';
 
 import { cluster, coordinatesAt, offsetOf, type Point } from '@util/map/projection';
 import { dragged, pixelsOf, type PlotView, viewAround, zoomed } from '@util/map/view';

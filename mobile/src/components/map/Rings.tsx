@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Text from '@components/Text';
+import Text from '@components/text/Text';
 
 import { roundDistance } from '@util/map/projection';
 import { palette, space } from '@util/theme';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import NameField from '@components/NameField';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import NameField from '@components/forms/NameField';
 
 import { call, keepUser } from '@util/account/session';
 import { signOut } from '@util/account/signOut';

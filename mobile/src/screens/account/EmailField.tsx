@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import TextField from '@components/TextField';
+import TextField from '@components/forms/TextField';
 
 import type { ComponentProps, ReactElement } from 'react';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import Button from '@components/Button';
+import Button from '@components/controls/Button';
 
 import { goTo } from '@util/navigation/navigate';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Notice from '@components/Notice';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import Notice from '@components/status/Notice';
 
 import { call } from '@util/account/session';
 import { placeIdIn } from '@util/account/tableCard';

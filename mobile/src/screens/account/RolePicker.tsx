@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import Icon from '@components/Icon';
-import Text from '@components/Text';
-import Touchable from '@components/Touchable';
+import Touchable from '@components/controls/Touchable';
+import Icon from '@components/images/Icon';
+import Text from '@components/text/Text';
 
 import { palette, radii, space } from '@util/theme';
 

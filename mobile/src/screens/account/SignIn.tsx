@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Notice from '@components/Notice';
-import PasswordField from '@components/PasswordField';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import PasswordField from '@components/forms/PasswordField';
+import Notice from '@components/status/Notice';
 
 import { call, startSession, useSession } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';

@@ -1,15 +1,15 @@
+import { failedWith } from '@quietword/client/api/ApiError';
 import { appPaths } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useOptionalAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
 
 import { openInApp } from '@util/account/openInApp';
 import { call, startSession } from '@util/account/session';
-import { failedWith } from '@util/api/ApiError';
 import { goBack, replaceWith } from '@util/navigation/navigate';
 import { screenPaths, type ScreenProps } from '@util/navigation/screenMap';
 

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
+import { failedWith } from '@quietword/client/api/ApiError';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import NameField from '@components/NameField';
-import PasswordField from '@components/PasswordField';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import NameField from '@components/forms/NameField';
+import PasswordField from '@components/forms/PasswordField';
 
 import { call, startSession } from '@util/account/session';
 import { placeIdIn } from '@util/account/tableCard';
-import { failedWith } from '@util/api/ApiError';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { goTo } from '@util/navigation/navigate';
 

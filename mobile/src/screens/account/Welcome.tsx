@@ -3,7 +3,7 @@ import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Text from '@components/Text';
+import Text from '@components/text/Text';
 
 import { space } from '@util/theme';
 import mark from '@assets/mark.png';

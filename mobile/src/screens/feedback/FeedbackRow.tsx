@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { View } from 'react-native';
 
+import { unsentIn } from '@quietword/client/thread/timeline';
 import { type Feedback, shorten } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -11,17 +12,16 @@ import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 import { usePhrase } from '@hooks/usePhrase';
 
-import CountBadge from '@components/CountBadge';
-import Line from '@components/Line';
-import Logo from '@components/Logo';
-import Row from '@components/Row';
-import Stars from '@components/Stars';
-import StateTag from '@components/StateTag';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Logo from '@components/images/Logo';
+import Stars from '@components/images/Stars';
+import Line from '@components/layout/Line';
+import Row from '@components/lists/Row';
+import CountBadge from '@components/status/CountBadge';
+import StateTag from '@components/status/StateTag';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
-import { unsentIn } from '@util/loop/timeline';
 import { goTo } from '@util/navigation/navigate';
 
 interface FeedbackRowProps {
@@ -37,10 +37,10 @@ export default memo(function FeedbackRow({ feedback, forOwner, selected }: Feedb
     const { t } = useTranslation();
     const formats = useFormats();
     const phrase = usePhrase();
-    const { loop, user } = useAccount();
+    const { conversations, user } = useAccount();
     const { unreadCount, waitingSince } = feedback;
     const title = forOwner ? feedback.consumerName : feedback.placeName;
-    const unsent = useStore(loop.outbox.store, ({ items }) => {
+    const unsent = useStore(conversations.outbox.store, ({ items }) => {
         const own = unsentIn(items, feedback.id);
         return own.find(({ failure }) => failure) ?? own.at(-1);
     });

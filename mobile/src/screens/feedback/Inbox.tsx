@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '@hooks/useIsWide';
 
-import EmptyState from '@components/EmptyState';
+import EmptyState from '@components/status/EmptyState';
 
 import InboxList from './InboxList';
 

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
+import { useApi } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
-import { useRead } from '@hooks/useRead';
 
-import Text from '@components/Text';
+import Text from '@components/text/Text';
 
 import { palette, radii, space } from '@util/theme';
 
@@ -20,7 +20,7 @@ const NO_FIGURE = '–';
 export default function InboxFigures({ placeId }: InboxFiguresProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
-    const { data } = useRead('getInboxSummary', { query: { placeId } }, { keepPrevious: true });
+    const { data } = useApi('getInboxSummary', { query: { placeId } }, { keepPrevious: true });
     const { medianFirstReplyMs = null, resolvedShare = null } = data ?? {};
     const figures = [
         [t('inbox.firstReply'), medianFirstReplyMs === null ? NO_FIGURE : formats.duration(medianFirstReplyMs)],

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { type FeedbackFilter, feedbackStates, opinionTypes, scores } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useApiPages } from '@hooks/useApi';
 import { useEveryPage } from '@hooks/useEveryPage';
-import { useReadPages } from '@hooks/useRead';
 
-import Button from '@components/Button';
-import Chip from '@components/Chip';
-import ChipGroup from '@components/ChipGroup';
-import Choice, { type Option } from '@components/Choice';
-import Sheet from '@components/Sheet';
+import Button from '@components/controls/Button';
+import Chip from '@components/controls/Chip';
+import ChipGroup from '@components/controls/ChipGroup';
+import Choice, { type Option } from '@components/controls/Choice';
+import Sheet from '@components/sheets/Sheet';
 
 interface InboxFiltersProps {
     filter: FeedbackFilter;
@@ -26,7 +26,7 @@ interface Facet {
 export default function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {
     const { t } = useTranslation();
     const [isOpen, setOpen] = useState(false);
-    const places = useEveryPage(useReadPages('listMyPlaces', { query: {} }));
+    const places = useEveryPage(useApiPages('listMyPlaces', { query: {} }));
     const facets: Facet[] = [
         {
             field: 'placeId',

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedbackList } from '@hooks/useFeedbackList';
 
-import AlertsOffer from '@components/AlertsOffer';
-import Button from '@components/Button';
-import EmptyState from '@components/EmptyState';
-import PagedList from '@components/PagedList';
-import Screen from '@components/Screen';
+import Button from '@components/controls/Button';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import AlertsOffer from '@components/status/AlertsOffer';
+import EmptyState from '@components/status/EmptyState';
 
 import { palette, space } from '@util/theme';
 

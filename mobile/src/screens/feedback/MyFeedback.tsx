@@ -4,21 +4,21 @@ import { useStore } from 'zustand';
 import { useAccount } from '@providers/AccountProvider';
 import { useFeedbackList } from '@hooks/useFeedbackList';
 
-import Button from '@components/Button';
-import EmptyState from '@components/EmptyState';
-import Logo from '@components/Logo';
-import PagedList from '@components/PagedList';
-import Row from '@components/Row';
-import Screen from '@components/Screen';
-import Stars from '@components/Stars';
-import Tag from '@components/Tag';
+import Button from '@components/controls/Button';
+import Logo from '@components/images/Logo';
+import Stars from '@components/images/Stars';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import Row from '@components/lists/Row';
+import EmptyState from '@components/status/EmptyState';
+import Tag from '@components/status/Tag';
 
 import { goTo } from '@util/navigation/navigate';
 
 import FeedbackRow from './FeedbackRow';
 import StrandedWords from './StrandedWords';
 
-import type { Queued, RatingParcel } from '@util/loop/outboxItems';
+import type { OutgoingRating, Queued } from '@quietword/client/outbox/items';
 import type { ReactElement } from 'react';
 
 const EVERYTHING = {};
@@ -26,7 +26,7 @@ const EVERYTHING = {};
 export default function MyFeedback(): ReactElement {
     const { t } = useTranslation();
     const sent = useFeedbackList(EVERYTHING);
-    const queued = useStore(useAccount().loop.outbox.store, (outbox) => outbox.items);
+    const queued = useStore(useAccount().conversations.outbox.store, (outbox) => outbox.items);
     const unsent = queued.flatMap((item) => (item.kind === 'rating' ? [{ id: item.clientId, item }] : [])).reverse();
 
     return (
@@ -51,7 +51,7 @@ export default function MyFeedback(): ReactElement {
     );
 }
 
-function UnsentRow({ item }: { item: Queued<RatingParcel> }): ReactElement {
+function UnsentRow({ item }: { item: Queued<OutgoingRating> }): ReactElement {
     const { t } = useTranslation();
 
     return (

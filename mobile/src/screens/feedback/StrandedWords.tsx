@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { strandedKeys } from '@quietword/client/thread/drafts';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,11 +8,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import Notice from '@components/Notice';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Notice from '@components/status/Notice';
+import UserText from '@components/text/UserText';
 
-import { strandedKeys } from '@util/storage/threadDrafts';
 import { palette, space } from '@util/theme';
 
 import type { ReactElement } from 'react';

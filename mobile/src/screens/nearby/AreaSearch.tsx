@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Icon from '@components/Icon';
-import Row from '@components/Row';
-import SearchPill from '@components/SearchPill';
-import Spinner from '@components/Spinner';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import SearchPill from '@components/forms/SearchPill';
+import Icon from '@components/images/Icon';
+import Row from '@components/lists/Row';
+import Spinner from '@components/status/Spinner';
+import Text from '@components/text/Text';
 
-import { focusOn } from '@util/focusOn';
+import { focusOn } from '@util/accessibility/focusOn';
 import { errorText } from '@util/language/errorTexts';
 import { space } from '@util/theme';
 
@@ -29,7 +29,7 @@ interface AreaSearchProps {
 export default function AreaSearch({ area, onChange }: AreaSearchProps): ReactElement {
     const { t } = useTranslation();
     const [q, setQ] = useState('');
-    const matches = useRead('geocode', { query: { q } }, { enabled: q !== '' });
+    const matches = useApi('geocode', { query: { q } }, { enabled: q !== '' });
     const frame = useRef<View>(null);
 
     function choose(match: GeocodeMatch | undefined): void {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import Button from '@components/Button';
-import Line from '@components/Line';
-import Sheet from '@components/Sheet';
-import StarPicker from '@components/StarPicker';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import StarPicker from '@components/controls/StarPicker';
+import Line from '@components/layout/Line';
+import Sheet from '@components/sheets/Sheet';
+import Text from '@components/text/Text';
 
 import { push } from '@util/navigation/navigate';
 import { type InRange, likeliest } from '@util/places/nearby';

@@ -6,16 +6,16 @@ import { type GeocodeMatch, type PlaceKind, placeKinds } from '@quietword/contra
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useLocation } from '@providers/LocationProvider';
+import { useTracker } from '@providers/TrackerProvider';
 import { useDraft } from '@hooks/useDraft';
 import { useIsWide } from '@hooks/useIsWide';
 
-import Choice from '@components/Choice';
-import { deferred } from '@components/deferred';
+import Choice from '@components/controls/Choice';
+import SearchPill from '@components/forms/SearchPill';
+import { deferred } from '@components/layout/deferred';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
 import PlaceMap from '@components/map/PlaceMap';
-import PagedList from '@components/PagedList';
-import Screen from '@components/Screen';
-import SearchPill from '@components/SearchPill';
 
 import { mapRadius } from '@util/places/nearby';
 import { palette, sizes, space } from '@util/theme';
@@ -35,15 +35,15 @@ const PRELOAD_AFTER_MS = 3000;
 export default function Nearby(): ReactElement {
     const { t } = useTranslation();
     const isWide = useIsWide();
-    const { store } = useLocation();
-    const spot = useStore(store, (whereabouts) => whereabouts.spot);
+    const { store } = useTracker();
+    const centre = useStore(store, (whereabouts) => whereabouts.centre);
     const isLocating = useStore(store, ({ status }) => status === 'locating');
     const [area, setArea] = useDraft<GeocodeMatch>('area');
     const [q, setQ] = useState('');
     const [kind, setKind] = useState<PlaceKind>();
     const [selectedId, setSelectedId] = useState<string | null>(null);
 
-    const origin = spot ?? area ?? null;
+    const origin = centre ?? area ?? null;
     const anchor = useAnchor(origin);
     const all = useNearbyPlaces(anchor, {});
     // The tapped chip answers first, and the rows follow.
@@ -62,7 +62,7 @@ export default function Nearby(): ReactElement {
             <PlaceMap
                 centre={anchor}
                 radiusMetres={mapRadius(listed.items, anchor)}
-                user={spot}
+                user={centre}
                 pins={listed.items}
                 selectedId={selectedId}
                 onSelect={setSelectedId}
@@ -75,7 +75,7 @@ export default function Nearby(): ReactElement {
             <View style={styles.lead}>
                 <UnsentRatings />
                 <OnSite places={all.items} />
-                {!spot && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}
+                {!centre && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}
                 {anchor && <SearchPill label={t('nearby.search')} onSearch={setQ} />}
             </View>
             {anchor && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import EmptyState from '@components/EmptyState';
+import EmptyState from '@components/status/EmptyState';
 
 import type { ReactElement } from 'react';
 

@@ -1,11 +1,10 @@
+import { draftKey, type RatingDraft } from '@quietword/client/rating/draft';
 import { distanceMetres, limits, type Place } from '@quietword/contract';
 
 import { useAccount } from '@providers/AccountProvider';
-import { useWhereabouts } from '@providers/LocationProvider';
+import { useWhereabouts } from '@providers/TrackerProvider';
 
-import LocationNotice from '@components/LocationNotice';
-
-import { draftKey, type RatingDraft } from '@util/rating/draft';
+import LocationNotice from '@components/status/LocationNotice';
 
 import { usePresence } from '../rating/usePresence';
 import HereCard from './HereCard';

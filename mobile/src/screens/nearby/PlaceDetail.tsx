@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { useWhereabouts } from '@providers/LocationProvider';
+import { useWhereabouts } from '@providers/TrackerProvider';
 import { useFormats } from '@hooks/useFormats';
 
-import Button from '@components/Button';
-import FlagSheet from '@components/FlagSheet';
-import Logo from '@components/Logo';
-import Notice from '@components/Notice';
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Logo from '@components/images/Logo';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import FlagSheet from '@components/sheets/FlagSheet';
+import Notice from '@components/status/Notice';
+import Pending from '@components/status/Pending';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { eventClock } from '@util/places/nearby';
 import { space } from '@util/theme';

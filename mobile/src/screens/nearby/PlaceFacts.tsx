@@ -1,15 +1,15 @@
+import { serverNow } from '@quietword/client/api/serverClock';
 import { type Coordinates, distanceMetres, eventPhase, type Place, type PlaceKind } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Line from '@components/Line';
-import Tag from '@components/Tag';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
 
 import { eventClock } from '@util/places/nearby';
-import { serverNow } from '@util/serverClock';
 
-import type { IconName } from '@components/Icon';
+import type { IconName } from '@components/images/Icon';
 import type { ReactElement } from 'react';
 
 interface PlaceFactsProps {

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
-import Logo from '@components/Logo';
-import Row from '@components/Row';
-import UserText from '@components/UserText';
+import Logo from '@components/images/Logo';
+import Row from '@components/lists/Row';
+import UserText from '@components/text/UserText';
 
 import { push } from '@util/navigation/navigate';
 

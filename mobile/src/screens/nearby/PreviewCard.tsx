@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { useScreenFocus } from '@hooks/useScreenFocus';
 
-import IconButton from '@components/IconButton';
+import IconButton from '@components/controls/IconButton';
 
 import { palette, radii, raised, sizes } from '@util/theme';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '@components/Button';
-import LocationNotice from '@components/LocationNotice';
+import Button from '@components/controls/Button';
+import LocationNotice from '@components/status/LocationNotice';
 
 import { push } from '@util/navigation/navigate';
 

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 
-import Button from '@components/Button';
-import Notice from '@components/Notice';
+import Button from '@components/controls/Button';
+import Notice from '@components/status/Notice';
 
 import { push } from '@util/navigation/navigate';
 
@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 /** A rating may fail long after its guest has left Thanks, so the first screen tells of it. */
 export default function UnsentRatings(): ReactElement {
     const { t } = useTranslation();
-    const queued = useStore(useAccount().loop.outbox.store, ({ items }) => items);
+    const queued = useStore(useAccount().conversations.outbox.store, ({ items }) => items);
     const failed = queued.flatMap((item) => (item.kind === 'rating' && item.failure ? [item] : []));
 
     return (

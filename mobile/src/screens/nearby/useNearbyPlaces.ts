@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
+import { ApiError } from '@quietword/client/api/ApiError';
+import { serverNow } from '@quietword/client/api/serverClock';
 import { type Coordinates, distanceMetres, limits, type Place } from '@quietword/contract';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 
+import { type PagedSource, useApiPages } from '@hooks/useApi';
 import { useIsOffline } from '@hooks/useIsOffline';
-import { type PagedSource, useReadPages } from '@hooks/useRead';
 
 import { call } from '@util/account/session';
-import { ApiError } from '@util/api/ApiError';
 import { nearestFirst, type PlaceFilter, searchSaved } from '@util/places/nearby';
-import { serverNow } from '@util/serverClock';
 
 const SEARCH_AGAIN_METRES = 100;
 const DETAILS_FRESH_MS = 60_000;
@@ -25,19 +25,19 @@ export function useAnchor(origin: Coordinates | null): Coordinates | null {
 
 /** The server's places around a point or, while it hasn't answered, the saved ones. */
 export function useNearbyPlaces(anchor: Coordinates | null, filter: PlaceFilter): PagedSource<Place> {
-    const reads = useQueryClient();
+    const queryClient = useQueryClient();
     const isOffline = useIsOffline();
     const query = { lat: 0, lng: 0, ...anchor, ...filter };
-    const found = useReadPages('findPlaces', { query }, { enabled: anchor !== null });
+    const found = useApiPages('findPlaces', { query }, { enabled: anchor !== null });
 
     useEffect(() => {
-        if (!isOffline) void saveDetails(reads, found.items);
-    }, [reads, found.items, isOffline]);
+        if (!isOffline) void saveDetails(queryClient, found.items);
+    }, [queryClient, found.items, isOffline]);
 
-    const isUnanswered = found.isLoading || (found.error instanceof ApiError && found.error.isPassing);
+    const isUnanswered = found.isLoading || (found.error instanceof ApiError && found.error.isTransient);
     if (!anchor || found.items.length > 0 || !isUnanswered) return found;
 
-    const saved = reads.getQueriesData<Place>({ queryKey: ['getPlace'] }).flatMap(([, place]) => place ?? []);
+    const saved = queryClient.getQueriesData<Place>({ queryKey: ['getPlace'] }).flatMap(([, place]) => place ?? []);
     const items = nearestFirst(searchSaved(saved, anchor, filter, serverNow()), anchor);
     // With no signal, the saved places are the whole answer, also when none of them matches.
     const isFinal = (isOffline || !found.isLoading) && searchSaved(saved, anchor, {}, serverNow()).length > 0;
@@ -47,21 +47,21 @@ export function useNearbyPlaces(anchor: Coordinates | null, filter: PlaceFilter)
 const keyOf = (id: string): unknown[] => ['getPlace', { params: { id } }];
 
 /** Keeps the listed places' questions and offers, so that they open at once and can be rated with no signal. */
-async function saveDetails(reads: QueryClient, places: Place[]): Promise<void> {
+async function saveDetails(queryClient: QueryClient, places: Place[]): Promise<void> {
     const ids = places
         .map(({ id }) => id)
-        .filter((id) => Date.now() - (reads.getQueryState(keyOf(id))?.dataUpdatedAt ?? 0) > DETAILS_FRESH_MS)
+        .filter((id) => Date.now() - (queryClient.getQueryState(keyOf(id))?.dataUpdatedAt ?? 0) > DETAILS_FRESH_MS)
         .slice(0, limits.pageSize)
         .join(',');
     if (ids === '') return;
 
     // After a failure, each place still loads when it is opened.
-    await reads.prefetchQuery({
+    await queryClient.prefetchQuery({
         queryKey: ['getPlaces', ids],
         gcTime: 0,
         async queryFn() {
             const { items } = await call('getPlaces', { query: { ids } });
-            items.reverse().forEach((place) => reads.setQueryData(keyOf(place.id), place));
+            items.reverse().forEach((place) => queryClient.setQueryData(keyOf(place.id), place));
             return null;
         }
     });

@@ -2,20 +2,20 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { useApiPages } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
-import { useReadPages } from '@hooks/useRead';
 import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
-import Button from '@components/Button';
-import EmptyState from '@components/EmptyState';
-import Line from '@components/Line';
-import Logo from '@components/Logo';
-import PagedList from '@components/PagedList';
-import Row from '@components/Row';
-import Screen from '@components/Screen';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Logo from '@components/images/Logo';
+import Line from '@components/layout/Line';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import Row from '@components/lists/Row';
+import EmptyState from '@components/status/EmptyState';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
@@ -31,7 +31,7 @@ import type { Flag } from '@quietword/contract';
 export default function Flags(): ReactElement {
     const { t } = useTranslation();
     const [suspect, setSuspect] = useState<Suspect | null>(null);
-    const flags = useReadPages('listFlags', { query: {} });
+    const flags = useApiPages('listFlags', { query: {} });
     useRefreshWhileShown('listFlags');
 
     return (

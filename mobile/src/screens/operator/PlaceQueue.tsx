@@ -3,20 +3,20 @@ import { type ReactElement, useState } from 'react';
 import { placeStatuses, type QueuedPlace } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useApiPages } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
-import { useReadPages } from '@hooks/useRead';
 import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
-import Button from '@components/Button';
-import Choice from '@components/Choice';
-import EmptyState from '@components/EmptyState';
-import Line from '@components/Line';
-import Logo from '@components/Logo';
-import PagedList from '@components/PagedList';
-import Row from '@components/Row';
-import Screen from '@components/Screen';
-import Tag from '@components/Tag';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Choice from '@components/controls/Choice';
+import Logo from '@components/images/Logo';
+import Line from '@components/layout/Line';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import Row from '@components/lists/Row';
+import EmptyState from '@components/status/EmptyState';
+import Tag from '@components/status/Tag';
+import UserText from '@components/text/UserText';
 
 import { call } from '@util/account/session';
 import { writeCoordinates } from '@util/typed/coordinates';
@@ -33,7 +33,7 @@ export default function PlaceQueue(): ReactElement {
     const [status, setStatus] = useState<QueuedPlace['status']>('pending');
     const [search, setSearch] = useState('');
     const [suspect, setSuspect] = useState<Suspect | null>(null);
-    const places = useReadPages('listQueuedPlaces', { query: { status, q: search || undefined } });
+    const places = useApiPages('listQueuedPlaces', { query: { status, q: search || undefined } });
     useRefreshWhileShown('listQueuedPlaces');
 
     return (

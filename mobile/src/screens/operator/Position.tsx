@@ -1,4 +1,4 @@
-import Text, { type TextProps } from '@components/Text';
+import Text, { type TextProps } from '@components/text/Text';
 
 import { useReaderLanguage } from '@util/language/readerLanguage';
 

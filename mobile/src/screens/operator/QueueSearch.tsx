@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import SearchPill from '@components/SearchPill';
+import SearchPill from '@components/forms/SearchPill';
 
 import { space } from '@util/theme';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import ConfirmSheet from '@components/ConfirmSheet';
-import TextField from '@components/TextField';
+import TextField from '@components/forms/TextField';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
 
 import { call } from '@util/account/session';
 import { showToast } from '@util/toast';

@@ -2,18 +2,18 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { useApiPages } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
-import { useReadPages } from '@hooks/useRead';
 import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
-import Button from '@components/Button';
-import EmptyState from '@components/EmptyState';
-import Line from '@components/Line';
-import Logo from '@components/Logo';
-import PagedList from '@components/PagedList';
-import Row from '@components/Row';
-import Screen from '@components/Screen';
-import Tag from '@components/Tag';
+import Button from '@components/controls/Button';
+import Logo from '@components/images/Logo';
+import Line from '@components/layout/Line';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import Row from '@components/lists/Row';
+import EmptyState from '@components/status/EmptyState';
+import Tag from '@components/status/Tag';
 
 import { call } from '@util/account/session';
 
@@ -28,7 +28,7 @@ export default function Users(): ReactElement {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
     const [suspect, setSuspect] = useState<Suspect | null>(null);
-    const users = useReadPages('listUsers', { query: { q: search || undefined } }, { keepPrevious: true });
+    const users = useApiPages('listUsers', { query: { q: search || undefined } }, { keepPrevious: true });
     useRefreshWhileShown('listUsers');
 
     return (

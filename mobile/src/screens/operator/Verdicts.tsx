@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import Line from '@components/Line';
+import Line from '@components/layout/Line';
 
 import { space } from '@util/theme';
 

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Button from '@components/Button';
-import Choice from '@components/Choice';
-import { deferred } from '@components/deferred';
-import Line from '@components/Line';
-import Notice from '@components/Notice';
-import Text from '@components/Text';
-import TextField from '@components/TextField';
+import Button from '@components/controls/Button';
+import Choice from '@components/controls/Choice';
+import TextField from '@components/forms/TextField';
+import { deferred } from '@components/layout/deferred';
+import Line from '@components/layout/Line';
+import Notice from '@components/status/Notice';
+import Text from '@components/text/Text';
 
 import { radii, space } from '@util/theme';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import ErrorText from '@components/ErrorText';
-import Text from '@components/Text';
+import ErrorText from '@components/forms/ErrorText';
+import Text from '@components/text/Text';
 
 import { space } from '@util/theme';
 

@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 
 import { Platform } from 'react-native';
 
+import { serverNow } from '@quietword/client/api/serverClock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Button from '@components/Button';
+import Button from '@components/controls/Button';
 
-import { serverNow } from '@util/serverClock';
 import { palette } from '@util/theme';
 import { asUtc, dateAndTime, wallClockOf } from '@util/typed/wallClock';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Screen from '@components/Screen';
+import Screen from '@components/layout/Screen';
 
 import PlaceForm from './PlaceForm';
 import PlaceScreen from './PlaceScreen';

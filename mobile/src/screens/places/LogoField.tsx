@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Line from '@components/Line';
-import Logo from '@components/Logo';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import Logo from '@components/images/Logo';
+import Line from '@components/layout/Line';
 
 import { photoFiles } from '@util/photos/photoFiles';
 import { pickPhoto } from '@util/photos/pickPhoto';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
-import Icon from '@components/Icon';
-import Row from '@components/Row';
-import ScrollBody from '@components/ScrollBody';
-import UserText from '@components/UserText';
+import Icon from '@components/images/Icon';
+import ScrollBody from '@components/layout/ScrollBody';
+import Row from '@components/lists/Row';
+import UserText from '@components/text/UserText';
 
 import { goTo } from '@util/navigation/navigate';
 
@@ -52,7 +52,7 @@ export default function ManagePlace({ route }: ScreenProps<'ManagePlace'>): Reac
 /** No edit lifts a suspension, so this is the way on. */
 function OperatorContact(): ReactElement | null {
     const { t } = useTranslation();
-    const contact = useRead('getSite', {}).data?.operatorContact;
+    const contact = useApi('getSite', {}).data?.operatorContact;
     if (!contact) return null;
 
     return (

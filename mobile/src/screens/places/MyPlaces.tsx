@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useReadPages } from '@hooks/useRead';
+import { useApiPages } from '@hooks/useApi';
 import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
-import IconButton from '@components/IconButton';
-import NoPlaces from '@components/NoPlaces';
-import PagedList from '@components/PagedList';
-import Screen from '@components/Screen';
+import IconButton from '@components/controls/IconButton';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import NoPlaces from '@components/status/NoPlaces';
 
 import { goTo } from '@util/navigation/navigate';
 
@@ -16,7 +16,7 @@ import type { ReactElement } from 'react';
 
 export default function MyPlaces(): ReactElement {
     const { t } = useTranslation();
-    const places = useReadPages('listMyPlaces', { query: {} });
+    const places = useApiPages('listMyPlaces', { query: {} });
     useRefreshWhileShown('listMyPlaces');
 
     return (

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Icon from '@components/Icon';
-import Line from '@components/Line';
-import Logo from '@components/Logo';
-import Row from '@components/Row';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Icon from '@components/images/Icon';
+import Logo from '@components/images/Logo';
+import Line from '@components/layout/Line';
+import Row from '@components/lists/Row';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import type { Place } from '@quietword/contract';
 import type { ReactElement } from 'react';

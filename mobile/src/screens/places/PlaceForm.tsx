@@ -1,3 +1,4 @@
+import { ApiError } from '@quietword/client/api/ApiError';
 import { type Place, placeKinds } from '@quietword/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,11 @@ import { useAction } from '@hooks/useAction';
 import { useClientId } from '@hooks/useClientId';
 import { useEdits } from '@hooks/useEdits';
 
-import Choice from '@components/Choice';
-import EditsForm from '@components/EditsForm';
-import TextField from '@components/TextField';
+import Choice from '@components/controls/Choice';
+import EditsForm from '@components/forms/EditsForm';
+import TextField from '@components/forms/TextField';
 
 import { call } from '@util/account/session';
-import { ApiError } from '@util/api/ApiError';
 import { goTo } from '@util/navigation/navigate';
 import { photoFiles } from '@util/photos/photoFiles';
 import { placeBodyOf, placeChangeOf, type PlaceFields, placeFieldsOf, zoneOfPin } from '@util/places/placeFields';

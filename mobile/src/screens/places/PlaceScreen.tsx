@@ -1,7 +1,7 @@
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
+import Screen from '@components/layout/Screen';
+import Pending from '@components/status/Pending';
 
 import type { PlaceDetail } from '@quietword/contract';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ interface PlaceScreenProps {
 
 /** A screen about one of the manager's places. */
 export default function PlaceScreen({ placeId, title, children }: PlaceScreenProps): ReactElement {
-    const { data: place, error, refetch } = useRead('getPlace', { params: { id: placeId } });
+    const { data: place, error, refetch } = useApi('getPlace', { params: { id: placeId } });
 
     return (
         <Screen title={title ?? place?.name ?? '…'} subtitle={title && place?.name}>

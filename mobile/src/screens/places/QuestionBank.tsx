@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '@hooks/usePhrase';
 
-import Row from '@components/Row';
-import Sheet from '@components/Sheet';
-import Text from '@components/Text';
+import Row from '@components/lists/Row';
+import Sheet from '@components/sheets/Sheet';
+import Text from '@components/text/Text';
 
 import type { EditedQuestion } from './QuestionEditor';
 import type { ReactElement } from 'react';

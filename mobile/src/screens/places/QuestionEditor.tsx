@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '@hooks/usePhrase';
 
-import Choice from '@components/Choice';
-import IconButton from '@components/IconButton';
-import Line from '@components/Line';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import TextField from '@components/TextField';
-import UserText from '@components/UserText';
+import Choice from '@components/controls/Choice';
+import IconButton from '@components/controls/IconButton';
+import TextField from '@components/forms/TextField';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
-import { focusOn } from '@util/focusOn';
+import { focusOn } from '@util/accessibility/focusOn';
 import { palette, space } from '@util/theme';
 
 import type { Action } from '@hooks/useAction';

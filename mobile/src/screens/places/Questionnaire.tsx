@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@hooks/useAction';
 import { useEdits } from '@hooks/useEdits';
 
-import Button from '@components/Button';
-import EditsForm from '@components/EditsForm';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import EditsForm from '@components/forms/EditsForm';
+import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
+import { newId } from '@util/device/newId';
 import { goTo } from '@util/navigation/navigate';
-import { newId } from '@util/newId';
 import { showToast } from '@util/toast';
 
 import PlaceScreen from './PlaceScreen';

@@ -4,16 +4,16 @@ import { appPaths, type Place } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 
-import Button from '@components/Button';
-import DeferredQrCode from '@components/DeferredQrCode';
-import EmptyState from '@components/EmptyState';
-import Notice from '@components/Notice';
-import Pending from '@components/Pending';
-import ScrollBody from '@components/ScrollBody';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import DeferredQrCode from '@components/images/DeferredQrCode';
+import ScrollBody from '@components/layout/ScrollBody';
+import EmptyState from '@components/status/EmptyState';
+import Notice from '@components/status/Notice';
+import Pending from '@components/status/Pending';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { cardMarkup } from '@util/export/cardMarkup';
 import { printMarkup } from '@util/export/printMarkup';
@@ -28,7 +28,7 @@ const QR_SIZE = 200;
 
 export default function TableCard({ route }: ScreenProps<'TableCard'>): ReactElement {
     const { t } = useTranslation();
-    const { data: site, error, refetch } = useRead('getSite', {});
+    const { data: site, error, refetch } = useApi('getSite', {});
 
     return (
         <PlaceScreen placeId={route.params.placeId} title={t('tableCard.title')}>

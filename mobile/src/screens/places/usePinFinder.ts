@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useLocation } from '@providers/LocationProvider';
+import { useTracker } from '@providers/TrackerProvider';
 import { type Action, useAction } from '@hooks/useAction';
 
 import { call } from '@util/account/session';
@@ -30,7 +30,7 @@ const SHOWN_MATCHES = 4;
 
 /** The ways to a place's pin: its address, the device's position, typed coordinates and the map. */
 export function usePinFinder({ fields, change }: Edits<PlaceFields>): PinFinder {
-    const { locate } = useLocation();
+    const { locate } = useTracker();
     const pin = readCoordinates(fields.pin);
     const [finding, setFinding] = useState<Finding>({ matches: [] });
     // Apart from the pin, so that the map holds still while the pin is moved on it.

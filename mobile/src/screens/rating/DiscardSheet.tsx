@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import ConfirmSheet from '@components/ConfirmSheet';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
 
 import { leaveStack } from '@util/navigation/navigate';
 

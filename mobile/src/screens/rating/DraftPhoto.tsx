@@ -1,7 +1,8 @@
+import { PICKING_PHOTO_FOR } from '@quietword/client/rating/draft';
+
 import { useDraft } from '@hooks/useDraft';
 
 import { photoFiles } from '@util/photos/photoFiles';
-import { PICKING_PHOTO_FOR } from '@util/rating/draft';
 
 import PhotoField from './PhotoField';
 import { useRatingDraft } from './useRatingDraft';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import Button from '@components/Button';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import Text from '@components/text/Text';
 
 import { space } from '@util/theme';
 

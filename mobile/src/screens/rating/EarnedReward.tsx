@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
+import { useApiPages } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
-import { useReadPages } from '@hooks/useRead';
 
-import Button from '@components/Button';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { goTo, leaveStack } from '@util/navigation/navigate';
 import { palette, radii, space } from '@util/theme';
@@ -26,9 +26,9 @@ interface EarnedRewardProps {
 export default function EarnedReward({ feedback }: EarnedRewardProps): ReactElement | null {
     const { t } = useTranslation();
     const formats = useFormats();
-    const receipt = useStore(useAccount().loop.receipts, (receipts) => receipts[feedback.clientId]);
+    const receipt = useStore(useAccount().conversations.receipts, (receipts) => receipts[feedback.clientId]);
     const reward = receipt ?? feedback.rewards[0];
-    const wallet = useReadPages('listRewards', { query: {} }, { enabled: reward !== undefined });
+    const wallet = useApiPages('listRewards', { query: {} }, { enabled: reward !== undefined });
     if (!reward) return null;
 
     const code = receipt?.code ?? wallet.items.find(({ id }) => id === reward.id)?.code;

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
+import Screen from '@components/layout/Screen';
+import Pending from '@components/status/Pending';
 
 import EditForm from './EditForm';
 
@@ -15,8 +15,8 @@ import type { ReactElement } from 'react';
 export default function EditFeedback({ route }: ScreenProps<'EditFeedback'>): ReactElement {
     const { feedbackId: id } = route.params;
     const { t } = useTranslation();
-    const cached = useStore(useAccount().loop.cache, ({ feedback }) => feedback.get(id));
-    const fetched = useRead('getFeedback', { params: { id } }, { enabled: !cached });
+    const cached = useStore(useAccount().conversations.cache, ({ feedback }) => feedback.get(id));
+    const fetched = useApi('getFeedback', { params: { id } }, { enabled: !cached });
     const feedback = cached ?? fetched.data;
 
     return (

@@ -1,17 +1,17 @@
+import { failedWith } from '@quietword/client/api/ApiError';
+import { overlongStep } from '@quietword/client/rating/draft';
 import { useTranslation } from 'react-i18next';
 
 import { usePhoto } from '@hooks/usePhoto';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Footer from '@components/Footer';
-import ScrollBody from '@components/ScrollBody';
-import StarPicker from '@components/StarPicker';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import StarPicker from '@components/controls/StarPicker';
+import ErrorText from '@components/forms/ErrorText';
+import Footer from '@components/layout/Footer';
+import ScrollBody from '@components/layout/ScrollBody';
+import Text from '@components/text/Text';
 
-import { failedWith } from '@util/api/ApiError';
 import { photoFiles } from '@util/photos/photoFiles';
-import { overlongStep } from '@util/rating/draft';
 
 import OpinionFields from './OpinionFields';
 import PhotoField from './PhotoField';

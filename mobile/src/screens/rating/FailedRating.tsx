@@ -2,24 +2,24 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { joinWords } from '@quietword/client/rating/draft';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Footer from '@components/Footer';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Stars from '@components/Stars';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import Stars from '@components/images/Stars';
+import Footer from '@components/layout/Footer';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import UserText from '@components/text/UserText';
 
 import { goTo, leaveStack, replaceWith } from '@util/navigation/navigate';
 import { photoFiles } from '@util/photos/photoFiles';
 import { shrinkPhoto } from '@util/photos/shrinkPhoto';
-import { joinWords } from '@util/rating/draft';
 import { palette, radii, sizes, space } from '@util/theme';
 import { showToast } from '@util/toast';
 
@@ -28,11 +28,11 @@ import Outcome from './Outcome';
 import { useRatingDraft } from './useRatingDraft';
 import { useWords } from './useWords';
 
-import type { FailureCode } from '@util/api/ApiError';
-import type { Queued, RatingParcel } from '@util/loop/outboxItems';
+import type { FailureCode } from '@quietword/client/api/ApiError';
+import type { OutgoingRating, Queued } from '@quietword/client/outbox/items';
 
 interface FailedRatingProps {
-    item: Queued<RatingParcel>;
+    item: Queued<OutgoingRating>;
 }
 
 /** No second try would get past these. */
@@ -42,7 +42,7 @@ const FINAL: FailureCode[] = ['not_found', 'outside_event_dates', 'suspended', '
 export default function FailedRating({ item }: FailedRatingProps): ReactElement {
     const { clientId, rating, photoUri, failure } = item;
     const { t } = useTranslation();
-    const { outbox } = useAccount().loop;
+    const { outbox } = useAccount().conversations;
     const { draft, change } = useRatingDraft(rating.placeId);
     const { wordsOf, offerAsMessage } = useWords();
     const words = wordsOf(rating);
@@ -51,7 +51,7 @@ export default function FailedRating({ item }: FailedRatingProps): ReactElement 
 
     const rateAgain = useAction(async () => {
         const { placeId, score, answers, opinionType, phraseKeys, recommend, text = '' } = rating;
-        // The parcel's photo goes with it, so the draft gets a copy. One that can't be read must not cost the words.
+        // The outbox item's photo goes with it, so the draft gets a copy. One that can't be read must not cost the words.
         const photo =
             draft.photoUri ?? (photoUri && (await shrinkPhoto(photoFiles.addressOf(photoUri)).catch(() => null)));
         change({

@@ -1,6 +1,6 @@
 import { fitsCharacters } from '@quietword/contract';
 
-import TextField from '@components/TextField';
+import TextField from '@components/forms/TextField';
 
 import { problemText } from '@util/language/errorTexts';
 

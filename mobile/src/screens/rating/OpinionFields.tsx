@@ -2,17 +2,17 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { type Opinion, opinionTypeOf, phrasesFor } from '@quietword/client/rating/draft';
 import { opinionTypes, textLimits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '@hooks/usePhrase';
 
-import Chip from '@components/Chip';
-import ChipGroup from '@components/ChipGroup';
-import IconButton from '@components/IconButton';
-import Text from '@components/Text';
+import Chip from '@components/controls/Chip';
+import ChipGroup from '@components/controls/ChipGroup';
+import IconButton from '@components/controls/IconButton';
+import Text from '@components/text/Text';
 
-import { type Opinion, opinionTypeOf, phrasesFor } from '@util/rating/draft';
 import { space } from '@util/theme';
 
 import LimitedText from './LimitedText';

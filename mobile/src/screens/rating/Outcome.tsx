@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSpoken } from '@hooks/useSpoken';
 
-import Icon, { type IconName } from '@components/Icon';
-import Text, { type Tone } from '@components/Text';
+import Icon, { type IconName } from '@components/images/Icon';
+import Text, { type Tone } from '@components/text/Text';
 
-import { focusOn } from '@util/focusOn';
+import { focusOn } from '@util/accessibility/focusOn';
 import { space } from '@util/theme';
 
 interface OutcomeProps {

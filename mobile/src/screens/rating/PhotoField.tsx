@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Line from '@components/Line';
-import Notice from '@components/Notice';
-import Spinner from '@components/Spinner';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import Line from '@components/layout/Line';
+import Notice from '@components/status/Notice';
+import Spinner from '@components/status/Spinner';
 
 import { type PhotoSource, type Picked, pickPhoto } from '@util/photos/pickPhoto';
 import { palette, radii } from '@util/theme';

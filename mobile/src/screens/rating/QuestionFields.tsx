@@ -4,8 +4,8 @@ import { type Answer, type Answers, textLimits, type Wording } from '@quietword/
 
 import { usePhrase } from '@hooks/usePhrase';
 
-import StarPicker from '@components/StarPicker';
-import TranslatableText from '@components/TranslatableText';
+import StarPicker from '@components/controls/StarPicker';
+import TranslatableText from '@components/text/TranslatableText';
 
 import { space } from '@util/theme';
 

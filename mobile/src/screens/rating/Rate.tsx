@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAfter } from '@hooks/useAfter';
 import { useIsOffline } from '@hooks/useIsOffline';
 
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
+import Screen from '@components/layout/Screen';
+import Pending from '@components/status/Pending';
 
 import { leaveStack } from '@util/navigation/navigate';
 

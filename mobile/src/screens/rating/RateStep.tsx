@@ -1,21 +1,20 @@
 import { type ReactElement, useState } from 'react';
 
+import { answersOnlyChoice, overlongStep, type RatingDraft } from '@quietword/client/rating/draft';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Footer from '@components/Footer';
-import IconButton from '@components/IconButton';
-import LocationNotice from '@components/LocationNotice';
-import Notice from '@components/Notice';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import StarPicker from '@components/StarPicker';
-import Text from '@components/Text';
-
-import { answersOnlyChoice, overlongStep, type RatingDraft } from '@util/rating/draft';
+import Button from '@components/controls/Button';
+import IconButton from '@components/controls/IconButton';
+import StarPicker from '@components/controls/StarPicker';
+import ErrorText from '@components/forms/ErrorText';
+import Footer from '@components/layout/Footer';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import LocationNotice from '@components/status/LocationNotice';
+import Notice from '@components/status/Notice';
+import Text from '@components/text/Text';
 
 import DiscardSheet from './DiscardSheet';
 import DraftPhoto from './DraftPhoto';

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Text from '@components/Text';
+import Text from '@components/text/Text';
 
-import { focusOn } from '@util/focusOn';
+import { focusOn } from '@util/accessibility/focusOn';
 import { palette, radii, space } from '@util/theme';
 
-import type { Step } from '@util/rating/draft';
+import type { Step } from '@quietword/client/rating/draft';
 
 interface StepHeadingProps {
     steps: Step[];

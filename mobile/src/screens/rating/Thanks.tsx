@@ -5,11 +5,11 @@ import { useAccount } from '@providers/AccountProvider';
 import { useAfter } from '@hooks/useAfter';
 import { useIsOffline } from '@hooks/useIsOffline';
 
-import AlertsOffer from '@components/AlertsOffer';
-import Button from '@components/Button';
-import Footer from '@components/Footer';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
+import Button from '@components/controls/Button';
+import Footer from '@components/layout/Footer';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import AlertsOffer from '@components/status/AlertsOffer';
 
 import { goTo, leaveStack } from '@util/navigation/navigate';
 
@@ -27,7 +27,7 @@ const SLOW_AFTER_MS = 4000;
 export default function Thanks({ route }: ScreenProps<'Thanks'>): ReactElement {
     const { clientId } = route.params;
     const { t } = useTranslation();
-    const { cache, outbox } = useAccount().loop;
+    const { cache, outbox } = useAccount().conversations;
     const queued = useStore(outbox.store, ({ items }) => items.find((item) => item.clientId === clientId));
     const feedback = useStore(cache, (state) =>
         [...state.feedback.values()].find((item) => item.clientId === clientId)

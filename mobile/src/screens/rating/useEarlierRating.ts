@@ -1,10 +1,10 @@
+import { recentFeedback } from '@quietword/client/rating/draft';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useNow } from '@hooks/useNow';
 
 import { goTo } from '@util/navigation/navigate';
-import { recentFeedback } from '@util/rating/draft';
 
 export interface Earlier {
     isWaiting: boolean;
@@ -13,11 +13,14 @@ export interface Earlier {
 
 /** This place's rating of the last 24 hours, sent or still waiting. */
 export function useEarlierRating(placeId: string): Earlier | null {
-    const { loop } = useAccount();
+    const { conversations } = useAccount();
     const now = useNow();
-    const feedbackId = useStore(loop.cache, ({ feedback }) => recentFeedback(feedback.values(), placeId, now)?.id);
+    const feedbackId = useStore(
+        conversations.cache,
+        ({ feedback }) => recentFeedback(feedback.values(), placeId, now)?.id
+    );
     const clientId = useStore(
-        loop.outbox.store,
+        conversations.outbox.store,
         ({ items }) =>
             items.find((item) => item.kind === 'rating' && !item.failure && item.rating.placeId === placeId)?.clientId
     );

@@ -1,3 +1,6 @@
+import { ApiError } from '@quietword/client/api/ApiError';
+import { givenAnswers, type Opinion } from '@quietword/client/rating/draft';
+import { keepFeedback } from '@quietword/client/sync/cache';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
@@ -5,12 +8,9 @@ import { type Action, useAction } from '@hooks/useAction';
 import { useEdits } from '@hooks/useEdits';
 
 import { call } from '@util/account/session';
-import { ApiError } from '@util/api/ApiError';
 import { useReaderLanguage } from '@util/language/readerLanguage';
-import { keepFeedback } from '@util/loop/cache';
 import { goTo } from '@util/navigation/navigate';
 import { photoFiles } from '@util/photos/photoFiles';
-import { givenAnswers, type Opinion } from '@util/rating/draft';
 import { showToast } from '@util/toast';
 import { changesFrom } from '@util/typed/changes';
 
@@ -44,7 +44,7 @@ async function upload(photo: { uri: string } | null): Promise<string | null> {
 export function useEdit(feedback: Feedback): Edit {
     const { id: feedbackId, score, answers, opinionType, text, phraseKeys, recommend, photoUrl } = feedback;
     const { t } = useTranslation();
-    const { loop } = useAccount();
+    const { conversations } = useAccount();
     const { offerAsMessage } = useWords();
     const languageHint = useReaderLanguage(({ language }) => language);
     const sentPhoto = photoUrl === null ? null : 'sent';
@@ -78,7 +78,7 @@ export function useEdit(feedback: Feedback): Edit {
             photoId: photo === undefined || photo === 'sent' ? undefined : await upload(photo),
             languageHint
         };
-        keepFeedback(loop.cache, [await call('changeFeedback', { params: { id: feedbackId }, body })]);
+        keepFeedback(conversations.cache, [await call('changeFeedback', { params: { id: feedbackId }, body })]);
         showToast(t('common.saved'));
         finish();
     });

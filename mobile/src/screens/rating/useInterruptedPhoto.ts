@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { PICKING_PHOTO_FOR } from '@quietword/client/rating/draft';
+
 import { useDraft } from '@hooks/useDraft';
 
 import { goTo } from '@util/navigation/navigate';
 import { type Picked, recoverPhoto } from '@util/photos/pickPhoto';
-import { PICKING_PHOTO_FOR } from '@util/rating/draft';
 
 import { useDraftChange } from './useRatingDraft';
 

@@ -1,8 +1,7 @@
+import { failedWith } from '@quietword/client/api/ApiError';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 
-import { useRead } from '@hooks/useRead';
-
-import { failedWith } from '@util/api/ApiError';
+import { useApi } from '@hooks/useApi';
 
 import type { Page, Place, PlaceDetail } from '@quietword/contract';
 
@@ -14,8 +13,8 @@ interface KnownPlace {
     refetch: () => unknown;
 }
 
-function listed(reads: QueryClient, id: string): PlaceDetail | undefined {
-    const place = reads
+function listed(queryClient: QueryClient, id: string): PlaceDetail | undefined {
+    const place = queryClient
         .getQueriesData<InfiniteData<Page<Place>>>({ queryKey: ['findPlaces'] })
         .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
         .find((item) => item.id === id);
@@ -24,8 +23,8 @@ function listed(reads: QueryClient, id: string): PlaceDetail | undefined {
 
 /** A place's details or, when the signal went before they came, what Nearby knew of it. That is enough to rate it. */
 export function usePlace(id: string, staleTime = 0): KnownPlace {
-    const reads = useQueryClient();
-    const { data, isLoading, error, refetch } = useRead('getPlace', { params: { id } }, { staleTime });
-    const place = failedWith(error, 'not_found') ? undefined : (data ?? listed(reads, id));
+    const queryClient = useQueryClient();
+    const { data, isLoading, error, refetch } = useApi('getPlace', { params: { id } }, { staleTime });
+    const place = failedWith(error, 'not_found') ? undefined : (data ?? listed(queryClient, id));
     return { place, isLoading, error, refetch };
 }

@@ -1,9 +1,9 @@
-import { useWhereabouts } from '@providers/LocationProvider';
-import { useNow } from '@hooks/useNow';
+import { serverNow } from '@quietword/client/api/serverClock';
+import { type Fix, type Presence, presenceAt } from '@quietword/client/location/presence';
+import { presenceWithDraft } from '@quietword/client/rating/draft';
 
-import { type Fix, type Presence, presenceAt } from '@util/location/presence';
-import { presenceWithDraft } from '@util/rating/draft';
-import { serverNow } from '@util/serverClock';
+import { useWhereabouts } from '@providers/TrackerProvider';
+import { useNow } from '@hooks/useNow';
 
 import type { Place } from '@quietword/contract';
 

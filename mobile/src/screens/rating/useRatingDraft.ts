@@ -1,10 +1,11 @@
+import { draftKey, emptyDraft, type RatingDraft } from '@quietword/client/rating/draft';
+
 import { useAccount } from '@providers/AccountProvider';
 import { useFocusedStore } from '@hooks/useFocusedStore';
 
+import { newId } from '@util/device/newId';
 import { errorText } from '@util/language/errorTexts';
-import { newId } from '@util/newId';
 import { photoFiles } from '@util/photos/photoFiles';
-import { draftKey, emptyDraft, type RatingDraft } from '@util/rating/draft';
 import { showToast } from '@util/toast';
 
 interface DraftControls {
@@ -15,11 +16,14 @@ interface DraftControls {
 
 /** Changes any place's draft without following it. */
 export function useDraftChange(): (placeId: string, changes: Partial<RatingDraft>) => RatingDraft {
-    const { drafts, loop } = useAccount();
+    const { drafts, conversations } = useAccount();
 
     // A draft outlives its sending when the app dies in between, and its id must not be used again.
     function unsent(draft: RatingDraft | undefined): RatingDraft | undefined {
-        const sent = [...loop.outbox.store.getState().items, ...loop.cache.getState().feedback.values()];
+        const sent = [
+            ...conversations.outbox.store.getState().items,
+            ...conversations.cache.getState().feedback.values()
+        ];
         return sent.some(({ clientId }) => clientId === draft?.clientId) ? undefined : draft;
     }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { type Step, stepsOf, stepToShow } from '@quietword/client/rating/draft';
 import { useNavigation } from '@react-navigation/native';
 
 import { goBack, push, replaceWith } from '@util/navigation/navigate';
-import { type Step, stepsOf, stepToShow } from '@util/rating/draft';
 
 import type { PlaceDetail } from '@quietword/contract';
 

@@ -1,20 +1,20 @@
+import { assertValid } from '@quietword/client/api/ApiError';
+import { draftKey, givenAnswers, opinionTypeOf } from '@quietword/client/rating/draft';
 import { type PlaceDetail, ratingInput } from '@quietword/contract';
 
 import { useAccount } from '@providers/AccountProvider';
 import { type Action, useAction } from '@hooks/useAction';
 
-import { assertValid } from '@util/api/ApiError';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { leaveStack, push } from '@util/navigation/navigate';
-import { draftKey, givenAnswers, opinionTypeOf } from '@util/rating/draft';
 
 import { useDraftChange } from './useRatingDraft';
 
-import type { Fix } from '@util/location/presence';
+import type { Fix } from '@quietword/client/location/presence';
 
 /** Moves the draft into the outbox. The draft goes only once the outbox has stored it. */
 export function useSubmitRating(place: PlaceDetail): Action<Fix> {
-    const { drafts, loop } = useAccount();
+    const { drafts, conversations } = useAccount();
     const change = useDraftChange();
     const languageHint = useReaderLanguage(({ language }) => language);
 
@@ -34,7 +34,7 @@ export function useSubmitRating(place: PlaceDetail): Action<Fix> {
         };
         assertValid(ratingInput, { ...rating, clientId });
 
-        await loop.outbox.add({ kind: 'rating', clientId, placeName: place.name, rating, photoUri });
+        await conversations.outbox.add({ kind: 'rating', clientId, placeName: place.name, rating, photoUri });
         leaveStack();
         push('Thanks', { clientId });
         await drafts.save(draftKey(place.id), undefined);

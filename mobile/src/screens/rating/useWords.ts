@@ -1,10 +1,9 @@
+import { joinWords, type Opinion } from '@quietword/client/rating/draft';
+import { messageDraftKey } from '@quietword/client/thread/drafts';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { usePhrase } from '@hooks/usePhrase';
-
-import { joinWords, type Opinion } from '@util/rating/draft';
-import { messageDraftKey } from '@util/storage/threadDrafts';
 
 import type { Answers } from '@quietword/contract';
 

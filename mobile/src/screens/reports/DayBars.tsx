@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { reportPeriods } from '@quietword/contract';
 
-import Text from '@components/Text';
+import Text from '@components/text/Text';
 
 import { palette, space } from '@util/theme';
 

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Line from '@components/Line';
-import Text from '@components/Text';
+import Line from '@components/layout/Line';
+import Text from '@components/text/Text';
 
 import DayBars from './DayBars';
 import DaySlider from './DaySlider';

@@ -2,12 +2,12 @@ import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 
-import Button from '@components/Button';
-import Notice from '@components/Notice';
-import Pending from '@components/Pending';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import Notice from '@components/status/Notice';
+import Pending from '@components/status/Pending';
+import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
 import { csvName } from '@util/export/csvName';
@@ -27,7 +27,7 @@ interface PlaceReportProps {
 export default function PlaceReport({ place, days }: PlaceReportProps): ReactElement {
     const { t } = useTranslation();
     const query = { placeId: place.id, days };
-    const { data: report, error, refetch } = useRead('getReport', { query });
+    const { data: report, error, refetch } = useApi('getReport', { query });
     const exportCsv = useAction(
         async () => {
             // A spreadsheet follows the device's region, whatever the app's language is.

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Line from '@components/Line';
-import Stars from '@components/Stars';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import TranslatableText from '@components/TranslatableText';
+import Stars from '@components/images/Stars';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import TranslatableText from '@components/text/TranslatableText';
 
 import { palette, radii, space } from '@util/theme';
 

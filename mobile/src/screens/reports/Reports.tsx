@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { reportPeriods } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useApiPages } from '@hooks/useApi';
 import { useEveryPage } from '@hooks/useEveryPage';
-import { useReadPages } from '@hooks/useRead';
 
-import Choice from '@components/Choice';
-import NoPlaces from '@components/NoPlaces';
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
+import Choice from '@components/controls/Choice';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import NoPlaces from '@components/status/NoPlaces';
+import Pending from '@components/status/Pending';
 
 import { space } from '@util/theme';
 
@@ -20,7 +20,7 @@ import PlaceReport from './PlaceReport';
 
 export default function Reports(): ReactElement {
     const { t } = useTranslation();
-    const places = useEveryPage(useReadPages('listMyPlaces', { query: {} }));
+    const places = useEveryPage(useApiPages('listMyPlaces', { query: {} }));
     const [chosenId, setChosenId] = useState<string>();
     const [days, setDays] = useState<number>(reportPeriods[0]);
     const place = places.items.find(({ id }) => id === chosenId) ?? places.items[0];

@@ -1,12 +1,11 @@
+import { ApiError } from '@quietword/client/api/ApiError';
 import { useTranslation } from 'react-i18next';
 
+import { useApi, useApiPages } from '@hooks/useApi';
 import { useEveryPage } from '@hooks/useEveryPage';
-import { useRead, useReadPages } from '@hooks/useRead';
 
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
-
-import { ApiError } from '@util/api/ApiError';
+import Screen from '@components/layout/Screen';
+import Pending from '@components/status/Pending';
 
 import OfferForm from './OfferForm';
 
@@ -16,8 +15,8 @@ import type { ReactElement } from 'react';
 export default function EditOffer({ route }: ScreenProps<'EditOffer'>): ReactElement {
     const { placeId, offerId } = route.params;
     const { t } = useTranslation();
-    const offers = useEveryPage(useReadPages('listOffers', { params: { id: placeId }, query: {} }));
-    const place = useRead('getPlace', { params: { id: placeId } }).data;
+    const offers = useEveryPage(useApiPages('listOffers', { params: { id: placeId }, query: {} }));
+    const place = useApi('getPlace', { params: { id: placeId } }).data;
     const offer = offers.items.find(({ id }) => id === offerId);
     const isNew = offerId === 'new';
     const missing = offers.isLoading || offers.isLoadingMore ? null : new ApiError('not_found');

@@ -6,13 +6,13 @@ import { useAction } from '@hooks/useAction';
 import { useClientId } from '@hooks/useClientId';
 import { useEdits } from '@hooks/useEdits';
 
-import Button from '@components/Button';
-import Choice from '@components/Choice';
-import EditsForm from '@components/EditsForm';
-import Notice from '@components/Notice';
-import SwitchRow from '@components/SwitchRow';
-import Text from '@components/Text';
-import TextField from '@components/TextField';
+import Button from '@components/controls/Button';
+import Choice from '@components/controls/Choice';
+import SwitchRow from '@components/controls/SwitchRow';
+import EditsForm from '@components/forms/EditsForm';
+import TextField from '@components/forms/TextField';
+import Notice from '@components/status/Notice';
+import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
 import { useReaderLanguage } from '@util/language/readerLanguage';

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
+import { useApi, useApiPages } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
-import { useRead, useReadPages } from '@hooks/useRead';
 
-import Button from '@components/Button';
-import EmptyState from '@components/EmptyState';
-import Icon from '@components/Icon';
-import IconButton from '@components/IconButton';
-import Line from '@components/Line';
-import PagedList from '@components/PagedList';
-import Row from '@components/Row';
-import Screen from '@components/Screen';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import IconButton from '@components/controls/IconButton';
+import Icon from '@components/images/Icon';
+import Line from '@components/layout/Line';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import Row from '@components/lists/Row';
+import EmptyState from '@components/status/EmptyState';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
 
 import { goTo } from '@util/navigation/navigate';
 
@@ -23,8 +23,8 @@ import type { ReactElement } from 'react';
 export default function Offers({ route }: ScreenProps<'Offers'>): ReactElement {
     const { placeId } = route.params;
     const { t } = useTranslation();
-    const offers = useReadPages('listOffers', { params: { id: placeId }, query: {} });
-    const place = useRead('getPlace', { params: { id: placeId } }).data;
+    const offers = useApiPages('listOffers', { params: { id: placeId }, query: {} });
+    const place = useApi('getPlace', { params: { id: placeId } }).data;
     const add = (): void => goTo('EditOffer', { placeId, offerId: 'new' });
 
     return (

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import Notice from '@components/Notice';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import TextField from '@components/TextField';
+import Button from '@components/controls/Button';
+import TextField from '@components/forms/TextField';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Notice from '@components/status/Notice';
 
 import { call } from '@util/account/session';
 import { prepareScanner } from '@util/rewards/prepareScanner';

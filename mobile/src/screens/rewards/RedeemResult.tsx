@@ -2,15 +2,15 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ApiError, failedWith } from '@quietword/client/api/ApiError';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@hooks/useNow';
 
-import Icon from '@components/Icon';
-import Text from '@components/Text';
+import Icon from '@components/images/Icon';
+import Text from '@components/text/Text';
 
-import { ApiError, failedWith } from '@util/api/ApiError';
-import { focusOn } from '@util/focusOn';
+import { focusOn } from '@util/accessibility/focusOn';
 import { errorText } from '@util/language/errorTexts';
 import { palette, radii, sizes, space } from '@util/theme';
 

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '@hooks/useFormats';
 
-import DeferredQrCode from '@components/DeferredQrCode';
-import Icon from '@components/Icon';
-import Logo from '@components/Logo';
-import Row from '@components/Row';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import DeferredQrCode from '@components/images/DeferredQrCode';
+import Icon from '@components/images/Icon';
+import Logo from '@components/images/Logo';
+import Row from '@components/lists/Row';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { sizes, space } from '@util/theme';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { type Reward, rewardStateAt } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
-import DeferredQrCode from '@components/DeferredQrCode';
-import Sheet from '@components/Sheet';
-import UserText from '@components/UserText';
+import DeferredQrCode from '@components/images/DeferredQrCode';
+import Sheet from '@components/sheets/Sheet';
+import UserText from '@components/text/UserText';
 
 import { space } from '@util/theme';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Line from '@components/Line';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
 
 import { dateAndTime } from '@util/typed/wallClock';
 

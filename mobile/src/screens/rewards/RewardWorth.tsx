@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import type { Reward } from '@quietword/contract';
 import type { ReactElement } from 'react';

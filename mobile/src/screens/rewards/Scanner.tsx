@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
 import { useTranslation } from 'react-i18next';
 
-import Text from '@components/Text';
+import Text from '@components/text/Text';
 
 import { palette, radii, space } from '@util/theme';
 

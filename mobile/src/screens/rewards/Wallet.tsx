@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { useApiPages } from '@hooks/useApi';
 import { useNow } from '@hooks/useNow';
-import { useReadPages } from '@hooks/useRead';
 
-import DeferredQrCode from '@components/DeferredQrCode';
-import EmptyState from '@components/EmptyState';
-import PagedList from '@components/PagedList';
-import Screen from '@components/Screen';
+import DeferredQrCode from '@components/images/DeferredQrCode';
+import Screen from '@components/layout/Screen';
+import PagedList from '@components/lists/PagedList';
+import EmptyState from '@components/status/EmptyState';
 
 import { walletEntries } from '@util/rewards/wallet';
 
@@ -17,7 +17,7 @@ import RewardSheet from './RewardSheet';
 
 export default function Wallet(): ReactElement {
     const { t } = useTranslation();
-    const rewards = useReadPages('listRewards', { query: {} });
+    const rewards = useApiPages('listRewards', { query: {} });
     const now = useNow();
     const [shownId, setShownId] = useState<string>();
     const shown = rewards.items.find(({ id }) => id === shownId);

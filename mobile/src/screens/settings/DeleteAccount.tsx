@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ConfirmSheet from '@components/ConfirmSheet';
-import ErrorText from '@components/ErrorText';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import Text from '@components/text/Text';
 
 import { call, endSession } from '@util/account/session';
 

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import SearchPill from '@components/SearchPill';
-import SwitchRow from '@components/SwitchRow';
-import Text from '@components/Text';
+import SwitchRow from '@components/controls/SwitchRow';
+import SearchPill from '@components/forms/SearchPill';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Text from '@components/text/Text';
 
 import { usePreferences } from '@util/storage/preferences';
 

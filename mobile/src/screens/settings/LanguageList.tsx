@@ -2,18 +2,18 @@ import { memo, type ReactElement, useDeferredValue } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { ApiError } from '@quietword/client/api/ApiError';
 import { phrasebookLanguages, searchForm } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 import { useFormats } from '@hooks/useFormats';
 
-import Icon from '@components/Icon';
-import Text from '@components/Text';
-import Touchable from '@components/Touchable';
-import UserText from '@components/UserText';
+import Touchable from '@components/controls/Touchable';
+import Icon from '@components/images/Icon';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
-import { ApiError } from '@util/api/ApiError';
 import { applyLanguage } from '@util/language/readerLanguage';
 import { usePreferences } from '@util/storage/preferences';
 import { space } from '@util/theme';

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import Notice from '@components/Notice';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import SwitchRow from '@components/SwitchRow';
+import Button from '@components/controls/Button';
+import SwitchRow from '@components/controls/SwitchRow';
+import ErrorText from '@components/forms/ErrorText';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Notice from '@components/status/Notice';
 
 import { call, keepUser } from '@util/account/session';
 import { requestPermission, usePermission } from '@util/alerts/permission';

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import PasswordField from '@components/PasswordField';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import PasswordField from '@components/forms/PasswordField';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Text from '@components/text/Text';
 
 import { call, keepUser } from '@util/account/session';
 import { placeIdIn } from '@util/account/tableCard';

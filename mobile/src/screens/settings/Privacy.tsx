@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { useRead } from '@hooks/useRead';
+import { useApi } from '@hooks/useApi';
 
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Pending from '@components/status/Pending';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { space } from '@util/theme';
 
@@ -18,7 +18,7 @@ const TOPICS = ['feedback', 'you', 'services'] as const;
 
 export default function Privacy(): ReactElement {
     const { t } = useTranslation();
-    const site = useRead('getSite', {});
+    const site = useApi('getSite', {});
 
     return (
         <Screen title={t('settings.privacy')}>

@@ -6,13 +6,13 @@ import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 import { useDraft } from '@hooks/useDraft';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import NameField from '@components/NameField';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import NameField from '@components/forms/NameField';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { call, keepUser } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';

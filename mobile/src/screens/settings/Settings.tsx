@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import ConfirmSheet from '@components/ConfirmSheet';
-import Icon from '@components/Icon';
-import Logo from '@components/Logo';
-import Row from '@components/Row';
-import Screen from '@components/Screen';
-import ScrollBody from '@components/ScrollBody';
-import Spinner from '@components/Spinner';
-import UserText from '@components/UserText';
+import Icon from '@components/images/Icon';
+import Logo from '@components/images/Logo';
+import Screen from '@components/layout/Screen';
+import ScrollBody from '@components/layout/ScrollBody';
+import Row from '@components/lists/Row';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import Spinner from '@components/status/Spinner';
+import UserText from '@components/text/UserText';
 
 import { signOut } from '@util/account/signOut';
 import { goTo } from '@util/navigation/navigate';
@@ -28,12 +28,12 @@ const onward = <Icon name='chevron-forward' tone='muted' />;
 
 export default function Settings(): ReactElement {
     const { t } = useTranslation();
-    const { user, loop } = useAccount();
+    const { user, conversations } = useAccount();
     const [isAsking, setAsking] = useState(false);
     const leave = useAction(signOut, { toastsErrors: true });
 
     function askOrLeave(): void {
-        if (loop.outbox.store.getState().items.length > 0) setAsking(true);
+        if (conversations.outbox.store.getState().items.length > 0) setAsking(true);
         else leave.run();
     }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '@components/Button';
-import Notice from '@components/Notice';
+import Button from '@components/controls/Button';
+import Notice from '@components/status/Notice';
 
 import { useThreadAction } from './useThreadAction';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import UserText from '@components/UserText';
+import UserText from '@components/text/UserText';
 
 import { palette, radii, space } from '@util/theme';
 

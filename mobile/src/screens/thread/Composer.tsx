@@ -2,18 +2,18 @@ import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 
 import { StyleSheet, type TextInput, View } from 'react-native';
 
+import { messageDraftKey } from '@quietword/client/thread/drafts';
 import { fitsCharacters, splitText, textLimits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useDraft } from '@hooks/useDraft';
 
-import Button from '@components/Button';
-import ErrorText from '@components/ErrorText';
-import IconButton from '@components/IconButton';
-import Input from '@components/Input';
+import Button from '@components/controls/Button';
+import IconButton from '@components/controls/IconButton';
+import ErrorText from '@components/forms/ErrorText';
+import Input from '@components/forms/Input';
 
-import { composerProps, fitToText } from '@util/composing';
-import { messageDraftKey } from '@util/storage/threadDrafts';
+import { composerProps, fitToText } from '@util/input/composing';
 import { palette, radii, space } from '@util/theme';
 
 import { useSend } from './useSend';

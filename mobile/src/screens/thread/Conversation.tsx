@@ -2,13 +2,13 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { suggestionsFor } from '@quietword/client/thread/suggestions';
+import { timelineOf } from '@quietword/client/thread/timeline';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 
-import { suggestionsFor } from '@util/loop/suggestions';
-import { timelineOf } from '@util/loop/timeline';
 import { sizes, space } from '@util/theme';
 
 import Blocked from './Blocked';
@@ -17,8 +17,8 @@ import ReadyReplies from './ReadyReplies';
 import Timeline from './Timeline';
 import { useSeen } from './useSeen';
 
+import type { CachedMessage } from '@quietword/client/sync/cache';
 import type { Feedback } from '@quietword/contract';
-import type { CachedMessage } from '@util/loop/cache';
 
 interface ConversationProps {
     feedback: Feedback;
@@ -30,10 +30,10 @@ const NO_MESSAGES: CachedMessage[] = [];
 
 export default function Conversation({ feedback, pending }: ConversationProps): ReactElement {
     const { id, blockedByConsumer, blockedByOwner } = feedback;
-    const { loop, user } = useAccount();
+    const { conversations, user } = useAccount();
     const { bottom } = useSafeAreaInsets();
-    const messages = useStore(loop.cache, ({ threads }) => threads.get(id) ?? NO_MESSAGES);
-    const outbox = useStore(loop.outbox.store, ({ items }) => items);
+    const messages = useStore(conversations.cache, ({ threads }) => threads.get(id) ?? NO_MESSAGES);
+    const outbox = useStore(conversations.outbox.store, ({ items }) => items);
     const entries = useMemo(
         () => timelineOf(feedback, messages, outbox, user.id),
         [feedback, messages, outbox, user.id]

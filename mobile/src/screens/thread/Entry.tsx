@@ -4,8 +4,8 @@ import GivenReward from './GivenReward';
 import SentMessage from './SentMessage';
 import UnsentMessage from './UnsentMessage';
 
+import type { TimelineEntry } from '@quietword/client/thread/timeline';
 import type { Feedback } from '@quietword/contract';
-import type { TimelineEntry } from '@util/loop/timeline';
 import type { ReactElement } from 'react';
 
 interface EntryProps {

@@ -7,11 +7,11 @@ import { useAccount } from '@providers/AccountProvider';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 
-import Button from '@components/Button';
-import Icon from '@components/Icon';
-import Line from '@components/Line';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Icon from '@components/images/Icon';
+import Line from '@components/layout/Line';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import { goTo } from '@util/navigation/navigate';
 import { palette, radii, space } from '@util/theme';

@@ -3,23 +3,23 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
+import { useApiPages } from '@hooks/useApi';
 import { useEveryPage } from '@hooks/useEveryPage';
 import { useFormats } from '@hooks/useFormats';
-import { useReadPages } from '@hooks/useRead';
 
-import Button from '@components/Button';
-import EmptyState from '@components/EmptyState';
-import ErrorText from '@components/ErrorText';
-import Icon from '@components/Icon';
-import Pending from '@components/Pending';
-import Row from '@components/Row';
-import Sheet from '@components/Sheet';
-import Spinner from '@components/Spinner';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import ErrorText from '@components/forms/ErrorText';
+import Icon from '@components/images/Icon';
+import Row from '@components/lists/Row';
+import Sheet from '@components/sheets/Sheet';
+import EmptyState from '@components/status/EmptyState';
+import Pending from '@components/status/Pending';
+import Spinner from '@components/status/Spinner';
+import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
+import { newId } from '@util/device/newId';
 import { goTo } from '@util/navigation/navigate';
-import { newId } from '@util/newId';
 
 import type { Feedback } from '@quietword/contract';
 
@@ -33,7 +33,7 @@ export default function GrantSheet({ feedback: { id, placeId }, onClose }: Grant
     const formats = useFormats();
     // One id for the whole sheet, so that a retry after a lost reply gives no second reward.
     const [clientId] = useState(() => newId());
-    const offers = useEveryPage(useReadPages('listOffers', { params: { id: placeId }, query: {} }));
+    const offers = useEveryPage(useApiPages('listOffers', { params: { id: placeId }, query: {} }));
     const available = offers.items.filter(({ active, stock }) => active && stock !== 0);
     const grant = useAction(
         (offerId: string) => call('grantReward', { params: { id }, body: { offerId, clientId } }).then(onClose),

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '@hooks/useFormats';
 import { usePhrase } from '@hooks/usePhrase';
 
-import Line from '@components/Line';
-import Stars from '@components/Stars';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import TranslatableText from '@components/TranslatableText';
-import UserText from '@components/UserText';
+import Stars from '@components/images/Stars';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import TranslatableText from '@components/text/TranslatableText';
+import UserText from '@components/text/UserText';
 
 import { palette, radii, sizes, space } from '@util/theme';
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePhoto } from '@hooks/usePhoto';
 
-import Icon from '@components/Icon';
-import Sheet from '@components/Sheet';
-import Touchable from '@components/Touchable';
+import Touchable from '@components/controls/Touchable';
+import Icon from '@components/images/Icon';
+import Sheet from '@components/sheets/Sheet';
 
 import { palette, radii } from '@util/theme';
 

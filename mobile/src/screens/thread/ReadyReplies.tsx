@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useCaughtFocus } from '@hooks/useCaughtFocus';
 import { usePhrase } from '@hooks/usePhrase';
 
-import Chip from '@components/Chip';
-import ChipGroup from '@components/ChipGroup';
-import DeafAtFirst from '@components/DeafAtFirst';
-import Sheet from '@components/Sheet';
+import Chip from '@components/controls/Chip';
+import ChipGroup from '@components/controls/ChipGroup';
+import TapGuard from '@components/controls/TapGuard';
+import Sheet from '@components/sheets/Sheet';
 
 import { useSend } from './useSend';
 
@@ -54,7 +54,7 @@ export default function ReadyReplies({ feedbackId, forOwner, suggestions }: Read
     return (
         <>
             <View ref={frame} tabIndex={-1}>
-                <DeafAtFirst key={lineKey}>
+                <TapGuard key={lineKey}>
                     <ChipGroup label={t('thread.readyReplies')} scrolls>
                         {suggestions.map(chipFor)}
                         <Chip
@@ -63,7 +63,7 @@ export default function ReadyReplies({ feedbackId, forOwner, suggestions }: Read
                             onPress={() => setShowsAll(true)}
                         />
                     </ChipGroup>
-                </DeafAtFirst>
+                </TapGuard>
             </View>
             {showsAll && (
                 <Sheet title={t('thread.readyReplies')} onClose={() => setShowsAll(false)}>

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
 
-import Line from '@components/Line';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import TranslatableText from '@components/TranslatableText';
-import UserText from '@components/UserText';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import TranslatableText from '@components/text/TranslatableText';
+import UserText from '@components/text/UserText';
 
 import Bubble from './Bubble';
 
-import type { CachedMessage } from '@util/loop/cache';
+import type { CachedMessage } from '@quietword/client/sync/cache';
 
 interface SentMessageProps {
     message: CachedMessage;

@@ -2,20 +2,20 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet } from 'react-native';
 
+import { dropFeedback } from '@quietword/client/sync/cache';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/Button';
-import ConfirmSheet from '@components/ConfirmSheet';
-import IconButton from '@components/IconButton';
-import Line from '@components/Line';
-import StateTag from '@components/StateTag';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import IconButton from '@components/controls/IconButton';
+import Line from '@components/layout/Line';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import StateTag from '@components/status/StateTag';
+import UserText from '@components/text/UserText';
 
 import { call } from '@util/account/session';
-import { dropFeedback } from '@util/loop/cache';
 import { goTo } from '@util/navigation/navigate';
 import { palette, space } from '@util/theme';
 
@@ -30,7 +30,7 @@ interface StateBarProps {
 /** The thread's state, and what the user can do about it. */
 export default function StateBar({ feedback }: StateBarProps): ReactElement {
     const { t } = useTranslation();
-    const { loop, user } = useAccount();
+    const { conversations, user } = useAccount();
     const { id, state } = feedback;
     const isAuthor = user.role === 'consumer';
     const isResolved = state === 'resolved';
@@ -40,7 +40,7 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
         await call('deleteFeedback', { params: { id } });
         setDeleting(false);
         goTo('MyFeedback');
-        dropFeedback(loop.cache, [id]);
+        dropFeedback(conversations.cache, [id]);
     });
 
     return (

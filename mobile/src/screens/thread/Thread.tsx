@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 
-import AlertsOffer from '@components/AlertsOffer';
-import EmptyState from '@components/EmptyState';
-import Pending from '@components/Pending';
-import Screen from '@components/Screen';
+import Screen from '@components/layout/Screen';
+import AlertsOffer from '@components/status/AlertsOffer';
+import EmptyState from '@components/status/EmptyState';
+import Pending from '@components/status/Pending';
 
 import Conversation from './Conversation';
 import StateBar from './StateBar';
@@ -19,12 +19,12 @@ import type { ReactElement } from 'react';
 export default function Thread({ route }: ScreenProps<'Thread'>): ReactElement {
     const { feedbackId } = route.params;
     const { t } = useTranslation();
-    const { loop, user } = useAccount();
-    const feedback = useStore(loop.cache, (cache) => cache.feedback.get(feedbackId));
-    const isGone = useStore(loop.cache, ({ deletedIds }) => deletedIds.has(feedbackId));
+    const { conversations, user } = useAccount();
+    const feedback = useStore(conversations.cache, (cache) => cache.feedback.get(feedbackId));
+    const isGone = useStore(conversations.cache, ({ deletedIds }) => deletedIds.has(feedbackId));
     const load = useQuery({
         queryKey: ['getFeedback', feedbackId],
-        queryFn: () => loop.threads.load(feedbackId).then(() => null)
+        queryFn: () => conversations.threads.load(feedbackId).then(() => null)
     });
 
     const pending = <Pending error={load.error} onRetry={load.refetch} />;

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import Button from '@components/Button';
-import FlagSheet from '@components/FlagSheet';
-import IconButton from '@components/IconButton';
-import Sheet from '@components/Sheet';
-import Text from '@components/Text';
+import Button from '@components/controls/Button';
+import IconButton from '@components/controls/IconButton';
+import FlagSheet from '@components/sheets/FlagSheet';
+import Sheet from '@components/sheets/Sheet';
+import Text from '@components/text/Text';
 
 import GrantSheet from './GrantSheet';
 import { useThreadAction } from './useThreadAction';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCaughtFocus } from '@hooks/useCaughtFocus';
 
-import Button from '@components/Button';
-import IconButton from '@components/IconButton';
+import Button from '@components/controls/Button';
+import IconButton from '@components/controls/IconButton';
 
 import { space } from '@util/theme';
 
@@ -16,8 +16,8 @@ import RatingCard from './RatingCard';
 import SteadyScroller from './SteadyScroller';
 import { useShownEntries } from './useShownEntries';
 
+import type { TimelineEntry } from '@quietword/client/thread/timeline';
 import type { Feedback } from '@quietword/contract';
-import type { TimelineEntry } from '@util/loop/timeline';
 
 interface TimelineProps {
     feedback: Feedback;

@@ -4,24 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 
-import Button from '@components/Button';
-import Line from '@components/Line';
-import Tag from '@components/Tag';
-import Text from '@components/Text';
-import UserText from '@components/UserText';
+import Button from '@components/controls/Button';
+import Line from '@components/layout/Line';
+import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
+import UserText from '@components/text/UserText';
 
 import Bubble from './Bubble';
 
-import type { MessageParcel, Queued } from '@util/loop/outboxItems';
+import type { OutgoingMessage, Queued } from '@quietword/client/outbox/items';
 import type { ReactElement } from 'react';
 
 interface UnsentMessageProps {
-    item: Queued<MessageParcel>;
+    item: Queued<OutgoingMessage>;
 }
 
 export default function UnsentMessage({ item: { clientId, message, failure } }: UnsentMessageProps): ReactElement {
     const { t } = useTranslation();
-    const { outbox } = useAccount().loop;
+    const { outbox } = useAccount().conversations;
     const footer = failure ? (
         <>
             <Line style={styles.line}>

@@ -1,16 +1,16 @@
 import { useAccount } from '@providers/AccountProvider';
 import { usePhrase } from '@hooks/usePhrase';
 
+import { newId } from '@util/device/newId';
 import { errorText } from '@util/language/errorTexts';
 import { useReaderLanguage } from '@util/language/readerLanguage';
-import { newId } from '@util/newId';
 import { showToast } from '@util/toast';
 
 import type { PhraseKey } from '@quietword/contract';
 
 /** Puts a message in the outbox. Resolves to false, after saying why, when the device couldn't store it. */
 export function useSend(feedbackId: string): (words: { text: string } | { phraseKey: PhraseKey }) => Promise<boolean> {
-    const { loop } = useAccount();
+    const { conversations } = useAccount();
     const phrase = usePhrase();
     const languageHint = useReaderLanguage(({ language }) => language);
 
@@ -18,7 +18,7 @@ export function useSend(feedbackId: string): (words: { text: string } | { phrase
         const phraseKey = 'phraseKey' in words ? words.phraseKey : undefined;
         const text = 'text' in words ? words.text : phrase(phraseKey);
         try {
-            await loop.outbox.add({
+            await conversations.outbox.add({
                 kind: 'message',
                 clientId: newId(),
                 message: { feedbackId, text, phraseKey, languageHint },

@@ -3,8 +3,8 @@ import { startTransition, useState } from 'react';
 import { useAccount } from '@providers/AccountProvider';
 import { type Action, useAction } from '@hooks/useAction';
 
+import type { TimelineEntry } from '@quietword/client/thread/timeline';
 import type { Feedback } from '@quietword/contract';
-import type { TimelineEntry } from '@util/loop/timeline';
 
 interface ShownEntries {
     shown: TimelineEntry[];
@@ -22,7 +22,7 @@ const firstSeqOf = (entries: TimelineEntry[]): number =>
 
 /** The end of a thread, and more of it as the reader goes back. So a long thread opens as fast as a short one. */
 export function useShownEntries({ id, messageCount }: Feedback, entries: TimelineEntry[]): ShownEntries {
-    const { threads } = useAccount().loop;
+    const { threads } = useAccount().conversations;
     const fetching = useAction(() => threads.loadOlder(id));
     const [wantedSeq, setWantedSeq] = useState(messageCount - STEP);
     const start = entries.findIndex((entry) => entry.kind === 'message' && entry.message.seq > wantedSeq);

@@ -1,56 +1,56 @@
+import { type Conversations, openConversations } from '@quietword/client/conversations';
+import { openCollection } from '@quietword/client/storage/collection';
+import { type Drafts, openDrafts } from '@quietword/client/storage/drafts';
+import { strandComposers, strandMessage } from '@quietword/client/thread/drafts';
 import { SOCKET_PATH } from '@quietword/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { serverUrl } from '../api/serverUrl';
 import { i18n } from '../language/readerLanguage';
-import { type Loop, openLoop } from '../loop/openLoop';
 import { photoFiles } from '../photos/photoFiles';
-import { type Drafts, openDrafts } from '../storage/drafts';
-import { openShelf } from '../storage/shelf';
-import { strandComposers, strandMessage } from '../storage/threadDrafts';
+import { createQueryClient, persistQueries } from '../queries/queryClient';
+import { deviceStorage } from '../storage/deviceStorage';
 import { showToast } from '../toast';
-import { createReads, persistReads } from './reads';
 
-import type { Client } from '../api/client';
+import type { Client } from '@quietword/client/api/client';
 import type { User } from '@quietword/contract';
 import type { QueryClient } from '@tanstack/react-query';
 
 /** Everything that the app holds for the signed-in user. None of it is shared with the next one. */
 export interface Account {
-    loop: Loop;
+    conversations: Conversations;
     drafts: Drafts;
-    reads: QueryClient;
+    queryClient: QueryClient;
     close(): void;
 }
 
 export async function openAccount({ id: userId, role }: User, client: Client): Promise<Account> {
-    const reads = createReads();
-    const drafts = await openDrafts(openShelf(AsyncStorage, userId, 'drafts'));
-    const [stopPersisting, loop] = await Promise.all([
-        persistReads(reads, userId),
-        openLoop({
+    const queryClient = createQueryClient();
+    const drafts = await openDrafts(openCollection(deviceStorage, userId, 'drafts'));
+    const [stopPersisting, conversations] = await Promise.all([
+        persistQueries(queryClient, userId),
+        openConversations({
             userId,
             isParty: role !== 'operator',
             client,
-            storage: AsyncStorage,
+            storage: deviceStorage,
             photos: photoFiles,
             newSocket: () => new WebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH),
             keepStranded: ({ order, message }) => strandMessage(drafts, order, message.text),
             onPhotoLeftOut: (name) => showToast(i18n.t('thanks.withoutPhoto', { name }))
         })
     ]);
-    loop.cache.subscribe(({ deletedIds }, before) => {
+    conversations.cache.subscribe(({ deletedIds }, before) => {
         if (deletedIds !== before.deletedIds) strandComposers(drafts, deletedIds).catch(console.error);
     });
     return {
-        loop,
+        conversations,
         drafts,
-        reads,
+        queryClient,
         close() {
-            loop.close();
+            conversations.close();
             drafts.close();
             stopPersisting();
-            reads.clear();
+            queryClient.clear();
         }
     };
 }

@@ -1,3 +1,3 @@
-import { isPhoneBrowser } from '../isPhoneBrowser';
+import { isPhoneBrowser } from '../device/isPhoneBrowser';
 
 export const openInApp = isPhoneBrowser ? (path: string): void => location.assign(`quietword:/${path}`) : null;

@@ -1,14 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type Call, type Client, createClient, tokensOf } from '@quietword/client/api/client';
+import { createTransport } from '@quietword/client/api/transport';
 import { create } from 'zustand';
 
-import { type Call, type Client, createClient, tokensOf } from '../api/client';
 import { serverUrl } from '../api/serverUrl';
 import { onTokensChangedElsewhere, tokenVault } from '../api/tokenVault';
-import { createTransport } from '../api/transport';
+import { deviceStorage } from '../storage/deviceStorage';
 import { eraseStored } from './eraseStored';
 import { type Account, openAccount } from './openAccount';
 
-import type { ShelfName } from '../storage/shelf';
+import type { CollectionName } from '@quietword/client/storage/collection';
 import type { Session, User } from '@quietword/contract';
 
 const USER_KEY = 'quietword.user';
@@ -18,7 +18,7 @@ const ERASED_BY = {
     expired: ['cache'],
     signedOut: ['cache', 'drafts'],
     deleted: ['cache', 'drafts', 'outbox']
-} satisfies Record<string, ShelfName[]>;
+} satisfies Record<string, CollectionName[]>;
 export type SessionEnd = keyof typeof ERASED_BY;
 
 interface SessionState {
@@ -61,7 +61,7 @@ async function enter(user: User | null, landingPath: string | null, endedBy: Ses
 }
 
 async function storedUser(): Promise<User | null> {
-    const user = JSON.parse((await AsyncStorage.getItem(USER_KEY)) ?? 'null') as User | null;
+    const user = JSON.parse((await deviceStorage.getItem(USER_KEY)) ?? 'null') as User | null;
     return user?.id === (await tokenVault.read())?.userId ? user : null;
 }
 
@@ -74,7 +74,7 @@ export async function restoreSession(): Promise<void> {
 
 export async function startSession(session: Session, landingPath = '/'): Promise<void> {
     const previous = useSession.getState().user;
-    await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
+    await deviceStorage.setItem(USER_KEY, JSON.stringify(session.user));
     await tokenVault.write(tokensOf(session));
     await enter(session.user, landingPath);
     if (previous && previous.id !== session.user.id) await eraseStored(previous.id, ERASED_BY.signedOut);
@@ -86,7 +86,7 @@ export async function keepUser(user: User): Promise<void> {
     if (current?.id !== user.id) return;
     if (current.role === user.role) useSession.setState({ user });
     else await enter(user, landingPath);
-    await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+    await deviceStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
 /**
@@ -96,7 +96,7 @@ export async function keepUser(user: User): Promise<void> {
 export async function endSession(endedBy: SessionEnd, user = useSession.getState().user): Promise<void> {
     await enter(null, '/', endedBy);
     if ((await tokenVault.read())?.userId === user?.id) {
-        await Promise.all([tokenVault.write(null), AsyncStorage.removeItem(USER_KEY)]);
+        await Promise.all([tokenVault.write(null), deviceStorage.removeItem(USER_KEY)]);
     }
     if (user) await eraseStored(user.id, ERASED_BY[endedBy]);
 }

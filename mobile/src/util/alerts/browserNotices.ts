@@ -4,7 +4,7 @@ import { useReaderLanguage } from '../language/readerLanguage';
 import { goTo } from '../navigation/navigate';
 import { onNotice } from './noticeFor';
 
-import type { Loop } from '../loop/openLoop';
+import type { Conversations } from '@quietword/client/conversations';
 import type { Feedback, PhraseKey } from '@quietword/contract';
 
 const CHIME = { hertz: 880, volume: 0.15, seconds: 0.4 };
@@ -26,7 +26,7 @@ function chime(): void {
 }
 
 /** Tells a background tab's user what happened, never what was written. Returns the way to stop. */
-export function notifyInBackground(loop: Loop, userId: string): () => void {
+export function notifyInBackground(conversations: Conversations, userId: string): () => void {
     const shown = new Map<string, Notification>();
 
     function show({ id, placeName }: Feedback, notice: PhraseKey): void {
@@ -49,10 +49,10 @@ export function notifyInBackground(loop: Loop, userId: string): () => void {
     }
 
     let isOn = true;
-    const stopListening = onNotice(loop, userId, (notice, about) => {
+    const stopListening = onNotice(conversations, userId, (notice, about) => {
         if (!document.hidden) return;
         setTimeout(() => {
-            const latest = loop.cache.getState().feedback.get(about.id);
+            const latest = conversations.cache.getState().feedback.get(about.id);
             const wasRead = !latest || (isUnread(about, userId) && !isUnread(latest, userId));
             if (isOn && !wasRead) show(latest, notice);
         }, WAIT_FOR_READING_MS);

@@ -2,18 +2,18 @@ import { AppState } from 'react-native';
 
 import { isPhraseKey } from '@quietword/contract';
 
-import { announce } from '../announce';
+import { announce } from '../accessibility/announce';
 import { i18n, useReaderLanguage } from '../language/readerLanguage';
 import { showToast } from '../toast';
 import { onNotice } from './noticeFor';
 import { threadOnScreen } from './threadOnScreen';
 
-import type { Loop } from '../loop/openLoop';
-import type { Outbox } from '../loop/outbox';
+import type { Conversations } from '@quietword/client/conversations';
+import type { Outbox } from '@quietword/client/outbox/outbox';
 
 /** Tells a screen reader what happened, and in the open thread what was written. Returns the way to stop. */
-export function announceNews(loop: Loop, userId: string): () => void {
-    return onNotice(loop, userId, (notice, { id, placeName, lastMessage }) => {
+export function announceNews(conversations: Conversations, userId: string): () => void {
+    return onNotice(conversations, userId, (notice, { id, placeName, lastMessage }) => {
         if (AppState.currentState !== 'active') return;
         const { phrasebook } = useReaderLanguage.getState();
         if (id !== threadOnScreen()) return announce(`${placeName}: ${phrasebook[notice]}`);

@@ -1,5 +1,5 @@
-import type { Change } from '../loop/cache';
-import type { Loop } from '../loop/openLoop';
+import type { Conversations } from '@quietword/client/conversations';
+import type { Change } from '@quietword/client/sync/cache';
 import type { Feedback, PhraseKey } from '@quietword/contract';
 
 /** What is news to this user in a change of a thread. */
@@ -14,8 +14,12 @@ export function noticeFor({ before, after }: Change, userId: string): PhraseKey 
 }
 
 /** Hears each piece of news, and of a batch that was caught up on only the last. Returns the way to stop. */
-export function onNotice(loop: Loop, userId: string, tell: (notice: PhraseKey, about: Feedback) => void): () => void {
-    return loop.onChanges((changes) => {
+export function onNotice(
+    conversations: Conversations,
+    userId: string,
+    tell: (notice: PhraseKey, about: Feedback) => void
+): () => void {
+    return conversations.onChanges((changes) => {
         const change = changes.filter((candidate) => noticeFor(candidate, userId)).at(-1);
         const notice = change && noticeFor(change, userId);
         if (notice) tell(notice, change.after);

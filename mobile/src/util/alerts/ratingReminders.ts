@@ -4,12 +4,12 @@ import * as Notifications from 'expo-notifications';
 import { i18n } from '../language/readerLanguage';
 import { inTurn } from './pushes';
 
-import type { Outbox } from '../loop/outbox';
-import type { Queued, RatingParcel } from '../loop/outboxItems';
+import type { OutgoingRating, Queued } from '@quietword/client/outbox/items';
+import type { Outbox } from '@quietword/client/outbox/outbox';
 
 const REMIND_AFTER_MS = durations.queuedRatingMs * 0.75;
 
-function isWaitingRating(item: Queued): item is Queued<RatingParcel> {
+function isWaitingRating(item: Queued): item is Queued<OutgoingRating> {
     return item.kind === 'rating' && !item.failure;
 }
 

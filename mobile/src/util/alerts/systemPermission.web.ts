@@ -1,4 +1,4 @@
-import { isPhoneBrowser } from '../isPhoneBrowser';
+import { isPhoneBrowser } from '../device/isPhoneBrowser';
 
 import type { Permission } from './permission';
 

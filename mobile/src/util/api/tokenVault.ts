@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { Tokens, TokenVault } from './client';
+import type { Tokens, TokenVault } from '@quietword/client/api/client';
 
 const KEY = 'quietword.tokens';
 

@@ -1,4 +1,4 @@
-import type { Tokens, TokenVault } from './client';
+import type { Tokens, TokenVault } from '@quietword/client/api/client';
 
 const KEY = 'quietword.tokens';
 

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { dataAddressOf } from '../dataAddress';
+import { dataAddressOf } from '../photos/dataAddress';
 
 /** The bytes travel as base64: reading them as text would drop the byte order mark that Excel needs. */
 export async function shareCsv(csv: Blob, fileName: string): Promise<void> {

@@ -1,4 +1,5 @@
-import { ApiError } from '../api/ApiError';
+import { ApiError } from '@quietword/client/api/ApiError';
+
 import { i18n } from './readerLanguage';
 
 import type { FieldProblem } from '@quietword/contract';

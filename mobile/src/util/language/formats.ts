@@ -1,7 +1,6 @@
+import { serverNow } from '@quietword/client/api/serverClock';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
-
-import { serverNow } from '../serverClock';
 
 import type { RewardTerms } from '@quietword/contract';
 import type { TFunction } from 'i18next';

@@ -2,15 +2,7 @@ import { Linking } from 'react-native';
 
 import * as Location from 'expo-location';
 
-import type { Access, Fix } from './presence';
-
-export interface Sensor {
-    /** Shows the system's prompt only when `asks` is set. */
-    access(asks: boolean): Promise<Access>;
-    /** Returns the way to stop. */
-    watch(onFix: (fix: Fix) => void, onRefused: () => void): () => void;
-    openSettings?: () => Promise<void>;
-}
+import type { Sensor } from '@quietword/client/location/sensor';
 
 const WATCH: Location.LocationOptions = {
     // The default is about 100 m, which is exactly the limit for rating.

@@ -1,5 +1,5 @@
-import type { Access } from './presence';
-import type { Sensor } from './sensor';
+import type { Access } from '@quietword/client/location/presence';
+import type { Sensor } from '@quietword/client/location/sensor';
 
 // Safari goes on reporting `prompt` after the user has answered, so the answer is remembered.
 let answer: Access = 'not_asked';

@@ -15,19 +15,20 @@ export type ScreenParams = {
     SignIn: BeforeSignIn;
     SignUp: BeforeSignIn;
     RequestLink: BeforeSignIn;
-    SignInLink: { token: string; placeId?: string };
+    SignInLink: { token: string; placeId?: string; next?: string };
     ChooseRole: undefined;
     Privacy: undefined;
 
     Nearby: undefined;
-    PlaceDetail: OfPlace;
-    Rate: OfPlace & { step?: string };
+    PlaceDetail: OfPlace & { spotCode?: string };
+    Rate: OfPlace & { step?: string; spotCode?: string };
     Thanks: { clientId: string };
     MyFeedback: undefined;
     EditFeedback: OfFeedback;
     Wallet: undefined;
 
-    Inbox: undefined;
+    /** The filters, so that a reload keeps them. */
+    Inbox: Record<string, string | undefined> | undefined;
     Thread: OfFeedback;
     MyPlaces: undefined;
     NewPlace: undefined;
@@ -38,7 +39,7 @@ export type ScreenParams = {
     /** `offerId` is `new` for a new one. */
     EditOffer: OfPlace & { offerId: string };
     TableCard: OfPlace;
-    Reports: undefined;
+    Reports: { placeId?: string; days?: string } | undefined;
     Redeem: undefined;
 
     PlaceQueue: undefined;
@@ -51,6 +52,13 @@ export type ScreenParams = {
     Notifications: undefined;
     Language: undefined;
     DeleteAccount: undefined;
+    Call: { spotCode: string };
+    SpotCard: { code: string };
+    ScanCard: undefined;
+    Join: { token: string };
+    Team: OfPlace;
+    Email: undefined;
+    Terms: undefined;
 };
 export type ScreenName = keyof ScreenParams;
 
@@ -66,8 +74,8 @@ export const screenPaths: Record<ScreenName, string> = {
     ChooseRole: '/welcome',
     Privacy: '/privacy',
     Nearby: '/nearby',
-    PlaceDetail: appPaths.place(':placeId'),
-    Rate: '/place/:placeId/rate',
+    PlaceDetail: '/nearby/:placeId',
+    Rate: '/nearby/:placeId/rate',
     Thanks: '/thanks/:clientId',
     MyFeedback: '/feedback',
     EditFeedback: '/thread/:feedbackId/edit',
@@ -87,6 +95,13 @@ export const screenPaths: Record<ScreenName, string> = {
     PlaceQueue: appPaths.placeQueue,
     Flags: '/operator/flags',
     Users: '/operator/users',
+    Terms: appPaths.terms,
+    Email: '/settings/email',
+    Team: '/places/:placeId/team',
+    Join: '/join',
+    ScanCard: '/nearby/scan',
+    SpotCard: '/nearby/card/:code',
+    Call: '/nearby/card/:spotCode/call',
     Settings: '/settings',
     Profile: '/settings/profile',
     Password: '/settings/password',
@@ -97,7 +112,7 @@ export const screenPaths: Record<ScreenName, string> = {
 
 /** Each tab is a stack, whose first screen is its root. A screen is in one tab per role. */
 export const tabs = {
-    nearby: { icon: 'map', screens: ['Nearby', 'PlaceDetail', 'Rate', 'Thanks'] },
+    nearby: { icon: 'map', screens: ['Nearby', 'PlaceDetail', 'Rate', 'Thanks', 'ScanCard', 'SpotCard', 'Call'] },
     feedback: { icon: 'chatbubbles', screens: ['MyFeedback', 'Thread', 'EditFeedback'] },
     wallet: { icon: 'wallet', screens: ['Wallet'] },
     places: {
@@ -110,7 +125,8 @@ export const tabs = {
             'Questionnaire',
             'Offers',
             'EditOffer',
-            'TableCard'
+            'TableCard',
+            'Team'
         ]
     },
     inbox: { icon: 'chatbubbles', screens: ['Inbox', 'Thread'] },
@@ -121,7 +137,17 @@ export const tabs = {
     users: { icon: 'people', screens: ['Users'] },
     settings: {
         icon: 'person',
-        screens: ['Settings', 'Profile', 'Password', 'Notifications', 'Language', 'Privacy', 'DeleteAccount']
+        screens: [
+            'Settings',
+            'Profile',
+            'Password',
+            'Notifications',
+            'Email',
+            'Language',
+            'Privacy',
+            'Terms',
+            'DeleteAccount'
+        ]
     }
 } as const satisfies Record<string, { icon: string; screens: ScreenName[] }>;
 export type TabName = keyof typeof tabs;
@@ -132,7 +158,15 @@ export const tabsOfRole: Record<Role, TabName[]> = {
     operator: ['review', 'flags', 'users', 'settings']
 };
 
-export const signedOutScreens: ScreenName[] = ['SignIn', 'SignUp', 'RequestLink', 'SignInLink', 'Privacy'];
+export const signedOutScreens: ScreenName[] = [
+    'SignIn',
+    'SignUp',
+    'RequestLink',
+    'SignInLink',
+    'Join',
+    'Privacy',
+    'Terms'
+];
 
 /** On a phone these take the whole window, since they need the foot of it. */
-export const screensWithoutTabBar: ScreenName[] = ['Rate', 'Thanks', 'Thread', 'EditFeedback'];
+export const screensWithoutTabBar: ScreenName[] = ['Rate', 'Call', 'Thanks', 'Thread', 'EditFeedback'];

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import type { PhotoFiles } from '../loop/couriers';
+import type { PhotoFiles } from '@quietword/client/outbox/delivery';
 
 export interface KeptPhotos extends PhotoFiles {
     /** Where an image finds it now. */

@@ -1,6 +1,6 @@
 import type { KeptPhotos } from './photoFiles';
 
-/** In a browser, a photo is a `data:` address that is stored with its draft or parcel. */
+/** In a browser, a photo is a `data:` address that is stored with its draft or outbox item. */
 export const photoFiles: KeptPhotos = {
     addressOf: (uri) => uri,
     async formOf(uri) {

@@ -1,4 +1,4 @@
-import { ApiError } from '@util/api/ApiError';
+import { ApiError } from '@quietword/client/api/ApiError';
 
 interface Size {
     width: number;

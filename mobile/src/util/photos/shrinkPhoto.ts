@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { newId } from '@util/newId';
+import { newId } from '@util/device/newId';
 
 import { fitted, JPEG_QUALITY, refusePhoto } from './photoRules';
 

@@ -9,7 +9,7 @@ import {
     searchForm
 } from '@quietword/contract';
 
-import type { Fix } from '@util/location/presence';
+import type { Fix } from '@quietword/client/location/presence';
 
 const PLACES_IN_VIEW = 8;
 

@@ -12,7 +12,7 @@ import { assertFormValid, changesFrom } from '../typed/changes';
 import { readCoordinates, writeCoordinates } from '../typed/coordinates';
 import { instantOf, wallClockOf } from '../typed/wallClock';
 
-import type { Call } from '../api/client';
+import type { Call } from '@quietword/client/api/client';
 
 type PlaceBody = RouteRequest<'createPlace'>['body'];
 

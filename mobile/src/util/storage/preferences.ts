@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceStorage } from './deviceStorage';
 
 interface Preferences {
     /** Null follows the device. */
@@ -13,7 +14,7 @@ interface Preferences {
 export const usePreferences = create<Preferences>()(
     persist((): Preferences => ({ language: null, alwaysTranslate: false, declinedAlerts: false }), {
         name: 'quietword.preferences',
-        storage: createJSONStorage(() => AsyncStorage),
+        storage: createJSONStorage(() => deviceStorage),
         skipHydration: true
     })
 );

@@ -1,6 +1,5 @@
+import { ApiError } from '@quietword/client/api/ApiError';
 import { type FieldProblem, problemOf } from '@quietword/contract';
-
-import { ApiError } from '../api/ApiError';
 
 import type { ZodType } from 'zod';
 

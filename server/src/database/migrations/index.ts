@@ -14,6 +14,15 @@ import leanerRating from './013-leaner-rating';
 import placeWords from './014-place-words';
 import clientIds from './015-client-ids';
 import japaneseHyphens from './016-japanese-hyphens';
+import routines from './017-routines';
+import guests from './018-guests';
+import closedPlaces from './019-closed-places';
+import spotsAndTeams from './020-spots-and-teams';
+import claims from './021-claims';
+import jobs from './022-jobs';
+import abuse from './023-abuse';
+import translations from './024-translations';
+import bounds from './025-bounds';
 
 export const migrations: Record<string, string> = {
     '001-accounts': accounts,
@@ -31,8 +40,14 @@ export const migrations: Record<string, string> = {
     '013-leaner-rating': leanerRating,
     '014-place-words': placeWords,
     '015-client-ids': clientIds,
-    '016-japanese-hyphens': japaneseHyphens
+    '016-japanese-hyphens': japaneseHyphens,
+    '017-routines': routines,
+    '018-guests': guests,
+    '019-closed-places': closedPlaces,
+    '020-spots-and-teams': spotsAndTeams,
+    '021-claims': claims,
+    '022-jobs': jobs,
+    '023-abuse': abuse,
+    '024-translations': translations,
+    '025-bounds': bounds
 };
-
-/** These only rewrite rows, so those of an older backup need them too. */
-export const rowRewrites: string[] = [japaneseHyphens];

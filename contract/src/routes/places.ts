@@ -1,0 +1,95 @@
+import * as z from 'zod';
+
+import { idParams, pageOf, pageQuery } from '../schemas/fields';
+import {
+    geocodeMatchSchema,
+    geocodeQuery,
+    nearbyQuery,
+    pinQuery,
+    placeChangeInput,
+    placeDetailSchema,
+    placeIdsQuery,
+    placeInput,
+    placeSchema,
+    questionSchema,
+    questionsInput
+} from '../schemas/places';
+import { BUSINESS, type Route } from './route';
+
+export const placeRoutes = {
+    listMyPlaces: {
+        summary: "The manager's places",
+        method: 'GET',
+        path: '/me/places',
+        access: BUSINESS,
+        query: pageQuery,
+        reply: pageOf(placeSchema)
+    },
+    createPlace: {
+        summary: 'Register a place, pending review',
+        method: 'POST',
+        path: '/places',
+        access: BUSINESS,
+        body: placeInput,
+        reply: placeSchema,
+        status: 201
+    },
+    changePlace: {
+        summary: 'Change a place',
+        method: 'PATCH',
+        path: '/places/:id',
+        access: BUSINESS,
+        params: idParams,
+        body: placeChangeInput,
+        reply: placeSchema
+    },
+    findPlaces: {
+        summary: 'Active places, nearest first',
+        method: 'GET',
+        path: '/places',
+        access: 'signedIn',
+        query: nearbyQuery,
+        reply: pageOf(placeSchema)
+    },
+    getPlace: {
+        summary: 'A place with its questions and offer',
+        method: 'GET',
+        path: '/places/:id',
+        access: 'signedIn',
+        params: idParams,
+        reply: placeDetailSchema
+    },
+    getPlaces: {
+        summary: 'Several places with their questions and offers',
+        method: 'GET',
+        path: '/place-details',
+        access: 'signedIn',
+        query: placeIdsQuery,
+        reply: pageOf(placeDetailSchema)
+    },
+    setQuestions: {
+        summary: 'Replace the questionnaire',
+        method: 'PUT',
+        path: '/places/:id/questions',
+        access: BUSINESS,
+        params: idParams,
+        body: questionsInput,
+        reply: pageOf(questionSchema)
+    },
+    geocode: {
+        summary: 'Turn an address, city or postal code into a pin',
+        method: 'GET',
+        path: '/geocode',
+        access: 'signedIn',
+        query: geocodeQuery,
+        reply: pageOf(geocodeMatchSchema)
+    },
+    getTimeZone: {
+        summary: 'The likely time zone of a pin',
+        method: 'GET',
+        path: '/time-zone',
+        access: BUSINESS,
+        query: pinQuery,
+        reply: z.object({ timeZone: z.string() })
+    }
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+import type { Route } from './route';
+
+export const translationRoutes = {} as const satisfies Record<string, Route>;

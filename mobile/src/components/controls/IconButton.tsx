@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import Icon, { type IconName } from '@components/images/Icon';
+
+import { palette, radii } from '@util/theme';
+
+import Touchable from './Touchable';
+
+import type { Tone } from '@components/text/Text';
+import type { ReactElement } from 'react';
+
+interface IconButtonProps {
+    icon: IconName;
+    /** The accessible name. */
+    label: string;
+    onPress: () => void;
+    tone?: Tone;
+    filled?: boolean;
+    disabled?: boolean;
+}
+
+export default function IconButton({
+    icon,
+    label,
+    onPress,
+    tone = 'accent',
+    filled,
+    disabled
+}: IconButtonProps): ReactElement {
+    return (
+        <Touchable
+            onPress={onPress}
+            disabled={disabled}
+            aria-label={label}
+            style={[styles.button, filled && { backgroundColor: disabled ? palette.wash : palette[tone] }]}
+        >
+            <Icon name={icon} size={filled ? 20 : 24} tone={disabled ? 'muted' : filled ? 'white' : tone} />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill }
+});
