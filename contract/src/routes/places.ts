@@ -43,6 +43,22 @@ export const placeRoutes = {
         body: placeChangeInput,
         reply: placeSchema
     },
+    closePlace: {
+        summary: 'Close a place: it leaves search and takes no ratings or calls',
+        method: 'POST',
+        path: '/places/:id/close',
+        access: BUSINESS,
+        params: idParams,
+        reply: placeSchema
+    },
+    reopenPlace: {
+        summary: 'Reopen a closed place',
+        method: 'POST',
+        path: '/places/:id/reopen',
+        access: BUSINESS,
+        params: idParams,
+        reply: placeSchema
+    },
     findPlaces: {
         summary: 'Active places, nearest first',
         method: 'GET',

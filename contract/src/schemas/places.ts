@@ -31,6 +31,8 @@ export const placeSchema = z.object({
     openingHours: z.string().nullable(),
     timeZone: z.string(),
     status: z.enum(placeStatuses),
+    /** Set while its owner has closed it. */
+    closedAt: time.nullable(),
     /** A path on this server, fetched with the session token. */
     logoUrl: z.string().nullable(),
     avgScore: z.number().nullable(),

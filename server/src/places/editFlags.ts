@@ -1,6 +1,5 @@
 import { distanceMetres, type Flag, limits } from '@quietword/contract';
-
-import { closeFlags } from '../moderation/flags';
+import { sql } from 'kysely';
 
 import type { Db, Row } from '../database/tables';
 
@@ -8,7 +7,12 @@ type Place = Row<'places'>;
 
 /** A stale flag is replaced, so that dismissing one never approves an edit that the operator has not seen. */
 async function renewFlag(trx: Db, place: Place, kind: Flag['kind'], reason: string | null): Promise<void> {
-    await closeFlags(trx).where('placeId', '=', place.id).where('kind', '=', kind).execute();
+    await trx
+        .updateTable('flags')
+        .set({ closedAt: sql`now()` })
+        .where((eb) => eb.and({ placeId: place.id, kind }))
+        .where('closedAt', 'is', null)
+        .execute();
     if (reason === null) return;
     await trx.insertInto('flags').values({ kind, reason, placeId: place.id, accusedId: place.ownerId }).execute();
 }

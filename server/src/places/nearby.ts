@@ -37,7 +37,7 @@ const pageReaches = new LRUCache<string, number>({ max: 20_000 });
 const readPage = prepared<Found>(`
     select * from nearby_places(
         $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13,
-        ${limits.pageSize}, ${limits.ratingsBeforePublic}, '${durations.endedEventListedMs} milliseconds'
+        ${limits.pageSize}, '${durations.endedEventListedMs} milliseconds'
     )`);
 
 function gapOf(metres: number): number {

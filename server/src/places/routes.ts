@@ -1,6 +1,7 @@
 import { managedPlaces } from '../access/places';
 import { notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
+import { setClosed } from './closing';
 import { readDetails } from './details';
 import { changePlace, createPlace } from './editing';
 import { nearbyPage } from './nearby';
@@ -48,6 +49,10 @@ export function placeRoutes({ handle }: Api, services: Services): void {
         limiter.take(PLACE_EDITS, caller.id);
         return toPlace(await changePlace(services, caller, params.id, body), caller);
     });
+
+    handle('closePlace', async ({ caller, params }) => toPlace(await setClosed(db, caller, params.id, true), caller));
+
+    handle('reopenPlace', async ({ caller, params }) => toPlace(await setClosed(db, caller, params.id, false), caller));
 
     handle('setQuestions', async ({ caller, params, body }) => {
         limiter.take(PLACE_EDITS, caller.id);

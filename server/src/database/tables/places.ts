@@ -7,6 +7,7 @@ export interface PlaceColumns {
         kind: PlaceKind;
         status: Generated<PlaceStatus>;
         approved: Json<(Coordinates & { name: string }) | null> | null;
+        publicRatingCount: GeneratedAlways<number | null>;
         listing: GeneratedAlways<string>;
     };
     questions: { type: QuestionType };
