@@ -11,9 +11,15 @@ export type OfferKind = (typeof offerKinds)[number];
 const rewardStates = ['issued', 'redeemed', 'expired'] as const;
 export type RewardState = (typeof rewardStates)[number];
 
+/** Why a rating has no automatic reward. `unconfirmed` is the one that a confirmed address ends. */
+export const withheldRewardSchema = z.enum(['unconfirmed', 'already_rewarded', 'sold_out']);
+export type WithheldReward = z.infer<typeof withheldRewardSchema>;
+
 const termsSchema = z.object({
     title: z.string(),
     description: z.string(),
+    /** Of the title and the description. */
+    language: z.string().optional(),
     kind: z.enum(offerKinds),
     value: z.number(),
     currency: z.string().nullable()
@@ -27,7 +33,9 @@ export const offerSchema = termsSchema.extend({
     /** Null means unlimited. */
     stock: z.number().nullable(),
     auto: z.boolean(),
-    active: z.boolean()
+    active: z.boolean(),
+    /** On a place's page: the caller has had this place's automatic reward within a day, so a rating earns none. */
+    alreadyEarned: z.boolean().optional()
 });
 export type RewardOffer = z.infer<typeof offerSchema>;
 
@@ -48,8 +56,14 @@ export const rewardSchema = threadRewardSchema.extend({
     placeName: z.string(),
     code: z.string(),
     redeemedAt: time.nullable(),
-    /** Set when it ended early, because the manager deleted their account. */
-    expiredReason: z.enum(['place_closed']).nullable()
+    /** Set when it ended early, because the place was deleted. */
+    expiredReason: z.enum(['place_closed']).nullable(),
+    // The wallet and Redeem have the rest.
+    placeAddress: z.string().nullish(),
+    /** It can't be redeemed while its holder or the place's owner is suspended. */
+    paused: z.boolean().optional(),
+    /** For the business only. */
+    redeemedByName: z.string().nullish()
 });
 export type Reward = z.infer<typeof rewardSchema>;
 

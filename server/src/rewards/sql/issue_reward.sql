@@ -17,12 +17,13 @@ begin
     return query
     insert into rewards (
         client_id, offer_id, feedback_id, consumer_id, place_id, place_name, code, automatic,
-        title, description, kind, value, currency, expires_at
+        title, description, language, kind, value, currency, stock_version, expires_at
     )
     values (
         client, offer, thread.id, thread.consumer_id, thread.place_id,
         (select name from places where id = thread.place_id), new_code, is_automatic, terms.title, terms.description,
-        terms.kind, terms.value, terms.currency, now() + terms.expiry_days * interval '24 hours'
+        terms.language, terms.kind, terms.value, terms.currency, terms.stock_version,
+        now() + terms.expiry_days * interval '24 hours'
     )
     returning *;
 end $$;
