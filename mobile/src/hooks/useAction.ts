@@ -1,12 +1,11 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { ApiError } from '@quietword/client/api/ApiError';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { errorText, problemText } from '@util/language/errorTexts';
 import { showToast } from '@util/toast';
 
-import { refreshQueries } from './useApi';
+import { useRefresh } from './useApi';
 
 import type { FieldProblem, RouteName } from '@quietword/contract';
 
@@ -46,27 +45,15 @@ export function useAction<Input = void>(
     perform: (input: Input) => Promise<unknown>,
     { refreshes = [], fields = [], toastsErrors = false }: ActionOptions = {}
 ): Action<Input> {
-    const queryClient = useQueryClient();
+    const refresh = useRefresh();
     // A second tap can come before the next render.
     const isRunning = useRef(false);
     const [inputs] = useState(() => new Map<string, Focusable | null>());
     const rankOf = ({ field }: FieldProblem): number => fields.indexOf(field.split('.')[0] ?? field);
     const focus = (field: string): void => inputs.get(field)?.focus();
-    const { mutate, isPending, error, reset } = useMutation({
-        mutationFn: perform,
-        onError(failure) {
-            if (!(failure instanceof ApiError)) console.error(failure);
-            if (toastsErrors) showToast(errorText(failure));
-            const [first] = problemsOf(failure)
-                .filter(({ field }) => inputs.get(field))
-                .sort((a, b) => rankOf(a) - rankOf(b));
-            if (first) focus(first.field);
-        },
-        onSettled() {
-            isRunning.current = false;
-            void refreshQueries(queryClient, refreshes);
-        }
-    });
+    const [isBusy, setBusy] = useState(false);
+    const [error, setError] = useState<unknown>(null);
+    const reset = useCallback(() => setError(null), []);
     const problems = problemsOf(error);
     const isBesideField = problems.some((problem) => rankOf(problem) >= 0);
 
@@ -75,13 +62,34 @@ export function useAction<Input = void>(
         return problem && problemText(problem);
     }
 
+    function fail(failure: unknown): void {
+        if (!(failure instanceof ApiError)) console.error(failure);
+        if (toastsErrors) showToast(errorText(failure));
+        const [first] = problemsOf(failure)
+            .filter(({ field }) => inputs.get(field))
+            .sort((a, b) => rankOf(a) - rankOf(b));
+        if (first) focus(first.field);
+        setError(failure);
+    }
+
+    async function run(input: Input): Promise<void> {
+        if (isRunning.current) return;
+        isRunning.current = true;
+        setBusy(true);
+        reset();
+        try {
+            await perform(input);
+        } catch (failure) {
+            fail(failure);
+        }
+        isRunning.current = false;
+        setBusy(false);
+        await refresh(refreshes);
+    }
+
     return {
-        run(input) {
-            if (isRunning.current) return;
-            isRunning.current = true;
-            mutate(input);
-        },
-        isBusy: isPending,
+        run: (input) => void run(input),
+        isBusy,
         error,
         errorText: error && !isBesideField ? errorText(error) : null,
         fieldError,

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import {
     keepPreviousData,
     type QueryClient,
     useInfiniteQuery,
     useQuery,
+    useQueryClient,
     type UseQueryResult
 } from '@tanstack/react-query';
 
@@ -78,4 +79,10 @@ export function useApiPages<Name extends ListRoute>(
 /** Marks every read of these routes as outdated, and fetches those that are on screen. */
 export function refreshQueries(queryClient: QueryClient, names: RouteName[]): Promise<void> {
     return queryClient.invalidateQueries({ predicate: ({ queryKey }) => names.includes(queryKey[0] as RouteName) });
+}
+
+/** `refreshQueries`, for a component. */
+export function useRefresh(): (names: RouteName[]) => Promise<void> {
+    const queryClient = useQueryClient();
+    return useCallback((names) => refreshQueries(queryClient, names), [queryClient]);
 }

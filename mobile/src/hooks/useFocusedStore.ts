@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useIsFocused } from '@react-navigation/native';
+import { useIsInFront } from './useIsInFront';
 
 import type { StoreApi } from 'zustand';
 
@@ -8,5 +8,5 @@ const ignore = () => (): void => undefined;
 
 /** For state that changes often: the screens beneath the open one stay mounted, and catch up when they return. */
 export function useFocusedStore<State, Part>(store: StoreApi<State>, select: (state: State) => Part): Part {
-    return useSyncExternalStore(useIsFocused() ? store.subscribe : ignore, () => select(store.getState()));
+    return useSyncExternalStore(useIsInFront() ? store.subscribe : ignore, () => select(store.getState()));
 }

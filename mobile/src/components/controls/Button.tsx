@@ -35,7 +35,6 @@ export default function Button({
 
     return (
         <Touchable
-            ignoresDoubleTap
             onPress={onPress}
             disabled={disabled}
             aria-label={label}

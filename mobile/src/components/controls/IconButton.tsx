@@ -17,6 +17,8 @@ interface IconButtonProps {
     tone?: Tone;
     filled?: boolean;
     disabled?: boolean;
+    /** Takes every tap of a quick run. */
+    repeats?: boolean;
 }
 
 export default function IconButton({
@@ -25,12 +27,14 @@ export default function IconButton({
     onPress,
     tone = 'accent',
     filled,
-    disabled
+    disabled,
+    repeats
 }: IconButtonProps): ReactElement {
     return (
         <Touchable
             onPress={onPress}
             disabled={disabled}
+            repeats={repeats}
             aria-label={label}
             style={[styles.button, filled && { backgroundColor: disabled ? palette.wash : palette[tone] }]}
         >

@@ -1,16 +1,16 @@
 import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { TouchableRipple } from 'react-native-paper';
-
-import { endsDoubleTap } from '@util/input/doubleTap';
+import { takeTap } from '@util/input/doubleTap';
 import { sizes } from '@util/theme';
+
+import Ripple from './Ripple';
 
 import type { ReactElement, ReactNode } from 'react';
 
 interface TouchableProps extends AccessibilityProps {
     children: ReactNode;
-    /** Set for an action, which may put another button in its place. */
-    ignoresDoubleTap?: boolean;
+    /** Takes every tap, as a stepper should. Otherwise a double tap counts once. */
+    repeats?: boolean;
     onPress: () => void;
     disabled?: boolean;
     style?: StyleProp<ViewStyle>;
@@ -25,7 +25,7 @@ interface KeyPress {
 export default function Touchable({
     children,
     onPress,
-    ignoresDoubleTap,
+    repeats,
     disabled,
     style,
     role = 'button',
@@ -41,19 +41,18 @@ export default function Touchable({
     };
 
     return (
-        <TouchableRipple
+        <Ripple
             {...rest}
             {...keyboard}
             role={role}
             onPress={(tap) => {
-                if (!ignoresDoubleTap || !endsDoubleTap(tap)) onPress();
+                if (repeats || takeTap(tap)) onPress();
             }}
             disabled={disabled}
-            borderless
             style={[styles.target, style]}
         >
-            <>{children}</>
-        </TouchableRipple>
+            {children}
+        </Ripple>
     );
 }
 

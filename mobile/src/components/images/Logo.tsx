@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { firstCharacter } from '@quietword/contract';
-import { Image } from 'expo-image';
 
 import { usePhoto } from '@hooks/usePhoto';
 
 import Text from '@components/text/Text';
 
 import { palette, sizes } from '@util/theme';
+
+import Picture from './Picture';
 
 import type { ReactElement } from 'react';
 
@@ -27,19 +28,15 @@ export default function Logo({ name, url = null, size = sizes.logo }: LogoProps)
 
     return (
         <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-            {url === null ? initial : <Picture url={url} meanwhile={initial} />}
+            {url === null ? initial : <Loaded url={url} meanwhile={initial} />}
         </View>
     );
 }
 
-function Picture({ url, meanwhile }: { url: string; meanwhile: ReactElement }): ReactElement {
+function Loaded({ url, meanwhile }: { url: string; meanwhile: ReactElement }): ReactElement {
     const photo = usePhoto(url);
 
-    return photo ? (
-        <Image source={photo} accessibilityLabel='' cachePolicy='memory' style={StyleSheet.absoluteFill} />
-    ) : (
-        meanwhile
-    );
+    return photo ? <Picture uri={photo} fit='contain' style={[StyleSheet.absoluteFill, styles.picture]} /> : meanwhile;
 }
 
 const styles = StyleSheet.create({
@@ -49,5 +46,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         borderRadius: '50%',
         backgroundColor: palette.accentWash
-    }
+    },
+    picture: { backgroundColor: palette.white }
 });

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import TapGuard from '@components/controls/TapGuard';
+import { useInsets } from '@hooks/useInsets';
 
 import { palette, sizes, space } from '@util/theme';
 
@@ -14,12 +12,12 @@ interface FooterProps {
 
 /** The main action, fixed at the foot of a screen that has no tab bar, clear of the home bar. */
 export default function Footer({ children }: FooterProps): ReactElement {
-    const { bottom } = useSafeAreaInsets();
+    const { bottom } = useInsets();
 
     return (
-        <TapGuard style={[styles.footer, { paddingBottom: Math.max(bottom, space.s) }]}>
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.s) }]}>
             <View style={styles.column}>{children}</View>
-        </TapGuard>
+        </View>
     );
 }
 

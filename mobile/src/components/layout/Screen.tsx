@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInsets } from '@hooks/useInsets';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { useScreenFocus } from '@hooks/useScreenFocus';
 
@@ -38,12 +38,15 @@ export default function Screen({
     children
 }: ScreenProps): ReactElement {
     const { t } = useTranslation();
-    const { top } = useSafeAreaInsets();
+    const { top, left, right } = useInsets();
     const isOffline = useIsOffline();
     const focusable = { ref: useScreenFocus(!isRoot), tabIndex: -1 };
 
     return (
-        <KeyboardAvoidingView behavior='padding' style={[styles.screen, { paddingTop: top }]}>
+        <KeyboardAvoidingView
+            behavior='padding'
+            style={[styles.screen, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}
+        >
             <View style={[styles.header, isRoot && styles.rootHeader]}>
                 {!isRoot && <IconButton icon='chevron-back' label={t('common.back')} onPress={onBack} />}
                 <View style={styles.titles}>

@@ -39,7 +39,7 @@ export default function SideScroller({ children }: SideScrollerProps): ReactElem
                 onPress={() => scroll()}
                 style={[styles.arrow, way === 'back' ? styles.atStart : styles.atEnd]}
             >
-                <Icon name={`chevron-${way}`} />
+                <Icon name={way === 'back' ? 'chevron-back' : 'chevron-forward'} />
             </Pressable>
         );
     }

@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInsets } from '@hooks/useInsets';
 import { useIsWide } from '@hooks/useIsWide';
 
 import IconButton from '@components/controls/IconButton';
@@ -24,7 +24,7 @@ interface SheetProps {
 /** A dialog, open while it is rendered. React Native's `Modal` holds the keyboard's focus, which Paper's doesn't. */
 export default function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
     const { t } = useTranslation();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top, bottom } = useInsets();
     const isWide = useIsWide();
     const margins = { marginTop: top + sizes.cardInset, marginBottom: Math.max(bottom, sizes.cardInset) };
 

@@ -1,6 +1,19 @@
+import { DOUBLE_TAP_MS, sizes } from '../theme';
+
 import type { GestureResponderEvent } from 'react-native';
 
-/** A browser counts the clicks itself, at the speed that the user has set. */
-export function endsDoubleTap(tap?: GestureResponderEvent): boolean {
-    return tap?.nativeEvent instanceof MouseEvent && tap.nativeEvent.detail === 2;
+/** Covers the tapped spot for a moment, so that a second tap reaches nothing: no button, field or backdrop. */
+export function takeTap(tap?: GestureResponderEvent): boolean {
+    const click: unknown = tap?.nativeEvent;
+    // A key or a screen reader makes a click with no count.
+    if (!(click instanceof MouseEvent) || click.detail === 0) return true;
+
+    const cover = document.createElement('div');
+    const [left, top] = [click.clientX, click.clientY].map((centre) => centre - sizes.target / 2);
+    cover.style.cssText = `position:fixed;z-index:99999;left:${left}px;top:${top}px;width:${sizes.target}px;height:${sizes.target}px;cursor:pointer;touch-action:manipulation`;
+    // The focus stays where the first tap put it.
+    cover.onmousedown = (event) => event.preventDefault();
+    document.body.append(cover);
+    setTimeout(() => cover.remove(), DOUBLE_TAP_MS);
+    return true;
 }

@@ -1,14 +1,16 @@
 import {
     CommonActions,
     createNavigationContainerRef,
+    type NavigationState,
     type ParamListBase,
+    type PartialState,
     StackActions
 } from '@react-navigation/native';
 
 import { useSession } from '../account/session';
 import { type ScreenName, type ScreenParams, tabs, tabsOfRole } from './screenMap';
 
-type Destination = {
+export type Destination = {
     [Name in ScreenName]: undefined extends ScreenParams[Name]
         ? [name: Name, params?: ScreenParams[Name]]
         : [name: Name, params: ScreenParams[Name]];
@@ -50,4 +52,16 @@ export function leaveStack(): void {
 
 export function goBack(): void {
     if (navigationRef.canGoBack()) navigationRef.goBack();
+}
+
+/** The screen that Back leads to, within the current stack. */
+export function screenBeneath(): ScreenName | undefined {
+    let state: NavigationState | PartialState<NavigationState> | undefined = navigationRef.getRootState();
+    let beneath: string | undefined;
+    while (state) {
+        const index: number = state.index ?? state.routes.length - 1;
+        beneath = state.type === 'tab' ? undefined : state.routes[index - 1]?.name;
+        state = state.routes[index]?.state;
+    }
+    return beneath as ScreenName | undefined;
 }

@@ -1,0 +1,20 @@
+import { TouchableRipple } from 'react-native-paper';
+
+import type { ReactElement, ReactNode } from 'react';
+import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
+
+export interface RippleProps extends AccessibilityProps {
+    children: ReactNode;
+    onPress: (tap: GestureResponderEvent) => void;
+    disabled?: boolean;
+    style: StyleProp<ViewStyle>;
+}
+
+/** Shows a press. Screens use `Touchable`. */
+export default function Ripple({ children, ...rest }: RippleProps): ReactElement {
+    return (
+        <TouchableRipple {...rest} borderless>
+            <>{children}</>
+        </TouchableRipple>
+    );
+}

@@ -1,0 +1,1 @@
+export { useIsFocused as useIsInFront } from '@react-navigation/native';
