@@ -16,10 +16,10 @@ import { readJsonBodies } from './http/json';
 import { loggerOptions, type LogStream } from './http/logging';
 import { createLimiter, forgetOldAttempts, noLimits } from './http/rateLimits';
 import { serveWebApp, setBrowserRules } from './http/web';
+import { createJobs } from './jobs/worker';
 import { createLive } from './live/events';
 import { noPeers, type Peers } from './live/news';
 import { joinPeers } from './live/peers';
-import { createMaintenance } from './maintenance';
 import { moderationRoutes } from './moderation/routes';
 import { createMailer } from './notifications/mailer';
 import { photoRoutes } from './photos/routes';
@@ -66,6 +66,7 @@ const AREAS = [
 const REQUEST_TIMEOUT_MS = 180_000;
 
 function createServices(app: FastifyInstance, { settings, db, detectLanguage }: AppOptions, peers: Peers): Services {
+    const jobs = createJobs(db, app.log);
     return {
         db,
         settings,
@@ -74,7 +75,8 @@ function createServices(app: FastifyInstance, { settings, db, detectLanguage }: 
         callers: createCallers(db, peers),
         live: createLive(db, peers, app.log),
         limiter: settings.RATE_LIMIT ? createLimiter(db) : noLimits,
-        maintenance: createMaintenance(app.log),
+        jobs,
+        maintenance: { every: jobs.everyHere, runNow: jobs.runNow },
         mailer: createMailer({
             smtpUrl: settings.SMTP_URL,
             mailFrom: settings.MAIL_FROM ?? `Quietword <quietword@${new URL(publicUrlOf(settings)).hostname}>`,
@@ -101,13 +103,13 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
     const peers = settings.DATABASE_URL ? await joinPeers(settings.DATABASE_URL, app.log) : noPeers;
     const services = createServices(app, options, peers);
     app.addHook('onClose', async () => {
-        await services.maintenance.stop();
+        await services.jobs.stop();
         await peers.leave();
         services.mailer.close();
     });
 
-    services.maintenance.every('forget attempts', 10 * 60_000, () => forgetOldAttempts(db));
-    if (!settings.DATABASE_URL) services.maintenance.every('tidy database', TIDY_EVERY_MS, () => tidyEmbedded(db));
+    services.jobs.every('forget attempts', 10 * 60_000, () => forgetOldAttempts(db));
+    if (!settings.DATABASE_URL) services.jobs.everyHere('tidy database', TIDY_EVERY_MS, () => tidyEmbedded(db));
 
     const api = createApi(app, services);
     for (const area of AREAS) await area(api, services);

@@ -1,12 +1,13 @@
 import type { Callers } from './accounts/callers';
 import type { Db } from './database/tables';
 import type { Limiter } from './http/rateLimits';
+import type { Jobs } from './jobs/worker';
 import type { LanguageDetector } from './language/detector';
 import type { Live } from './live/events';
-import type { Maintenance } from './maintenance';
 import type { Mailer } from './notifications/mailer';
 import type { Settings } from './settings';
 import type { FastifyBaseLogger } from 'fastify';
+
 /** What every feature is given. */
 export interface Services {
     db: Db;
@@ -15,7 +16,9 @@ export interface Services {
     callers: Callers;
     live: Live;
     limiter: Limiter;
-    maintenance: Maintenance;
+    jobs: Jobs;
+    /** @deprecated Use `jobs`. */
+    maintenance: Pick<Jobs, 'every' | 'runNow'>;
     mailer: Mailer;
     detectLanguage: LanguageDetector;
     /** The address for links, without a trailing slash. */

@@ -56,6 +56,7 @@ export async function serve(
         await beforeListening({ app, services });
         await app.listen({ host: settings.HOST, port: settings.PORT });
         worker.start();
+        services.jobs.start();
         describeWhatIsOff(settings);
         console.log(`Quietword is running at ${services.publicUrl()}`);
         // Now, so that the first search for a city need not wait.

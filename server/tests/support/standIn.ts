@@ -6,6 +6,7 @@ const server = await startServer({ ...process.env, DATABASE_URL: undefined });
 await server.services.detectLanguage('Loaded before the first rating has to wait for it', 'en');
 const worker = createNoticeWorker(server.services);
 worker.start();
+server.services.jobs.start();
 
 let stopping: Promise<void> | undefined;
 const stop = () =>
