@@ -32,6 +32,8 @@ export interface ServerEvents {
     'feedback:deleted': { id: string };
     'message:new': Message;
     'message:read': { feedbackId: string; upTo: string; readAt: string };
+    /** The user has joined or left a team. Their sync token has expired, so the list must be fetched afresh. */
+    'team:changed': { placeIds: string[] };
 }
 
 export type FrameRef = string | number;

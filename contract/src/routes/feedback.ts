@@ -1,12 +1,19 @@
 import {
+    callInput,
+    callResultSchema,
     feedbackChangeInput,
     feedbackListSchema,
     feedbackQuery,
     feedbackSchema,
     inboxSummaryQuery,
     inboxSummarySchema,
+    latePhotoInput,
     ratingInput,
-    ratingResultSchema
+    ratingResultSchema,
+    takeInput,
+    unreadSchema,
+    waitingQuery,
+    waitingSchema
 } from '../schemas/feedback';
 import { idParams, pageOf, pageQuery } from '../schemas/fields';
 import { messageSchema } from '../schemas/messages';
@@ -20,6 +27,16 @@ export const feedbackRoutes = {
         access: CONSUMER,
         body: ratingInput,
         reply: ratingResultSchema,
+        status: 201
+    },
+    submitCall: {
+        summary:
+            "Call somebody to a spot; while the caller's last call there is unresolved, 409 already_rated names it",
+        method: 'POST',
+        path: '/calls',
+        access: CONSUMER,
+        body: callInput,
+        reply: callResultSchema,
         status: 201
     },
     listFeedback: {
@@ -47,6 +64,15 @@ export const feedbackRoutes = {
         body: feedbackChangeInput,
         reply: feedbackSchema
     },
+    attachPhoto: {
+        summary: 'Add the photo that feedback was sent without, within a day, also once it is opened',
+        method: 'PUT',
+        path: '/feedback/:id/photo',
+        access: CONSUMER,
+        params: idParams,
+        body: latePhotoInput,
+        reply: feedbackSchema
+    },
     deleteFeedback: {
         summary: 'Delete feedback while it is new',
         method: 'DELETE',
@@ -56,9 +82,34 @@ export const feedbackRoutes = {
         status: 204
     },
     openFeedback: {
-        summary: 'Mark it seen',
+        summary: 'Mark it seen, and no longer unread for the whole team',
         method: 'POST',
         path: '/feedback/:id/open',
+        access: BUSINESS,
+        params: idParams,
+        reply: feedbackSchema
+    },
+    markSeen: {
+        summary: 'The consumer has seen its given rewards and reopenings',
+        method: 'POST',
+        path: '/feedback/:id/seen',
+        access: CONSUMER,
+        params: idParams,
+        reply: feedbackSchema
+    },
+    takeFeedback: {
+        summary: "Put the caller's name on it, unless somebody else's is there: takenBy tells who has it",
+        method: 'POST',
+        path: '/feedback/:id/take',
+        access: BUSINESS,
+        params: idParams,
+        body: takeInput,
+        reply: feedbackSchema
+    },
+    handleFeedback: {
+        summary: 'Mark it handled, which ends the wait and leaves the state',
+        method: 'POST',
+        path: '/feedback/:id/handle',
         access: BUSINESS,
         params: idParams,
         reply: feedbackSchema
@@ -104,8 +155,31 @@ export const feedbackRoutes = {
         params: idParams,
         reply: feedbackSchema
     },
+    getUnread: {
+        summary: "How many of the caller's threads are unread",
+        method: 'GET',
+        path: '/me/unread',
+        access: EVERY_ROLE,
+        reply: unreadSchema
+    },
+    getWaiting: {
+        summary: 'How many threads need a reply, and since when',
+        method: 'GET',
+        path: '/inbox/waiting',
+        access: BUSINESS,
+        query: inboxSummaryQuery,
+        reply: waitingSchema
+    },
+    listWaiting: {
+        summary: 'What needs a reply: urgent first, then the longest wait',
+        method: 'GET',
+        path: '/inbox/waiting/feedback',
+        access: BUSINESS,
+        query: waitingQuery,
+        reply: pageOf(feedbackSchema)
+    },
     getInboxSummary: {
-        summary: 'Reply time and share resolved, over 30 days',
+        summary: 'How soon the problems of 30 days were answered, and how many are settled',
         method: 'GET',
         path: '/inbox/summary',
         access: BUSINESS,

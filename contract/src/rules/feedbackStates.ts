@@ -1,4 +1,8 @@
 import type { Feedback, FeedbackFilter } from '../schemas/feedback';
+import type { Role } from './roles';
+
+export const feedbackKinds = ['rating', 'call'] as const;
+export type FeedbackKind = (typeof feedbackKinds)[number];
 
 export const opinionTypes = ['praise', 'suggestion', 'criticism', 'complaint'] as const;
 export type OpinionType = (typeof opinionTypes)[number];
@@ -7,6 +11,15 @@ export const feedbackStates = ['new', 'seen', 'in_conversation', 'resolved'] as 
 export type FeedbackState = (typeof feedbackStates)[number];
 
 export const scores = [1, 2, 3, 4, 5] as const;
+
+/** The two ends of a thread. The business is the place's owner and team. */
+export const sides = ['consumer', 'business'] as const;
+export type Side = (typeof sides)[number];
+
+/** A role is chosen once, so a user is on the same side of all their threads. An operator is on neither. */
+export function sideOf({ role }: { role: Role | null }): Side | null {
+    return role === 'operator' ? null : role;
+}
 
 export const stateChanges = {
     open: { from: ['new'], to: 'seen' },
@@ -21,16 +34,16 @@ export function stateAfter(state: FeedbackState, change: StateChange): FeedbackS
     return (from as readonly FeedbackState[]).includes(state) ? to : state;
 }
 
-/** What a badge counts: unread messages, and for the owner an item that was never opened. */
-export function isUnread(feedback: Feedback, userId: string): boolean {
-    return feedback.unreadCount > 0 || (feedback.state === 'new' && feedback.consumerId !== userId);
-}
+export const isUnread = (feedback: Feedback, _userId?: string): boolean => feedback.unread;
 
 /** The app's side of `GET /feedback` filters, for items that arrive over the socket. */
-export function matchesFilter(feedback: Feedback, filter: FeedbackFilter, userId: string): boolean {
-    const fields = ['placeId', 'score', 'opinionType', 'state', 'needsReply'] as const;
-    return (
-        fields.every((field) => filter[field] === undefined || filter[field] === feedback[field]) &&
-        (filter.unread === undefined || filter.unread === isUnread(feedback, userId))
-    );
+export function matchesFilter(feedback: Feedback, filter: FeedbackFilter, _userId?: string): boolean {
+    const fields = ['placeId', 'score', 'opinionType', 'state', 'needsReply', 'unread'] as const;
+    return fields.every((field) => filter[field] === undefined || filter[field] === feedback[field]);
+}
+
+/** The order of what needs a reply: urgent first, then the longest wait. */
+export function mostPressingFirst(a: Feedback, b: Feedback): number {
+    const keyOf = ({ urgent, waitingSince, id }: Feedback): string => `${Number(!urgent)} ${waitingSince} ${id}`;
+    return Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
 }
