@@ -10,6 +10,7 @@ import {
     latePhotoInput,
     ratingInput,
     ratingResultSchema,
+    sightingInput,
     takeInput,
     unreadSchema,
     waitingQuery,
@@ -87,6 +88,7 @@ export const feedbackRoutes = {
         path: '/feedback/:id/open',
         access: BUSINESS,
         params: idParams,
+        body: sightingInput,
         reply: feedbackSchema
     },
     markSeen: {
@@ -95,6 +97,7 @@ export const feedbackRoutes = {
         path: '/feedback/:id/seen',
         access: CONSUMER,
         params: idParams,
+        body: sightingInput,
         reply: feedbackSchema
     },
     takeFeedback: {

@@ -16,11 +16,12 @@ import {
     pageQuery,
     phraseKeyInput,
     time,
+    timeInput,
     writtenText
 } from './fields';
 import { messageSchema } from './messages';
 import { wordingSchema } from './places';
-import { rewardSchema, threadRewardSchema } from './rewards';
+import { rewardSchema, threadRewardSchema, withheldRewardSchema } from './rewards';
 import { spotCodeInput, spotNameSchema } from './spots';
 
 export type Answer = number | boolean | string;
@@ -99,6 +100,8 @@ export const feedbackSchema = z.object({
     blockedByOwner: z.boolean(),
     otherSideSuspended: z.boolean(),
     rewards: z.array(threadRewardSchema),
+    /** Why it earned no automatic reward. For its author only. */
+    withheldReward: withheldRewardSchema.nullable(),
     ratedAt: time,
     createdAt: time,
     /** The last message, given reward, resolution or reopening, or else its arrival. */
@@ -137,6 +140,8 @@ export const ratingInput = opinionInput.extend({
     placeId: idInput,
     /** One that is revoked, or another place's, is ignored. */
     spotCode: spotCodeInput.nullish(),
+    /** Random, and kept by the device: it earns one automatic reward per place and day. */
+    deviceId: z.guid().optional(),
     position: positionInput,
     ageMs
 });
@@ -158,6 +163,9 @@ export const callInput = opinionInput
 export type CallInput = z.input<typeof callInput>;
 
 export const callResultSchema = z.object({ feedback: feedbackSchema });
+
+/** `upTo` is the `movedAt` that the reader saw. Sent late, it leaves a newer move unread. */
+export const sightingInput = z.object({ upTo: timeInput.optional() });
 
 export const latePhotoInput = z.object({ photoId: idInput });
 
