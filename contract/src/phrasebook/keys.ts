@@ -1,11 +1,19 @@
 import accounts from './en/accounts.json';
 import alerts from './en/alerts.json';
 import phrases from './en/phrases.json';
+import { withIngredientPhrases } from './ingredients';
 
-import type { OpinionType } from '../rules/feedbackStates';
 import type { QuestionType } from '../rules/placeKinds';
 
-const english = { ...phrases, ...alerts, ...accounts };
+export * from './kinds';
+export * from './replies';
+export * from './topics';
+export * from './wording';
+
+/** What is translated. A text with a count has its other plural forms beside it, as `key_one`, `key_few` and so on. */
+export const englishPhrases = { ...phrases, ...alerts, ...accounts };
+
+const english = withIngredientPhrases(englishPhrases);
 
 export type PhraseKey = keyof typeof english;
 export type Phrasebook = Record<PhraseKey, string>;
@@ -18,16 +26,8 @@ export function isPhraseKey(key: string | null | undefined): key is PhraseKey {
 
 /** The keys of one group, such as `guest` or `problem`, in the phrasebook's order. */
 export function phraseGroup(group: 'reply' | 'guest' | 'problem' | 'compliment'): PhraseKey[] {
-    return (Object.keys(english) as PhraseKey[]).filter((key) => key.startsWith(`${group}.`));
+    return (Object.keys(english) as PhraseKey[]).filter((key) => key.startsWith(`${group}.`) && !key.includes('_'));
 }
-
-/** The manager's ready replies, likeliest first. */
-export const repliesByOpinion: Record<OpinionType, PhraseKey[]> = {
-    praise: ['reply.glad', 'reply.thanks', 'reply.tellTeam', 'reply.seeYou'],
-    suggestion: ['reply.goodIdea', 'reply.thanks', 'reply.details', 'reply.tellTeam'],
-    criticism: ['reply.sorry', 'reply.thanks', 'reply.details', 'reply.fixing', 'reply.coming'],
-    complaint: ['reply.coming', 'reply.sorry', 'reply.where', 'reply.details', 'reply.fixing', 'reply.replace']
-};
 
 export const questionBank = {
     'question.service': 'stars',

@@ -1,9 +1,11 @@
-import { englishPhrasebook, type Phrasebook } from './keys';
+import { withIngredientPhrases } from './ingredients';
+import { englishPhrasebook, englishPhrases, type Phrasebook } from './keys';
 import { type PhrasebookLanguage, phrasebookLanguageOf } from './languageNames';
 
 // Spelled out, because bundlers split only on a literal path.
-const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default: Partial<Phrasebook> }>> = {
+const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default: object }>> = {
     af: () => import('./languages/af.json'),
+    am: () => import('./languages/am.json'),
     ar: () => import('./languages/ar.json'),
     az: () => import('./languages/az.json'),
     be: () => import('./languages/be.json'),
@@ -20,6 +22,7 @@ const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default
     fi: () => import('./languages/fi.json'),
     fr: () => import('./languages/fr.json'),
     gu: () => import('./languages/gu.json'),
+    ha: () => import('./languages/ha.json'),
     he: () => import('./languages/he.json'),
     hi: () => import('./languages/hi.json'),
     hr: () => import('./languages/hr.json'),
@@ -29,8 +32,10 @@ const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default
     is: () => import('./languages/is.json'),
     it: () => import('./languages/it.json'),
     ja: () => import('./languages/ja.json'),
+    jv: () => import('./languages/jv.json'),
     ka: () => import('./languages/ka.json'),
     kk: () => import('./languages/kk.json'),
+    km: () => import('./languages/km.json'),
     kn: () => import('./languages/kn.json'),
     ko: () => import('./languages/ko.json'),
     lt: () => import('./languages/lt.json'),
@@ -39,14 +44,17 @@ const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default
     ml: () => import('./languages/ml.json'),
     mr: () => import('./languages/mr.json'),
     ms: () => import('./languages/ms.json'),
+    my: () => import('./languages/my.json'),
     nb: () => import('./languages/nb.json'),
     ne: () => import('./languages/ne.json'),
     nl: () => import('./languages/nl.json'),
+    or: () => import('./languages/or.json'),
     pa: () => import('./languages/pa.json'),
     pl: () => import('./languages/pl.json'),
     pt: () => import('./languages/pt.json'),
     ro: () => import('./languages/ro.json'),
     ru: () => import('./languages/ru.json'),
+    si: () => import('./languages/si.json'),
     sk: () => import('./languages/sk.json'),
     sl: () => import('./languages/sl.json'),
     sq: () => import('./languages/sq.json'),
@@ -62,14 +70,19 @@ const loaders: Record<Exclude<PhrasebookLanguage, 'en'>, () => Promise<{ default
     ur: () => import('./languages/ur.json'),
     uz: () => import('./languages/uz.json'),
     vi: () => import('./languages/vi.json'),
+    yo: () => import('./languages/yo.json'),
     'zh-Hans': () => import('./languages/zh-Hans.json'),
     'zh-Hant': () => import('./languages/zh-Hant.json')
 };
 
-/** The phrasebook for any BCP 47 tag, or English when there is none. */
+const loaded = new Map<PhrasebookLanguage, Phrasebook>([['en', englishPhrasebook]]);
+
+/** The phrasebook for any BCP 47 tag, or English when there is none. A phrase that it lacks is in English. */
 export async function loadPhrasebook(tag: string): Promise<Phrasebook> {
-    const language = phrasebookLanguageOf(tag);
-    return language === null || language === 'en'
-        ? englishPhrasebook
-        : { ...englishPhrasebook, ...(await loaders[language]()).default };
+    const language = phrasebookLanguageOf(tag) ?? 'en';
+    if (language !== 'en' && !loaded.has(language)) {
+        const translated = (await loaders[language]()).default;
+        loaded.set(language, withIngredientPhrases({ ...englishPhrases, ...translated }));
+    }
+    return loaded.get(language) ?? englishPhrasebook;
 }

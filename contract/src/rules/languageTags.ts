@@ -11,9 +11,12 @@ export function primaryLanguage(tag: string): string {
 /** The language without its region. Only Chinese keeps a script: `de-AT` gives `de`, `zh-TW` gives `zh-Hant`. */
 export function writtenLanguage(tag: string): string {
     const primary = primaryLanguage(tag);
-    if (primary !== 'zh') return primary;
+    if (!['zh', 'cmn', 'yue'].includes(primary)) return primary;
     const subtags = tag.toLowerCase().split(/[-_]/);
-    const traditional = !subtags.includes('hans') && subtags.some((subtag) => TRADITIONAL_CHINESE.test(subtag));
+    // Cantonese is written in Traditional characters, except on the mainland.
+    const isCantonese = subtags.includes('yue') && !subtags.includes('cn');
+    const traditional =
+        !subtags.includes('hans') && (isCantonese || subtags.some((subtag) => TRADITIONAL_CHINESE.test(subtag)));
     return traditional ? 'zh-Hant' : 'zh-Hans';
 }
 

@@ -3,12 +3,10 @@ import { i18n, useReaderLanguage } from '@util/language/readerLanguage';
 
 const byLocale = new Map<string, Formats>();
 
-function formatsFor(locale: string): Formats {
-    const formats = byLocale.get(locale) ?? createFormats(locale, i18n.t);
+export function useFormats(): Formats {
+    const locale = useReaderLanguage((reader) => reader.locale);
+    const formats =
+        byLocale.get(locale) ?? createFormats(locale, i18n.t, () => useReaderLanguage.getState().phrasebook);
     byLocale.set(locale, formats);
     return formats;
-}
-
-export function useFormats(): Formats {
-    return formatsFor(useReaderLanguage(({ locale }) => locale));
 }

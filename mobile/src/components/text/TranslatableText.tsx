@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { isForeign, isPhraseKey, writtenLanguage } from '@quietword/contract';
+import { isForeign, phraseText, writtenLanguage } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
@@ -22,14 +22,22 @@ interface TranslatableTextProps {
     language: string;
     /** A known key is shown from the reader's phrasebook, and needs no translation. */
     phraseKey?: string | null;
+    phraseValue?: number | null;
     variant?: TextProps['variant'];
 }
 
 /** Someone's words, with the device's translation on offer. It holds a button, so keep it out of pressable rows. */
-export default function TranslatableText({ text, language, phraseKey, variant }: TranslatableTextProps): ReactElement {
+export default function TranslatableText({
+    text,
+    language,
+    phraseKey,
+    phraseValue,
+    variant
+}: TranslatableTextProps): ReactElement {
     const reader = useReaderLanguage();
 
-    if (isPhraseKey(phraseKey)) return <UserText variant={variant}>{reader.phrasebook[phraseKey]}</UserText>;
+    const phrase = phraseText(reader.phrasebook, reader.locale, phraseKey ?? '', phraseValue);
+    if (phrase !== null) return <UserText variant={variant}>{phrase}</UserText>;
     if (isForeign(language, reader.language))
         return <ForeignText text={text} from={writtenLanguage(language)} to={reader.language} variant={variant} />;
     return (
@@ -55,7 +63,7 @@ function ForeignText({ text, from, to, variant }: ForeignTextProps): ReactElemen
     }, [isAutomatic, pair, text]);
 
     function words(): [note: string, action: string | null] {
-        const language = formats.languageName(from);
+        const language = formats.languageName(from) ?? '';
         switch (translation?.status) {
             case 'working': {
                 const { downloaded } = translation;

@@ -1,8 +1,8 @@
 import { serverNow } from '@quietword/client/api/serverClock';
-import { isSameDay } from 'date-fns/isSameDay';
-import { isSameYear } from 'date-fns/isSameYear';
+import { type NamedSpot, type Phrasebook, type RewardTerms, spotText } from '@quietword/contract';
 
-import type { RewardTerms } from '@quietword/contract';
+import { languageName } from './languageName';
+
 import type { TFunction } from 'i18next';
 
 export interface Formats {
@@ -23,15 +23,18 @@ export interface Formats {
     timeOrDay(at: string): string;
     /** What a reward is worth, such as "10% off". */
     worth(terms: Pick<RewardTerms, 'kind' | 'value' | 'currency'>): string;
-    languageName(tag: string): string;
+    /** Such as "Table 12". */
+    spot(spot: NamedSpot): string;
+    /** Null when the language has no name here. */
+    languageName(tag: string): string | null;
 }
 
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
 function otherDay(at: string): Intl.DateTimeFormatOptions | null {
-    const now = serverNow();
-    if (isSameDay(at, now)) return null;
-    return { year: isSameYear(at, now) ? undefined : 'numeric', month: 'short', day: 'numeric' };
+    const [then, now] = [new Date(at), new Date(serverNow())];
+    if (then.toDateString() === now.toDateString()) return null;
+    return { year: then.getFullYear() === now.getFullYear() ? undefined : 'numeric', month: 'short', day: 'numeric' };
 }
 
 // Intl's formatters are slow to create and quick to use.
@@ -45,10 +48,9 @@ function cached<Options, Formatter>(make: (options: Options) => Formatter): (opt
     };
 }
 
-export function createFormats(locale: string, t: TFunction): Formats {
+export function createFormats(locale: string, t: TFunction, phrasebook: () => Phrasebook): Formats {
     const numbers = cached((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
     const times = cached((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
-    const names = cached((options: Intl.DisplayNamesOptions) => new Intl.DisplayNames(locale, options));
     const number: Formats['number'] = (value, options = {}) => numbers(options).format(value);
     const time: Formats['time'] = (at, options) => times(options).format(new Date(at));
     const percent: Formats['percent'] = (share) => number(share, { style: 'percent' });
@@ -81,6 +83,7 @@ export function createFormats(locale: string, t: TFunction): Formats {
                     : number(value, currency ? { style: 'currency', currency } : {});
             return t('common.worth.off', { amount });
         },
-        languageName: (tag) => names({ type: 'language' }).of(tag) ?? tag
+        spot: (spot) => spotText(phrasebook(), spot),
+        languageName: (tag) => languageName(tag, locale)
     };
 }

@@ -1,17 +1,11 @@
-import {
-    type Direction,
-    englishPhrasebook,
-    type Phrasebook,
-    phrasebookLanguageOf,
-    writtenLanguage
-} from '@quietword/contract';
+import { chooseLanguage, type Direction, englishPhrasebook, type Phrasebook } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
-import { english, isScreenLanguage, loadScreenTexts } from '@locales/index';
+import { english, loadScreenTexts } from '@locales/index';
 
 import { isolateValue } from './isolateValue';
 
@@ -48,17 +42,10 @@ let latestChoice = 0;
 export async function applyLanguage(chosen: string | null): Promise<void> {
     const choice = ++latestChoice;
     const deviceTags = getLocales().map(({ languageTag }) => languageTag);
-    const language = writtenLanguage(chosen ?? deviceTags[0] ?? 'en');
-    // A language that the app lacks gives way to the device's next one.
-    const candidates = chosen === null ? deviceTags.map(writtenLanguage) : [language];
-    const screens = candidates.find(isScreenLanguage) ?? 'en';
-    const [texts, phrasebook] = await Promise.all([
-        loadScreenTexts(screens),
-        loadPhrasebook(phrasebookLanguageOf(language) ?? screens)
-    ]);
+    const { screens, ...reader } = chooseLanguage(chosen, deviceTags);
+    const [texts, phrasebook] = await Promise.all([loadScreenTexts(screens), loadPhrasebook(screens)]);
     if (choice !== latestChoice) return;
-    const locale = deviceTags.find((tag) => writtenLanguage(tag) === screens) ?? screens;
     i18n.addResourceBundle(screens, 'translation', texts);
-    useReaderLanguage.setState({ language, locale, direction: i18n.dir(screens), phrasebook });
+    useReaderLanguage.setState({ ...reader, phrasebook });
     await i18n.changeLanguage(screens);
 }

@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+
+import { isMoneyPhrase, isUrgentPhrase, type PhraseKey, type PhraseTopic, phraseValueKind } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
+import { usePhrase } from '@hooks/usePhrase';
+
+import Button from '@components/controls/Button';
+import Chip from '@components/controls/Chip';
+import ChipGroup from '@components/controls/ChipGroup';
+import Sheet from '@components/sheets/Sheet';
+import Text from '@components/text/Text';
+
+import EmergencyNote from './EmergencyNote';
+import TopicGrid from './TopicGrid';
+import ValuePicker from './ValuePicker';
+
+export interface PickedPhrase {
+    phraseKey: PhraseKey;
+    phraseValue?: number;
+}
+
+interface PhrasePickerProps {
+    title: string;
+    topics: PhraseTopic[];
+    /** A phrase that was tapped outside, and for which `needsStep` holds. */
+    startWith?: PhraseKey;
+    /** Makes the phrases checkboxes, with these ticked. */
+    chosen?: readonly string[];
+    /** The caller closes the sheet, or leaves it open for more. */
+    onPick: (picked: PickedPhrase) => void;
+    onClose: () => void;
+}
+
+/** Whether a phrase needs its number, or a confirmation, before it is sent. */
+export function needsStep(key: PhraseKey): boolean {
+    return phraseValueKind(key) !== null || isMoneyPhrase(key);
+}
+
+/** A sheet of topics, then a topic's phrases, then a number or a confirmation where the phrase needs one. */
+export default function PhrasePicker({
+    title,
+    topics,
+    startWith,
+    chosen,
+    onPick,
+    onClose
+}: PhrasePickerProps): ReactElement {
+    const { t } = useTranslation();
+    const phrase = usePhrase();
+    const [topic, setTopic] = useState<PhraseTopic>();
+    const [pending, setPending] = useState(startWith);
+
+    function goBack(): void {
+        if (startWith) onClose();
+        else if (pending) setPending(undefined);
+        else setTopic(undefined);
+    }
+
+    function step(): [heading: string, body: ReactElement] {
+        if (pending) {
+            const kind = phraseValueKind(pending);
+            if (kind)
+                return [
+                    phrase(pending),
+                    <ValuePicker kind={kind} onPick={(phraseValue) => onPick({ phraseKey: pending, phraseValue })} />
+                ];
+            return [
+                t('phrases.promise'),
+                <>
+                    <Text variant='name'>{phrase(pending)}</Text>
+                    <Button label={t('common.send')} onPress={() => onPick({ phraseKey: pending })} />
+                </>
+            ];
+        }
+        if (!topic) return [title, <TopicGrid topics={topics} onPick={setTopic} />];
+        const name = t(`phrases.topics.${topic.name}`);
+        return [
+            name,
+            <>
+                {topic.keys.every(isUrgentPhrase) && <EmergencyNote />}
+                <ChipGroup label={name}>
+                    {topic.keys.map((phraseKey) => (
+                        <Chip
+                            key={phraseKey}
+                            role={chosen ? 'checkbox' : 'button'}
+                            selected={chosen?.includes(phraseKey)}
+                            label={phrase(phraseKey)}
+                            onPress={() => (needsStep(phraseKey) ? setPending(phraseKey) : onPick({ phraseKey }))}
+                        />
+                    ))}
+                </ChipGroup>
+            </>
+        ];
+    }
+
+    const [heading, body] = step();
+    const back = <Button kind='plain' icon='chevron-back' label={t('common.back')} onPress={goBack} />;
+
+    return (
+        <Sheet title={heading} onClose={onClose} footer={(topic ?? pending) && back}>
+            {body}
+        </Sheet>
+    );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import Touchable from '@components/controls/Touchable';
+import Icon, { type IconName } from '@components/images/Icon';
+import Text from '@components/text/Text';
+
+import { palette, radii, space } from '@util/theme';
+
+import type { PhraseTopic } from '@quietword/contract';
+import type { ReactElement } from 'react';
+
+interface TopicGridProps {
+    topics: PhraseTopic[];
+    onPick: (topic: PhraseTopic) => void;
+}
+
+const ICONS: Record<PhraseTopic['name'], IconName> = {
+    safety: 'medkit-outline',
+    food: 'restaurant-outline',
+    diet: 'leaf-outline',
+    ingredients: 'help-circle-outline',
+    room: 'bed-outline',
+    service: 'time-outline',
+    payment: 'card-outline',
+    goods: 'pricetag-outline',
+    venue: 'business-outline',
+    access: 'accessibility-outline',
+    lost: 'search',
+    where: 'location-outline',
+    answers: 'chatbubble-outline',
+    action: 'walk-outline',
+    questions: 'help-circle-outline',
+    contains: 'add-circle-outline',
+    without: 'remove-circle-outline'
+};
+
+export default function TopicGrid({ topics, onPick }: TopicGridProps): ReactElement {
+    const { t } = useTranslation();
+
+    return (
+        <View style={styles.grid}>
+            {topics.map((topic) => {
+                const tone = topic.name === 'safety' ? 'deepAccent' : 'text';
+                return (
+                    <Touchable key={topic.name} onPress={() => onPick(topic)} style={styles.topic}>
+                        <Icon name={ICONS[topic.name]} tone={tone} />
+                        <Text tone={tone}>{t(`phrases.topics.${topic.name}`)}</Text>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+    // Two to a line where their words fit, so that a long word is never broken.
+    topic: {
+        flexGrow: 1,
+        minWidth: '48%',
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.s,
+        padding: space.s,
+        borderRadius: radii.button,
+        backgroundColor: palette.wash
+    }
+});
