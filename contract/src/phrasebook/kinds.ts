@@ -76,3 +76,8 @@ export function fitsPhrase(key: string | null | undefined, value: number | null 
     const { least, most } = phraseValueRanges[kind];
     return typeof value === 'number' && Number.isInteger(value) && value >= least && value <= most;
 }
+
+/** Whether a phrase needs its number, or a confirmation, before it is sent. */
+export function needsStep(key: PhraseKey): boolean {
+    return phraseValueKind(key) !== null || isMoneyPhrase(key);
+}

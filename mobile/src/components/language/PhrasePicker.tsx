@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { isMoneyPhrase, isUrgentPhrase, type PhraseKey, type PhraseTopic, phraseValueKind } from '@quietword/contract';
+import { isUrgentPhrase, needsStep, type PhraseKey, type PhraseTopic, phraseValueKind } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '@hooks/usePhrase';
@@ -30,11 +30,6 @@ interface PhrasePickerProps {
     /** The caller closes the sheet, or leaves it open for more. */
     onPick: (picked: PickedPhrase) => void;
     onClose: () => void;
-}
-
-/** Whether a phrase needs its number, or a confirmation, before it is sent. */
-export function needsStep(key: PhraseKey): boolean {
-    return phraseValueKind(key) !== null || isMoneyPhrase(key);
 }
 
 /** A sheet of topics, then a topic's phrases, then a number or a confirmation where the phrase needs one. */
