@@ -37,9 +37,8 @@ const notAbove = (...layers) => [
 ];
 
 /** From the bottom up. A folder of the server imports only those before it. */
-const SERVER_FOLDERS =
-    `database http access jobs language live notifications photos geocoding rewards places spots teams
-    feedback chat translation reports accounts moderation cards backup cli`.split(/\s+/);
+const SERVER_FOLDERS = `database http access jobs language live notifications photos geocoding rewards spots feedback
+    places teams chat translation reports accounts moderation cards backup cli`.split(/\s+/);
 
 const SIDED_STYLE = '/^(margin|padding|border)(Top|Bottom)?(Left|Right)/';
 

@@ -8,7 +8,9 @@ const UNTRANSPILED = [
     '@shopify/flash-list',
     '@formatjs',
     'supercluster',
-    'kdbush'
+    'kdbush',
+    'p-limit',
+    'yocto-queue'
 ];
 
 const project = (platform) => ({

@@ -31,7 +31,6 @@ export const limits = {
     retiredQuestionsPerPlace: 500,
     mailedCodeLength: 6,
     phrasesPerFeedback: 20,
-    ratingsBeforePublic: 3,
     searchRadiusMetres: 5000,
     onSiteMetres: 200,
     accuracyMetres: 100,

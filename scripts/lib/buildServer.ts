@@ -15,8 +15,8 @@ export async function buildServer(): Promise<void> {
         async build(outfile) {
             await build({
                 absWorkingDir: ROOT,
-                entryPoints: ['server/src/cli/main.ts'],
-                outfile,
+                entryPoints: { cli: 'server/src/cli/main.ts', converter: 'server/src/photos/converter.ts' },
+                outdir: dirname(outfile),
                 bundle: true,
                 platform: 'node',
                 format: 'esm',

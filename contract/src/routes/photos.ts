@@ -5,7 +5,7 @@ import { PARTIES, type Route } from './route';
 
 export const photoRoutes = {
     uploadPhoto: {
-        summary: 'Upload one JPEG, PNG or WebP image, as multipart',
+        summary: 'Upload one picture, as multipart',
         method: 'POST',
         path: '/photos',
         access: PARTIES,

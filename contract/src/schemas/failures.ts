@@ -9,6 +9,8 @@ export const errorSchema = z.object({
     field: z.string().optional(),
     reason: z.enum(fieldReasons).optional(),
     limit: z.number().optional(),
+    /** With `suspended`. */
+    suspensionReason: z.string().optional(),
     /** With `already_rated`. */
     feedbackId: z.string().optional(),
     /** When a code is `already_used` or `expired`, so that its owner sees what it was and when it ended. */

@@ -7,9 +7,9 @@ import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 
 import { syncPath } from '../database/diskSync';
-import { migrations } from '../database/migrations';
+import { appliedMigrations, knowsMigrations } from '../database/migrate';
 import { countRows, FORMAT, FORMAT_VERSION } from './format';
-import { holdsData, SAVED_TABLES, savedColumns } from './tables';
+import { holdsData, savedColumns, savedTables } from './tables';
 
 import type { Db } from '../database/tables';
 import type { Header, Progress } from './format';
@@ -19,12 +19,12 @@ const PHOTOS_PER_FETCH = 10;
 
 async function describe(db: Db): Promise<Header> {
     const tables: Header['tables'] = [];
-    for (const name of SAVED_TABLES) {
+    for (const name of await savedTables(db)) {
         const { rows } = await sql<{ count: number }>`select count(*) from ${sql.id(name)}`.execute(db);
         tables.push({ name, columns: await savedColumns(db, name), rows: rows[0]?.count ?? 0 });
     }
     const createdAt = new Date().toISOString();
-    return { format: FORMAT, version: FORMAT_VERSION, createdAt, migrations: Object.keys(migrations), tables };
+    return { format: FORMAT, version: FORMAT_VERSION, createdAt, migrations: await appliedMigrations(db), tables };
 }
 
 async function* linesOf(db: Db, header: Header, progress: Progress): AsyncGenerator<string> {
@@ -55,9 +55,11 @@ export async function backUp(db: Db, file: string, progress: Progress): Promise<
         const header = await db
             .transaction()
             .setIsolationLevel('repeatable read')
+            .setAccessMode('read only')
             .execute(async (trx) => {
                 if (!(await holdsData(trx))) throw new Error('The database is empty. Check DATA_DIR or DATABASE_URL.');
                 const header = await describe(trx);
+                if (!knowsMigrations(header.migrations)) throw new Error('Back this up with the newer Quietword.');
                 await pipeline(linesOf(trx, header, progress), createGzip(), createWriteStream(draft, { mode: 0o600 }));
                 return header;
             });

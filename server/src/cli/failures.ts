@@ -1,4 +1,4 @@
-import { DatabaseUnavailable } from '../database/engine';
+import { DatabaseUnavailable, isDiskFull } from '../database/engine';
 
 interface SystemError extends NodeJS.ErrnoException {
     address?: string;
@@ -7,6 +7,7 @@ interface SystemError extends NodeJS.ErrnoException {
 }
 
 function reasonOf(error: SystemError): string {
+    if (isDiskFull(error)) return 'The disk is full.';
     if (error instanceof DatabaseUnavailable) {
         // Tried on several addresses, a connection fails with a code and no message.
         const { message, code } = error.cause as SystemError;

@@ -3,7 +3,9 @@ import { dirname } from 'node:path';
 
 import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
-import { openDatabase } from '../database/open';
+import { openEmbedded, openEmbeddedOrCopy } from '../database/embedded';
+import { connect } from '../database/open';
+import { openPostgres } from '../database/postgres';
 
 import type { Progress } from '../backup/format';
 import type { Settings } from '../settings';
@@ -26,7 +28,10 @@ export async function transfer(command: 'backup' | 'restore', file: string, sett
     if (command === 'backup') accessSync(dirname(file), constants.W_OK);
     else accessSync(file, constants.R_OK);
 
-    const db = await openDatabase(settings);
+    const { DATABASE_URL, DATA_DIR } = settings;
+    const openFolder = command === 'backup' ? openEmbeddedOrCopy : openEmbedded;
+    // Not migrated: a backup changes nothing, and a restore starts from the backup's own schema.
+    const db = connect(DATABASE_URL ? openPostgres(DATABASE_URL, 1) : await openFolder(DATA_DIR));
     try {
         if (command === 'backup') console.log(`Wrote ${await backUp(db, file, printProgress())} rows to ${file}`);
         else console.log(`Restored ${await restore(db, file, printProgress())} rows from ${file}`);

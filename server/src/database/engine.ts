@@ -25,6 +25,12 @@ export class DatabaseUnavailable extends Error {
     }
 }
 
+/** By PostgreSQL's code or the system's. */
+export function isDiskFull(error: Error): boolean {
+    const { code } = error as { code?: unknown };
+    return code === '53100' || code === 'ENOSPC';
+}
+
 const BIGINT = 20;
 const DATE = 1082;
 const TIMESTAMPTZ = 1184;

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, realpath, rm, symlink } from 'node:fs/promises';
 import { connect, createServer, type Server } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -7,8 +8,10 @@ import { join } from 'node:path';
 
 type Unlock = () => Promise<void>;
 
-function inUse(folder: string): Error {
-    return new Error(`${folder} is in use by another Quietword process. Stop that one, or set another DATA_DIR.`);
+export class FolderInUse extends Error {
+    constructor(folder: string) {
+        super(`${folder} is in use by another Quietword process. Stop that one, or set another DATA_DIR.`);
+    }
 }
 
 async function listen(path: string): Promise<Server> {
@@ -46,7 +49,7 @@ async function lockWithSocket(folder: string): Promise<Unlock> {
         for (const other of (await readdir(locks)).filter((entry) => entry !== name)) {
             if (await isHeld(join(shortcut, other))) {
                 await unlock();
-                throw inUse(folder);
+                throw new FolderInUse(folder);
             }
             await rm(join(locks, other), { force: true });
         }
@@ -58,7 +61,7 @@ async function lockWithSocket(folder: string): Promise<Unlock> {
 
 async function lockWithPipe(folder: string): Promise<Unlock> {
     const name = createHash('sha256').update(folder.toLowerCase()).digest('hex');
-    const server = await listen(`\\\\.\\pipe\\quietword-${name}`).catch(() => Promise.reject(inUse(folder)));
+    const server = await listen(`\\\\.\\pipe\\quietword-${name}`).catch(() => Promise.reject(new FolderInUse(folder)));
     return async () => void server.close();
 }
 
@@ -66,4 +69,16 @@ async function lockWithPipe(folder: string): Promise<Unlock> {
 export async function lockFolder(folder: string): Promise<Unlock> {
     await mkdir(folder, { recursive: true, mode: 0o700 });
     return (process.platform === 'win32' ? lockWithPipe : lockWithSocket)(await realpath(folder));
+}
+
+export async function isLocked(folder: string): Promise<boolean> {
+    if (!existsSync(folder)) return false;
+    try {
+        const unlock = await lockFolder(folder);
+        await unlock();
+        return false;
+    } catch (error) {
+        if (error instanceof FolderInUse) return true;
+        throw error;
+    }
 }

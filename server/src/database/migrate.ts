@@ -8,12 +8,15 @@ import type { Db } from './tables';
 // Earlier releases migrated through Kysely's migrator. Its table and its lock keep them and this one in step.
 const LOCK = '3853314791062309107';
 
-async function hasTable(db: Db, name: string): Promise<boolean> {
-    return (await sql`select 1 where to_regclass(${name}) is not null`.execute(db)).rows.length > 0;
+export async function tableNames(db: Db): Promise<string[]> {
+    const { rows } = await sql<{ name: string }>`
+        select tablename as name from pg_tables where schemaname = current_schema()
+    `.execute(db);
+    return rows.map(({ name }) => name);
 }
 
 export async function appliedMigrations(db: Db): Promise<string[]> {
-    if (!(await hasTable(db, 'kysely_migration'))) return [];
+    if (!(await tableNames(db)).includes('kysely_migration')) return [];
     const { rows } = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
     return rows.map(({ name }) => name);
 }
@@ -21,6 +24,10 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
 /** Makes processes that start together take turns, until the transaction ends. */
 export async function lockSchema(trx: Db): Promise<void> {
     await sql`select pg_advisory_xact_lock(${sql.raw(LOCK)})`.execute(trx);
+}
+
+export function knowsMigrations(names: string[]): boolean {
+    return names.every((name) => Object.hasOwn(migrations, name));
 }
 
 /** Runs the named migrations, in the caller's transaction. */
@@ -41,11 +48,11 @@ export async function runMigrations(trx: Db, names: string[]): Promise<void> {
 export async function migrate(trx: Db): Promise<void> {
     await lockSchema(trx);
     const applied = await appliedMigrations(trx);
-    if (!applied.every((name) => Object.hasOwn(migrations, name))) {
+    if (!knowsMigrations(applied)) {
         throw new Error('A newer Quietword has used this database. Upgrade, or restore a backup into an empty one.');
     }
     const pending = Object.keys(migrations).filter((name) => !applied.includes(name));
-    const present = (await hasTable(trx, 'routines'))
+    const present = (await tableNames(trx)).includes('routines')
         ? await trx.selectFrom('routines').selectAll().orderBy('position').execute()
         : [];
     const hashesOf = (list: { hash: string }[]): string => list.map(({ hash }) => hash).join();

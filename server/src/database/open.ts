@@ -30,10 +30,13 @@ export async function databaseOn(engine: Engine): Promise<Db> {
     }
 }
 
-export async function openEngine({ DATABASE_URL, DATABASE_POOL, DATA_DIR }: Settings): Promise<Engine> {
-    return DATABASE_URL ? openPostgres(DATABASE_URL, DATABASE_POOL) : openEmbedded(DATA_DIR);
-}
+// A frozen PostgreSQL closes no connection, so only a clock can tell.
+const QUERY_TIMEOUT_MS = 10_000;
 
-export async function openDatabase(settings: Settings): Promise<Db> {
-    return databaseOn(await openEngine(settings));
+/** The database to serve from, migrated. */
+export async function openDatabase({ DATABASE_URL, DATABASE_POOL, DATA_DIR }: Settings): Promise<Db> {
+    if (!DATABASE_URL) return databaseOn(await openEmbedded(DATA_DIR));
+    // Migrations take as long as they need.
+    await (await databaseOn(openPostgres(DATABASE_URL, 1))).destroy();
+    return connect(openPostgres(DATABASE_URL, DATABASE_POOL, QUERY_TIMEOUT_MS));
 }

@@ -23,25 +23,34 @@ function isLostConnection(error: unknown): boolean {
 }
 
 function connectionOf(client: pg.PoolClient): Connection {
-    let lost = false;
+    let lost: DatabaseUnavailable | undefined;
     return {
         async query(text, values) {
+            // The rollback that follows would only wait as long again.
+            if (lost) throw lost;
             try {
                 return (await client.query({ text, values, name: statementNames.get(text) })) as QueryResult;
             } catch (error) {
-                lost ||= isLostConnection(error);
-                throw lost ? new DatabaseUnavailable(error) : error;
+                if (isLostConnection(error)) lost = new DatabaseUnavailable(error);
+                throw lost ?? error;
             }
         },
         release: () => client.release(lost)
     };
 }
 
-export function openPostgres(url: string, poolSize: number): Engine {
+/** A query that takes longer than `queryTimeoutMs` counts as a lost connection. Without one, it may take any time. */
+export function openPostgres(url: string, poolSize: number, queryTimeoutMs?: number): Engine {
     const types = new pg.TypeOverrides();
     for (const [id, parse] of Object.entries(columnParsers)) types.setTypeParser(Number(id), parse);
 
-    const pool = new pg.Pool({ ...connectionOptions(url), types, max: poolSize, idleTimeoutMillis: 0 });
+    const pool = new pg.Pool({
+        ...connectionOptions(url),
+        types,
+        max: poolSize,
+        idleTimeoutMillis: 0,
+        query_timeout: queryTimeoutMs
+    });
     // A broken connection fails its query and leaves the pool. Without listeners it would also end the process.
     pool.on('error', () => {});
     pool.on('connect', (client) => client.on('error', () => {}));

@@ -1,42 +1,42 @@
+import { execFile } from 'node:child_process';
+import { createReadStream } from 'node:fs';
+import { extname } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
 import sharp from 'sharp';
 
-import { ApiError, invalid } from '../http/errors';
+import { createFairQueue } from './fairQueue';
+import { type Format, formatOf, isQuickToRead, notAnImage, SIGNATURE_BYTES } from './formats';
+import { READ_OPTIONS, toJpeg } from './jpeg';
 
-const LONGEST_SIDE = 1600;
-/** Above a 64-megapixel camera. A small file can still unpack to gigabytes. */
-const MOST_PIXELS = 65_000_000;
-/** Checked before sharp sees the file, since it would also read SVG and other formats. */
-const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG\r\n|RIFF.{4}WEBP)/s;
+const CONVERSION_MS = 20_000;
+const LARGEST_JPEG_BYTES = 16 * 1024 * 1024;
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+// Beside this module, whether that is the source or the bundle.
+const CONVERTER = fileURLToPath(new URL(`converter${extname(import.meta.url)}`, import.meta.url));
+const LOADER = CONVERTER.endsWith('.ts') ? ['--import', 'tsx'] : [];
 
-export function notAnImage(): never {
-    throw invalid({ field: 'photo', reason: 'not_image' }, 'must be one JPEG, PNG or WebP image');
+// Two lines, so that a guest's photo, which the app has already shrunk, never waits for a huge one.
+const inQuickLine = createFairQueue();
+const inSlowLine = createFairQueue();
+
+async function convertApart(path: string, format: Format): Promise<Buffer> {
+    const { stdout } = await promisify(execFile)(process.execPath, [...LOADER, CONVERTER, path, format], {
+        encoding: 'buffer',
+        maxBuffer: LARGEST_JPEG_BYTES,
+        timeout: CONVERSION_MS,
+        killSignal: 'SIGKILL'
+    });
+    return stdout;
 }
 
-async function convert(upload: Buffer): Promise<Buffer> {
-    // Phones write JPEGs that raise harmless warnings.
-    const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
-    const { width, height } = await image.metadata().catch(notAnImage);
-    if (width * height > MOST_PIXELS) {
-        throw new ApiError('too_large', { message: 'The image has too many pixels.', limit: MOST_PIXELS });
-    }
-    return image
-        .autoOrient()
-        .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: 'white' })
-        .jpeg({ quality: 82 })
-        .toBuffer()
-        .catch(notAnImage);
-}
-
-/** An upright JPEG without metadata. One at a time, which bounds memory and leaves threads for password hashing. */
-export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
-    if (!JPEG_PNG_OR_WEBP.test(upload.toString('latin1', 0, 12))) notAnImage();
-    const photo = lastTurn.then(() => convert(upload));
-    lastTurn = photo.then(
-        () => {},
-        () => {}
-    );
-    return photo;
+/** An uploaded file as the JPEG that is stored. */
+export async function cleanPhoto(path: string, userId: string): Promise<Buffer> {
+    const format = formatOf(await buffer(createReadStream(path, { end: SIGNATURE_BYTES })));
+    const jpeg = (await isQuickToRead(path, format))
+        ? inQuickLine(userId, () => toJpeg(sharp(path, READ_OPTIONS)))
+        : inSlowLine(userId, () => convertApart(path, format));
+    return jpeg.catch(notAnImage);
 }

@@ -2,10 +2,26 @@ import { DAY_MS } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { fromNow } from '../database/queries';
-import { invalid, isId, notFound } from '../http/errors';
+import { ApiError, invalid, isId, notFound } from '../http/errors';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
+
+const DAILY_PHOTOS = 200;
+const DAILY_BYTES = 100 * 1024 * 1024;
+const UNAPPROVED_LOGO_MS = 90 * DAY_MS;
+const PHOTOS_PER_DELETION = 20;
+
+/** Refuses an account that has stored its share for the last 24 hours. */
+export async function checkAllowance(db: Db, owner: Caller): Promise<void> {
+    const { isUsedUp } = await db
+        .selectFrom('photos')
+        .select(sql<boolean>`count(*) >= ${DAILY_PHOTOS} or sum(length(data)) >= ${DAILY_BYTES}`.as('isUsedUp'))
+        .where('ownerId', '=', owner.id)
+        .where('createdAt', '>', fromNow(-DAY_MS))
+        .executeTakeFirstOrThrow();
+    if (isUsedUp) throw new ApiError('limit_reached', { message: "This account has stored today's share of photos." });
+}
 
 export function storePhoto(db: Db, owner: Caller, data: Buffer): Promise<{ id: string }> {
     return db.insertInto('photos').values({ ownerId: owner.id, data }).returning('id').executeTakeFirstOrThrow();
@@ -45,15 +61,25 @@ export async function readPhoto(db: Db, caller: Caller, id: string): Promise<Buf
     return data;
 }
 
-/** Also takes those that were replaced, or whose feedback was deleted. One that is being attached right now stays. */
+/**
+ * Also takes those that were replaced or whose feedback was deleted, and the old logos of places that never got to take
+ * feedback. One that is being attached right now stays.
+ */
 export async function deleteUnusedPhotos(db: Db): Promise<void> {
-    await sql`
-        delete from photos where id in (
-            select id from photos
-            where created_at < ${fromNow(-DAY_MS)}
-                and not exists (select from feedback where photo_id = photos.id)
-                and not exists (select from places where logo_id = photos.id)
-            for update skip locked
+    const isUnused = sql<boolean>`
+        created_at < ${fromNow(-DAY_MS)}
+        and not exists (select from feedback where photo_id = photos.id)
+        and not exists (
+            select from places where logo_id = photos.id and (
+                status = 'active' or photos.created_at > ${fromNow(-UNAPPROVED_LOGO_MS)}
+                or exists (select from feedback where place_id = places.id)
+            )
         )
-    `.execute(db);
+    `;
+    const unused = (await db.selectFrom('photos').select('id').where(isUnused).execute()).map(({ id }) => id);
+    // A few at a time, so that requests get their turns in between.
+    while (unused.length > 0) {
+        const some = db.selectFrom('photos').select('id').where('id', 'in', unused.splice(0, PHOTOS_PER_DELETION));
+        await db.deleteFrom('photos').where('id', 'in', some.where(isUnused).forUpdate().skipLocked()).execute();
+    }
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -60,7 +60,7 @@ test('a bad setting, a missing file and an unreachable database each get one lin
     expect(stderr).not.toContain('secret');
 });
 
-test('from a busy port, through a drained stop, to a restored copy', async () => {
+test('from a busy port, through a backup while serving and a drained stop, to a restored copy', async () => {
     const taken = createServer().listen(0, '127.0.0.1');
     await once(taken, 'listening');
     const PORT = String((taken.address() as AddressInfo).port);
@@ -70,11 +70,17 @@ test('from a busy port, through a drained stop, to a restored copy', async () =>
     const body = JSON.stringify({ email, password });
     const headers = { 'content-type': 'application/json' };
 
+    const [file, DATA_DIR] = [join(folder, 'backup'), join(folder, 'copy')];
     const first = await serve();
     try {
         expect(first.said).not.toContain('Password');
         expect(first.said.match(/Pushes are off/g)).toHaveLength(1);
         await expectOneLine(quietword(['serve']), /in use by another Quietword process/);
+        expect(await quietword(['backup', file])).toMatchObject({
+            exitCode: 0,
+            stderr: expect.stringContaining('100%')
+        });
+        expect(readdirSync(join(folder, 'data', 'snapshot'))).toEqual(['lock']);
 
         await once(connect(Number(new URL(first.url).port), '127.0.0.1'), 'connect');
         const slow = request(`${first.url}/api/v1/auth/signin`, {
@@ -96,8 +102,7 @@ test('from a busy port, through a drained stop, to a restored copy', async () =>
         first.child.kill('SIGKILL');
     }
 
-    const [file, DATA_DIR] = [join(folder, 'backup'), join(folder, 'copy')];
-    expect(await quietword(['backup', file])).toMatchObject({ exitCode: 0, stderr: expect.stringContaining('100%') });
+    expect((await quietword(['backup', `${file} of a stopped server`])).exitCode).toBe(0);
     await expectOneLine(quietword(['restore', file]), /holds data/);
     expect((await quietword(['restore', file], { DATA_DIR })).exitCode).toBe(0);
     const copy = await serve({ DATA_DIR });

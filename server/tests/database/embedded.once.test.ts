@@ -8,7 +8,9 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { lockFolder } from '../../src/database/folderLock';
-import { openDatabase } from '../../src/database/open';
+import { openEmbeddedOrCopy } from '../../src/database/embedded';
+import { DatabaseUnavailable } from '../../src/database/engine';
+import { connect, openDatabase } from '../../src/database/open';
 import { tidyEmbedded } from '../../src/database/tidy';
 import { readSettings } from '../../src/settings';
 
@@ -63,13 +65,47 @@ describe('the embedded database', () => {
         for (let round = 0; round < 4; round++) {
             await sql`update churn set n = n + 1`.execute(db);
             await sql`select pg_stat_force_next_flush()`.execute(db);
-            await tidyEmbedded(db);
+            await tidyEmbedded(db, settings.DATA_DIR);
         }
         expect(await value("select pg_relation_size('churn')")).toBeLessThan(2.5 * size);
         expect(await value("select pg_stat_get_analyze_count('churn'::regclass)")).toBe(4);
         expect(await value('select pg_current_wal_insert_lsn() - redo_lsn from pg_control_checkpoint()')).toBeLessThan(
             100_000
         );
+    });
+
+    it('can be copied while it is written to, with every commit up to some moment', async () => {
+        await sql`create table pairs (n integer primary key, text text)`.execute(db);
+        let written = 0;
+        let isCopying = true;
+        const write = () =>
+            sql`insert into pairs select n, repeat('x', 900) from generate_series(${written + 1}::int, ${(written += 50)}::int) n`.execute(
+                db
+            );
+        await write();
+        const writing = (async () => {
+            while (isCopying && written < 20_000) await write().then(() => tidyEmbedded(db, settings.DATA_DIR));
+        })();
+
+        const copy = connect(await openEmbeddedOrCopy(settings.DATA_DIR).finally(() => (isCopying = false)));
+        await writing;
+        const { rows } = await sql<any>`select count(*), max(n) from pairs`.execute(copy).finally(() => copy.destroy());
+
+        expect(rows[0].count).toBeGreaterThan(50);
+        expect([rows[0].count % 50, rows[0].max]).toEqual([0, rows[0].count]);
+    });
+
+    it('answers again once a full disk has room, and has lost nothing that it confirmed', async () => {
+        await sql`insert into notes values (20, 'confirmed')`.execute(db);
+        const write = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+            throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+        });
+        const refusal = await sql`insert into notes values (21, 'refused')`.execute(db).catch((error) => error);
+        write.mockRestore();
+
+        expect(refusal).toBeInstanceOf(DatabaseUnavailable);
+        await sql`insert into notes values (22, 'afterwards')`.execute(db);
+        expect(await value('select array_agg(id order by id) from notes where id >= 20')).toEqual([20, 22]);
     });
 
     it('refuses a second opening, and keeps its rows and sync tokens over a restart', async () => {

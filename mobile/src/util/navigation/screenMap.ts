@@ -29,7 +29,8 @@ export type ScreenParams = {
 
     /** The filters, so that a reload keeps them. */
     Inbox: Record<string, string | undefined> | undefined;
-    Thread: OfFeedback;
+    /** `spotCode` is the card that was just scanned again. */
+    Thread: OfFeedback & { spotCode?: string };
     MyPlaces: undefined;
     NewPlace: undefined;
     ManagePlace: OfPlace;
