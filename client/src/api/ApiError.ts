@@ -12,13 +12,16 @@ export class ApiError extends Error {
         readonly code: FailureCode,
         readonly problems: FieldProblem[] = [],
         readonly feedbackId?: string,
-        readonly reward?: Reward
+        readonly reward?: Reward,
+        /** The server's whole error. */
+        readonly detail?: ErrorDetail
     ) {
         super(code);
     }
 
-    static from({ code, field, reason = 'not_allowed', limit, feedbackId, reward }: ErrorDetail): ApiError {
-        return new ApiError(code, field ? [{ field, reason, limit }] : [], feedbackId, reward);
+    static from(detail: ErrorDetail): ApiError {
+        const { code, field, reason = 'not_allowed', limit, feedbackId, reward } = detail;
+        return new ApiError(code, field ? [{ field, reason, limit }] : [], feedbackId, reward, detail);
     }
 
     /** The same call may work later. */

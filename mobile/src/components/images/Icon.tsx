@@ -4,15 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { useReaderLanguage } from '@util/language/readerLanguage';
-import { MOST_FRAME_SCALE, palette, sizes } from '@util/theme';
+import { palette, sizes } from '@util/theme';
 import { scalable } from '@util/typeface';
+
+import { mostScaleOf, useIsMirrored } from './iconLook';
 
 import type { Tone } from '@components/text/Text';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
-interface IconProps {
+export interface IconProps {
     name: IconName;
     size?: number;
     tone?: Tone;
@@ -20,13 +21,10 @@ interface IconProps {
     times?: number;
 }
 
-const POINTS_ALONG_TEXT = /back|forward|^send|^log-out/;
-
 /** Decoration: the control around it carries the accessible name. */
 export default memo(function Icon({ name, size = sizes.icon, tone = 'text', times = 1 }: IconProps): ReactElement {
-    const isMirrored = useReaderLanguage(({ direction }) => direction === 'rtl') && POINTS_ALONG_TEXT.test(name);
-    // The small ones stand in a line of text, and grow with it.
-    const mostScale = size <= sizes.icon ? MOST_FRAME_SCALE : 1;
+    const isMirrored = useIsMirrored(name);
+    const mostScale = mostScaleOf(size);
 
     return (
         <Ionicons

@@ -4,6 +4,8 @@ import { ApiError } from '@quietword/client/api/ApiError';
 
 import Pending from '@components/status/Pending';
 
+import { loadCode } from '@util/device/loadCode';
+
 export type Deferred<Props> = ComponentType<Props> & { preload: () => Promise<unknown> };
 
 /**
@@ -14,7 +16,7 @@ export function deferred<Props extends object>(
     load: () => Promise<{ default: ComponentType<Props> }>
 ): Deferred<Props> {
     let loaded: { default: ComponentType<Props> } | null = null;
-    const preload = async (): Promise<typeof loaded> => (loaded ??= await load());
+    const preload = async (): Promise<typeof loaded> => (loaded ??= await loadCode(load));
 
     function DeferredComponent(props: Props): ReactElement {
         const [module, setModule] = useState(loaded);

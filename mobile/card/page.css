@@ -1,0 +1,26 @@
+html,
+body,
+#root {
+    height: 100%;
+}
+body {
+    margin: 0;
+    overflow: hidden;
+    background: #fff;
+    -webkit-tap-highlight-color: transparent;
+}
+#root {
+    display: flex;
+}
+[role='button']:active,
+[role='radio']:active,
+[role='checkbox']:active {
+    opacity: 0.6;
+}
+/* What early.ts marks: stars fill, and a button stays pressed. */
+[data-early='radio'] path {
+    fill: currentColor;
+}
+[data-early='button'] {
+    opacity: 0.6;
+}

@@ -1,0 +1,2 @@
+/** On the server, nothing is fetched and no session exists. */
+export const useRefresh = () => (): void => undefined;

@@ -1,0 +1,3 @@
+import { fetchLaterFiles } from '../card/laterFiles';
+
+export const loadCode = <Module>(load: () => Promise<Module>): Promise<Module> => fetchLaterFiles().then(load);

@@ -1,0 +1,126 @@
+import { createHash } from 'node:crypto';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { CARD_RENDERER_FILE } from '@quietword/contract';
+import { build, type BuildOptions, type OutputChunk } from 'rolldown';
+
+import { contractWithoutSchemas, iconsOnDemand, noHeavyLibraries } from './card/plugins';
+import { firstPhrases, keysUsedBy, textsByLanguage } from './card/texts';
+import { ROOT } from './processes';
+
+const MOBILE = join(ROOT, 'mobile');
+const CARD = join(MOBILE, 'card');
+
+export const OLDEST_BROWSERS = ['safari15', 'chrome94', 'firefox93'];
+
+/** Syntax is lowered for those browsers, but a pattern or a method that they lack can't be. */
+const TOO_NEW =
+    /\(\?<[=!]|\.(findLast|findLastIndex|toSorted|toReversed|toSpliced)\(|structuredClone|AbortSignal\.(timeout|any)|(Object|Map)\.groupBy|Promise\.withResolvers/;
+
+/** A module's twins, most specific first. */
+function optionsFor(entry: string, twins: string[], define: Record<string, unknown> = {}): BuildOptions {
+    const constants = { __DEV__: false, 'process.env.NODE_ENV': 'production', ...define };
+    return {
+        input: join(CARD, entry),
+        cwd: MOBILE,
+        tsconfig: join(MOBILE, 'tsconfig.json'),
+        platform: 'browser',
+        resolve: {
+            extensions: [...twins, ''].flatMap((twin) => [`${twin}.tsx`, `${twin}.ts`]).concat('.js', '.json'),
+            alias: {
+                'react/jsx-runtime': 'preact/jsx-runtime',
+                'react-dom/client': 'preact/compat/client',
+                'react-dom': 'preact/compat',
+                react: 'preact/compat',
+                'react-native': 'react-native-web',
+                'react-i18next': join(MOBILE, 'src/util/card/useTranslation.ts')
+            }
+        },
+        transform: {
+            target: OLDEST_BROWSERS,
+            define: {
+                global: 'globalThis',
+                ...Object.fromEntries(Object.entries(constants).map(([name, value]) => [name, JSON.stringify(value)]))
+            }
+        },
+        // A module that nothing is taken from is left out, whatever it would do on loading.
+        treeshake: { moduleSideEffects: false, manualPureFunctions: ['StyleSheet.create'] },
+        plugins: [noHeavyLibraries, contractWithoutSchemas, iconsOnDemand],
+        onLog(level, log) {
+            if (level === 'warn' && !HARMLESS.includes(log.code ?? '')) console.error(`The card page: ${log.message}`);
+        }
+    };
+}
+
+const HARMLESS = ['MODULE_LEVEL_DIRECTIVE', 'INEFFECTIVE_DYNAMIC_IMPORT', 'PLUGIN_TIMINGS'];
+
+async function bundleScripts(folder: string): Promise<OutputChunk[]> {
+    const { output } = await build({
+        ...optionsFor('index.tsx', ['.card', '.web']),
+        preserveEntrySignatures: false,
+        output: {
+            dir: folder,
+            minify: true,
+            comments: false,
+            hashCharacters: 'hex',
+            entryFileNames: 'first-[hash:16].js',
+            chunkFileNames: 'later-[hash:16].js'
+        }
+    });
+    const scripts = output.filter((file) => file.type === 'chunk');
+    for (const { code, fileName } of scripts) {
+        const [found] = TOO_NEW.exec(code) ?? [];
+        if (found) throw new Error(`The card page's ${fileName} has "${found}", which Safari 15 lacks.`);
+    }
+    return scripts;
+}
+
+async function bundleEarlyScript(): Promise<string> {
+    const { output } = await build({
+        ...optionsFor('early.ts', []),
+        write: false,
+        output: { format: 'iife', minify: true }
+    });
+    return output[0].code.trim();
+}
+
+/** The scripts that must come before the entry can run, itself included. */
+function neededBy(script: OutputChunk, all: OutputChunk[]): OutputChunk[] {
+    const imported = all.filter(({ fileName }) => script.imports.includes(fileName));
+    return [...new Set([script, ...imported.flatMap((other) => neededBy(other, all))])];
+}
+
+/** Adds the card page to a built web app: its scripts, each language's texts, and the server's renderer. */
+export async function buildCard(webFolder: string): Promise<OutputChunk[]> {
+    const folder = join(webFolder, 'card');
+    await rm(folder, { recursive: true, force: true });
+    await mkdir(folder, { recursive: true });
+
+    const scripts = await bundleScripts(folder);
+    const first = scripts.filter(({ isEntry }) => isEntry).flatMap((entry) => neededBy(entry, scripts));
+    const codeOf = (chunks: OutputChunk[]): string => chunks.map(({ code }) => code).join('\n');
+    const addressOf = ({ fileName }: OutputChunk): string => `/card/${fileName}`;
+
+    const languages = await textsByLanguage(keysUsedBy(codeOf(scripts)));
+    const textsVersion = createHash('sha256').update(JSON.stringify(languages)).digest('hex').slice(0, 16);
+    for (const [language, texts] of Object.entries(languages)) {
+        await writeFile(join(folder, `${language}-${textsVersion}.json`), JSON.stringify(texts));
+    }
+
+    const BUILT = {
+        firstScripts: first.map(addressOf),
+        laterScripts: scripts.filter((script) => !first.includes(script)).map(addressOf),
+        firstKeys: [...keysUsedBy(codeOf(first)), ...firstPhrases],
+        textsVersion,
+        inlineScript: await bundleEarlyScript(),
+        styles: (await readFile(join(CARD, 'page.css'), 'utf8')).replace(/\/\*.*?\*\/|\n\s*/gs, ''),
+        icon: (await readFile(join(MOBILE, 'assets/mark.svg'), 'utf8')).replace(/<!--.*?-->|\n\s*/gs, '')
+    };
+    await build({
+        ...optionsFor('prerender.tsx', ['.prerender', '.card', '.web'], { BUILT }),
+        external: /^node:/,
+        output: { file: join(webFolder, CARD_RENDERER_FILE), format: 'cjs', codeSplitting: false }
+    });
+    return scripts;
+}
