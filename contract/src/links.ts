@@ -1,5 +1,8 @@
 export const API_PREFIX = '/api/v1';
 
+/** Set beside the refresh token's cookie, which scripts can't read, so that a page knows there is one. */
+export const SIGNED_IN_COOKIE = 'quietword_signed_in';
+
 /** App addresses that leave the app: in mail and on table cards. The app's linking config answers them. */
 export const appPaths = {
     place: (placeId: string): string => `/place/${placeId}`,
@@ -8,8 +11,10 @@ export const appPaths = {
     terms: '/terms',
     privacy: '/privacy',
     thread: (feedbackId: string): string => `/thread/${feedbackId}`,
-    signInLink: (token: string, placeId?: string): string =>
-        `/link?token=${token}${placeId ? `&placeId=${placeId}` : ''}`,
+    signInLink: (token: string, next?: string): string =>
+        `/link?token=${token}${next ? `&next=${encodeURIComponent(next)}` : ''}`,
     inbox: '/inbox',
-    placeQueue: '/operator/places'
+    myPlaces: '/places',
+    placeQueue: '/operator/places',
+    flags: '/operator/flags'
 } as const;

@@ -11,10 +11,13 @@ import { ApiError, failedWith } from './ApiError';
 
 import type { RequestParts, Transport } from './transport';
 
+/** A session as a client holds it. A browser's refresh token is in a cookie, where scripts can't reach it. */
+export type HeldSession = Omit<Session, 'refreshToken'> & { refreshToken?: string };
+
 export interface Tokens {
     userId: string;
     sessionToken: string;
-    refreshToken: string;
+    refreshToken?: string;
 }
 
 export interface TokenVault {
@@ -39,14 +42,26 @@ interface ClientOptions {
     vault: TokenVault;
     /** A client speaks for one account only, whoever signs in later. */
     userId: string | null;
-    onSessionEnded: () => void;
+    onSessionEnded: (refusal: ApiError) => void;
+    /** The session has become another user's, as when a guest joined an account and the reply was lost. */
+    onOtherUser?: (session: HeldSession) => void;
 }
 
-export function tokensOf({ user, sessionToken, refreshToken }: Session): Tokens {
+export function tokensOf({ user, sessionToken, refreshToken }: HeldSession): Tokens {
     return { userId: user.id, sessionToken, refreshToken };
 }
 
-export function createClient({ transport, vault, userId, onSessionEnded }: ClientOptions): Client {
+export function clientWith(transport: Transport, authorized: Client['authorized']): Client {
+    function call<Name extends RouteName>(name: Name, request: Request<Name>): Promise<Reply<Name>> {
+        const route: Route = routes[name];
+        const send = (token?: string): Promise<unknown> => transport(route, request as RequestParts, token);
+        return (route.access === 'anyone' ? send() : authorized(send)) as Promise<Reply<Name>>;
+    }
+    return { call, authorized };
+}
+
+export function createClient({ transport, vault, userId, onSessionEnded, onOtherUser }: ClientOptions): Client {
+    const client = clientWith(transport, authorized);
     let refreshing: Promise<Tokens> | null = null;
 
     async function ownTokens(): Promise<Tokens> {
@@ -55,19 +70,31 @@ export function createClient({ transport, vault, userId, onSessionEnded }: Clien
         return tokens;
     }
 
+    async function renew({ refreshToken }: Tokens): Promise<HeldSession> {
+        try {
+            return await (refreshToken
+                ? client.call('refreshSession', { body: { refreshToken } })
+                : client.call('refreshByCookie', { body: {} }));
+        } catch (error) {
+            if (!failedWith(error, 'unauthorized', 'suspended')) throw error;
+            onSessionEnded(error);
+            // What waits in the outbox is not refused for good: a suspension can be lifted.
+            throw new ApiError('unauthorized');
+        }
+    }
+
     async function refresh(refused: Tokens): Promise<Tokens> {
         const current = await ownTokens();
         if (current.sessionToken !== refused.sessionToken) return current;
-        try {
-            const renewed = tokensOf(await call('refreshSession', { body: { refreshToken: current.refreshToken } }));
-            // The user may have signed out while the call ran.
-            await ownTokens();
-            await vault.write(renewed);
-            return renewed;
-        } catch (error) {
-            if (failedWith(error, 'unauthorized', 'suspended')) onSessionEnded();
-            throw error;
+        const session = await renew(current);
+        // The user may have signed out while the call ran.
+        await ownTokens();
+        if (session.user.id !== userId) {
+            onOtherUser?.(session);
+            throw new ApiError('unauthorized');
         }
+        await vault.write(tokensOf(session));
+        return tokensOf(session);
     }
 
     async function authorized<Result>(job: (sessionToken: string) => Promise<Result>): Promise<Result> {
@@ -81,11 +108,5 @@ export function createClient({ transport, vault, userId, onSessionEnded }: Clien
         }
     }
 
-    function call<Name extends RouteName>(name: Name, request: Request<Name>): Promise<Reply<Name>> {
-        const route: Route = routes[name];
-        const send = (token?: string): Promise<unknown> => transport(route, request as RequestParts, token);
-        return (route.access === 'anyone' ? send() : authorized(send)) as Promise<Reply<Name>>;
-    }
-
-    return { call, authorized };
+    return client;
 }

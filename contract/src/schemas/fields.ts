@@ -60,6 +60,12 @@ export const emailInput = z
         failsAs('not_email')
     );
 
+/** An address that mail is to reach. One that is only looked up may be older than this rule. */
+export const reachableEmailInput = emailInput.refine(
+    (text) => !text.includes('@') || /^[^.]+(\.[^.]+)*@.+\.\p{L}[\p{L}\p{M}\p{N}-]+$/u.test(text),
+    failsAs('not_email')
+);
+
 export const passwordInput = z.string().min(1).max(limits.longestPassword).normalize('NFKC');
 
 export const newPasswordInput = z.string().min(limits.shortestPassword).max(limits.longestPassword).normalize('NFKC');
@@ -70,6 +76,9 @@ export const languageInput = z
     .max(64)
     .overwrite((tag) => tag.replaceAll('_', '-'))
     .regex(/^[a-z]{2,3}(-[a-z0-9]{1,8})*$/i);
+
+/** What a device says of itself, which may be `C` or anything else. That is no reason to refuse its user. */
+export const deviceLanguageInput = languageInput.catch('en').default('en');
 
 /** Any well-formed key is kept, so that an older server can carry a newer app's phrases. */
 export const phraseKeyInput = z.string().regex(/^[\w.-]{1,64}$/);

@@ -1,3 +1,11 @@
 import * as z from 'zod';
 
-export const siteSchema = z.object({ publicUrl: z.string(), operatorContact: z.string() });
+export const siteSchema = z.object({
+    publicUrl: z.string(),
+    /** Empty when the operator has no address that mail can reach. */
+    operatorContact: z.string(),
+    hasTranslator: z.boolean(),
+    /** For Google's map on the web. */
+    mapsKey: z.string().nullable(),
+    mapId: z.string().nullable()
+});

@@ -8,8 +8,7 @@ import Button from '@components/controls/Button';
 import ErrorText from '@components/forms/ErrorText';
 import NameField from '@components/forms/NameField';
 
-import { call, keepUser } from '@util/account/session';
-import { signOut } from '@util/account/signOut';
+import { call, keepUser, signOut } from '@util/account/session';
 
 import RolePicker, { type ChosenRole } from './RolePicker';
 import Welcome from './Welcome';

@@ -14,7 +14,7 @@ import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import Spinner from '@components/status/Spinner';
 import UserText from '@components/text/UserText';
 
-import { signOut } from '@util/account/signOut';
+import { signOut } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 
 const PAGES = [

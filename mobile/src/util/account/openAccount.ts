@@ -1,4 +1,6 @@
 import { type Conversations, openConversations } from '@quietword/client/conversations';
+import { VISITOR } from '@quietword/client/session/session';
+import { storageIdOf } from '@quietword/client/session/storedWork';
 import { openCollection } from '@quietword/client/storage/collection';
 import { type Drafts, openDrafts } from '@quietword/client/storage/drafts';
 import { strandComposers, strandMessage } from '@quietword/client/thread/drafts';
@@ -23,14 +25,16 @@ export interface Account {
     close(): void;
 }
 
-export async function openAccount({ id: userId, role }: User, client: Client): Promise<Account> {
+export async function openAccount(user: User, client: Client): Promise<Account> {
+    const userId = storageIdOf(user);
     const queryClient = createQueryClient();
     const drafts = await openDrafts(openCollection(deviceStorage, userId, 'drafts'));
     const [stopPersisting, conversations] = await Promise.all([
         persistQueries(queryClient, userId),
         openConversations({
             userId,
-            isParty: role !== 'operator',
+            isParty: user.role !== 'operator',
+            isDormant: user === VISITOR,
             client,
             storage: deviceStorage,
             photos: photoFiles,

@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
 import type { Tokens, TokenVault } from '@quietword/client/api/client';
+import type { SessionCookie } from '@quietword/client/session/storedSession';
 
 const KEY = 'quietword.tokens';
 
@@ -20,6 +21,8 @@ export const tokenVault: TokenVault = {
     },
     exclusively: (job) => job()
 };
+
+export const sessionCookie: SessionCookie | null = null;
 
 /** A phone app has one window, so nothing else changes its tokens. */
 export function onTokensChangedElsewhere(_listener: () => void): void {}
