@@ -11,8 +11,8 @@ export const appPaths = {
     terms: '/terms',
     privacy: '/privacy',
     thread: (feedbackId: string): string => `/thread/${feedbackId}`,
-    signInLink: (token: string, next?: string): string =>
-        `/link?token=${token}${next ? `&next=${encodeURIComponent(next)}` : ''}`,
+    signInLink: (token: string, placeId?: string, next?: string): string =>
+        `/link?token=${token}${placeId ? `&placeId=${placeId}` : ''}${next ? `&next=${encodeURIComponent(next)}` : ''}`,
     inbox: '/inbox',
     myPlaces: '/places',
     placeQueue: '/operator/places',

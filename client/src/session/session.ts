@@ -1,9 +1,9 @@
 import { type Claim, routes, type Session, type User } from '@quietword/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '../api/ApiError';
+import { ApiError, failedWith } from '../api/ApiError';
 import { type Call, type Client, clientWith, createClient, type HeldSession, type Request } from '../api/client';
-import { createRetryQueue } from '../outbox/retryQueue';
+import { createBackoff } from '../connection/backoff';
 import { openStoredSession, type SessionStores } from './storedSession';
 import { adoptGuestWork, eraseWork, GUEST_STORAGE_ID, storageIdOf } from './storedWork';
 
@@ -37,6 +37,8 @@ export const VISITOR: User = {
 };
 
 const FIRST_RETRY_MS = 1000;
+
+const isTransient = (error: unknown): boolean => error instanceof ApiError && error.isTransient;
 
 interface OpenAccount {
     conversations: Conversations;
@@ -72,8 +74,12 @@ export interface SessionManager<Account> {
     call: Call;
     /** With `allowsVisitor`, whoever has no session is a visitor, and becomes a guest when the outbox first delivers. */
     restoreSession(options?: { allowsVisitor?: boolean }): Promise<void>;
-    /** Calls a route that gives a session, showing the present one: a guest's threads then move along. */
-    obtainSession<Name extends SignInRoute>(name: Name, request: Request<Name>): Promise<Session>;
+    /** Takes the place of the present session. A guest's threads move along, unless they are left `behind`. */
+    signInWith<Name extends SignInRoute>(
+        name: Name,
+        request: Request<Name>,
+        options?: { landingPath?: string; behind?: boolean }
+    ): Promise<void>;
     startSession(session: HeldSession, landingPath?: string): Promise<void>;
     confirmEmail(code: string, claim?: Claim): Promise<void>;
     /** Takes the server's latest copy of the signed-in user. */
@@ -104,7 +110,8 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
     let nobody: User | null = null;
     let isDeleting = false;
     let lastChange: Promise<unknown> = Promise.resolve();
-    let unsettled: object | undefined;
+    let settling: Promise<void> = Promise.resolve();
+    const backoff = createBackoff(FIRST_RETRY_MS);
 
     /** Changes of the session go one at a time, since each closes what the one before opened. */
     function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
@@ -113,20 +120,13 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
         return result;
     }
 
-    const retrySettling = createRetryQueue({
-        next: () => unsettled,
-        async attempt(mark) {
-            const failure = await stored.settle().catch((error: unknown) => error);
-            if (failure instanceof ApiError && failure.isTransient) return false;
-            if (unsettled === mark) unsettled = undefined;
-            return true;
-        },
-        firstRetryMs: FIRST_RETRY_MS
-    });
-
+    /** Goes on in the background until the server has been reached. */
     function settle(): void {
-        unsettled = {};
-        retrySettling();
+        backoff.skip();
+        settling = settling.then(async () => {
+            while (await stored.settle().then(() => false, isTransient)) await backoff.wait();
+            backoff.reset();
+        });
     }
 
     function clientFor(userId: string): Client {
@@ -222,9 +222,27 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
         await enter(null, { landingPath: '/', endedBy, suspensionReason });
     }
 
-    async function revokeHeld(unless?: string): Promise<void> {
-        const tokens = await vault.read();
-        if (tokens && tokens.sessionToken !== unless) await stored.revoke(tokens.sessionToken);
+    /** The server passes over a token that has run out, so it is tried first. */
+    async function workingToken(): Promise<string | undefined> {
+        try {
+            await client.call('getMe', {});
+            return (await vault.read())?.sessionToken;
+        } catch (error) {
+            if (failedWith(error, 'unauthorized')) return undefined;
+            throw error;
+        }
+    }
+
+    function startSession(session: HeldSession, landingPath = '/'): Promise<void> {
+        return inTurn(async () => {
+            const previous = store.getState().user;
+            await stored.write(session);
+            await enter(session.user, { landingPath });
+            if (previous && !previous.isGuest && previous.id !== session.user.id) {
+                await erase(previous.id, ERASED_BY.signedOut);
+            }
+            settle();
+        });
     }
 
     return {
@@ -236,28 +254,14 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
                 await enter(await stored.recover(), { landingPath: null });
                 settle();
             }),
-        async obtainSession(name, request) {
-            // The server passes over a token that has run out, so it is tried first.
-            const token = await client
-                .call('getMe', {})
-                .then(() => client.authorized(async (sessionToken) => sessionToken))
-                .catch((error: unknown) => {
-                    if (error instanceof ApiError && error.code === 'unauthorized') return undefined;
-                    throw error;
-                });
-            return (await transport(routes[name], request, token)) as Session;
+        async signInWith(name, request, { landingPath, behind = false } = {}) {
+            const token = await workingToken();
+            const isShown = !(behind && store.getState().user?.isGuest);
+            const session = (await transport(routes[name], request, isShown ? token : undefined)) as Session;
+            if (token) await stored.revoke(token);
+            await startSession(session, landingPath);
         },
-        startSession: (session, landingPath = '/') =>
-            inTurn(async () => {
-                const previous = store.getState().user;
-                await revokeHeld(session.sessionToken);
-                await stored.write(session);
-                await enter(session.user, { landingPath });
-                if (previous && !previous.isGuest && previous.id !== session.user.id) {
-                    await erase(previous.id, ERASED_BY.signedOut);
-                }
-                settle();
-            }),
+        startSession,
         async confirmEmail(code, claim) {
             const session = await client.call('confirmEmail', { body: { code, ...claim } });
             await inTurn(() => goOn(session));
@@ -271,7 +275,8 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
         endSession: (endedBy) => inTurn(() => end(endedBy)),
         signOut: () =>
             inTurn(async () => {
-                await revokeHeld();
+                const tokens = await vault.read();
+                if (tokens) await stored.revoke(tokens.sessionToken);
                 await end('signedOut');
                 settle();
             }),
@@ -282,9 +287,8 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
             try {
                 if (user !== VISITOR) await client.call('deleteMe', {});
             } catch (error) {
-                const isGone = error instanceof ApiError && error.code === 'unauthorized';
-                if (error instanceof ApiError && !error.isTransient) isDeleting = false;
-                if (!isGone) throw error;
+                isDeleting = isTransient(error);
+                if (!failedWith(error, 'unauthorized')) throw error;
             }
             await inTurn(async () => store.getState().user?.id === user?.id && end('deleted'));
         },

@@ -6,6 +6,5 @@ export const siteSchema = z.object({
     operatorContact: z.string(),
     hasTranslator: z.boolean(),
     /** For Google's map on the web. */
-    mapsKey: z.string().nullable(),
-    mapId: z.string().nullable()
+    googleMaps: z.object({ key: z.string(), mapId: z.string() }).nullable()
 });

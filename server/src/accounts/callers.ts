@@ -1,3 +1,4 @@
+import { durations } from '@quietword/contract';
 import { LRUCache } from 'lru-cache';
 
 import { prepared } from '../database/queries';
@@ -9,6 +10,7 @@ import type { Peers } from '../live/news';
 
 export interface Callers {
     find: (sessionToken: string) => Promise<Caller | undefined>;
+    ofSession: (sessionId: string) => Promise<Caller | undefined>;
     /** Call after committing a change to a user or their sessions. It resolves once every process has taken note. */
     changed: (userId: string) => Promise<void>;
     /** Also runs for a change that another process made. */
@@ -21,8 +23,9 @@ const SESSION_TOKEN_MS = 30 * 60_000;
 const MOST_CACHED = 50_000;
 
 const CALLER_COLUMNS = `
-    users.id, role, display_name, email, language, notify_by_push, notify_by_mail, users.created_at,
-    password_hash is not null and not by_link as needs_current_password, sessions.id as session_id`;
+    users.id, role, display_name, email, email_verified, is_guest, language, language_chosen, notify_by_push,
+    notify_by_mail, users.created_at, sessions.id as session_id, password_hash is not null
+        and not (by_link and signed_in_at > now() - ${durations.signInLinkMs} * interval '1 ms') as needs_current_password`;
 
 const findByToken = prepared<Caller & { ageMs: number; generation: number; isNewer: boolean }, [hash: string]>(`
     select ${CALLER_COLUMNS}, extract(epoch from now() - issued_at) * 1000 as age_ms,
@@ -87,6 +90,7 @@ export function createCallers(db: Db, peers: Peers): Callers {
 
     return {
         find: async (token) => cache.get(token) ?? load(token),
+        ofSession: (sessionId) => callerOfSession(db, sessionId),
         async changed(userId) {
             await Promise.all([forget(userId), peers.tellAndWait({ kind: 'account', userId })]);
         },

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
 import { type Thread, THREAD_COLUMNS } from '../live/changes';
+import { needsSignIn } from './sessions';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
@@ -11,17 +12,19 @@ import type { RouteReply } from '@quietword/contract';
 const STILL_VALID = sql`redeemed_at is null and expired_reason is null and expires_at > now()`;
 
 /** A manager's count is of the rewards that customers hold for their places, and a consumer's of their own. */
-export async function previewDeletion(db: Db, { id, role }: Caller): Promise<RouteReply<'previewDeletion'>> {
+export async function previewDeletion(db: Db, caller: Caller): Promise<RouteReply<'previewDeletion'>> {
+    const { id, role } = caller;
     const affected =
         role === 'business'
             ? sql`place_id in (select id from places where owner_id = ${id})`
             : sql`consumer_id = ${id}`;
-    return db
+    const counts = await db
         .selectNoFrom([
             sql<number>`(select count(*) from places where owner_id = ${id})`.as('places'),
             sql<number>`(select count(*) from rewards where ${affected} and ${STILL_VALID})`.as('unredeemedRewards')
         ])
         .executeTakeFirstOrThrow();
+    return { ...counts, needsSignIn: await needsSignIn(db, caller) };
 }
 
 function lockThreads(trx: Db, side: 'ownerId' | 'consumerId', userId: string): Promise<Thread[]> {

@@ -1,4 +1,4 @@
-import { DAY_MS, type Session } from '@quietword/contract';
+import { DAY_MS, MINUTE_MS, type Session } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { fromNow, transact } from '../database/queries';
@@ -10,8 +10,9 @@ import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
-const REFRESH_TOKEN_MS = 90 * DAY_MS;
-const GRACE_MS = 60_000;
+export const REFRESH_TOKEN_MS = 90 * DAY_MS;
+const GRACE_MS = MINUTE_MS;
+const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
 
 /** A rotated refresh token works until its successor has been in use for a while, so a lost reply signs no one out. */
 const isRefreshable = sql<boolean>`(
@@ -19,9 +20,19 @@ const isRefreshable = sql<boolean>`(
         - (sessions.generation_since > ${fromNow(-GRACE_MS)})::integer
 )`;
 
+async function suspensionOf(trx: Db, sessionId: string): Promise<ApiError> {
+    const user = await trx
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'userId')
+        .select('suspensionReason')
+        .where('sessions.id', '=', sessionId)
+        .executeTakeFirst();
+    return new ApiError('suspended', { suspensionReason: user?.suspensionReason ?? undefined });
+}
+
 async function issueTokens(trx: Db, sessionId: string, generation: number): Promise<Session> {
     const user = await callerOfSession(trx, sessionId);
-    if (!user) throw new ApiError('suspended');
+    if (!user) throw await suspensionOf(trx, sessionId);
     const [sessionToken, refreshToken] = [newToken(), newToken()];
     await trx
         .insertInto('sessionTokens')
@@ -37,6 +48,32 @@ export async function startSession(trx: Db, userId: string, byLink = false): Pro
         .returning('id')
         .executeTakeFirstOrThrow();
     return issueTokens(trx, id, 0);
+}
+
+/** Gives a caller's session new tokens. It is no new sign-in, and the device's pushes go on. */
+export async function continueSession(trx: Db, { sessionId }: Caller): Promise<Session> {
+    const { generation } = await trx
+        .selectFrom('sessions')
+        .select('generation')
+        .where('id', '=', sessionId)
+        .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
+    return issueTokens(trx, sessionId, generation + 1);
+}
+
+/** A business's or an operator's device often lies about unlocked. One with no address has no way to sign in again. */
+export async function needsSignIn(db: Db, { role, email, sessionId }: Caller): Promise<boolean> {
+    if ((role !== 'business' && role !== 'operator') || email === null) return false;
+    const recent = await db
+        .selectFrom('sessions')
+        .select('id')
+        .where('id', '=', sessionId)
+        .where('signedInAt', '>', fromNow(-RECENT_SIGN_IN_MS))
+        .executeTakeFirst();
+    return !recent;
+}
+
+export async function requireRecentSignIn(db: Db, caller: Caller): Promise<void> {
+    if (await needsSignIn(db, caller)) throw new ApiError('sign_in_again');
 }
 
 export function refreshSession({ db, limiter }: Services, refreshToken: string): Promise<Session> {
@@ -59,6 +96,16 @@ export function refreshSession({ db, limiter }: Services, refreshToken: string):
 export async function signOut({ db, callers }: Services, caller: Caller): Promise<void> {
     await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
     await callers.changed(caller.id);
+}
+
+/** For a device that signed out while it was offline. Its token may have run out since. */
+export async function revokeSession({ db, callers }: Services, sessionToken: string): Promise<void> {
+    const ended = await db
+        .deleteFrom('sessions')
+        .where('id', '=', db.selectFrom('sessionTokens').select('sessionId').where('tokenHash', '=', hashToken(sessionToken)))
+        .returning('userId')
+        .executeTakeFirst();
+    if (ended) await callers.changed(ended.userId);
 }
 
 /** Their push tokens go with them. After the commit, call `callers.changed`. */

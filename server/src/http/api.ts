@@ -25,17 +25,22 @@ type Result<Name extends RouteName> = (typeof routes)[Name] extends { file: stri
     ? Buffer | string
     : RouteReply<Name> | string;
 
+interface HandleOptions extends Pick<RouteOptions, 'bodyLimit'> {
+    /** Leaves out the limit per network address, which a flood could use up for everyone there. */
+    limitsItself?: boolean;
+}
+
 export interface Api {
     app: FastifyInstance;
     handle: <Name extends RouteName>(
         name: Name,
         handler: (call: Call<Name>) => Promise<Result<Name>>,
-        options?: Pick<RouteOptions, 'bodyLimit'>
+        options?: HandleOptions
     ) => void;
 }
 
 const CALLS_PER_USER: RateLimit = { name: 'calls', most: 1200, windowMs: 60_000 };
-// A whole festival can stand behind one address.
+// A whole festival can stand behind one address. Each route counts by itself, so a flood of one starves no other.
 const CALLS_PER_ADDRESS: RateLimit = { name: 'anonymous calls', most: 12_000, windowMs: 60_000 };
 
 /** The serializer runs a validator for every `anyOf`, but needs none for a list of types. */
@@ -59,14 +64,18 @@ function readInput(route: Route, request: FastifyRequest): Record<string, unknow
     };
 }
 
+export function bearerToken(request: FastifyRequest): string | undefined {
+    return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
 export function createApi(app: FastifyInstance, { callers, limiter }: Services): Api {
     app.decorateRequest('caller', null);
 
     /** Runs before the body is read, so that a stranger's upload costs nothing. */
-    async function admit({ access }: Route, request: FastifyRequest): Promise<void> {
-        if (access === 'anyone') return limiter.take(CALLS_PER_ADDRESS, request.ip);
+    async function admit({ access, path }: Route, request: FastifyRequest): Promise<void> {
+        if (access === 'anyone') return limiter.take(CALLS_PER_ADDRESS, `${path} ${request.ip}`);
 
-        const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+        const token = bearerToken(request);
         const caller = token && (await callers.find(token));
         if (!caller) throw new ApiError('unauthorized');
         limiter.take(CALLS_PER_USER, caller.id);
@@ -74,7 +83,7 @@ export function createApi(app: FastifyInstance, { callers, limiter }: Services):
         request.caller = caller;
     }
 
-    const handle: Api['handle'] = (name, handler, options) => {
+    const handle: Api['handle'] = (name, handler, { limitsItself, ...options } = {}) => {
         const route: Route = routes[name];
         app.route({
             ...options,
@@ -82,7 +91,7 @@ export function createApi(app: FastifyInstance, { callers, limiter }: Services):
             url: API_PREFIX + route.path,
             exposeHeadRoute: route.access === 'anyone',
             schema: route.reply && { response: { '2xx': replySchema(route.reply) } },
-            onRequest: (request) => admit(route, request),
+            onRequest: limitsItself && route.access === 'anyone' ? [] : (request) => admit(route, request),
             async handler(request, reply) {
                 reply.code(route.status ?? 200).header('cache-control', 'no-store');
                 const call = { ...readInput(route, request), caller: request.caller, request, reply };

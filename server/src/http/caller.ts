@@ -4,3 +4,10 @@ import type { User } from '@quietword/contract';
 export interface Caller extends User {
     sessionId: string;
 }
+
+/** Where a call that needs no session comes from. */
+export interface Origin {
+    ip: string;
+    /** Whose token it carried all the same. */
+    caller?: Caller;
+}

@@ -62,6 +62,6 @@ export function listOpenFlags(db: Db, cursor?: string): Promise<Page<Flag>> {
             'accused.displayName as accusedName',
             'reporter.displayName as reporterName'
         ])
-        .where('closedAt', 'is', null);
+        .where('flags.closedAt', 'is', null);
     return pageByTime(flags, { table: 'flags', by: 'createdAt', direction: 'asc' }, cursor);
 }

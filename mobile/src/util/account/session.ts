@@ -22,7 +22,7 @@ const session = createSession({
 export const {
     call,
     restoreSession,
-    obtainSession,
+    signInWith,
     startSession,
     confirmEmail,
     keepUser,

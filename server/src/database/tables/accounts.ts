@@ -2,5 +2,5 @@ import type { Role } from '@quietword/contract';
 
 export interface AccountColumns {
     users: { role: Role | null };
-    flags: { kind: 'place' | 'thread' | 'renamed' | 'moved' };
+    flags: { kind: 'place' | 'thread' | 'renamed' | 'moved' | 'burst' };
 }
