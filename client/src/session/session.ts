@@ -1,4 +1,5 @@
 import { type Claim, routes, type Session, type User } from '@quietword/contract';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError, failedWith } from '../api/ApiError';
@@ -109,21 +110,15 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
     let client = stranger;
     let nobody: User | null = null;
     let isDeleting = false;
-    let lastChange: Promise<unknown> = Promise.resolve();
-    let settling: Promise<void> = Promise.resolve();
+    // Changes of the session go one at a time, since each closes what the one before opened.
+    const inTurn = pLimit(1);
+    const settling = pLimit(1);
     const backoff = createBackoff(FIRST_RETRY_MS);
-
-    /** Changes of the session go one at a time, since each closes what the one before opened. */
-    function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-        const result = lastChange.then(change);
-        lastChange = result.catch(() => null);
-        return result;
-    }
 
     /** Goes on in the background until the server has been reached. */
     function settle(): void {
         backoff.skip();
-        settling = settling.then(async () => {
+        void settling(async () => {
             while (await stored.settle().then(() => false, isTransient)) await backoff.wait();
             backoff.reset();
         });

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@hooks/useApi';
@@ -10,50 +8,39 @@ import Pending from '@components/status/Pending';
 import Text from '@components/text/Text';
 import UserText from '@components/text/UserText';
 
-import { space } from '@util/theme';
+import Section from './Section';
 
-import type { ReactElement, ReactNode } from 'react';
-
-const TOPICS = ['feedback', 'you', 'services'] as const;
+import type { ReactElement } from 'react';
 
 export default function Privacy(): ReactElement {
     const { t } = useTranslation();
-    const site = useApi('getSite', {});
+    const { data: site, error, refetch } = useApi('getSite', {});
 
     return (
         <Screen title={t('settings.privacy')}>
             <ScrollBody>
-                {TOPICS.map((topic) => (
-                    <Section key={topic} title={t(`privacy.${topic}Title`)}>
-                        <Text>{t(`privacy.${topic}`)}</Text>
-                    </Section>
-                ))}
+                <Section title={t('privacy.feedbackTitle')}>
+                    <Text>{t('privacy.feedback')}</Text>
+                </Section>
+                <Section title={t('privacy.youTitle')}>
+                    <Text>{t('privacy.you')}</Text>
+                </Section>
+                <Section title={t('privacy.servicesTitle')}>
+                    <Text>{t('privacy.services')}</Text>
+                    {site && <Text>{t(site.hasTranslator ? 'privacy.translator' : 'privacy.noTranslator')}</Text>}
+                </Section>
                 <Section title={t('settings.deleteAccount')}>
                     <Text>{t('deleteAccount.erases')}</Text>
                 </Section>
-                <Section title={t('privacy.contactTitle')}>
-                    {site.data ? (
+                {!site && <Pending error={error} onRetry={refetch} />}
+                {site && site.operatorContact !== '' && (
+                    <Section title={t('privacy.contactTitle')}>
                         <UserText inRow selectable>
-                            {site.data.operatorContact}
+                            {site.operatorContact}
                         </UserText>
-                    ) : (
-                        <Pending error={site.error} onRetry={site.refetch} />
-                    )}
-                </Section>
+                    </Section>
+                )}
             </ScrollBody>
         </Screen>
     );
 }
-
-function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-    return (
-        <View style={styles.section}>
-            <Text role='heading' variant='button'>
-                {title}
-            </Text>
-            {children}
-        </View>
-    );
-}
-
-const styles = StyleSheet.create({ section: { gap: space.xs } });
