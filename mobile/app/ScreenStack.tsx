@@ -6,8 +6,10 @@ import Coverable from '@components/layout/Coverable';
 import ScreenErrorBoundary from '@components/layout/ScreenErrorBoundary';
 
 import { detaching } from '@util/navigation/detaching';
+import { isInboxRoute } from '@util/navigation/inboxAddress';
 import { palette } from '@util/theme';
 
+import type { Route } from '@react-navigation/native';
 import type { ComponentProps, ComponentType, ReactElement } from 'react';
 
 interface ScreenStackProps {
@@ -38,10 +40,15 @@ export default function ScreenStack({ screens, layout }: ScreenStackProps): Reac
 }
 
 /** A screen that is pointed at another place or thread starts afresh. */
-function freshPerParams({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
+function freshPerParams({ route, children }: { route: Route<string>; children: ReactElement }): ReactElement {
+    // The Inbox's filters ride in the address of both its screens, and point at nothing.
+    const subject = isInboxRoute(route)
+        ? (route.params as { feedbackId?: string } | undefined)?.feedbackId
+        : route.params;
+
     return (
         <Coverable>
-            <ScreenErrorBoundary key={JSON.stringify(route.params)}>{children}</ScreenErrorBoundary>
+            <ScreenErrorBoundary key={JSON.stringify(subject)}>{children}</ScreenErrorBoundary>
         </Coverable>
     );
 }

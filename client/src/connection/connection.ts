@@ -13,6 +13,8 @@ export interface Timing {
     firstRetryMs: number;
     /** How long a connection or an answer may be missing before the user is told. */
     graceMs: number;
+    /** The least time between two counts of what is unread. */
+    gatherMs: number;
     storeCacheAfterMs: number;
 }
 
@@ -31,6 +33,8 @@ export interface Connection {
 }
 
 interface ConnectionOptions {
+    /** Nothing is opened, and nothing counts as offline, before this resolves. */
+    needed: Promise<void>;
     open: () => Promise<Socket>;
     catchUp: () => Promise<void>;
     timing: Timing;
@@ -38,12 +42,12 @@ interface ConnectionOptions {
 }
 
 /** Keeps one socket open, and catches up each time it has to be opened again. */
-export function keepConnected({ open, catchUp, timing, watch }: ConnectionOptions): Connection {
+export function keepConnected({ needed, open, catchUp, timing, watch }: ConnectionOptions): Connection {
     const store = createStore<ConnectionState>(() => ({ status: 'connecting' }));
     const backoff = createBackoff(timing.firstRetryMs);
     let socket: Socket | null = null;
     let stopped = false;
-    let grace = startGrace();
+    let grace: ReturnType<typeof setTimeout> | undefined;
 
     function startGrace(): ReturnType<typeof setTimeout> {
         return setTimeout(() => store.setState({ status: 'offline' }), timing.graceMs);
@@ -69,6 +73,8 @@ export function keepConnected({ open, catchUp, timing, watch }: ConnectionOption
     }
 
     async function run(): Promise<void> {
+        await needed;
+        if (!stopped) grace = startGrace();
         while (!stopped) {
             await hold().catch((error: unknown) => {
                 if (!(error instanceof ApiError)) console.error(error);

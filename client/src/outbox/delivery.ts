@@ -1,12 +1,12 @@
 import { ApiError } from '../api/ApiError';
 import { type Cache, keepFeedback } from '../sync/cache';
+import { type OutgoingFeedback, type OutgoingMessage, type OutgoingPhoto, photoAfter, type Queued } from './items';
 
 import type { Call } from '../api/client';
 import type { Connection } from '../connection/connection';
 import type { Threads } from '../sync/threads';
-import type { OutgoingMessage, OutgoingRating, Queued } from './items';
-import type { Attempt } from './outbox';
-import type { Reward } from '@quietword/contract';
+import type { Attempt, Deliver } from './outbox';
+import type { RatingResult } from '@quietword/contract';
 
 export interface PhotoFiles {
     /** The multipart body for a photo, or null when the file is gone. */
@@ -14,48 +14,49 @@ export interface PhotoFiles {
     discard(uri: string): void;
 }
 
+/** What the server answered to a rating or a call. */
+export type Receipt = { feedbackId: string } & Partial<Omit<RatingResult, 'feedback'>>;
+
 interface DeliveryOptions {
     call: Call;
     request: Connection['request'];
     cache: Cache;
     threads: Threads;
     photos: PhotoFiles;
-    onReward: (clientId: string, reward: Reward) => void;
-    onPhotoLeftOut: (placeName: string) => void;
+    onReceipt: (clientId: string, receipt: Receipt) => void;
 }
 
 /** How each kind of outbox item reaches the server. */
-export function createDelivery(options: DeliveryOptions): (item: Queued, attempt: Attempt) => Promise<void> {
-    const { call, request, cache, threads, photos, onReward, onPhotoLeftOut } = options;
-
-    async function upload(uri: string): Promise<string | undefined> {
-        const form = await photos.formOf(uri);
-        try {
-            return form ? (await call('uploadPhoto', { form })).id : undefined;
-        } catch (error) {
-            // A photo that the server refuses must not cost the words.
-            if (error instanceof ApiError && !error.isTransient) return undefined;
-            throw error;
-        }
+export function createDelivery({ call, request, cache, threads, photos, onReceipt }: DeliveryOptions): Deliver {
+    async function deliverFeedback(item: Queued<OutgoingFeedback>, { ageMs }: Attempt): Promise<Queued | undefined> {
+        const stamp = { clientId: item.clientId, ageMs: ageMs() };
+        const { feedback, ...outcome } =
+            item.kind === 'rating'
+                ? await call('submitFeedback', { body: { ...item.rating, ...stamp } })
+                : await call('submitCall', { body: { ...item.call, ...stamp } });
+        onReceipt(item.clientId, { ...outcome, feedbackId: feedback.id });
+        keepFeedback(cache, [feedback]);
+        return photoAfter(item, feedback.id);
     }
 
-    async function deliverRating(item: Queued<OutgoingRating>, { ageMs, save }: Attempt): Promise<void> {
-        let { rating } = item;
-        if (item.photoUri !== null && !rating.photoId) {
-            rating = { ...rating, photoId: await upload(item.photoUri) };
-            await save({ ...item, rating });
+    async function deliverPhoto(item: Queued<OutgoingPhoto>, { save }: Attempt): Promise<void> {
+        let { photoId } = item;
+        if (photoId === undefined) {
+            const form = await photos.formOf(item.photoUri);
+            if (!form) throw new ApiError('invalid');
+            photoId = (await call('uploadPhoto', { form })).id;
+            await save({ ...item, photoId });
         }
-        const body = { ...rating, clientId: item.clientId, ageMs: ageMs() };
-        const { feedback, reward } = await call('submitFeedback', { body });
-        if (reward) onReward(item.clientId, reward);
-        if (item.photoUri !== null && feedback.photoUrl === null) onPhotoLeftOut(item.placeName);
-        keepFeedback(cache, [feedback]);
+        keepFeedback(cache, [await call('attachPhoto', { params: { id: item.feedbackId }, body: { photoId } })]);
     }
 
     async function deliverMessage({ clientId, message, resolves }: Queued<OutgoingMessage>): Promise<void> {
         await threads.receive(await request('message:send', { ...message, clientId }));
-        if (resolves) keepFeedback(cache, [await call('resolveFeedback', { params: { id: message.feedbackId } })]);
+        if (resolves) await threads.act('resolveFeedback', message.feedbackId);
     }
 
-    return (item, attempt) => (item.kind === 'rating' ? deliverRating(item, attempt) : deliverMessage(item));
+    return (item, attempt) => {
+        if (item.kind === 'message') return deliverMessage(item);
+        return item.kind === 'photo' ? deliverPhoto(item, attempt) : deliverFeedback(item, attempt);
+    };
 }

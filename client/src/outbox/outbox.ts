@@ -3,10 +3,10 @@ import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
+import { type Outgoing, type Queued, queueKeyOf } from './items';
 import { createRetryQueue } from './retryQueue';
 
 import type { Collection } from '../storage/collection';
-import type { Outgoing, Queued } from './items';
 
 export interface OutboxState {
     /** In the order they were written. */
@@ -19,6 +19,8 @@ export interface Outbox {
     add(outgoing: Outgoing): Promise<void>;
     retry(clientId: string): Promise<void>;
     remove(clientId: string): Promise<void>;
+    /** Ends an item that has arrived. What is still to be sent of it takes its place, in one write. */
+    finish(item: Queued, rest?: Queued): Promise<void>;
     /** Stops waiting to retry. */
     flush(): void;
     stop(): void;
@@ -30,9 +32,12 @@ export interface Attempt {
     save: (item: Queued) => Promise<void>;
 }
 
+/** Resolves to what is still to be sent of the item, if anything. */
+export type Deliver = (item: Queued, attempt: Attempt) => Promise<Queued | void>;
+
 interface OutboxOptions {
     collection: Collection<Queued>;
-    deliver: (item: Queued, attempt: Attempt) => Promise<void>;
+    deliver: Deliver;
     onRemoved: (item: Queued) => void;
     firstRetryMs: number;
 }
@@ -76,15 +81,25 @@ export async function openOutbox({ collection, deliver, onRemoved, firstRetryMs 
         onRemoved(item);
     }
 
+    // The socket may tell of an arrival before the reply does, and the item may have become its photo by then.
+    const isHeld = ({ clientId, kind }: Queued): boolean => find(clientId)?.kind === kind;
+
+    async function finish(item: Queued, rest?: Queued): Promise<void> {
+        if (!isHeld(item)) return;
+        if (!rest) return remove(item.clientId);
+        await save(rest);
+        startQueues();
+    }
+
     async function attempt(item: Queued): Promise<boolean> {
         try {
-            await deliver(item, { ageMs: () => ageOf(item), save });
-            await remove(item.clientId);
+            await finish(item, (await deliver(item, { ageMs: () => ageOf(item), save })) ?? undefined);
             return true;
         } catch (error) {
             if (!(error instanceof ApiError)) console.error(error);
+            if (!isHeld(item)) return true;
             const refusal = error instanceof ApiError && !error.isTransient ? error : null;
-            const ranOut = item.kind === 'rating' && ageOf(item) > durations.queuedRatingMs;
+            const ranOut = item.kind !== 'message' && ageOf(item) > durations.queuedRatingMs;
             if (!refusal && !ranOut) return false;
             const failure = { code: refusal?.code ?? 'too_old', feedbackId: refusal?.feedbackId } as const;
             await save({ ...(find(item.clientId) ?? item), failure }).catch(console.error);
@@ -92,13 +107,24 @@ export async function openOutbox({ collection, deliver, onRemoved, firstRetryMs 
         }
     }
 
-    // Ratings and messages each go in order, and a slow photo holds up no message.
-    const queues = (['rating', 'message'] as const).map((kind) => {
-        const next = (): Queued | undefined =>
-            stopped ? undefined : store.getState().items.find((item) => item.kind === kind && !item.failure);
-        return createRetryQueue({ next, attempt, firstRetryMs });
-    });
-    const flush = (): void => queues.forEach((wake) => wake());
+    const queues = new Map<string, () => void>();
+
+    function startQueues(): void {
+        for (const key of store.getState().items.map(queueKeyOf)) {
+            if (queues.has(key)) continue;
+            const next = (): Queued | undefined =>
+                stopped ? undefined : store.getState().items.find((item) => queueKeyOf(item) === key && !item.failure);
+            const wake = createRetryQueue({ next, attempt, firstRetryMs, onEmpty: () => queues.delete(key) });
+            queues.set(key, wake);
+            wake();
+        }
+    }
+
+    function flush(): void {
+        [...queues.values()].forEach((wake) => wake());
+        startQueues();
+    }
+
     const takeOver = debounce(flush, TAKE_OVER_AFTER_MS);
     const stopWatching = collection.watch((clientId, item) => {
         hold(clientId, item);
@@ -108,6 +134,7 @@ export async function openOutbox({ collection, deliver, onRemoved, firstRetryMs 
     return {
         store,
         remove,
+        finish,
         flush,
         async add(outgoing) {
             if (find(outgoing.clientId)) return;

@@ -5,11 +5,12 @@ interface RetryQueueOptions<Item> {
     next: () => Item | undefined;
     /** Resolves to false when the item has to wait. */
     attempt: (item: Item) => Promise<boolean>;
+    onEmpty: () => void;
     firstRetryMs: number;
 }
 
 /** Works through items one at a time, backing off when one has to wait. Returns the way to wake it. */
-export function createRetryQueue<Item>({ next, attempt, firstRetryMs }: RetryQueueOptions<Item>): () => void {
+export function createRetryQueue<Item>({ next, attempt, onEmpty, firstRetryMs }: RetryQueueOptions<Item>): () => void {
     const backoff = createBackoff(firstRetryMs);
     let isRunning = false;
     let wakings = 0;
@@ -23,6 +24,7 @@ export function createRetryQueue<Item>({ next, attempt, firstRetryMs }: RetryQue
             else if (wakings === wakingsBefore) await backoff.wait();
         }
         isRunning = false;
+        onEmpty();
     }
 
     return () => {

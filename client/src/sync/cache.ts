@@ -1,17 +1,28 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Feedback, Message } from '@quietword/contract';
+import type { Feedback, Message, Side } from '@quietword/contract';
 
 /** A message never changes. Whether it was read is told by its feedback's read marks. */
 export type CachedMessage = Omit<Message, 'readAt'>;
 
 export interface ListRange {
     nextCursor: string | null;
-    /** The last item that paging has reached. Older cached items may have gaps between them. */
-    oldest: Feedback | undefined;
+    /** The last item that paging has reached. Later cached items may have gaps between them. */
+    last: Feedback | undefined;
+}
+
+/** How far the user has seen a thread. */
+export interface SeenMark {
+    side: Side;
+    /** The id of the other side's last message that was seen. */
+    upTo?: string;
+    /** The feedback's `movedAt` at the time. */
+    movedAt: string;
 }
 
 export interface CacheState {
+    /** Rises when the cache starts afresh. What was asked for before then must not enter it. */
+    generation: number;
     /** Every cached item is at least as new as this token. */
     syncToken: string | null;
     feedback: ReadonlyMap<string, Feedback>;
@@ -21,6 +32,10 @@ export interface CacheState {
     deletedIds: ReadonlySet<string>;
     /** How far each filtered list has been paged. */
     ranges: Readonly<Record<string, ListRange>>;
+    /** How many threads are unread, cached or not. */
+    unreadTotal: number;
+    /** By feedback id, until the server has them. */
+    seen: Readonly<Record<string, SeenMark>>;
 }
 
 export interface Change {
@@ -31,16 +46,24 @@ export interface Change {
 
 export type Cache = StoreApi<CacheState>;
 
-export const emptyCache: CacheState = {
+const emptyCache: CacheState = {
+    generation: 0,
     syncToken: null,
     feedback: new Map(),
     threads: new Map(),
     deletedIds: new Set(),
-    ranges: {}
+    ranges: {},
+    unreadTotal: 0,
+    seen: {}
 };
 
 export function createCache(stored: Partial<CacheState>): Cache {
     return createStore<CacheState>(() => ({ ...emptyCache, ...stored }));
+}
+
+/** For when the user's teams have changed, or the server was restored from a backup. */
+export function resetCache(cache: Cache): void {
+    cache.setState(({ generation, seen }) => ({ ...emptyCache, generation: generation + 1, seen }));
 }
 
 /** The server's order. */

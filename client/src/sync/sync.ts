@@ -1,11 +1,10 @@
+import { matchesFilter, mostPressingFirst } from '@quietword/contract';
+
 import { failedWith } from '../api/ApiError';
-import { type Cache, dropFeedback, emptyCache, keepFeedback } from './cache';
+import { type Cache, type CacheState, dropFeedback, keepFeedback, newestFirst, resetCache } from './cache';
 
 import type { Call } from '../api/client';
 import type { Feedback, FeedbackFilter } from '@quietword/contract';
-
-/** Enough unread items for a badge that stops at 99. */
-const UNREAD_PAGES = 2;
 
 export interface Sync {
     /** Resolves once the cache has a sync token. Nothing may enter it earlier, or its later changes could be missed. */
@@ -23,13 +22,26 @@ export function rangeKey(filter: FeedbackFilter): string {
     return JSON.stringify(given.sort());
 }
 
+/** The cached part of a list, as far as paging has reached. What needs a reply is ordered by how pressing it is. */
+export function listOf(
+    { feedback, ranges }: Pick<CacheState, 'feedback' | 'ranges'>,
+    filter: FeedbackFilter
+): Feedback[] {
+    const order = filter.needsReply ? mostPressingFirst : newestFirst;
+    const range = ranges[rangeKey(filter)];
+    const edge = range?.nextCursor ? range.last : undefined;
+    return [...feedback.values()]
+        .filter((item) => matchesFilter(item, filter) && (!edge || order(item, edge) <= 0))
+        .sort(order);
+}
+
 /** `keepNews` takes what changed while the app was away, as opposed to pages of older items. */
 export function createSync(cache: Cache, call: Call, keepNews: (items: Feedback[]) => void): Sync {
     let beginning: Promise<void> | null = null;
 
     async function begin(): Promise<void> {
         const { items, nextCursor, syncToken } = await call('listFeedback', { query: {} });
-        cache.setState({ syncToken, ranges: { [rangeKey({})]: { nextCursor, oldest: items.at(-1) } } });
+        cache.setState({ syncToken, ranges: { [rangeKey({})]: { nextCursor, last: items.at(-1) } } });
         keepFeedback(cache, items);
     }
 
@@ -43,12 +55,14 @@ export function createSync(cache: Cache, call: Call, keepNews: (items: Feedback[
         const range = cache.getState().ranges[key];
         if (which === 'next' && !range?.nextCursor) return;
         const cursor = which === 'next' ? (range?.nextCursor ?? undefined) : undefined;
-        const { items, nextCursor } = await call('listFeedback', { query: { ...filter, cursor } });
+        const { items, nextCursor } = filter.needsReply
+            ? await call('listWaiting', { query: { placeId: filter.placeId, cursor } })
+            : await call('listFeedback', { query: { ...filter, cursor } });
         keepFeedback(cache, items);
         // Catching up keeps the pages below current, so a refresh of the first one leaves the range as it is.
         if (which === 'first' && cache.getState().ranges[key]) return;
         cache.setState(({ ranges }) => ({
-            ranges: { ...ranges, [key]: { nextCursor, oldest: items.at(-1) ?? range?.oldest } }
+            ranges: { ...ranges, [key]: { nextCursor, last: items.at(-1) ?? range?.last } }
         }));
     }
 
@@ -67,14 +81,14 @@ export function createSync(cache: Cache, call: Call, keepNews: (items: Feedback[
         try {
             await fetchChanges();
         } catch (error) {
-            // The server was restored from a backup: nothing that is cached can be trusted.
             if (!failedWith(error, 'expired', 'invalid')) throw error;
-            cache.setState(emptyCache);
+            resetCache(cache);
             await begun();
         }
         const { ranges } = cache.getState();
         if (ranges[rangeKey({})]?.nextCursor === null || ranges[rangeKey({ unread: true })]) return;
-        for (let page = 0; page < UNREAD_PAGES; page++) await loadPage({ unread: true }, page === 0 ? 'first' : 'next');
+        // So that what is unread can be opened when the signal has gone again.
+        await loadPage({ unread: true }, 'first');
     }
 
     return { begun, catchUp, loadPage };

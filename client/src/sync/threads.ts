@@ -4,8 +4,15 @@ import { failedWith } from '../api/ApiError';
 import { type Cache, type CachedMessage, dropFeedback, keepFeedback, keepMessages, newestFirst } from './cache';
 
 import type { Call } from '../api/client';
+import type { Feedback } from '@quietword/contract';
+
+export type ThreadAct = 'resolveFeedback' | 'reopenFeedback' | 'handleFeedback' | 'block' | 'unblock';
 
 export interface Threads {
+    /** Changes the feedback on the server, and keeps the result. */
+    act(name: ThreadAct, feedbackId: string): Promise<void>;
+    /** Takes it from that user, or from nobody. Resolves to whoever has it then, since somebody else may be first. */
+    take(feedbackId: string, from?: string): Promise<Feedback['takenBy']>;
     /** Fetches the feedback, and whatever its thread lacks of the last page. */
     load(feedbackId: string): Promise<void>;
     loadOlder(feedbackId: string): Promise<void>;
@@ -61,6 +68,12 @@ export function createThreads(cache: Cache, call: Call): Threads {
     }
 
     return {
+        act: async (name, id) => void keepFeedback(cache, [await call(name, { params: { id } })]),
+        async take(id, from) {
+            const feedback = await call('takeFeedback', { params: { id }, body: { from } });
+            keepFeedback(cache, [feedback]);
+            return feedback.takenBy;
+        },
         load: (id) =>
             unlessDeleted(id, async () => {
                 await Promise.all([refresh(id), complete(id)]);

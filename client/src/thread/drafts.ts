@@ -13,6 +13,10 @@ function keysOf(all: Record<string, unknown>, prefix: string): string[] {
 /** The drafts whose thread was deleted before they were sent, in the order they were written. */
 export const strandedKeys = (all: Record<string, unknown>): string[] => keysOf(all, STRANDED).sort();
 
+/** Whether a composer holds words, or a deleted thread has left some. */
+export const hasTypedWords = (all: Record<string, unknown>): boolean =>
+    keysOf(all, TYPED).length + keysOf(all, STRANDED).length > 0;
+
 /** Every browser tab picks the same key, so the words are kept once. */
 export function strandMessage(drafts: Drafts, order: number, text: string): Promise<void> {
     return drafts.save(`${STRANDED}queued.${order}`, text);

@@ -11,7 +11,14 @@ import { newestFirst } from '../../src/sync/cache';
 import { newNetwork } from './network';
 
 const HERE = { lat: 40.4168, lng: -3.7038 };
-const timing = { heartbeatMs: 1000, answerWithinMs: 20_000, firstRetryMs: 2, graceMs: 50, storeCacheAfterMs: 10 };
+const timing = {
+    heartbeatMs: 1000,
+    answerWithinMs: 20_000,
+    firstRetryMs: 2,
+    graceMs: 50,
+    gatherMs: 5,
+    storeCacheAfterMs: 10
+};
 export const photos = { formOf: vi.fn(async () => null), discard: () => undefined };
 
 let server;

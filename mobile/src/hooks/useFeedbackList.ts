@@ -1,39 +1,47 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { newestFirst } from '@quietword/client/sync/cache';
-import { rangeKey } from '@quietword/client/sync/sync';
-import { type Feedback, type FeedbackFilter, matchesFilter } from '@quietword/contract';
+import { listOf, rangeKey } from '@quietword/client/sync/sync';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 
 import type { PagedSource } from './useApi';
+import type { Feedback, FeedbackFilter } from '@quietword/contract';
+
+/** A shorter list may not scroll, so nothing else would ask for its next page. */
+const SCREENFUL = 15;
 
 /** The cached feedback that matches a filter, as far as paging has reached. Socket events keep it live. */
 export function useFeedbackList(filter: FeedbackFilter): PagedSource<Feedback> {
-    const { conversations, user } = useAccount();
+    const { cache, connection, sync } = useAccount().conversations;
     const key = rangeKey(filter);
-    const feedback = useStore(conversations.cache, (cache) => cache.feedback);
-    const range = useStore(conversations.cache, (cache) => cache.ranges[key]);
+    const feedback = useStore(cache, (state) => state.feedback);
+    const ranges = useStore(cache, (state) => state.ranges);
+    const generation = useStore(cache, (state) => state.generation);
+    const isOnline = useStore(connection.store, ({ status }) => status === 'online');
     const first = useQuery({
-        queryKey: ['listFeedback', key],
-        queryFn: () => conversations.sync.loadPage(filter, 'first').then(() => null)
+        queryKey: ['listFeedback', key, generation],
+        queryFn: () => sync.loadPage(filter, 'first').then(() => null)
     });
-    const next = useMutation({ mutationFn: () => conversations.sync.loadPage(filter, 'next') });
-    const items = useMemo(() => {
-        const edge = range?.nextCursor ? range.oldest : undefined;
-        return [...feedback.values()]
-            .filter((item) => matchesFilter(item, filter, user.id) && (!edge || newestFirst(item, edge) <= 0))
-            .sort(newestFirst);
-    }, [feedback, filter, range, user.id]);
+    const next = useMutation({ mutationKey: [key], mutationFn: () => sync.loadPage(filter, 'next') });
+    const items = useMemo(() => listOf({ feedback, ranges }, filter), [feedback, ranges, filter]);
+    const cursor = ranges[key]?.nextCursor;
+    const loadMore = (): void => void (cursor && !next.isPending && next.mutate());
+
+    const resume = useEffectEvent(() => next.error && loadMore());
+    useEffect(() => void (isOnline && resume()), [isOnline]);
+
+    const fill = useEffectEvent(loadMore);
+    const needsMore = items.length < SCREENFUL && !next.isPending && !next.error;
+    useEffect(() => void (needsMore && fill()), [needsMore, cursor]);
 
     return {
         items,
-        isLoading: first.isLoading,
-        error: first.error,
+        isLoading: first.isLoading || (items.length === 0 && Boolean(cursor)),
+        error: first.error ?? next.error,
         isLoadingMore: next.isPending,
-        loadMore: () => void (range?.nextCursor && !next.isPending && next.mutate()),
-        refresh: first.refetch
+        loadMore,
+        refresh: () => first.refetch().then(() => next.error && loadMore())
     };
 }

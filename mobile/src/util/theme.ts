@@ -6,6 +6,8 @@ export const palette = {
     muted: '#6D6D6D',
     line: '#D4D4D4',
     wash: '#F0F0F0',
+    /** A chosen row, between the white of the others and the wash behind them. */
+    selected: '#F7F7F7',
     white: '#FFFFFF',
     resolved: '#1B7A3A',
     resolvedWash: '#EAF6EE',

@@ -19,6 +19,8 @@ interface RowProps {
     selected?: boolean;
 }
 
+const MARK = 3;
+
 /** Full width and white, on the wash. */
 export default function Row({ title, leading, trailing, children, onPress, selected }: RowProps): ReactElement {
     const style = [styles.row, !children && styles.single, selected && styles.selected];
@@ -61,7 +63,12 @@ const styles = StyleSheet.create({
         backgroundColor: palette.white
     },
     single: { alignItems: 'center', paddingVertical: space.m },
-    selected: { backgroundColor: palette.accentWash },
+    selected: {
+        backgroundColor: palette.selected,
+        paddingStart: space.m - MARK,
+        borderStartWidth: MARK,
+        borderColor: palette.text
+    },
     body: { flex: 1, gap: 2 },
     head: { flexDirection: 'row', alignItems: 'center', gap: space.s },
     title: { flex: 1 }

@@ -10,7 +10,7 @@ interface StateTagProps {
 }
 
 const LOOKS = {
-    new: { icon: 'ellipse', tone: 'deepAccent' },
+    new: { icon: 'ellipse', tone: 'text' },
     seen: { icon: 'eye-outline', tone: 'muted' },
     in_conversation: { icon: 'chatbubbles-outline', tone: 'muted' },
     resolved: { icon: 'checkmark-circle', tone: 'resolved' }

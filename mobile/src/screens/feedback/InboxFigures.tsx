@@ -7,7 +7,7 @@ import { useFormats } from '@hooks/useFormats';
 
 import Text from '@components/text/Text';
 
-import { palette, radii, space } from '@util/theme';
+import { space } from '@util/theme';
 
 import type { ReactElement } from 'react';
 
@@ -17,21 +17,22 @@ interface InboxFiguresProps {
 
 const NO_FIGURE = '–';
 
+/** How problems have fared. Praise would only dilute it. */
 export default function InboxFigures({ placeId }: InboxFiguresProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { data } = useApi('getInboxSummary', { query: { placeId } }, { keepPrevious: true });
-    const { medianFirstReplyMs = null, resolvedShare = null } = data ?? {};
+    const { medianFirstReplyMs = null, settledShare = null } = data ?? {};
     const figures = [
         [t('inbox.firstReply'), medianFirstReplyMs === null ? NO_FIGURE : formats.duration(medianFirstReplyMs)],
-        [t('inbox.resolvedShare'), resolvedShare === null ? NO_FIGURE : formats.percent(resolvedShare)]
+        [t('inbox.settledShare'), settledShare === null ? NO_FIGURE : formats.percent(settledShare)]
     ];
 
     return (
         <View style={styles.figures}>
             {figures.map(([label, value]) => (
                 <View key={label} accessible style={styles.figure}>
-                    <Text variant='heading'>{value}</Text>
+                    <Text variant='name'>{value}</Text>
                     <Text variant='caption' tone='muted'>
                         {label}
                     </Text>
@@ -42,6 +43,6 @@ export default function InboxFigures({ placeId }: InboxFiguresProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-    figures: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.m },
-    figure: { flex: 1, padding: space.s, borderRadius: radii.button, backgroundColor: palette.wash }
+    figures: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.m, paddingTop: space.xs },
+    figure: { flex: 1 }
 });

@@ -23,10 +23,12 @@ interface Facet {
     options: Option<string | number | undefined>[];
 }
 
+const SWITCHES = ['unread', 'needsReply'] as const;
+
 export default function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {
     const { t } = useTranslation();
     const [isOpen, setOpen] = useState(false);
-    const places = useEveryPage(useApiPages('listMyPlaces', { query: {} }));
+    const places = useEveryPage(useApiPages('listWorkplaces', { query: {} }));
     const facets: Facet[] = [
         {
             field: 'placeId',
@@ -54,18 +56,20 @@ export default function InboxFilters({ filter, onChange }: InboxFiltersProps): R
         <>
             <ChipGroup label={t('inbox.filters')} scrolls>
                 <Chip icon='options-outline' label={t('inbox.filters')} onPress={() => setOpen(true)} />
-                <Chip
-                    role='checkbox'
-                    icon='time-outline'
-                    label={t('inbox.needsReply')}
-                    selected={filter.needsReply === true}
-                    onPress={() => onChange({ ...filter, needsReply: filter.needsReply ? undefined : true })}
-                />
                 {facets.map(({ field, options }) => {
                     const chosen = options.find(({ value }) => value === filter[field]);
                     const clear = (): void => onChange({ ...filter, [field]: undefined });
                     return chosen && <Chip key={field} role='checkbox' selected label={chosen.label} onPress={clear} />;
                 })}
+                {SWITCHES.map((field) => (
+                    <Chip
+                        key={field}
+                        role='checkbox'
+                        label={t(`inbox.${field}`)}
+                        selected={filter[field] === true}
+                        onPress={() => onChange({ ...filter, [field]: filter[field] ? undefined : true })}
+                    />
+                ))}
             </ChipGroup>
             {isOpen && (
                 <Sheet

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { rangeKey } from '@quietword/client/sync/sync';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedbackList } from '@hooks/useFeedbackList';
@@ -18,8 +19,8 @@ import FeedbackRow from './FeedbackRow';
 import InboxFigures from './InboxFigures';
 import InboxFilters from './InboxFilters';
 import StrandedWords from './StrandedWords';
-
-import type { FeedbackFilter } from '@quietword/contract';
+import { InboxFilterContext } from './useInboxFilter';
+import WaitingBand from './WaitingBand';
 
 interface InboxListProps {
     openId?: string;
@@ -27,16 +28,21 @@ interface InboxListProps {
 
 export default function InboxList({ openId }: InboxListProps): ReactElement {
     const { t } = useTranslation();
-    const [filter, setFilter] = useState<FeedbackFilter>({});
+    const [filter, setFilter] = useContext(InboxFilterContext);
     const source = useFeedbackList(filter);
     const isFiltered = Object.values(filter).some((value) => value !== undefined);
 
     return (
         <Screen title={t('common.tabs.inbox')} isRoot>
             <AlertsOffer />
+            <WaitingBand
+                placeId={filter.placeId}
+                onPress={() => setFilter({ placeId: filter.placeId, needsReply: true })}
+            />
             <PagedList
                 source={source}
-                renderItem={(item) => <FeedbackRow feedback={item} forOwner selected={item.id === openId} />}
+                listKey={rangeKey(filter)}
+                renderItem={(item) => <FeedbackRow feedback={item} selected={item.id === openId} />}
                 header={
                     <View style={styles.head}>
                         <StrandedWords />

@@ -5,6 +5,7 @@ import { useIsWide } from '@hooks/useIsWide';
 import { palette, sizes } from '@util/theme';
 
 import InboxList from './InboxList';
+import { InboxFilterContext, useInboxFilter } from './useInboxFilter';
 
 import type { ReactElement, ReactNode } from 'react';
 
@@ -16,16 +17,19 @@ interface InboxPanesProps {
 /** Keeps the list beside the Inbox's stack in a wide window. */
 export default function InboxPanes({ openId, children }: InboxPanesProps): ReactElement {
     const isWide = useIsWide();
+    const filtering = useInboxFilter();
 
     return (
-        <View style={styles.panes}>
-            {isWide && (
-                <View style={styles.list}>
-                    <InboxList openId={openId} />
-                </View>
-            )}
-            <View style={styles.stack}>{children}</View>
-        </View>
+        <InboxFilterContext value={filtering}>
+            <View style={styles.panes}>
+                {isWide && (
+                    <View style={styles.list}>
+                        <InboxList openId={openId} />
+                    </View>
+                )}
+                <View style={styles.stack}>{children}</View>
+            </View>
+        </InboxFilterContext>
     );
 }
 

@@ -1,3 +1,4 @@
+import { isFeedback, type OutgoingFeedback, type Queued } from '@quietword/client/outbox/items';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -12,13 +13,13 @@ import PagedList from '@components/lists/PagedList';
 import Row from '@components/lists/Row';
 import EmptyState from '@components/status/EmptyState';
 import Tag from '@components/status/Tag';
+import Text from '@components/text/Text';
 
 import { goTo } from '@util/navigation/navigate';
 
 import FeedbackRow from './FeedbackRow';
 import StrandedWords from './StrandedWords';
 
-import type { OutgoingRating, Queued } from '@quietword/client/outbox/items';
 import type { ReactElement } from 'react';
 
 const EVERYTHING = {};
@@ -27,15 +28,16 @@ export default function MyFeedback(): ReactElement {
     const { t } = useTranslation();
     const sent = useFeedbackList(EVERYTHING);
     const queued = useStore(useAccount().conversations.outbox.store, (outbox) => outbox.items);
-    const unsent = queued.flatMap((item) => (item.kind === 'rating' ? [{ id: item.clientId, item }] : [])).reverse();
+    const unsent = queued
+        .filter(isFeedback)
+        .map((item) => ({ id: item.clientId, item }))
+        .reverse();
 
     return (
         <Screen title={t('common.tabs.feedback')} isRoot>
             <PagedList
                 source={{ ...sent, items: [...unsent, ...sent.items] }}
-                renderItem={(row) =>
-                    'item' in row ? <UnsentRow item={row.item} /> : <FeedbackRow feedback={row} forOwner={false} />
-                }
+                renderItem={(row) => ('item' in row ? <UnsentRow item={row.item} /> : <FeedbackRow feedback={row} />)}
                 header={<StrandedWords />}
                 empty={
                     <EmptyState
@@ -51,7 +53,7 @@ export default function MyFeedback(): ReactElement {
     );
 }
 
-function UnsentRow({ item }: { item: Queued<OutgoingRating> }): ReactElement {
+function UnsentRow({ item }: { item: Queued<OutgoingFeedback> }): ReactElement {
     const { t } = useTranslation();
 
     return (
@@ -60,7 +62,11 @@ function UnsentRow({ item }: { item: Queued<OutgoingRating> }): ReactElement {
             leading={<Logo name={item.placeName} />}
             onPress={() => goTo('Thanks', { clientId: item.clientId })}
         >
-            <Stars score={item.rating.score} />
+            {item.kind === 'rating' ? (
+                <Stars score={item.rating.score} />
+            ) : (
+                <Text variant='label'>{t('thread.call')}</Text>
+            )}
             {item.failure ? (
                 <Tag icon='alert-circle' tone='deepAccent' label={t(`common.errors.${item.failure.code}`)} />
             ) : (

@@ -8,7 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 interface BubbleProps {
     isOwn: boolean;
-    /** For screen readers, which can't tell the sides apart, and for whoever is on neither side. */
+    /** For screen readers, which can't tell the sides apart, and for all where the side has several writers. */
     sender: string;
     showsSender?: boolean;
     children: ReactNode;
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     ownEntry: { alignItems: 'flex-end' },
     unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
     bubble: { maxWidth: '85%', paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radii.card },
-    own: { backgroundColor: palette.accentWash, borderBottomEndRadius: space.xs },
-    other: { backgroundColor: palette.wash, borderBottomStartRadius: space.xs }
+    own: { backgroundColor: palette.wash, borderBottomEndRadius: space.xs },
+    other: { borderWidth: 1, borderColor: palette.line, borderBottomStartRadius: space.xs }
 });

@@ -16,29 +16,29 @@ import Input from '@components/forms/Input';
 import { composerProps, fitToText } from '@util/input/composing';
 import { palette, radii, space } from '@util/theme';
 
-import { useSend } from './useSend';
+import type { Send } from './useSend';
 
 interface ComposerProps {
     feedbackId: string;
+    onSend: Send;
 }
 
 const TALLEST = 130;
 /** Room for the words of a whole rating, which land here when it can't be sent or changed. */
 const LONGEST_IN_PARTS = 8 * textLimits.message;
 
-export default function Composer({ feedbackId }: ComposerProps): ReactElement {
+export default function Composer({ feedbackId, onSend }: ComposerProps): ReactElement {
     const { t } = useTranslation();
     const [text = '', setText] = useDraft<string>(messageDraftKey(feedbackId));
     const input = useRef<TextInput>(null);
     const [isFocused, setFocused] = useState(false);
-    const sendWords = useSend(feedbackId);
     const fits = fitsCharacters(text, textLimits.message);
     const canSend = fits && text.trim() !== '';
 
     useLayoutEffect(() => void (input.current && fitToText(input.current)), [text]);
 
     function send(parts: string[]): void {
-        void Promise.all(parts.map((part) => sendWords({ text: part }))).then((areStored) => {
+        void Promise.all(parts.map((part) => onSend({ text: part }))).then((areStored) => {
             const unstored = parts.filter((_, at) => !areStored[at]);
             if (unstored.length > 0) setText(unstored.join(''));
         });
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
         borderColor: palette.wash,
         backgroundColor: palette.wash
     },
-    focused: { borderColor: palette.accent }
+    focused: { borderColor: palette.text }
 });

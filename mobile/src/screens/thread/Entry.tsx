@@ -1,5 +1,9 @@
+import { sideOf } from '@quietword/contract';
+import { useTranslation } from 'react-i18next';
+
 import { useAccount } from '@providers/AccountProvider';
 
+import EventLine from './EventLine';
 import GivenReward from './GivenReward';
 import SentMessage from './SentMessage';
 import UnsentMessage from './UnsentMessage';
@@ -14,21 +18,27 @@ interface EntryProps {
 }
 
 export default function Entry({ entry, feedback }: EntryProps): ReactElement {
+    const { t } = useTranslation();
     const { user } = useAccount();
+    const reader = sideOf(user);
+    const sideNames = { consumer: feedback.consumerName || t('common.guest'), business: feedback.placeName };
     if (entry.kind === 'reward') return <GivenReward reward={entry.reward} />;
     if (entry.kind === 'unsent') return <UnsentMessage item={entry.item} />;
+    if (entry.kind === 'line')
+        return <EventLine line={entry.line} name={entry.line.name ?? sideNames[entry.line.side]} />;
 
-    const { message, isRead, endsRun } = entry;
-    const side = message.senderId === feedback.consumerId ? 'consumer' : 'owner';
-    const name = side === 'consumer' ? feedback.consumerName : feedback.placeName;
+    const { message, isRead, startsRun, endsRun } = entry;
+    // A guest's id changes when they get an account, and there is only one of them.
+    const isOwn = reader === 'consumer' ? message.side === reader : message.senderId === user.id;
 
     return (
         <SentMessage
             message={message}
-            sender={message.senderId === user.id ? null : name}
+            sender={isOwn ? null : message.senderName || sideNames[message.side]}
+            showsSender={startsRun && !isOwn && (message.side === 'business' || reader === null)}
+            isOwnSide={message.side === (reader ?? 'business')}
             isRead={isRead}
             endsRun={endsRun}
-            watchedSide={user.role === 'operator' ? side : undefined}
         />
     );
 }

@@ -2,9 +2,11 @@ import { memo, type ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { type Answer, type Feedback, isPhraseKey, NO_LANGUAGE } from '@quietword/contract';
+import { type Answer, type Feedback, NO_LANGUAGE } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useAccount } from '@providers/AccountProvider';
 import { useFormats } from '@hooks/useFormats';
 import { usePhrase } from '@hooks/usePhrase';
 
@@ -15,33 +17,43 @@ import Text from '@components/text/Text';
 import TranslatableText from '@components/text/TranslatableText';
 import UserText from '@components/text/UserText';
 
-import { palette, radii, sizes, space } from '@util/theme';
+import { palette, radii, space } from '@util/theme';
 
+import Opinion from './Opinion';
 import RatingPhoto from './RatingPhoto';
 
 interface RatingCardProps {
     feedback: Feedback;
 }
 
-/** What a thread opens with: the rating, its answers and its photo. */
+/** What a thread opens with: the rating or call, its answers and its photo. */
 export default memo(function RatingCard({ feedback }: RatingCardProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const phrase = usePhrase();
+    const isPhotoWaiting = useStore(useAccount().conversations.outbox.store, ({ items }) =>
+        items.some((item) => item.kind === 'photo' && item.feedbackId === feedback.id)
+    );
 
     return (
         <View style={styles.card}>
             <Line>
-                <Stars score={feedback.score} size={sizes.icon} />
-                <Text variant='name'>{t(`common.opinionTypes.${feedback.opinionType}`)}</Text>
+                <Opinion feedback={feedback} large />
             </Line>
-            {feedback.phraseKeys.filter(isPhraseKey).map((key) => (
-                <UserText key={key} variant='name' tone='deepAccent' inRow>
+            {feedback.phraseKeys.map((key) => (
+                <UserText key={key} variant='name' inRow>
                     {phrase(key)}
                 </UserText>
             ))}
-            {feedback.text.trim() !== '' && <TranslatableText text={feedback.text} language={feedback.language} />}
+            {feedback.text.trim() !== '' && (
+                <TranslatableText
+                    text={feedback.text}
+                    language={feedback.language}
+                    source={{ feedbackId: feedback.id }}
+                />
+            )}
             {feedback.photoUrl !== null && <RatingPhoto url={feedback.photoUrl} />}
+            {isPhotoWaiting && <Tag icon='image-outline' tone='waiting' label={t('thread.waiting')} />}
             {feedback.asked.map((question) => (
                 <View key={question.id}>
                     <TranslatableText
@@ -50,14 +62,17 @@ export default memo(function RatingCard({ feedback }: RatingCardProps): ReactEle
                         language={question.language}
                         phraseKey={question.phraseKey}
                     />
-                    <GivenAnswer answer={feedback.answers[question.id] ?? ''} language={question.answerLanguage} />
+                    <GivenAnswer
+                        answer={feedback.answers[question.id] ?? ''}
+                        language={question.answerLanguage}
+                        source={{ feedbackId: feedback.id, questionId: question.id }}
+                    />
                 </View>
             ))}
             <Line>
-                {feedback.recommend ? (
-                    <Tag icon='thumbs-up-outline' tone='resolved' label={t('thread.recommends')} />
-                ) : (
-                    <Tag icon='thumbs-down-outline' tone='deepAccent' label={t('thread.doesNotRecommend')} />
+                {feedback.recommend === true && <Tag icon='thumbs-up-outline' label={t('thread.recommends')} />}
+                {feedback.recommend === false && (
+                    <Tag icon='thumbs-down-outline' label={t('thread.doesNotRecommend')} />
                 )}
                 <Tag icon='time-outline' label={formats.moment(feedback.ratedAt)} />
                 <Tag icon='lock-closed-outline' label={t('thread.private')} />
@@ -66,12 +81,18 @@ export default memo(function RatingCard({ feedback }: RatingCardProps): ReactEle
     );
 });
 
-function GivenAnswer({ answer, language }: { answer: Answer; language: string | null }): ReactElement {
+interface GivenAnswerProps {
+    answer: Answer;
+    language: string | null;
+    source: { feedbackId: string; questionId: string };
+}
+
+function GivenAnswer({ answer, language, source }: GivenAnswerProps): ReactElement {
     const { t } = useTranslation();
     if (typeof answer === 'number') return <Stars score={answer} />;
     if (typeof answer === 'boolean') return <Text variant='name'>{t(answer ? 'common.yes' : 'common.no')}</Text>;
 
-    return <TranslatableText text={answer} language={language ?? NO_LANGUAGE} />;
+    return <TranslatableText text={answer} language={language ?? NO_LANGUAGE} source={source} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 
 import { usePhoto } from '@hooks/usePhoto';
 
 import Touchable from '@components/controls/Touchable';
 import Icon from '@components/images/Icon';
+import Picture from '@components/images/Picture';
 import Sheet from '@components/sheets/Sheet';
 
 import { palette, radii } from '@util/theme';
@@ -25,7 +25,6 @@ export default function RatingPhoto({ url }: RatingPhotoProps): ReactElement {
     const { t } = useTranslation();
     const { height } = useWindowDimensions();
     const photo = usePhoto(url);
-    const [aspectRatio, setAspectRatio] = useState(1);
     const [isLarge, setLarge] = useState(false);
 
     return (
@@ -37,25 +36,18 @@ export default function RatingPhoto({ url }: RatingPhotoProps): ReactElement {
                 style={styles.preview}
             >
                 {photo ? (
-                    <Image
-                        source={photo}
-                        accessibilityLabel=''
-                        cachePolicy='memory'
-                        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-                        style={StyleSheet.absoluteFill}
-                    />
+                    <Picture uri={photo} style={StyleSheet.absoluteFill} />
                 ) : (
                     <Icon name='image-outline' size={44} tone='muted' />
                 )}
             </Touchable>
             {isLarge && (
                 <Sheet title={t('common.photo')} onClose={() => setLarge(false)}>
-                    <Image
-                        source={photo}
-                        accessibilityLabel={t('common.photo')}
-                        contentFit='contain'
-                        cachePolicy='memory'
-                        style={{ width: '100%', aspectRatio, maxHeight: height * MOST_OF_WINDOW }}
+                    <Picture
+                        uri={photo}
+                        label={t('common.photo')}
+                        fit='contain'
+                        style={{ width: '100%', height: height * MOST_OF_WINDOW }}
                     />
                 </Sheet>
             )}

@@ -1,77 +1,103 @@
 import { type ReactElement, useRef, useState } from 'react';
 
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { phraseGroup, type PhraseKey } from '@quietword/contract';
+import {
+    type Feedback,
+    guestTopics,
+    isProblemPhrase,
+    needsStep,
+    openingTopics,
+    type PhraseKey,
+    type Side,
+    staffTopics
+} from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useCaughtFocus } from '@hooks/useCaughtFocus';
+import { useIsWide } from '@hooks/useIsWide';
 import { usePhrase } from '@hooks/usePhrase';
 
+import Button from '@components/controls/Button';
 import Chip from '@components/controls/Chip';
 import ChipGroup from '@components/controls/ChipGroup';
-import TapGuard from '@components/controls/TapGuard';
-import Sheet from '@components/sheets/Sheet';
+import PhrasePicker, { type PickedPhrase } from '@components/language/PhrasePicker';
 
-import { useSend } from './useSend';
+import { space } from '@util/theme';
+
+import type { Send } from './useSend';
 
 interface ReadyRepliesProps {
-    feedbackId: string;
-    forOwner: boolean;
+    feedback: Feedback;
+    side: Side;
     suggestions: PhraseKey[];
+    /** "Something else is wrong" is then the main action. */
+    isScannedAgain: boolean;
+    isCramped: boolean;
+    onSend: Send;
 }
 
-const OWNER_PHRASES: PhraseKey[] = [...phraseGroup('reply'), 'settled.ask'];
+const SHOWN = { narrow: 3, wide: 5 };
 
 /** Phrases that one tap sends, and that each side reads in their own language. */
-export default function ReadyReplies({ feedbackId, forOwner, suggestions }: ReadyRepliesProps): ReactElement {
+export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
+    const { feedback, side, suggestions, isScannedAgain, isCramped, onSend } = props;
     const { t } = useTranslation();
     const phrase = usePhrase();
-    const send = useSend(feedbackId);
-    const [showsAll, setShowsAll] = useState(false);
+    const [picker, setPicker] = useState<{ isNewProblem?: boolean; startWith?: PhraseKey } | null>(null);
     const [timesSent, setTimesSent] = useState(0);
+    const shown = suggestions.slice(0, useIsWide() ? SHOWN.wide : SHOWN.narrow);
     // A new line replaces the old one whole, so that no press ends on a phrase that it was not aimed at.
-    const lineKey = [timesSent, ...suggestions].join();
+    const lineKey = [timesSent, ...shown].join();
     const frame = useRef<View>(null);
     useCaughtFocus(frame, lineKey);
 
-    function chipFor(phraseKey: PhraseKey): ReactElement {
-        function choose(): void {
-            setShowsAll(false);
-            setTimesSent(timesSent + 1);
-            void send({ phraseKey });
-        }
-        return (
-            <Chip
-                key={phraseKey}
-                label={phrase(phraseKey)}
-                selected={phraseKey.startsWith('settled.')}
-                onPress={choose}
-            />
-        );
+    const setting = { placeKind: feedback.placeKind, spotKind: feedback.spot?.kind };
+    const isLeading = side === 'consumer' && isScannedAgain && timesSent === 0 && !isCramped;
+    const somethingElse = { label: t('thread.somethingElse'), onPress: () => setPicker({ isNewProblem: true }) };
+
+    function send(picked: PickedPhrase): void {
+        const reopen = picker?.isNewProblem || isProblemPhrase(picked.phraseKey);
+        setPicker(null);
+        setTimesSent(timesSent + 1);
+        void onSend({ ...picked, reopen });
     }
 
     return (
         <>
-            <View ref={frame} tabIndex={-1}>
-                <TapGuard key={lineKey}>
-                    <ChipGroup label={t('thread.readyReplies')} scrolls>
-                        {suggestions.map(chipFor)}
+            <View ref={frame} tabIndex={-1} style={!isCramped && styles.wrapped}>
+                {isLeading && <Button {...somethingElse} />}
+                <ChipGroup key={lineKey} label={t('thread.readyReplies')} scrolls={isCramped}>
+                    {shown.map((phraseKey) => (
                         <Chip
-                            icon='ellipsis-horizontal'
-                            label={t('thread.moreReplies')}
-                            onPress={() => setShowsAll(true)}
+                            key={phraseKey}
+                            label={phrase(phraseKey)}
+                            onPress={() =>
+                                needsStep(phraseKey) ? setPicker({ startWith: phraseKey }) : send({ phraseKey })
+                            }
                         />
-                    </ChipGroup>
-                </TapGuard>
+                    ))}
+                    {side === 'consumer' && !isLeading && <Chip icon='alert-circle-outline' {...somethingElse} />}
+                    <Chip icon='ellipsis-horizontal' label={t('thread.moreReplies')} onPress={() => setPicker({})} />
+                </ChipGroup>
             </View>
-            {showsAll && (
-                <Sheet title={t('thread.readyReplies')} onClose={() => setShowsAll(false)}>
-                    <ChipGroup label={t('thread.readyReplies')}>
-                        {(forOwner ? OWNER_PHRASES : phraseGroup('guest')).map(chipFor)}
-                    </ChipGroup>
-                </Sheet>
+            {picker && (
+                <PhrasePicker
+                    title={t(picker.isNewProblem ? 'thread.somethingElse' : 'thread.readyReplies')}
+                    topics={
+                        side === 'business'
+                            ? staffTopics()
+                            : (picker.isNewProblem ? openingTopics : guestTopics)(setting)
+                    }
+                    startWith={picker.startWith}
+                    onPick={send}
+                    onClose={() => setPicker(null)}
+                />
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    wrapped: { gap: space.xs, paddingHorizontal: space.m, paddingVertical: space.xs }
+});

@@ -18,14 +18,15 @@ interface SentMessageProps {
     message: CachedMessage;
     /** Null for the reader's own. */
     sender: string | null;
+    showsSender: boolean;
+    /** True for a colleague's too. */
+    isOwnSide: boolean;
     isRead: boolean;
     endsRun: boolean;
-    /** For an operator: the side that it goes on. */
-    watchedSide?: 'consumer' | 'owner';
 }
 
 export default memo(function SentMessage(props: SentMessageProps): ReactElement {
-    const { message, sender, isRead, endsRun, watchedSide } = props;
+    const { message, sender, showsSender, isOwnSide, isRead, endsRun } = props;
     const { t } = useTranslation();
     const formats = useFormats();
     const isOwn = sender === null;
@@ -36,7 +37,7 @@ export default memo(function SentMessage(props: SentMessageProps): ReactElement 
                 <Text variant='caption' tone='muted'>
                     {formats.moment(message.sentAt)}
                 </Text>
-                {isOwn && (
+                {isOwnSide && (
                     <Tag
                         icon={isRead ? 'checkmark-done' : 'checkmark'}
                         label={t(isRead ? 'thread.read' : 'thread.sent')}
@@ -48,15 +49,21 @@ export default memo(function SentMessage(props: SentMessageProps): ReactElement 
 
     return (
         <Bubble
-            isOwn={isOwn || watchedSide === 'owner'}
+            isOwn={isOwnSide}
             sender={sender ?? t('thread.you')}
-            showsSender={watchedSide !== undefined}
+            showsSender={showsSender}
             footer={endsRun && footer()}
         >
             {isOwn && !message.phraseKey ? (
                 <UserText selectable>{message.text}</UserText>
             ) : (
-                <TranslatableText text={message.text} language={message.language} phraseKey={message.phraseKey} />
+                <TranslatableText
+                    text={message.text}
+                    language={message.language}
+                    phraseKey={message.phraseKey}
+                    phraseValue={message.phraseValue}
+                    source={{ feedbackId: message.feedbackId, messageId: message.id }}
+                />
             )}
         </Bubble>
     );

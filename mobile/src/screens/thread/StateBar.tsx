@@ -1,27 +1,27 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { dropFeedback } from '@quietword/client/sync/cache';
+import { type Feedback, sideOf } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+import { useCaughtFocus } from '@hooks/useCaughtFocus';
 
 import Button from '@components/controls/Button';
 import IconButton from '@components/controls/IconButton';
 import Line from '@components/layout/Line';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
-import StateTag from '@components/status/StateTag';
-import UserText from '@components/text/UserText';
 
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 import { palette, space } from '@util/theme';
 
+import Standing from './Standing';
+import ThreadMenu from './ThreadMenu';
 import { useThreadAction } from './useThreadAction';
-
-import type { Feedback } from '@quietword/contract';
 
 interface StateBarProps {
     feedback: Feedback;
@@ -31,10 +31,15 @@ interface StateBarProps {
 export default function StateBar({ feedback }: StateBarProps): ReactElement {
     const { t } = useTranslation();
     const { conversations, user } = useAccount();
-    const { id, state } = feedback;
-    const isAuthor = user.role === 'consumer';
+    const { id, kind, state, blockedByConsumer, blockedByOwner } = feedback;
+    const side = sideOf(user);
     const isResolved = state === 'resolved';
+    const isChangeable = side === 'consumer' && state === 'new';
+    const mayReopen = side !== null && !blockedByConsumer && !blockedByOwner;
     const [isDeleting, setDeleting] = useState(false);
+    const [showsMenu, setShowsMenu] = useState(false);
+    const bar = useRef<View>(null);
+    useCaughtFocus(bar, String(showsMenu));
     const change = useThreadAction(id);
     const remove = useAction(async () => {
         await call('deleteFeedback', { params: { id } });
@@ -44,55 +49,60 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
     });
 
     return (
-        <Line style={styles.bar}>
-            <Line role='status' style={styles.state}>
-                <StateTag state={state} />
-                {!isAuthor && (
-                    <UserText variant='caption' tone='muted' inRow>
-                        {feedback.placeName}
-                    </UserText>
-                )}
-            </Line>
-            {isAuthor && state === 'new' && (
-                <>
+        <View ref={bar} tabIndex={-1} style={styles.bar}>
+            <Line style={styles.line}>
+                <Line role='status' style={styles.state}>
+                    <Standing feedback={feedback} />
+                </Line>
+                {isChangeable && kind === 'rating' && (
                     <IconButton
                         icon='create-outline'
+                        tone='text'
                         label={t('common.edit')}
                         onPress={() => goTo('EditFeedback', { feedbackId: id })}
                     />
-                    <IconButton icon='trash-outline' label={t('common.delete')} onPress={() => setDeleting(true)} />
-                </>
-            )}
-            {(isAuthor || (user.role === 'business' && isResolved)) && (
-                <Button
-                    kind='plain'
-                    label={t(isResolved ? 'thread.reopen' : 'thread.resolve')}
-                    isBusy={change.isBusy}
-                    onPress={() => change.run(isResolved ? 'reopenFeedback' : 'resolveFeedback')}
-                />
-            )}
+                )}
+                {isChangeable && (
+                    <IconButton
+                        icon='trash-outline'
+                        tone='text'
+                        label={t('common.delete')}
+                        onPress={() => setDeleting(true)}
+                    />
+                )}
+                {(isResolved ? mayReopen : side === 'consumer') && (
+                    <Button
+                        kind='plain'
+                        label={t(isResolved ? 'thread.reopen' : 'thread.resolve')}
+                        isBusy={change.isBusy}
+                        onPress={() => change.run(isResolved ? 'reopenFeedback' : 'resolveFeedback')}
+                    />
+                )}
+                {side && (
+                    <IconButton
+                        icon={showsMenu ? 'chevron-up' : 'ellipsis-horizontal'}
+                        tone='text'
+                        label={t(showsMenu ? 'common.close' : 'thread.more')}
+                        onPress={() => setShowsMenu(!showsMenu)}
+                    />
+                )}
+            </Line>
+            {side && showsMenu && <ThreadMenu feedback={feedback} side={side} onClose={() => setShowsMenu(false)} />}
             {isDeleting && (
                 <ConfirmSheet
                     title={t('thread.deleteTitle')}
-                    text={t('thread.deleteText')}
+                    text={feedback.rewards.length > 0 ? t('thread.deleteText') : undefined}
                     confirmLabel={t('common.delete')}
                     action={remove}
                     onClose={() => setDeleting(false)}
                 />
             )}
-        </Line>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    bar: {
-        justifyContent: 'flex-end',
-        rowGap: 0,
-        columnGap: 0,
-        paddingStart: space.m,
-        paddingEnd: space.xs,
-        borderBottomWidth: StyleSheet.hairlineWidth,
-        borderColor: palette.line
-    },
-    state: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs }
+    bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+    line: { justifyContent: 'flex-end', rowGap: 0, columnGap: 0, paddingStart: space.m, paddingEnd: space.xs },
+    state: { flexGrow: 1, flexShrink: 1, flexBasis: 50, rowGap: 0, paddingVertical: space.xs }
 });

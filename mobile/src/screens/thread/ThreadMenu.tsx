@@ -1,57 +1,59 @@
 import { type ReactElement, useState } from 'react';
 
+import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 
 import Button from '@components/controls/Button';
-import IconButton from '@components/controls/IconButton';
+import Line from '@components/layout/Line';
 import FlagSheet from '@components/sheets/FlagSheet';
-import Sheet from '@components/sheets/Sheet';
 import Text from '@components/text/Text';
 
-import GrantSheet from './GrantSheet';
+import { space } from '@util/theme';
+
 import { useThreadAction } from './useThreadAction';
 
-import type { Feedback } from '@quietword/contract';
+import type { Feedback, Side } from '@quietword/contract';
 
 interface ThreadMenuProps {
     feedback: Feedback;
-    forOwner: boolean;
+    side: Side;
+    onClose: () => void;
 }
 
-export default function ThreadMenu({ feedback, forOwner }: ThreadMenuProps): ReactElement {
+/** It unfolds in the page, because iOS drops a dialog that opens while another closes. */
+export default function ThreadMenu({ feedback, side, onClose }: ThreadMenuProps): ReactElement {
     const { t } = useTranslation();
-    const [sheet, setSheet] = useState<'menu' | 'grant' | 'flag' | null>(null);
+    const [isReporting, setReporting] = useState(false);
     const change = useThreadAction(feedback.id);
-    const blocking = (forOwner ? feedback.blockedByOwner : feedback.blockedByConsumer) ? 'unblock' : 'block';
-    const close = (): void => setSheet(null);
+    const blocking = (side === 'business' ? feedback.blockedByOwner : feedback.blockedByConsumer) ? 'unblock' : 'block';
 
     function toggleBlock(): void {
         change.run(blocking);
-        close();
+        onClose();
     }
 
     return (
-        <>
-            {forOwner && <IconButton icon='gift-outline' label={t('thread.grant')} onPress={() => setSheet('grant')} />}
-            <IconButton icon='ellipsis-horizontal' label={t('thread.more')} onPress={() => setSheet('menu')} />
-            {sheet === 'menu' && (
-                <Sheet title={t('thread.more')} onClose={close}>
-                    <Button
-                        kind='outlined'
-                        icon='flag-outline'
-                        label={t('thread.report')}
-                        onPress={() => setSheet('flag')}
-                    />
-                    <Button kind='outlined' icon='ban-outline' label={t(`thread.${blocking}`)} onPress={toggleBlock} />
-                    <Text variant='caption' tone='muted'>
-                        {t('thread.blockHint')}
-                    </Text>
-                </Sheet>
+        <View style={styles.menu}>
+            <Line>
+                <Button
+                    kind='outlined'
+                    icon='flag-outline'
+                    label={t('thread.report')}
+                    onPress={() => setReporting(true)}
+                />
+                <Button kind='outlined' icon='ban-outline' label={t(`thread.${blocking}`)} onPress={toggleBlock} />
+            </Line>
+            <Text variant='caption' tone='muted'>
+                {t('thread.blockHint')}
+            </Text>
+            {isReporting && (
+                <FlagSheet title={t('thread.report')} route='flagThread' id={feedback.id} onClose={onClose} />
             )}
-            {sheet === 'grant' && <GrantSheet feedback={feedback} onClose={close} />}
-            {sheet === 'flag' && (
-                <FlagSheet title={t('thread.report')} route='flagThread' id={feedback.id} onClose={close} />
-            )}
-        </>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    menu: { gap: space.xs, paddingHorizontal: space.m, paddingBottom: space.s }
+});

@@ -8,12 +8,14 @@ import { useCaughtFocus } from '@hooks/useCaughtFocus';
 
 import Button from '@components/controls/Button';
 import IconButton from '@components/controls/IconButton';
+import CountBadge from '@components/status/CountBadge';
 
 import { space } from '@util/theme';
 
 import Entry from './Entry';
 import RatingCard from './RatingCard';
 import SteadyScroller from './SteadyScroller';
+import { useSeen } from './useSeen';
 import { useShownEntries } from './useShownEntries';
 
 import type { TimelineEntry } from '@quietword/client/thread/timeline';
@@ -22,6 +24,8 @@ import type { Feedback } from '@quietword/contract';
 interface TimelineProps {
     feedback: Feedback;
     entries: TimelineEntry[];
+    /** Shown below the rating. */
+    intro: ReactNode;
     /** Stands in for messages that haven't come. */
     pending: ReactNode;
 }
@@ -33,16 +37,20 @@ const NEAR_TOP = 2000;
  * The rating, then what followed. It keeps to the newest message, unless the reader has scrolled back. A recycling
  * list would have to guess the height of each earlier bubble, and jump when it is wrong.
  */
-export default function Timeline({ feedback, entries, pending }: TimelineProps): ReactElement {
+export default function Timeline({ feedback, entries, intro, pending }: TimelineProps): ReactElement {
     const { t } = useTranslation();
     const scroller = useRef<ScrollView>(null);
     const { shown, hasOlder, fetching, showOlder, showNewestOnly } = useShownEntries(feedback, entries);
     const [isAway, setAway] = useState(false);
     const last = entries.at(-1);
-    // Until someone writes, the rating is the last word, even with a reward below it.
-    const follows = useRef(feedback.messageCount > 0 || last?.kind === 'unsent');
+    // Until someone writes, the rating is the last word, even with a reward below it, unless that is the news.
+    const follows = useRef(
+        feedback.messageCount > 0 || last?.kind === 'unsent' || (feedback.unread && feedback.state !== 'new')
+    );
     const lastOffset = useRef(0);
     const [keyAtOpening] = useState(last?.key);
+
+    useSeen(feedback, entries, !isAway);
 
     function keepToEnd(): void {
         if (follows.current) scroller.current?.scrollToEnd({ animated: false });
@@ -89,6 +97,7 @@ export default function Timeline({ feedback, entries, pending }: TimelineProps):
             >
                 <View>
                     <RatingCard feedback={feedback} />
+                    {intro && <View style={styles.intro}>{intro}</View>}
                     {hasOlder && (
                         <Button kind='plain' label={t('thread.older')} isBusy={fetching.isBusy} onPress={showOlder} />
                     )}
@@ -100,7 +109,8 @@ export default function Timeline({ feedback, entries, pending }: TimelineProps):
             </SteadyScroller>
             {isAway && (
                 <View style={styles.jump}>
-                    <IconButton filled icon='arrow-down' label={t('thread.newest')} onPress={goToEnd} />
+                    <IconButton filled tone='text' icon='arrow-down' label={t('thread.newest')} onPress={goToEnd} />
+                    <CountBadge count={feedback.unreadCount} style={styles.badge} />
                 </View>
             )}
         </View>
@@ -109,5 +119,7 @@ export default function Timeline({ feedback, entries, pending }: TimelineProps):
 
 const styles = StyleSheet.create({
     timeline: { flex: 1 },
-    jump: { position: 'absolute', bottom: space.s, end: space.m }
+    intro: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
+    jump: { position: 'absolute', bottom: space.s, end: space.m },
+    badge: { position: 'absolute', top: -space.xs, end: -space.xs, pointerEvents: 'none' }
 });

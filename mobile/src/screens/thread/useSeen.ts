@@ -1,35 +1,27 @@
 import { useEffect } from 'react';
 
-import { type CachedMessage, keepFeedback } from '@quietword/client/sync/cache';
-import { useIsFocused } from '@react-navigation/native';
-import { useStore } from 'zustand';
+import { type Feedback, sideOf } from '@quietword/contract';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useIsForeground } from '@hooks/useIsForeground';
+import { useIsInFront } from '@hooks/useIsInFront';
 
-import { call } from '@util/account/session';
+import type { TimelineEntry } from '@quietword/client/thread/timeline';
 
-import type { Feedback } from '@quietword/contract';
-
-/** Tells the server what the user has in front of them. A failure is tried again when the connection returns. */
-export function useSeen({ id, state, unreadCount }: Feedback, messages: CachedMessage[]): void {
+/** Marks a thread as seen while its end is really in front of the user. */
+export function useSeen(feedback: Feedback, entries: TimelineEntry[], showsEnd: boolean): void {
+    const { id, state, unread, unreadCount, messageCount, movedAt } = feedback;
     const { conversations, user } = useAccount();
-    const isFocused = useIsFocused();
-    const isLooking = useIsForeground() && isFocused;
-    const status = useStore(conversations.connection.store, (connection) => connection.status);
-    const opens = isLooking && user.role === 'business' && state === 'new';
-    const lastIncoming = messages.filter(({ senderId }) => senderId !== user.id).at(-1);
-    const upTo = isLooking && status === 'online' && unreadCount > 0 ? lastIncoming?.id : undefined;
+    const side = sideOf(user);
+    const isInFront = useIsInFront();
+    const isLooking = useIsForeground() && isInFront && showsEnd;
+    const messages = entries.flatMap((entry) => (entry.kind === 'message' ? [entry.message] : []));
+    const isLoaded = (messages.at(-1)?.seq ?? 0) >= messageCount;
+    const hasNews = unread || unreadCount > 0 || (side === 'business' && state === 'new');
+    const marks = isLooking && isLoaded && hasNews;
+    const upTo = messages.filter((message) => message.side !== side).at(-1)?.id;
 
     useEffect(() => {
-        if (opens)
-            call('openFeedback', { params: { id } }).then(
-                (seen) => keepFeedback(conversations.cache, [seen]),
-                console.warn
-            );
-    }, [opens, status, id, conversations]);
-
-    useEffect(() => {
-        if (upTo) conversations.connection.request('message:read', { feedbackId: id, upTo }).catch(console.warn);
-    }, [upTo, id, conversations]);
+        if (marks && side) conversations.seen.mark(id, { side, upTo, movedAt });
+    }, [marks, side, id, upTo, movedAt, conversations]);
 }

@@ -6,23 +6,26 @@ import { errorText } from '@util/language/errorTexts';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { showToast } from '@util/toast';
 
-import type { PhraseKey } from '@quietword/contract';
+import type { MessageInput } from '@quietword/contract';
 
-/** Puts a message in the outbox. Resolves to false, after saying why, when the device couldn't store it. */
-export function useSend(feedbackId: string): (words: { text: string } | { phraseKey: PhraseKey }) => Promise<boolean> {
+/** Puts a text or a phrase in the outbox. Resolves to false, after saying why, when the device couldn't store it. */
+export type Send = (
+    words: Partial<Pick<MessageInput, 'text' | 'phraseKey' | 'phraseValue' | 'reopen'>>
+) => Promise<boolean>;
+
+export function useSend(feedbackId: string, spotCode?: string): Send {
     const { conversations } = useAccount();
     const phrase = usePhrase();
     const languageHint = useReaderLanguage(({ language }) => language);
 
     return async (words) => {
-        const phraseKey = 'phraseKey' in words ? words.phraseKey : undefined;
-        const text = 'text' in words ? words.text : phrase(phraseKey);
+        const text = phrase(words.phraseKey, words.text, words.phraseValue);
         try {
             await conversations.outbox.add({
                 kind: 'message',
                 clientId: newId(),
-                message: { feedbackId, text, phraseKey, languageHint },
-                resolves: phraseKey === 'settled.yes'
+                message: { ...words, feedbackId, text, languageHint, spotCode },
+                resolves: words.phraseKey === 'settled.yes'
             });
             return true;
         } catch (error) {

@@ -1,18 +1,9 @@
-import { keepFeedback } from '@quietword/client/sync/cache';
-
 import { useAccount } from '@providers/AccountProvider';
 import { type Action, useAction } from '@hooks/useAction';
 
-import { call } from '@util/account/session';
+import type { ThreadAct } from '@quietword/client/sync/threads';
 
-type ThreadRoute = 'resolveFeedback' | 'reopenFeedback' | 'block' | 'unblock';
-
-export function useThreadAction(id: string): Action<ThreadRoute> {
-    const { conversations } = useAccount();
-    return useAction(
-        async (route: ThreadRoute) => keepFeedback(conversations.cache, [await call(route, { params: { id } })]),
-        {
-            toastsErrors: true
-        }
-    );
+export function useThreadAction(id: string): Action<ThreadAct> {
+    const { threads } = useAccount().conversations;
+    return useAction((name: ThreadAct) => threads.act(name, id), { toastsErrors: true });
 }

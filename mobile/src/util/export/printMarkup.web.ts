@@ -1,7 +1,7 @@
 const ID = 'printed';
 const STYLE = `<style>
     @media screen { #${ID} { display: none } }
-    @media print { html, body { height: auto !important } body > :not(#${ID}) { display: none !important } }
+    @media print { html, body { height: auto !important; overflow: visible !important } body > :not(#${ID}) { display: none !important } }
 </style>`;
 
 /** expo-print would print the whole app here, and the content security policy allows no frame with a script. */
