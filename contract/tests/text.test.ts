@@ -8,6 +8,7 @@ import {
     firstCharacter,
     fitsCharacters,
     isolate,
+    languageEvidence,
     shorten,
     searchForm,
     splitText,
@@ -83,6 +84,8 @@ describe('direction', () => {
         ['الطعام بارد!', 'rtl'],
         ['12 שלום ok', 'rtl'],
         ['«Hola» مرحبا', 'ltr'],
+        ['Uber لم يصل السائق بعد', 'rtl'],
+        ['The dish called ملوخية بالدجاج was cold', 'ltr'],
         ['寿司', 'ltr'],
         ['👍 ١٠', null]
     ])('of %s is %s', (text, direction) => expect(directionOf(text)).toBe(direction));
@@ -164,5 +167,24 @@ it('a long text splits into pieces that fit and add up to it, between words wher
             expect(pieces.filter((piece) => countCharacters(piece) > most)).toEqual([]);
         }),
         seeded
+    );
+});
+
+describe('the evidence for a language', () => {
+    it.each([
+        ['Hi Anna', 'es', 'none'],
+        ['Table 5', 'th', 'none'],
+        ['OK', 'ja', 'none'],
+        ['Great (ノ^_^)ノ', 'ja', 'none'],
+        ['👍', 'und', 'none'],
+        ['Hilfe', 'de', 'unsure'],
+        ['Sopa de ajo 🍲', 'th', 'unsure'],
+        ['khana bahut thanda tha', 'hi', 'unsure'],
+        ['ᱡᱚᱢᱟᱜ ᱵᱮᱥ', 'und', 'unsure'],
+        ['Sopa de ajo 🍲', 'es', 'sure'],
+        ['Der Cheeseburger war kalt', 'de', 'sure'],
+        ['새우 알레르기', 'ko', 'sure']
+    ])('in "%s", tagged %s, is %s', (text, language, evidence) =>
+        expect(languageEvidence(text, language)).toBe(evidence)
     );
 });

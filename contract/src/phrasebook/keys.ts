@@ -5,11 +5,6 @@ import { withIngredientPhrases } from './ingredients';
 
 import type { QuestionType } from '../rules/placeKinds';
 
-export * from './kinds';
-export * from './replies';
-export * from './topics';
-export * from './wording';
-
 /** What is translated. A text with a count has its other plural forms beside it, as `key_one`, `key_few` and so on. */
 export const englishPhrases = { ...phrases, ...alerts, ...accounts };
 

@@ -1,4 +1,11 @@
-import { exportQuery, reportQuery, reportSchema } from '../schemas/reports';
+import {
+    answersQuery,
+    exportQuery,
+    feedbackExportQuery,
+    reportQuery,
+    reportSchema,
+    textAnswersSchema
+} from '../schemas/reports';
 import { BUSINESS_OR_OPERATOR, type Route } from './route';
 
 export const reportRoutes = {
@@ -9,6 +16,22 @@ export const reportRoutes = {
         access: BUSINESS_OR_OPERATOR,
         query: reportQuery,
         reply: reportSchema
+    },
+    listAnswers: {
+        summary: "A text question's answers, newest first",
+        method: 'GET',
+        path: '/reports/answers',
+        access: BUSINESS_OR_OPERATOR,
+        query: answersQuery,
+        reply: textAnswersSchema
+    },
+    exportFeedback: {
+        summary: 'One row per rating or call, as CSV',
+        method: 'GET',
+        path: '/reports/feedback.csv',
+        access: BUSINESS_OR_OPERATOR,
+        query: feedbackExportQuery,
+        file: 'text/csv'
     },
     exportReport: {
         summary: 'Figures per day, as CSV',

@@ -52,11 +52,18 @@ export type Direction = 'ltr' | 'rtl';
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufeff\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
-/** The direction of the first letter, or null when the text has none. */
+/**
+ * The direction of the first letter, or null when the text has none. A right-to-left sentence that starts with a
+ * Latin name is told by having at least as many words in its own script.
+ */
 export function directionOf(text: string): Direction | null {
     const letter = /\p{L}/u.exec(text)?.[0];
     if (letter === undefined) return null;
-    return RIGHT_TO_LEFT_LETTER.test(letter) ? 'rtl' : 'ltr';
+    if (RIGHT_TO_LEFT_LETTER.test(letter)) return 'rtl';
+    if (!RIGHT_TO_LEFT_LETTER.test(text)) return 'ltr';
+    const words = text.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
+    const rightToLeft = words.filter((start) => RIGHT_TO_LEFT_LETTER.test(start)).length;
+    return rightToLeft > 1 && 2 * rightToLeft >= words.length ? 'rtl' : 'ltr';
 }
 
 /** Wraps a name so that it cannot reorder the sentence around it. */

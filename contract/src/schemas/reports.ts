@@ -2,11 +2,12 @@ import * as z from 'zod';
 
 import { failsAs } from '../errors';
 import { reportPeriods } from '../limits';
-import { idInput, numberInQuery } from './fields';
+import { idInput, languageInput, numberInQuery, pageOf, pageQuery } from './fields';
 import { wordingSchema } from './places';
 
 export const reportQuery = z.object({
-    placeId: idInput,
+    /** Without it, all of the caller's own places together. */
+    placeId: idInput.optional(),
     days: numberInQuery(z.int())
         .refine((days) => reportPeriods.some((period) => period === days), {
             ...failsAs('not_allowed'),
@@ -20,6 +21,23 @@ export const exportQuery = reportQuery.extend({
     decimalMark: z.enum(['.', ',']).default('.')
 });
 export type DecimalMark = z.infer<typeof exportQuery>['decimalMark'];
+
+export const feedbackExportQuery = exportQuery.extend({
+    /** Of the phrases in it. The caller's own by default. */
+    language: languageInput.optional()
+});
+
+export const answersQuery = reportQuery.extend({ ...pageQuery.shape, placeId: idInput, questionId: idInput });
+
+const textAnswerSchema = z.object({
+    feedbackId: z.string(),
+    questionId: z.string(),
+    text: z.string(),
+    language: z.string()
+});
+export type TextAnswer = z.infer<typeof textAnswerSchema>;
+
+export const textAnswersSchema = pageOf(textAnswerSchema);
 
 /** Rates run from 0 to 1. Without feedback, all but the count are null. */
 const figuresSchema = z.object({
@@ -37,7 +55,7 @@ const questionReportSchema = wordingSchema.extend({
     /** How many gave 1 to 5 stars. */
     starCounts: z.array(z.number()).nullable(),
     yesShare: z.number().nullable(),
-    latestTexts: z.array(z.object({ feedbackId: z.string(), text: z.string(), language: z.string() }))
+    latestTexts: z.array(textAnswerSchema)
 });
 export type QuestionReport = z.infer<typeof questionReportSchema>;
 
@@ -45,7 +63,9 @@ export const reportSchema = z.object({
     /** The place's local days, as YYYY-MM-DD, oldest first and ending today. */
     days: z.array(figuresSchema.extend({ date: z.string() })),
     total: figuresSchema,
-    /** The active questions, then retired ones that have answers in the period. */
+    /** In how many threads each problem phrase was sent, calls included, commonest first. */
+    problems: z.array(z.object({ phraseKey: z.string(), count: z.number() })),
+    /** A place's active questions, then retired ones with answers in the period. Those worded alike count as one. */
     questions: z.array(questionReportSchema)
 });
 export type Report = z.infer<typeof reportSchema>;

@@ -1,15 +1,19 @@
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { onTranslateTask } from 'expo-translate-text';
 
 import TranslatableText from '@components/text/TranslatableText';
 
 import { usePreferences } from '@util/storage/preferences';
-import { useSupport } from '@util/translation/translations';
+import { useSupport, useTranslations } from '@util/translation/translations';
 
 let mockHasTranslator: boolean;
-jest.mock('expo-translate-text', () => ({ onTranslateTask: jest.fn(async () => ({ translatedTexts: 'Cold soup' })) }));
+const mockTranslateTask = jest.fn(async (_options: object) => ({ translatedTexts: 'Cold soup' }));
+// The native side only, so that the package's own handling of options is part of the test.
+jest.mock('expo-translate-text/build/ExpoTranslateTextModule', () => ({
+    translateTask: (options: object) => mockTranslateTask(options),
+    TranslationError: Error
+}));
 jest.mock('expo', () => {
     const actual = jest.requireActual('expo');
     return {
@@ -23,23 +27,29 @@ beforeEach(() => {
     mockHasTranslator = true;
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'ios' ? '18.1' : 34);
     useSupport.setState({}, true);
+    useTranslations.setState({}, true);
     usePreferences.setState({ alwaysTranslate: false });
 });
 
 test('a translation is marked, the original is one tap away, and a failure can be tried again', async () => {
-    jest.mocked(onTranslateTask).mockRejectedValueOnce(new Error('No network for the download'));
+    mockTranslateTask.mockRejectedValueOnce(new Error('No network for the download'));
     render(<TranslatableText text='Sopa fría' language='es' />);
 
     fireEvent.press(await screen.findByText('Translate'));
     fireEvent.press(await screen.findByText('Try again'));
     await screen.findByText('Cold soup');
     screen.getByText(/Translated from: .?Spanish/);
+    expect(screen.queryByText('powered by Google Translate') !== null).toBe(Platform.OS === 'android');
     fireEvent.press(screen.getByText('Show original'));
     await screen.findByText('Sopa fría');
-    expect(onTranslateTask).toHaveBeenLastCalledWith({
+    // Strictly, since Android's side refuses an option that is `undefined`.
+    expect(mockTranslateTask.mock.lastCall?.[0]).toStrictEqual({
         input: 'Sopa fría',
         sourceLangCode: 'es',
-        targetLangCode: 'en'
+        targetLangCode: 'en',
+        preferredStrategy: 'highFidelity',
+        requiresWifi: false,
+        requireCharging: false
     });
 });
 
@@ -53,11 +63,22 @@ test('"Always translate" needs no tap, and a recycled row drops the translation'
     expect(screen.queryByRole('button')).toBeNull();
 });
 
-test('without a translator the language is named, with no button', async () => {
+test('without a translator the language is named, and one tap shares the text', async () => {
     mockHasTranslator = false;
     render(<TranslatableText text='Sopa fría' language='es' />);
     await screen.findByText('Spanish');
-    await new Promise(setImmediate);
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    fireEvent.press(screen.getByText('Translate in another app'));
+    expect(share).toHaveBeenCalledWith({ message: 'Sopa fría' });
+});
+
+test.each([
+    ['OK', 'ja'],
+    ['Table 5', 'th'],
+    ['Hi Anna', 'ts']
+])('"%s", tagged %s, has no label and no button', (text, language) => {
+    render(<TranslatableText text={text} language={language} />);
+    screen.getByText(text);
     expect(screen.queryByRole('button')).toBeNull();
 });
 

@@ -1,4 +1,4 @@
-import { storableText } from '@quietword/contract';
+import { storableText, withoutFaces } from '@quietword/contract';
 
 /** More text than this adds time and no accuracy. */
 const SAMPLE_LENGTH = 200;
@@ -23,8 +23,7 @@ export function sampleOf(text: string): string {
         .replace(/\s+/g, ' ');
     const start = wording.search(LETTER);
     if (start < 0) return '';
-    const plain = wording
-        .slice(start, start + SAMPLE_LENGTH)
+    const plain = withoutFaces(wording.slice(start, start + SAMPLE_LENGTH))
         .normalize('NFKC')
         .replaceAll('İ', 'i')
         .toLowerCase();

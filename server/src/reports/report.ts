@@ -1,10 +1,28 @@
-import { type QuestionReport, type Report, type ReportFigures, scores } from '@quietword/contract';
+import {
+    type Page,
+    type TextAnswer,
+    type QuestionReport,
+    type Report,
+    type ReportFigures,
+    scores
+} from '@quietword/contract';
 
-import { type QuestionTally, readDayTallies, readQuestionTallies, type Tally } from './queries';
+import { cutPage, LOWEST_ID, readTimeCursor, ROWS_PER_PAGE, timeCursor } from '../http/paging';
+import {
+    type QuestionTally,
+    readDayTallies,
+    readProblems,
+    readQuestionTallies,
+    readTextAnswers,
+    type Tally
+} from './queries';
 
 import type { Db } from '../database/tables';
+import type { Scope } from './scope';
 
 const YES = 1;
+const LATEST_TEXTS = 5;
+const NEWEST = { time: '9999-01-01T00:00:00Z', id: LOWEST_ID };
 
 function sum(values: number[]): number {
     return values.reduce((total, value) => total + value, 0);
@@ -25,12 +43,13 @@ function figuresOf(tallies: Tally[]): ReportFigures {
     };
 }
 
-function questionReportOf({ answers, ...question }: QuestionTally): QuestionReport {
+function questionReportOf({ answers, ...question }: QuestionTally, latestTexts: TextAnswer[]): QuestionReport {
     const gave = (answer: number): number => answers?.[answer] ?? 0;
     const count = sum(Object.values(answers ?? {}));
     const isStars = question.type === 'stars';
     return {
         ...question,
+        latestTexts,
         count,
         average: isStars ? per(sum(scores.map((score) => score * gave(score))), count) : null,
         starCounts: isStars ? scores.map(gave) : null,
@@ -38,14 +57,41 @@ function questionReportOf({ answers, ...question }: QuestionTally): QuestionRepo
     };
 }
 
-export async function readFigures(db: Db, placeId: string, days: number): Promise<Omit<Report, 'questions'>> {
-    const tallies = await readDayTallies(db, placeId, days);
+export async function readFigures(
+    db: Db,
+    { placeIds, firstDay, lastDay }: Scope
+): Promise<Pick<Report, 'days' | 'total'>> {
+    const tallies = await readDayTallies(db, placeIds, firstDay, lastDay);
     return { days: tallies.map((tally) => ({ date: tally.date, ...figuresOf([tally]) })), total: figuresOf(tallies) };
 }
 
-export async function readReport(db: Db, placeId: string, days: number): Promise<Report> {
-    const figures = await readFigures(db, placeId, days);
-    const [firstDay] = figures.days;
-    const questions = firstDay ? await readQuestionTallies(db, placeId, firstDay.date) : [];
-    return { ...figures, questions: questions.map(questionReportOf) };
+async function readQuestions(db: Db, placeId: string, firstDay: string): Promise<QuestionReport[]> {
+    const reports = [];
+    for (const tally of await readQuestionTallies(db, placeId, firstDay)) {
+        const hasTexts = tally.type === 'text' && tally.answers !== null;
+        const texts = hasTexts
+            ? await readTextAnswers(db, placeId, tally.id, firstDay, NEWEST.time, NEWEST.id, LATEST_TEXTS)
+            : [];
+        reports.push(questionReportOf(tally, texts));
+    }
+    return reports;
+}
+
+export async function readReport(db: Db, scope: Scope): Promise<Report> {
+    const { place, placeIds, firstDay, lastDay } = scope;
+    return {
+        ...(await readFigures(db, scope)),
+        problems: await readProblems(db, placeIds, firstDay, lastDay),
+        questions: place ? await readQuestions(db, place.id, firstDay) : []
+    };
+}
+
+export async function readAnswers(
+    db: Db,
+    firstDay: string,
+    { placeId, questionId, cursor }: { placeId: string; questionId: string; cursor?: string }
+): Promise<Page<TextAnswer>> {
+    const { time, id } = cursor ? readTimeCursor(cursor) : NEWEST;
+    const rows = await readTextAnswers(db, placeId, questionId, firstDay, time, id, ROWS_PER_PAGE);
+    return cutPage(rows, ({ ratedAt, feedbackId }) => timeCursor(ratedAt, feedbackId));
 }

@@ -51,6 +51,7 @@ describe.each([
         ['THE FOOD WAS COLD', 'hi', 'en'],
         ['ＴＨＥ ＦＯＯＤ ＷＡＳ ＣＯＬＤ', 'ja', 'en'],
         ['Das Essen war kalt', 'de-AT', 'de'],
+        ['Der Cheeseburger war kalt', 'de', 'de'],
         ['Maten var kald', 'no_NO', 'nb'],
         ['寿司', 'ja-JP', 'ja'],
         ['wifi が遅い', 'ja', 'ja'],
@@ -63,6 +64,13 @@ describe.each([
     it.each(['great pizza', 'cold gyoza', 'no wifi', 'Table 4', 'thx', 'soooo goood', 'thanks Priyanka', 'menu'])(
         'keeps "%s" from an English phone English',
         async (text) => expect(await tag(text, 'en-GB')).toBe('en')
+    );
+
+    it.each(['Hi Anna', 'Hi Giovanna Rossi', 'Table 5', 'Sopa de ajo 🍲', 'Great (ノ^_^)ノ'])(
+        'names no third language for "%s"',
+        async (text) => {
+            for (const hint of ['en', 'es', 'de']) expect([hint, 'en', 'es']).toContain(await tag(text, hint));
+        }
     );
 
     it.each([
@@ -111,6 +119,7 @@ describe.each([
         '١٠',
         '№5 ™',
         ':D',
+        '¯\\_(ツ)_/¯',
         '\0\ud83d',
         'https://example.com/menu?day=monday',
         'example.com',

@@ -7,6 +7,7 @@ import { describe, expect, it } from 'vitest';
 
 import { useCast } from '../places/useCast';
 import { makePlace, makeQuestion, makeUser, rate } from '../support/fixtures';
+import { connectAs } from '../support/sockets';
 import { useServer } from '../support/useServer';
 
 const server = useServer();
@@ -133,14 +134,130 @@ describe('a report', () => {
         );
     });
 
-    it.each(['getReport', 'exportReport'] as const)('through %s is for the owner and operators', async (name) => {
-        const query = { placeId: (await makePlace(server, cast.owner)).id };
-        const replies = await Promise.all(
-            [cast.owner, cast.operator, cast.rival, cast.guest].map((user) => server.call(user, name, { query }))
+    it.each(['getReport', 'exportReport', 'exportFeedback'] as const)(
+        'through %s is for the owner and operators',
+        async (name) => {
+            const query = { placeId: (await makePlace(server, cast.owner)).id };
+            const replies = await Promise.all(
+                [cast.owner, cast.operator, cast.rival, cast.guest].map((user) => server.call(user, name, { query }))
+            );
+            expect(replies.map(({ status }) => status)).toEqual([200, 200, 404, 403]);
+            expect((await server.call(cast.owner, name, { query: { placeId: 'nonsense' } })).status).toBe(404);
+            expect((await server.call(cast.owner, name, { query: { ...query, days: 8 } })).error.field).toBe('days');
+        }
+    );
+});
+
+describe('all places', () => {
+    it("add up the owner's own, and count each problem phrase", async () => {
+        const owner = await makeUser(server, 'business');
+        const [east, west] = await Promise.all(
+            ['Pacific/Kiritimati', 'Pacific/Pago_Pago'].map((timeZone) => makePlace(server, owner, { timeZone }))
         );
-        expect(replies.map(({ status }) => status)).toEqual([200, 200, 404, 403]);
-        expect((await server.call(cast.owner, name, { query: { placeId: 'nonsense' } })).status).toBe(404);
-        expect((await server.call(cast.owner, name, { query: { ...query, days: 8 } })).error.field).toBe('days');
+        await guestRates(east, { score: 1, phraseKeys: ['problem.cold', 'problem.wait'] });
+        await guestRates(west, { score: 4, phraseKeys: ['problem.wait', 'compliment.staff'] });
+        await guestRates(await makePlace(server, cast.rival), { phraseKeys: ['problem.rude'] });
+
+        const { days, total, problems } = await server.ok(owner, 'getReport', { query: { days: 7 } });
+        expect(days).toHaveLength(7);
+        expect(total).toMatchObject({ count: 2, average: 2.5 });
+        expect(problems).toEqual([
+            { phraseKey: 'problem.wait', count: 2 },
+            { phraseKey: 'problem.cold', count: 1 }
+        ]);
+    });
+
+    it('are empty days for an owner who has none', async () => {
+        const { days, total } = await server.ok(await makeUser(server, 'business'), 'getReport');
+        expect([days.length, total]).toEqual([7, EMPTY]);
+    });
+});
+
+describe('a question that was removed and added again', () => {
+    it('shows once, and all of its answers can be read', async () => {
+        const place = await makePlace(server, cast.owner);
+        const put = async (questions) =>
+            (await server.ok(cast.owner, 'setQuestions', { params: place, body: { questions } })).items;
+        const written = [];
+        for (const round of [1, 2]) {
+            await put([]);
+            const [{ id }] = await put([{ text: 'Anything else?', type: 'text' }]);
+            for (let n = 0; n < 27; n++) {
+                written.push(`Answer ${round}.${n}`);
+                await guestRates(place, { answers: { [id]: written.at(-1) } });
+            }
+        }
+        const { questions } = await report(place);
+        expect(questions).toMatchObject([{ active: true, count: 54 }]);
+
+        const query = { placeId: place.id, questionId: questions[0].id };
+        const first = await server.ok(cast.owner, 'listAnswers', { query });
+        const rest = await server.ok(cast.owner, 'listAnswers', { query: { ...query, cursor: first.nextCursor } });
+        expect([...first.items, ...rest.items].map(({ text }) => text).sort()).toEqual(written.sort());
+        expect(first.items.slice(0, 5)).toEqual(questions[0].latestTexts);
+        expect(rest.nextCursor).toBeNull();
+
+        const placeId = (await makePlace(server, cast.rival)).id;
+        expect((await server.ok(cast.rival, 'listAnswers', { query: { ...query, placeId } })).items).toEqual([]);
+    });
+});
+
+describe('the CSV of feedback', () => {
+    const rowsOf = async (user, query) =>
+        (await server.call(user, 'exportFeedback', { query })).body.toString().trimEnd().split('\r\n');
+
+    it('has a row for each rating and call, with what came of it', async () => {
+        const place = await makePlace(server, cast.owner, { name: 'Río', timeZone: 'Asia/Tokyo' });
+        const question = await makeQuestion(server, place, { text: 'Warm?', type: 'yesno' });
+        const [spot] = (
+            await server.ok(cast.owner, 'createSpots', { params: place, body: { kind: 'table', labels: ['12'] } })
+        ).items;
+        const guest = await makeUser(server, 'consumer');
+        const { feedback } = await rate(server, guest, place, {
+            text: 'La sopa estaba fría',
+            phraseKeys: ['problem.cold'],
+            answers: { [question.id]: false },
+            spotCode: spot.code
+        });
+        const [guestSocket, ownerSocket] = [await connectAs(server, guest), await connectAs(server, cast.owner)];
+        await guestSocket.say(feedback.id, 'Wrong bill', { phraseKey: 'problem.bill' });
+        await ownerSocket.say(feedback.id, 'Sorry');
+        await server.ok(guest, 'resolveFeedback', { params: feedback });
+        await server.ok(await makeUser(server, 'consumer'), 'submitCall', {
+            body: { clientId: 'call', spotCode: spot.code, phraseKeys: ['guest.bill'] }
+        });
+
+        const [header, rating, call] = await rowsOf(cast.owner, { placeId: place.id });
+        expect(header).toBe(
+            '\ufefftime,place,spot,score,type,recommend,phrases,text,language,answers,minutes_to_first_reply,outcome'
+        );
+        expect(rating.slice(0, 19)).toBe(
+            format(new TZDate(Date.parse(feedback.ratedAt), 'Asia/Tokyo'), 'yyyy-MM-dd HH:mm:ss')
+        );
+        expect(rating.slice(20)).toMatch(
+            /^Río,Table 12,2,complaint,no,Cold food \| Wrong bill,La sopa estaba fría,es,Warm\? no,[\d.]+,resolved$/
+        );
+        expect(call.slice(20)).toMatch(/^Río,Table 12,,call,,"The bill, please.",,\w+,,,new$/);
+    });
+
+    it('goes on past one slice, and holds only its place and period', async () => {
+        const owner = await makeUser(server, 'business');
+        const [place, other] = [await makePlace(server, owner), await makePlace(server, owner)];
+        await backdate(await guestRates(place), subDays(Date.now(), 10).toISOString());
+        for (let n = 0; n < 210; n++) await guestRates(n % 2 ? place : other);
+        expect(await rowsOf(owner, { placeId: place.id })).toHaveLength(1 + 105);
+        expect(await rowsOf(owner, { days: 30 })).toHaveLength(1 + 211);
+    });
+
+    it.each([
+        ['=1+1', "'=1+1"],
+        ['a\n=1+1', `"a\n'=1+1"`],
+        ['a; @SUM(A1)', "a;' @SUM(A1)"],
+        ['two\nlines', '"two\nlines"']
+    ])("keeps a guest's %j as text", async (text, cell) => {
+        const place = await makePlace(server, cast.owner);
+        await guestRates(place, { text });
+        expect((await rowsOf(cast.owner, { placeId: place.id }))[1]).toContain(`,${cell},`);
     });
 });
 

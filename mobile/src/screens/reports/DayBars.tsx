@@ -52,5 +52,5 @@ export default memo(DayBars);
 const styles = StyleSheet.create({
     bars: { height: TALLEST + space.l, pointerEvents: 'none' },
     day: { position: 'absolute', bottom: 0, alignItems: 'center' },
-    bar: { width: '70%', borderTopStartRadius: 2, borderTopEndRadius: 2, backgroundColor: palette.accent }
+    bar: { width: '70%', borderTopStartRadius: 2, borderTopEndRadius: 2, backgroundColor: palette.muted }
 });

@@ -1,63 +1,93 @@
-import { getLocales } from 'expo-localization';
+import { StyleSheet, View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '@hooks/useAction';
 import { useApi } from '@hooks/useApi';
+import { useFormats } from '@hooks/useFormats';
+import { usePhrase } from '@hooks/usePhrase';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
-import Button from '@components/controls/Button';
 import Notice from '@components/status/Notice';
 import Pending from '@components/status/Pending';
 import Text from '@components/text/Text';
 
-import { call } from '@util/account/session';
-import { csvName } from '@util/export/csvName';
-import { shareCsv } from '@util/export/shareCsv';
+import { space } from '@util/theme';
 
 import DayCharts from './DayCharts';
+import ExportButton from './ExportButton';
 import QuestionFigures from './QuestionFigures';
+import ShareBar from './ShareBar';
+import TextAnswers from './TextAnswers';
 
 import type { Place } from '@quietword/contract';
 import type { ReactElement } from 'react';
 
 interface PlaceReportProps {
-    place: Place;
+    /** Left out for all places. */
+    place?: Place;
     days: number;
 }
 
 export default function PlaceReport({ place, days }: PlaceReportProps): ReactElement {
     const { t } = useTranslation();
-    const query = { placeId: place.id, days };
+    const formats = useFormats();
+    const phrase = usePhrase();
+    const query = { placeId: place?.id, days };
     const { data: report, error, refetch } = useApi('getReport', { query });
-    const exportCsv = useAction(
-        async () => {
-            // A spreadsheet follows the device's region, whatever the app's language is.
-            const decimalMark = getLocales()[0]?.decimalSeparator === ',' ? ',' : '.';
-            const csv = await call('exportReport', { query: { ...query, decimalMark } });
-            await shareCsv(csv, csvName(place.name, report?.days.at(-1)?.date ?? '', days));
-        },
-        { toastsErrors: true }
-    );
+    // No event announces midnight.
+    useRefreshWhileShown('getReport');
     if (!report) return <Pending error={error} onRetry={refetch} />;
+
+    // A report that an earlier release left in the cache has no problems.
+    const { problems = [], questions } = report;
+    const exported = {
+        query,
+        name: place?.name ?? t('reports.allPlaces'),
+        refresh: async () => (await refetch()).data?.days.at(-1)?.date ?? ''
+    };
 
     return (
         <>
             {report.total.count === 0 && <Notice icon='stats-chart-outline' text={t('reports.noRatings')} />}
             <DayCharts report={report} />
-            <Button
-                kind='outlined'
-                icon='share-outline'
-                label={t('reports.export')}
-                onPress={exportCsv.run}
-                isBusy={exportCsv.isBusy}
-            />
-            {report.questions.length > 0 && (
+            {problems.length > 0 && (
+                <View style={styles.problems}>
+                    <Text role='heading' aria-level={2} variant='heading'>
+                        {t('reports.problems')}
+                    </Text>
+                    {problems.map(({ phraseKey, count }) => (
+                        <ShareBar
+                            key={phraseKey}
+                            hasLongName
+                            share={count / (problems[0]?.count ?? 1)}
+                            figure={formats.number(count)}
+                        >
+                            <Text>{phrase(phraseKey, phraseKey)}</Text>
+                        </ShareBar>
+                    ))}
+                </View>
+            )}
+            <View style={styles.exports}>
+                <ExportButton route='exportReport' {...exported} />
+                <ExportButton route='exportFeedback' {...exported} />
+            </View>
+            {questions.length > 0 && (
                 <Text role='heading' aria-level={2} variant='heading'>
                     {t('reports.questions')}
                 </Text>
             )}
-            {report.questions.map((question) => (
-                <QuestionFigures key={question.id} question={question} />
+            {questions.map((question) => (
+                <QuestionFigures key={question.id} question={question}>
+                    {place && question.type === 'text' && (
+                        <TextAnswers question={question} placeId={place.id} days={days} />
+                    )}
+                </QuestionFigures>
             ))}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    problems: { gap: space.xs },
+    exports: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s }
+});

@@ -10,16 +10,21 @@ import Tag from '@components/status/Tag';
 import Text from '@components/text/Text';
 import TranslatableText from '@components/text/TranslatableText';
 
-import { palette, radii, space } from '@util/theme';
+import { space } from '@util/theme';
+
+import ShareBar from './ShareBar';
+import { wholePercents } from './wholePercents';
 
 import type { QuestionReport } from '@quietword/contract';
 import type { ReactElement, ReactNode } from 'react';
 
 interface QuestionFiguresProps {
     question: QuestionReport;
+    /** A text question's answers. */
+    children: ReactNode;
 }
 
-export default function QuestionFigures({ question }: QuestionFiguresProps): ReactElement {
+export default function QuestionFigures({ question, children }: QuestionFiguresProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { count, average, starCounts, yesShare } = question;
@@ -40,50 +45,25 @@ export default function QuestionFigures({ question }: QuestionFiguresProps): Rea
                 {!question.active && <Tag icon='archive-outline' label={t('reports.retired')} />}
             </Line>
             {count > 0 &&
-                starCounts
-                    ?.map((given, index) => (
-                        <Share key={index} share={given / count}>
+                starCounts &&
+                wholePercents(starCounts.map((given) => given / count))
+                    .map((share, index) => (
+                        <ShareBar key={index} share={share} figure={formats.percent(share)}>
                             <Stars score={index + 1} />
-                        </Share>
+                        </ShareBar>
                     ))
                     .reverse()}
             {yesShare !== null &&
-                [yesShare, 1 - yesShare].map((share, index) => (
-                    <Share key={index} share={share}>
+                wholePercents([yesShare, 1 - yesShare]).map((share, index) => (
+                    <ShareBar key={index} share={share} figure={formats.percent(share)}>
                         <Text variant='caption'>{t(index === 0 ? 'common.yes' : 'common.no')}</Text>
-                    </Share>
+                    </ShareBar>
                 ))}
-            {question.latestTexts.map(({ feedbackId, text, language }) => (
-                <View key={feedbackId} style={styles.answer}>
-                    <TranslatableText text={text} language={language} />
-                </View>
-            ))}
-        </View>
-    );
-}
-
-function Share({ share, children }: { share: number; children: ReactNode }): ReactElement {
-    const formats = useFormats();
-
-    return (
-        <View style={styles.share}>
-            <View style={styles.answered}>{children}</View>
-            <View style={styles.track}>
-                <View style={[styles.fill, { flex: share }]} />
-            </View>
-            <Text variant='caption' style={styles.percent}>
-                {formats.percent(share)}
-            </Text>
+            {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    question: { gap: space.xs },
-    answer: { padding: space.s, borderRadius: radii.button, backgroundColor: palette.wash },
-    share: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-    answered: { minWidth: 75 },
-    track: { flex: 1, flexDirection: 'row', height: space.s, borderRadius: radii.pill, backgroundColor: palette.wash },
-    fill: { borderRadius: radii.pill, backgroundColor: palette.accent },
-    percent: { minWidth: 40 }
+    question: { gap: space.xs }
 });

@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react';
-
 import { StyleSheet, View } from 'react-native';
 
 import { reportPeriods } from '@quietword/contract';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useApiPages } from '@hooks/useApi';
@@ -16,26 +15,35 @@ import Pending from '@components/status/Pending';
 
 import { space } from '@util/theme';
 
+import { placeLabels } from './placeLabels';
 import PlaceReport from './PlaceReport';
 
-export default function Reports(): ReactElement {
+import type { ScreenParams, ScreenProps } from '@util/navigation/screenMap';
+import type { ReactElement } from 'react';
+
+/** The place and the period are in the address, which a reload keeps. */
+export default function Reports({ route: { params } }: ScreenProps<'Reports'>): ReactElement {
     const { t } = useTranslation();
     const places = useEveryPage(useApiPages('listMyPlaces', { query: {} }));
-    const [chosenId, setChosenId] = useState<string>();
-    const [days, setDays] = useState<number>(reportPeriods[0]);
-    const place = places.items.find(({ id }) => id === chosenId) ?? places.items[0];
+    const navigation = useNavigation<NavigationProp<ScreenParams, 'Reports'>>();
+    const days = reportPeriods.find((period) => String(period) === params?.days) ?? reportPeriods[0];
+    const hasSeveral = places.items.length > 1;
+    const place = hasSeveral ? places.items.find(({ id }) => id === params?.placeId) : places.items[0];
+    const options = placeLabels(places.items).map((label, index) => ({ value: places.items[index]?.id, label }));
 
     return (
         <Screen isRoot title={t('common.tabs.reports')}>
-            {place ? (
+            {places.items.length > 0 ? (
                 <ScrollBody wide>
                     <View style={styles.choices}>
                         <Choice
                             scrolls
                             label={t('reports.place')}
-                            options={places.items.map(({ id, name }) => ({ value: id, label: name }))}
-                            value={place.id}
-                            onChange={setChosenId}
+                            options={
+                                hasSeveral ? [{ value: undefined, label: t('reports.allPlaces') }, ...options] : options
+                            }
+                            value={place?.id}
+                            onChange={(placeId) => navigation.setParams({ placeId })}
                         />
                         <Choice<number>
                             scrolls
@@ -45,7 +53,7 @@ export default function Reports(): ReactElement {
                                 label: t('common.units.days', { count })
                             }))}
                             value={days}
-                            onChange={setDays}
+                            onChange={(period) => navigation.setParams({ days: String(period) })}
                         />
                     </View>
                     <PlaceReport place={place} days={days} />

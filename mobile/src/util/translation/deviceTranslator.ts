@@ -22,6 +22,8 @@ const codeOf = (language: string): string => (isIos ? language : (ML_KIT_CODES[l
 const inTurn = createTurns();
 
 export const deviceTranslator: DeviceTranslator = {
+    attribution: isIos ? undefined : 'powered by Google Translate',
+
     async support({ from, to }) {
         if (isIos && parseInt(String(Platform.Version), 10) < FIRST_IOS) return 'none';
         if (!requireOptionalNativeModule('ExpoTranslateText')) return 'none';
@@ -38,7 +40,11 @@ export const deviceTranslator: DeviceTranslator = {
             const result = await onTranslateTask({
                 input: text,
                 sourceLangCode: codeOf(from),
-                targetLangCode: codeOf(to)
+                targetLangCode: codeOf(to),
+                // The module passes each option on, and its Kotlin side takes no `undefined` in a map.
+                preferredStrategy: 'highFidelity',
+                requiresWifi: false,
+                requireCharging: false
             });
             return String(result.translatedTexts);
         })

@@ -4,10 +4,10 @@ import { shareAsync } from 'expo-sharing';
 import { dataAddressOf } from '../photos/dataAddress';
 
 /** The bytes travel as base64: reading them as text would drop the byte order mark that Excel needs. */
-export async function shareCsv(csv: Blob, fileName: string): Promise<void> {
-    const address = await dataAddressOf(csv);
+export async function shareFile(content: Blob, fileName: string, mimeType: string): Promise<void> {
+    const address = await dataAddressOf(content);
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
     file.write(address.slice(address.indexOf(',') + 1), { encoding: 'base64' });
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+    await shareAsync(file.uri, { mimeType });
 }
