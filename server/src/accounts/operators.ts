@@ -23,9 +23,13 @@ function firstOperator(db: Db): Promise<Row<'users'> | undefined> {
     return db.selectFrom('users').selectAll().where('role', '=', 'operator').orderBy('createdAt').executeTakeFirst();
 }
 
+export async function firstOperatorEmail(db: Db): Promise<string | undefined> {
+    return (await firstOperator(db))?.email ?? undefined;
+}
+
 /** Empty while the operator has only the default address. */
 export async function operatorContact({ db, settings }: Services): Promise<string> {
-    const email = settings.OPERATOR_CONTACT ?? (await firstOperator(db))?.email;
+    const email = settings.OPERATOR_CONTACT ?? (await firstOperatorEmail(db));
     return !email || email === DEFAULT_EMAIL ? '' : email;
 }
 
