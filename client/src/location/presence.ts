@@ -30,9 +30,18 @@ export interface Whereabouts {
 export type Obstacle =
     | { kind: Exclude<LocationStatus, 'found'> | 'poor_accuracy' | 'mocked' | 'ended' }
     | { kind: 'upcoming'; startsAt: string; timeZone: string }
-    | { kind: 'too_far'; metres: number };
+    /** It is sure when a good fix says so, and not only a vague one. */
+    | { kind: 'too_far'; metres: number; isSure: boolean };
 
 export type Presence = { kind: 'here'; fix: Fix } | Obstacle;
+
+export interface InRange {
+    place: Place;
+    fix: Fix;
+}
+
+/** How much nearer another place must be, at most, to take over as the one that the user stands in. */
+const CLEARLY_NEARER_METRES = 30;
 
 export function isYoungerThan(fix: Fix, ms: number, deviceNow: number): boolean {
     return Math.abs(deviceNow - fix.takenAt) <= ms;
@@ -47,7 +56,7 @@ export function centreAfter(centre: Coordinates | null, fix: Fix): Coordinates {
     return centre && distanceMetres(centre, fix) <= Math.max(fix.accuracy, 0) ? centre : { lat: fix.lat, lng: fix.lng };
 }
 
-function contradicts(fix: Fix, place: Coordinates): boolean {
+export function contradicts(fix: Fix, place: Coordinates): boolean {
     return fix.accuracy > 0 && distanceMetres(fix, place) - fix.accuracy > limits.onSiteMetres;
 }
 
@@ -79,6 +88,19 @@ export function presenceAt(
     if (!latest || !isYoungerThan(latest, durations.freshFixMs, now.device)) return { kind: 'no_fix' };
     if (latest.mocked) return { kind: 'mocked' };
     return isAccurate(latest.accuracy) || contradicts(latest, place)
-        ? { kind: 'too_far', metres: distanceMetres(latest, place) }
+        ? { kind: 'too_far', metres: distanceMetres(latest, place), isSure: isAccurate(latest.accuracy) }
         : { kind: 'poor_accuracy' };
+}
+
+/** A spot's card is enough for a call, unless the guest is surely elsewhere or the event isn't on. */
+export function allowsCall(presence: Presence): boolean {
+    return presence.kind === 'too_far' ? !presence.isSure : presence.kind !== 'upcoming' && presence.kind !== 'ended';
+}
+
+/** The earlier guess stands until another place is clearly nearer, so a wandering fix can't swap it under a thumb. */
+export function likeliest([nearest, ...others]: [InRange, ...InRange[]], guessedId: string | undefined): InRange {
+    const guess = others.find(({ place }) => place.id === guessedId);
+    const { place, fix } = nearest;
+    const margin = Math.min(2 * fix.accuracy, CLEARLY_NEARER_METRES);
+    return guess && distanceMetres(fix, guess.place) - distanceMetres(fix, place) <= margin ? guess : nearest;
 }

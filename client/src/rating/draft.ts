@@ -4,13 +4,12 @@ import {
     type Feedback,
     fitsCharacters,
     type OpinionType,
-    phraseGroup,
-    type PhraseKey,
+    type RewardTerms,
     textLimits,
     type Wording
 } from '@quietword/contract';
 
-import { type Fix, isYoungerThan, type Presence } from '../location/presence';
+import type { KeptFix } from './keptFix';
 
 export type Step = 'score' | 'questions' | 'opinion' | 'recommend';
 
@@ -27,8 +26,12 @@ export interface Opinion {
 
 export interface RatingDraft extends Opinion {
     clientId: string;
-    fix: Fix | null;
+    fix: KeptFix | null;
     photoUri: string | null;
+    /** The card that it was begun from. */
+    spotCode?: string;
+    /** The automatic offer that was on screen when it was begun. */
+    promised?: RewardTerms;
 }
 
 export const emptyDraft: Omit<RatingDraft, 'clientId'> = {
@@ -42,7 +45,9 @@ export const emptyDraft: Omit<RatingDraft, 'clientId'> = {
     photoUri: null
 };
 
-export const draftKey = (placeId: string): string => `rating.${placeId}`;
+export const DRAFT_PREFIX = 'rating.';
+export const draftKey = (placeId: string): string => DRAFT_PREFIX + placeId;
+export const editKey = (feedbackId: string): string => `edit.${feedbackId}`;
 
 /** The draft that names a place while the picker is open for its rating. */
 export const PICKING_PHOTO_FOR = 'pickingPhotoFor';
@@ -68,16 +73,15 @@ export function opinionTypeOf({ opinionType, score }: Opinion): OpinionType {
     return score < 3 ? 'complaint' : 'praise';
 }
 
-/** The group that suits the score comes first. */
-export function phrasesFor(score: number | null): PhraseKey[] {
-    const groups = [phraseGroup('problem'), phraseGroup('compliment')];
-    return (score !== null && score > 3 ? groups.reverse() : groups).flat();
-}
-
 export function givenAnswers(answers: Answers): Answers {
     return Object.fromEntries(
         Object.entries(answers).filter(([, answer]) => typeof answer !== 'string' || answer.trim() !== '')
     );
+}
+
+/** Answers outlive their questions in a draft, and what the guest can't see must not be sent. */
+export function answersAmong(questionIds: string[], answers: Answers): Answers {
+    return Object.fromEntries(Object.entries(answers).filter(([id]) => questionIds.includes(id)));
 }
 
 /** The first step whose text is over its limit. */
@@ -88,20 +92,32 @@ export function overlongStep({ answers, text }: Opinion): Step | null {
     return fitsCharacters(text, textLimits.feedback) ? null : 'opinion';
 }
 
-/** A draft's own fix stands in for a fresh one for a while, so that a slow typist indoors can still send. */
-export function presenceWithDraft(presence: Presence, kept: Fix | null, deviceNow: number): Presence {
-    if (presence.kind === 'here' || presence.kind === 'upcoming' || presence.kind === 'ended') return presence;
-    return kept && isYoungerThan(kept, durations.draftFixMs, deviceNow) ? { kind: 'here', fix: kept } : presence;
+function isRecent(feedback: Feedback, placeId: string, now: number): boolean {
+    return feedback.placeId === placeId && now - Date.parse(feedback.ratedAt) < durations.betweenRatingsMs;
 }
 
 /** The feedback that stops another rating of this place. */
 export function recentFeedback(all: Iterable<Feedback>, placeId: string, now: number): Feedback | undefined {
+    return [...all].find((feedback) => feedback.kind !== 'call' && isRecent(feedback, placeId, now));
+}
+
+/** The call of this visit that hasn't been resolved. */
+export function openCall(all: Iterable<Feedback>, placeId: string, now: number): Feedback | undefined {
     return [...all].find(
-        (feedback) => feedback.placeId === placeId && now - Date.parse(feedback.ratedAt) < durations.betweenRatingsMs
+        (feedback) => feedback.kind === 'call' && feedback.state !== 'resolved' && isRecent(feedback, placeId, now)
     );
 }
 
 /** Adds words to what is already typed, once. */
 export function joinWords(typed: string, words: string): string {
     return typed.includes(words) ? typed : [typed, words].filter(Boolean).join('\n');
+}
+
+/** Cuts a text into parts that each fit a message, between words where it has any. */
+export function inMessages(text: string): string[] {
+    if (fitsCharacters(text, textLimits.message)) return text.trim() === '' ? [] : [text];
+    const most = [...text].slice(0, textLimits.message).join('');
+    const lastSpace = Math.max(most.lastIndexOf(' '), most.lastIndexOf('\n'));
+    const end = lastSpace > most.length / 2 ? lastSpace + 1 : most.length;
+    return [...inMessages(text.slice(0, end)), ...inMessages(text.slice(end))];
 }

@@ -49,6 +49,13 @@ export const rewardRoutes = {
         query: pageQuery,
         reply: pageOf(rewardSchema)
     },
+    listRedemptions: {
+        summary: "The latest redemptions at the caller's places, newest first",
+        method: 'GET',
+        path: '/rewards/redeemed',
+        access: BUSINESS,
+        reply: pageOf(rewardSchema)
+    },
     redeemReward: {
         summary: 'Redeem a code, once',
         method: 'POST',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { failsAs, type FieldProblem } from '../errors';
 import { limits, textLimits } from '../limits';
+import { currencyDecimals } from '../rules/currencies';
 import { plainRewardCode } from '../rules/rewards';
 import { idInput, lineOfText, time, writtenText } from './fields';
 
@@ -43,6 +44,8 @@ export type RewardOffer = z.infer<typeof offerSchema>;
 export const threadRewardSchema = termsSchema.extend({
     id: z.string(),
     state: z.enum(rewardStates),
+    /** Earned by the rating, and not given by a person. */
+    automatic: z.boolean().optional(),
     issuedAt: time,
     expiresAt: time
 });
@@ -77,7 +80,7 @@ export const offerInput = z.object({
         .trim()
         .normalize('NFKC')
         .toUpperCase()
-        .refine((code) => /^[A-Z]{3}$/.test(code), failsAs('not_currency'))
+        .refine((code) => currencyDecimals(code) !== null, failsAs('not_currency'))
         .nullish(),
     expiryDays: z.int().min(1).max(limits.longestExpiryDays),
     stock: z.int().min(0).max(limits.largestAmount).nullish(),
@@ -89,10 +92,15 @@ export const offerInput = z.object({
 export const offerChangeInput = offerInput.omit({ clientId: true }).extend({ active: z.boolean() }).partial();
 
 /** Checked on the whole offer, after a change has been merged into it. */
-export function offerProblem({ kind, value }: { kind: OfferKind; value?: number | null }): FieldProblem | null {
+export function offerProblem(
+    offer: Pick<z.infer<typeof offerInput>, 'kind' | 'value' | 'currency'>
+): FieldProblem | null {
+    const { kind, value, currency } = offer;
     if (kind === 'gift') return null;
-    if (!value) return { field: 'value', reason: 'required' };
-    return kind === 'percent' && value > 100 ? { field: 'value', reason: 'too_big', limit: 100 } : null;
+    if (!value) return { field: 'value', reason: value === 0 ? 'not_above_zero' : 'required' };
+    if (kind === 'percent' && value > 100) return { field: 'value', reason: 'too_big', limit: 100 };
+    const decimals = (kind === 'fixed' && currency ? currencyDecimals(currency.trim().toUpperCase()) : null) ?? 2;
+    return Number(value.toFixed(decimals)) === value ? null : { field: 'value', reason: 'too_precise' };
 }
 
 /** Sending the same `clientId` again gets the first reward. */

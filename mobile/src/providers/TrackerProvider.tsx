@@ -1,10 +1,10 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 
 import { createTracker, type Tracker } from '@quietword/client/location/tracker';
-import { useIsFocused } from '@react-navigation/native';
 
 import { useFocusedStore } from '@hooks/useFocusedStore';
 import { useIsForeground } from '@hooks/useIsForeground';
+import { useIsInFront } from '@hooks/useIsInFront';
 
 import { sensor } from '@util/location/sensor';
 
@@ -31,8 +31,8 @@ export function useTracker(): Tracker {
 /** Watches the position while the screen is in front. It renders at every fix, so keep it out of long lists. */
 export function useWhereabouts(): Whereabouts {
     const tracker = useTracker();
-    const isFocused = useIsFocused();
-    const isWatching = useIsForeground() && isFocused;
+    const isInFront = useIsInFront();
+    const isWatching = useIsForeground() && isInFront;
     useEffect(() => (isWatching ? tracker.hold() : undefined), [tracker, isWatching]);
     return useFocusedStore(tracker.store, (whereabouts) => whereabouts);
 }

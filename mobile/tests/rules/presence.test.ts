@@ -1,5 +1,5 @@
 import { centreAfter, onSiteFix, presenceAt, withFix } from '@quietword/client/location/presence';
-import { presenceWithDraft } from '@quietword/client/rating/draft';
+import { presenceWithDraft } from '@quietword/client/rating/keptFix';
 import { distanceMetres, durations, positionRefusal } from '@quietword/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';

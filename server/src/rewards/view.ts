@@ -14,5 +14,17 @@ export function toReward(row: RewardRow): Reward {
 /** Without the code. Socket frames pass through no schema, so every field is named here. */
 export function toThreadReward(row: RewardRow): ThreadReward {
     const { id, title, description, language, kind, value, currency, state, issuedAt, expiresAt } = toReward(row);
-    return { id, title, description, language, kind, value, currency, state, issuedAt, expiresAt };
+    return {
+        id,
+        title,
+        description,
+        language,
+        kind,
+        value,
+        currency,
+        state,
+        issuedAt,
+        expiresAt,
+        automatic: row.automatic
+    };
 }

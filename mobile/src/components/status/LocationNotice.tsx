@@ -17,19 +17,22 @@ import type { ReactElement } from 'react';
 
 interface LocationNoticeProps {
     obstacle: Obstacle;
+    /** Within a rating, where finding places is no reason to ask. */
+    isForRating?: boolean;
 }
 
 const NEEDS_SETTINGS: Obstacle['kind'][] = ['refused', 'services_off', 'approximate'];
 const CAN_RETRY: Obstacle['kind'][] = [...NEEDS_SETTINGS, 'no_fix', 'poor_accuracy', 'mocked'];
 
 /** Why the position isn't good enough, and the next step. */
-export default function LocationNotice({ obstacle }: LocationNoticeProps): ReactElement {
+export default function LocationNotice({ obstacle, isForRating }: LocationNoticeProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const { request } = useTracker();
     const { kind } = obstacle;
 
     function words(): string {
+        if (obstacle.kind === 'not_asked' && isForRating) return t('location.reason');
         if (obstacle.kind === 'poor_accuracy') return t('common.errors.poor_accuracy');
         if (obstacle.kind === 'refused' && !sensor.openSettings) return t('location.refusedInBrowser');
         if (obstacle.kind === 'upcoming') {

@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { type InRange, likeliest } from '@quietword/client/location/presence';
+import { keepFix } from '@quietword/client/rating/keptFix';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@components/controls/Button';
@@ -11,7 +13,6 @@ import Sheet from '@components/sheets/Sheet';
 import Text from '@components/text/Text';
 
 import { push } from '@util/navigation/navigate';
-import { type InRange, likeliest } from '@util/places/nearby';
 import { palette, radii, space } from '@util/theme';
 
 import EarlierRating from '../rating/EarlierRating';
@@ -38,7 +39,7 @@ export default function HereCard({ inRange }: HereCardProps): ReactElement {
     const earlier = useEarlierRating(place.id);
 
     function rate(score: number | null): void {
-        change({ score, fix });
+        change({ score, fix: keepFix(fix, place), spotCode: undefined, promised: undefined });
         push('Rate', { placeId: place.id, step: 'questions' });
     }
 

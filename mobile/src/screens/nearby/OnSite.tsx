@@ -9,7 +9,7 @@ import LocationNotice from '@components/status/LocationNotice';
 import { usePresence } from '../rating/usePresence';
 import HereCard from './HereCard';
 
-import type { InRange } from '@util/places/nearby';
+import type { InRange } from '@quietword/client/location/presence';
 import type { ReactElement } from 'react';
 
 interface OnSiteProps {

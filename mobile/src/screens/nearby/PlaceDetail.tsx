@@ -4,23 +4,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '@providers/AccountProvider';
 import { useWhereabouts } from '@providers/TrackerProvider';
 import { useFormats } from '@hooks/useFormats';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import Button from '@components/controls/Button';
 import Logo from '@components/images/Logo';
 import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
 import FlagSheet from '@components/sheets/FlagSheet';
-import Notice from '@components/status/Notice';
-import Pending from '@components/status/Pending';
 import Text from '@components/text/Text';
 import UserText from '@components/text/UserText';
 
 import { eventClock } from '@util/places/nearby';
 import { space } from '@util/theme';
 
+import MissingPlace from '../rating/MissingPlace';
 import { usePlace } from '../rating/usePlace';
+import OfferNotice from '../rewards/OfferNotice';
+import OfferWords from '../rewards/OfferWords';
 import PlaceFacts from './PlaceFacts';
 import RateNow from './RateNow';
 
@@ -31,20 +34,24 @@ interface FactProps {
     value: string | null;
 }
 
+/** The header has two lines, which hold a name of this many characters even with large text. */
+const FITS_HEADER = 24;
 const IN_FULL = { weekday: 'short', year: 'numeric', timeZoneName: 'short' } as const;
 
 export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): ReactElement {
-    const { placeId: id } = route.params;
+    const { placeId: id, spotCode } = route.params;
     const { t } = useTranslation();
     const formats = useFormats();
+    const { user } = useAccount();
     const { fixes } = useWhereabouts();
     const { place, error, refetch } = usePlace(id);
     const [isFlagging, setFlagging] = useState(false);
+    useRefreshWhileShown('getPlace');
 
     if (!place) {
         return (
             <Screen title={t('placeDetail.title')}>
-                <Pending error={error} onRetry={refetch} />
+                <MissingPlace placeId={id} error={error} onRetry={refetch} />
             </Screen>
         );
     }
@@ -67,21 +74,12 @@ export default function PlaceDetail({ route }: ScreenProps<'PlaceDetail'>): Reac
                         </Text>
                     </View>
                 </View>
-                <RateNow place={place} />
+                {place.name.length > FITS_HEADER && <Fact label={t('placeDetail.title')} value={place.name} />}
+                <RateNow place={place} spotCode={spotCode} />
                 {offer && (
-                    <Notice
-                        kind='good'
-                        icon='gift-outline'
-                        text={t(offer.auto ? 'placeDetail.offer' : 'placeDetail.manualOffer')}
-                    >
-                        <View>
-                            <UserText variant='heading' inRow>
-                                {offer.title}
-                            </UserText>
-                            <Text>{formats.worth(offer)}</Text>
-                            {offer.description !== '' && <UserText>{offer.description}</UserText>}
-                        </View>
-                    </Notice>
+                    <OfferNotice offer={offer} isGuest={user.isGuest}>
+                        <OfferWords terms={offer} />
+                    </OfferNotice>
                 )}
                 <Fact label={t('placeDetail.address')} value={place.address} />
                 <Fact label={t('placeDetail.hours')} value={place.openingHours} />

@@ -1,3 +1,4 @@
+import { promiseOf } from '@quietword/client/rating/promise';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@components/controls/Button';
@@ -5,34 +6,43 @@ import LocationNotice from '@components/status/LocationNotice';
 
 import { push } from '@util/navigation/navigate';
 
+import DiscardButton from '../rating/DiscardButton';
 import EarlierRating from '../rating/EarlierRating';
+import UnsentWords from '../rating/UnsentWords';
 import { useEarlierRating } from '../rating/useEarlierRating';
 import { usePresence } from '../rating/usePresence';
 import { useRatingDraft } from '../rating/useRatingDraft';
 
-import type { Place } from '@quietword/contract';
+import type { PlaceDetail } from '@quietword/contract';
 import type { ReactElement } from 'react';
 
 interface RateNowProps {
-    place: Place;
+    place: PlaceDetail;
+    spotCode: string | undefined;
 }
 
-export default function RateNow({ place }: RateNowProps): ReactElement {
+export default function RateNow({ place, spotCode }: RateNowProps): ReactElement {
     const { t } = useTranslation();
-    const { draft } = useRatingDraft(place.id);
+    const { draft, change, discard } = useRatingDraft(place.id);
     const presence = usePresence()(place, draft.fix);
-    const earlier = useEarlierRating(place.id);
+    const earlier = useEarlierRating(place.id, spotCode);
     const isHere = presence.kind === 'here';
+
+    function start(): void {
+        change({ spotCode, promised: promiseOf(place.offer) });
+        push('Rate', { placeId: place.id, spotCode });
+    }
 
     return (
         <>
-            <Button
-                icon='star'
-                label={t('placeDetail.rateNow')}
-                disabled={!isHere}
-                onPress={earlier?.open ?? (() => push('Rate', { placeId: place.id }))}
-            />
+            <Button icon='star' label={t('placeDetail.rateNow')} disabled={!isHere} onPress={earlier?.open ?? start} />
             {earlier ? <EarlierRating earlier={earlier} /> : !isHere && <LocationNotice obstacle={presence} />}
+            {draft.score !== null && (!isHere || earlier) && (
+                <>
+                    <UnsentWords said={draft} />
+                    <DiscardButton onDiscard={discard} />
+                </>
+            )}
         </>
     );
 }

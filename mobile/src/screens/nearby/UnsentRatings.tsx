@@ -1,3 +1,4 @@
+import { isFeedback } from '@quietword/client/outbox/items';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,7 +15,7 @@ import type { ReactElement } from 'react';
 export default function UnsentRatings(): ReactElement {
     const { t } = useTranslation();
     const queued = useStore(useAccount().conversations.outbox.store, ({ items }) => items);
-    const failed = queued.flatMap((item) => (item.kind === 'rating' && item.failure ? [item] : []));
+    const failed = queued.filter(isFeedback).filter(({ failure }) => failure);
 
     return (
         <>

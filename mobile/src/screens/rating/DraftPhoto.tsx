@@ -11,9 +11,11 @@ import type { ReactElement } from 'react';
 
 interface DraftPhotoProps {
     placeId: string;
+    /** The spot's code, when the photo is for a call. */
+    callFrom?: string;
 }
 
-export default function DraftPhoto({ placeId }: DraftPhotoProps): ReactElement {
+export default function DraftPhoto({ placeId, callFrom }: DraftPhotoProps): ReactElement {
     const { draft, change } = useRatingDraft(placeId);
     const [, setPickingFor] = useDraft<string>(PICKING_PHOTO_FOR);
     const { photoUri } = draft;
@@ -23,11 +25,16 @@ export default function DraftPhoto({ placeId }: DraftPhotoProps): ReactElement {
         if (photoUri !== null) photoFiles.discard(photoUri);
     }
 
+    function notePicking(isPicking: boolean): void {
+        if (callFrom) change({ spotCode: callFrom });
+        setPickingFor(isPicking ? placeId : undefined);
+    }
+
     return (
         <PhotoField
             photo={photoUri === null ? null : { uri: photoFiles.addressOf(photoUri) }}
             onChange={replace}
-            onPicking={(isPicking) => setPickingFor(isPicking ? placeId : undefined)}
+            onPicking={notePicking}
         />
     );
 }

@@ -1,11 +1,15 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
+import { rewardStateAt, type ThreadReward } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useApiPages } from '@hooks/useApi';
 import { useFormats } from '@hooks/useFormats';
+import { useNow } from '@hooks/useNow';
 
 import Button from '@components/controls/Button';
 import Tag from '@components/status/Tag';
@@ -15,47 +19,51 @@ import UserText from '@components/text/UserText';
 import { goTo, leaveStack } from '@util/navigation/navigate';
 import { palette, radii, space } from '@util/theme';
 
-import type { Feedback } from '@quietword/contract';
-import type { ReactElement } from 'react';
+import OfferWords from '../rewards/OfferWords';
+import RewardStatus from '../rewards/RewardStatus';
 
 interface EarnedRewardProps {
-    feedback: Feedback;
+    reward: ThreadReward;
 }
 
-/** The code comes with the rating's reply. When that was lost, or the app has restarted, the wallet has it. */
-export default function EarnedReward({ feedback }: EarnedRewardProps): ReactElement | null {
+/** A guest's own reward. Its code comes with the rating's reply, and otherwise from the wallet. */
+export default function EarnedReward({ reward }: EarnedRewardProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
-    const receipt = useStore(useAccount().conversations.receipts, (receipts) => receipts[feedback.clientId]);
-    const reward = receipt ?? feedback.rewards[0];
-    const wallet = useApiPages('listRewards', { query: {} }, { enabled: reward !== undefined });
-    if (!reward) return null;
+    const now = useNow();
+    const { user, conversations } = useAccount();
+    const received = useStore(
+        conversations.receipts,
+        (receipts) => Object.values(receipts).find((receipt) => receipt.reward?.id === reward.id)?.reward
+    );
+    const wallet = useApiPages('listRewards', { query: {} });
+    const held = wallet.items.find(({ id }) => id === reward.id) ?? received;
+    const isUsable = rewardStateAt(reward, now) === 'issued';
 
-    const code = receipt?.code ?? wallet.items.find(({ id }) => id === reward.id)?.code;
+    // It may have been given since the wallet was read.
+    const refresh = useEffectEvent(wallet.refresh);
+    const isMissing = isUsable && !held && !wallet.isLoading;
+    useEffect(() => void (isMissing && refresh()), [isMissing]);
 
     return (
-        <View style={styles.voucher}>
-            <Tag icon='gift' tone='deepAccent' label={t('thanks.reward')} />
-            <UserText variant='heading' centered>
-                {reward.title}
-            </UserText>
-            <Text centered>{formats.worth(reward)}</Text>
-            {code !== undefined && (
-                <UserText
-                    variant='display'
-                    tone='deepAccent'
-                    selectable
-                    centered
-                    maxFontSizeMultiplier={1.3}
-                    style={styles.code}
-                >
-                    {code}
+        <View style={[styles.voucher, !isUsable && styles.spent]}>
+            <Tag icon='gift' tone={isUsable ? 'resolved' : 'muted'} label={t('thanks.reward')} />
+            <Text variant='heading' centered>
+                {formats.worth(reward)}
+            </Text>
+            <OfferWords terms={reward} />
+            {isUsable && held && (
+                <UserText variant='display' selectable centered maxFontSizeMultiplier={1.3} style={styles.code}>
+                    {held.code}
                 </UserText>
             )}
-            <Text variant='caption' centered>
-                {t('thanks.validUntil', { date: formats.date(reward.expiresAt) })}
-            </Text>
-            <Button kind='plain' icon='wallet-outline' label={t('common.tabs.wallet')} onPress={openWallet} />
+            {isUsable && !held && Boolean(wallet.error) && (
+                <Button kind='plain' label={t('common.retry')} onPress={wallet.refresh} />
+            )}
+            <RewardStatus reward={isUsable ? { ...held, ...reward } : reward} now={now} />
+            {isUsable && !user.isGuest && (
+                <Button kind='plain' icon='wallet-outline' label={t('common.tabs.wallet')} onPress={openWallet} />
+            )}
         </View>
     );
 }
@@ -73,8 +81,9 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         borderWidth: 1,
         borderStyle: 'dashed',
-        borderColor: palette.accent,
-        backgroundColor: palette.accentWash
+        borderColor: palette.resolved,
+        backgroundColor: palette.resolvedWash
     },
+    spent: { borderColor: palette.line, backgroundColor: palette.wash },
     code: { letterSpacing: 3, maxWidth: '100%' }
 });

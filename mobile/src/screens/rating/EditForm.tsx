@@ -1,5 +1,5 @@
 import { failedWith } from '@quietword/client/api/ApiError';
-import { overlongStep } from '@quietword/client/rating/draft';
+import { answersAmong, overlongStep } from '@quietword/client/rating/draft';
 import { useTranslation } from 'react-i18next';
 
 import { usePhoto } from '@hooks/usePhoto';
@@ -15,9 +15,11 @@ import { photoFiles } from '@util/photos/photoFiles';
 
 import OpinionFields from './OpinionFields';
 import PhotoField from './PhotoField';
+import PhraseFields from './PhraseFields';
 import QuestionFields from './QuestionFields';
 import { useEdit } from './useEdit';
 import { usePlace } from './usePlace';
+import WordsField from './WordsField';
 import YesNo from './YesNo';
 
 import type { Feedback } from '@quietword/contract';
@@ -29,41 +31,71 @@ interface EditFormProps {
 
 export default function EditForm({ feedback }: EditFormProps): ReactElement {
     const { t } = useTranslation();
-    const { opinion, hasEdits, change, discard, save, sendAsMessage } = useEdit(feedback);
-    const { photo } = opinion;
     const sentPhoto = usePhoto(feedback.photoUrl);
 
     const current = usePlace(feedback.placeId).place?.questions ?? [];
     const retired = feedback.asked.filter(({ id }) => !current.some((question) => question.id === id));
+    const questions = [...current, ...retired];
+    const questionIds = questions.map(({ id }) => id);
+    const { opinion, hasEdits, change, discard, save, sendAsMessage } = useEdit(feedback, questionIds);
+    const { photo } = opinion;
+    const isRating = feedback.kind === 'rating';
+    // The guest's own first message, or their resolving it, ends editing too.
+    const lockText = t(feedback.state === 'new' || feedback.seenAt ? 'common.errors.locked' : 'editFeedback.begun');
     const isLocked = feedback.state !== 'new' || failedWith(save.error, 'locked');
+
+    const setting = { placeKind: feedback.placeKind, spotKind: feedback.spot?.kind };
+    const photoField = (
+        <PhotoField
+            photo={photo && { uri: photo === 'sent' ? sentPhoto : photoFiles.addressOf(photo.uri) }}
+            onChange={(uri) => change({ photo: uri === null ? null : { uri } })}
+        />
+    );
 
     return (
         <>
             <ScrollBody>
-                <Text variant='name'>{t('rate.score')}</Text>
-                <StarPicker label={t('rate.score')} value={opinion.score} onChange={(score) => change({ score })} />
-                <QuestionFields
-                    questions={[...current, ...retired]}
-                    answers={opinion.answers}
-                    onChange={(answers) => change({ answers })}
-                />
-                <OpinionFields opinion={opinion} onChange={change}>
-                    <PhotoField
-                        photo={photo && { uri: photo === 'sent' ? sentPhoto : photoFiles.addressOf(photo.uri) }}
-                        onChange={(uri) => change({ photo: uri === null ? null : { uri } })}
-                    />
-                </OpinionFields>
-                <Text variant='name'>{t('rate.recommend')}</Text>
-                <YesNo
-                    label={t('rate.recommend')}
-                    value={opinion.recommend}
-                    onChange={(recommend) => change({ recommend })}
-                />
-                {hasEdits && <Button kind='plain' label={t('placeForm.discard')} onPress={discard} />}
+                {isRating ? (
+                    <>
+                        <Text variant='name'>{t('rate.score')}</Text>
+                        <StarPicker
+                            label={t('rate.score')}
+                            value={opinion.score}
+                            onChange={(score) => change({ score })}
+                        />
+                        <QuestionFields
+                            questions={questions}
+                            answers={opinion.answers}
+                            onChange={(answers) => change({ answers })}
+                        />
+                        <OpinionFields opinion={opinion} setting={setting} onChange={change}>
+                            {photoField}
+                        </OpinionFields>
+                        <Text variant='name'>{t('rate.recommend')}</Text>
+                        <YesNo
+                            label={t('rate.recommend')}
+                            value={opinion.recommend}
+                            onChange={(recommend) => change({ recommend })}
+                        />
+                    </>
+                ) : (
+                    <>
+                        <PhraseFields
+                            setting={setting}
+                            isPleased={false}
+                            phraseKeys={opinion.phraseKeys}
+                            onChange={(phraseKeys) => change({ phraseKeys })}
+                        />
+                        <WordsField text={opinion.text} onChange={(text) => change({ text })}>
+                            {photoField}
+                        </WordsField>
+                    </>
+                )}
+                {hasEdits && <Button kind='plain' label={t('thanks.discard')} onPress={discard} />}
             </ScrollBody>
             {isLocked ? (
                 <Footer>
-                    <ErrorText>{sendAsMessage.errorText ?? t('common.errors.locked')}</ErrorText>
+                    <ErrorText>{sendAsMessage.errorText ?? lockText}</ErrorText>
                     {photo !== null && photo !== 'sent' && <Text tone='muted'>{t('thread.noPhotos')}</Text>}
                     <Button
                         label={t(hasEdits ? 'editFeedback.asMessage' : 'thanks.openChat')}
@@ -75,7 +107,9 @@ export default function EditForm({ feedback }: EditFormProps): ReactElement {
                     <ErrorText>{save.errorText}</ErrorText>
                     <Button
                         label={t('common.save')}
-                        disabled={overlongStep(opinion) !== null}
+                        disabled={
+                            overlongStep({ ...opinion, answers: answersAmong(questionIds, opinion.answers) }) !== null
+                        }
                         isBusy={save.isBusy}
                         onPress={save.run}
                     />

@@ -1,82 +1,64 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { joinWords } from '@quietword/client/rating/draft';
-import { useIsFocused } from '@react-navigation/native';
+import { messageDraftKey } from '@quietword/client/thread/drafts';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+import { useIsInFront } from '@hooks/useIsInFront';
 
-import Button from '@components/controls/Button';
 import ErrorText from '@components/forms/ErrorText';
-import Stars from '@components/images/Stars';
-import Footer from '@components/layout/Footer';
 import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
-import UserText from '@components/text/UserText';
 
-import { goTo, leaveStack, replaceWith } from '@util/navigation/navigate';
-import { photoFiles } from '@util/photos/photoFiles';
-import { shrinkPhoto } from '@util/photos/shrinkPhoto';
-import { palette, radii, sizes, space } from '@util/theme';
+import { goTo, leaveStack } from '@util/navigation/navigate';
 import { showToast } from '@util/toast';
 
-import DiscardSheet from './DiscardSheet';
+import DiscardButton from './DiscardButton';
 import Outcome from './Outcome';
-import { useRatingDraft } from './useRatingDraft';
-import { useWords } from './useWords';
+import RateAgain from './RateAgain';
+import UnsentWords from './UnsentWords';
+import { useSendAsMessages } from './useSendAsMessages';
+import { linesOf, useWords } from './useWords';
 
 import type { FailureCode } from '@quietword/client/api/ApiError';
-import type { OutgoingRating, Queued } from '@quietword/client/outbox/items';
+import type { OutgoingFeedback, Queued } from '@quietword/client/outbox/items';
 
 interface FailedRatingProps {
-    item: Queued<OutgoingRating>;
+    item: Queued<OutgoingFeedback>;
 }
 
 /** No second try would get past these. */
-const FINAL: FailureCode[] = ['not_found', 'outside_event_dates', 'suspended', 'forbidden', 'already_rated'];
+const FINAL: FailureCode[] = ['not_found', 'outside_event_dates', 'suspended', 'forbidden', 'blocked', 'already_rated'];
 
-/** A rating that the server refused, or that ran out of time. Its words stay until the user lets them go. */
+/** A rating or a call that was refused, or that ran out of time. Its words stay until the user lets them go. */
 export default function FailedRating({ item }: FailedRatingProps): ReactElement {
-    const { clientId, rating, photoUri, failure } = item;
+    const { clientId, photoUri, failure } = item;
     const { t } = useTranslation();
-    const { outbox } = useAccount().conversations;
-    const { draft, change } = useRatingDraft(rating.placeId);
-    const { wordsOf, offerAsMessage } = useWords();
-    const words = wordsOf(rating);
+    const { drafts, conversations } = useAccount();
+    const { outbox } = conversations;
+    const { wordsOf, verdictOf } = useWords();
+    const sendAsMessages = useSendAsMessages();
+    const said = item.kind === 'rating' ? item.rating : item.call;
     const code = failure?.code ?? 'internal';
-    const [isDiscarding, setDiscarding] = useState(false);
-
-    const rateAgain = useAction(async () => {
-        const { placeId, score, answers, opinionType, phraseKeys, recommend, text = '' } = rating;
-        // The outbox item's photo goes with it, so the draft gets a copy. One that can't be read must not cost the words.
-        const photo =
-            draft.photoUri ?? (photoUri && (await shrinkPhoto(photoFiles.addressOf(photoUri)).catch(() => null)));
-        change({
-            score,
-            opinionType,
-            recommend,
-            answers: { ...answers, ...draft.answers },
-            phraseKeys: [...new Set([...draft.phraseKeys, ...(phraseKeys ?? [])])],
-            text: joinWords(draft.text, text),
-            photoUri: photo,
-            fix: null
-        });
-        replaceWith('Rate', { placeId });
-        await outbox.remove(clientId);
-    });
 
     const moveToChat = useAction(async (feedbackId: string) => {
-        await offerAsMessage(feedbackId, rating);
+        if (item.kind === 'call') {
+            await sendAsMessages(feedbackId, said, said.spotCode ?? undefined);
+        } else {
+            const key = messageDraftKey(feedbackId);
+            const typed = drafts.store.getState()[key] as string | undefined;
+            await drafts.save(key, joinWords(typed ?? '', wordsOf(said) || verdictOf(said)));
+        }
         leaveStack();
         goTo('Thread', { feedbackId });
-        showToast([t('thanks.movedToChat'), photoUri && t('thread.noPhotos')].filter(Boolean).join('\n'));
+        const note = linesOf([item.kind === 'rating' && t('thanks.movedToChat'), photoUri && t('thread.noPhotos')]);
+        if (note !== '') showToast(note);
         await outbox.remove(clientId);
     });
 
-    const earlierId = useIsFocused() && code === 'already_rated' ? failure?.feedbackId : undefined;
+    const earlierId = useIsInFront() ? failure?.feedbackId : undefined;
     const openEarlier = useEffectEvent(moveToChat.run);
     useEffect(() => {
         if (earlierId) openEarlier(earlierId);
@@ -88,28 +70,14 @@ export default function FailedRating({ item }: FailedRatingProps): ReactElement 
                 <Outcome
                     icon='alert-circle'
                     tone='deepAccent'
-                    title={t('thanks.failed')}
-                    text={t(`common.errors.${code}`)}
+                    title={t(item.kind === 'rating' ? 'thanks.failed' : 'call.failed')}
+                    text={item.kind === 'rating' ? t(`common.errors.${code}`) : t('card.states.closed.text')}
                 />
-                <View style={styles.rating}>
-                    <Stars score={rating.score} size={sizes.icon} />
-                    {words !== '' && <UserText selectable>{words}</UserText>}
-                </View>
+                <UnsentWords said={said} />
+                <ErrorText>{moveToChat.errorText}</ErrorText>
+                {item.kind === 'rating' && !FINAL.includes(code) && <RateAgain item={item} />}
+                <DiscardButton onDiscard={() => outbox.remove(clientId)} />
             </ScrollBody>
-            <Footer>
-                <ErrorText>{rateAgain.errorText ?? moveToChat.errorText}</ErrorText>
-                {!FINAL.includes(code) && (
-                    <Button label={t('thanks.rateAgain')} isBusy={rateAgain.isBusy} onPress={rateAgain.run} />
-                )}
-                <Button kind='plain' label={t('thanks.discard')} onPress={() => setDiscarding(true)} />
-            </Footer>
-            {isDiscarding && (
-                <DiscardSheet onDiscard={() => outbox.remove(clientId)} onClose={() => setDiscarding(false)} />
-            )}
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    rating: { gap: space.s, padding: space.m, borderRadius: radii.card, backgroundColor: palette.wash }
-});

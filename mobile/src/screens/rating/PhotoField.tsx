@@ -2,19 +2,21 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet } from 'react-native';
 
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 
 import Button from '@components/controls/Button';
 import ErrorText from '@components/forms/ErrorText';
+import Picture from '@components/images/Picture';
 import Line from '@components/layout/Line';
 import Notice from '@components/status/Notice';
 import Spinner from '@components/status/Spinner';
 
-import { type PhotoSource, type Picked, pickPhoto } from '@util/photos/pickPhoto';
+import { pickPhoto } from '@util/photos/pickPhoto';
 import { palette, radii } from '@util/theme';
+
+import type { PhotoSource, Picked } from '@util/photos/photoRules';
 
 interface PhotoFieldProps {
     /** A sent photo has no `uri` until it has been fetched. */
@@ -45,7 +47,7 @@ export default function PhotoField({ photo, onChange, onPicking }: PhotoFieldPro
         <>
             {isDenied && !photo && <Notice icon='camera-outline' text={t('rate.photoDenied')} />}
             <Line>
-                {photo && <Image source={photo.uri} accessibilityLabel={t('common.photo')} style={styles.photo} />}
+                {photo && <Picture uri={photo.uri} label={t('common.photo')} style={styles.photo} />}
                 {!photo && !isDenied && (
                     <Button
                         kind='plain'

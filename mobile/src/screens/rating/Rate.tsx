@@ -6,10 +6,10 @@ import { useAfter } from '@hooks/useAfter';
 import { useIsOffline } from '@hooks/useIsOffline';
 
 import Screen from '@components/layout/Screen';
-import Pending from '@components/status/Pending';
 
 import { leaveStack } from '@util/navigation/navigate';
 
+import MissingPlace from './MissingPlace';
 import RateStep from './RateStep';
 import { useEarlierRating } from './useEarlierRating';
 import { usePlace } from './usePlace';
@@ -18,18 +18,18 @@ import type { ScreenProps } from '@util/navigation/screenMap';
 
 /** On a weak signal, the rating goes on without the questions after this long. */
 const QUESTIONS_WAIT_MS = 3000;
-const QUESTIONS_FRESH_MS = 60_000;
+const PLACE_FRESH_MS = 60_000;
 
 /** Each step is a route of its own, so that every kind of Back goes one step back. */
-export default function Rate({ route }: ScreenProps<'Rate'>): ReactElement {
-    const { placeId, step } = route.params;
+export default function Rate({ route: { params } }: ScreenProps<'Rate'>): ReactElement {
+    const { placeId, step, spotCode } = params;
     const { t } = useTranslation();
-    const { place, isLoading, error, refetch } = usePlace(placeId, QUESTIONS_FRESH_MS);
+    const { place, isLoading, error, refetch } = usePlace(placeId, step === 'questions' ? 0 : PLACE_FRESH_MS);
     const isOffline = useIsOffline();
     const isSlow = useAfter(QUESTIONS_WAIT_MS);
 
     // Only as it stood on arrival, by a link: the rating made here must not count as an earlier one.
-    const [earlier] = useState(useEarlierRating(placeId));
+    const [earlier] = useState(useEarlierRating(placeId, spotCode));
     useEffect(() => {
         if (!earlier) return;
         // On a cold start, the navigators are ready only after this effect.
@@ -44,11 +44,11 @@ export default function Rate({ route }: ScreenProps<'Rate'>): ReactElement {
     const awaitsQuestions = step === 'questions' && isLoading && !isOffline && !isSlow && !wasShown;
     if (place && !earlier && !awaitsQuestions) {
         if (!wasShown) setShown(true);
-        return <RateStep place={place} wanted={step} />;
+        return <RateStep place={place} params={params} />;
     }
     return (
         <Screen title={place?.name ?? t('placeDetail.rateNow')}>
-            <Pending error={error} onRetry={refetch} />
+            <MissingPlace placeId={placeId} error={error} onRetry={refetch} />
         </Screen>
     );
 }

@@ -1,14 +1,11 @@
-import { type ReactElement, useState } from 'react';
-
-import { answersOnlyChoice, overlongStep, type RatingDraft } from '@quietword/client/rating/draft';
+import { answersOnlyChoice, answersAmong, overlongStep, type RatingDraft } from '@quietword/client/rating/draft';
+import { keepFix } from '@quietword/client/rating/keptFix';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@providers/AccountProvider';
+import { useFormats } from '@hooks/useFormats';
 
 import Button from '@components/controls/Button';
-import IconButton from '@components/controls/IconButton';
 import StarPicker from '@components/controls/StarPicker';
-import ErrorText from '@components/forms/ErrorText';
 import Footer from '@components/layout/Footer';
 import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
@@ -16,50 +13,69 @@ import LocationNotice from '@components/status/LocationNotice';
 import Notice from '@components/status/Notice';
 import Text from '@components/text/Text';
 
-import DiscardSheet from './DiscardSheet';
+import DiscardButton from './DiscardButton';
 import DraftPhoto from './DraftPhoto';
 import OpinionFields from './OpinionFields';
 import QuestionFields from './QuestionFields';
 import StepHeading from './StepHeading';
+import SubmitFooter from './SubmitFooter';
+import { useOpenFlow } from './useOpenFlow';
 import { usePresence } from './usePresence';
 import { useRatingDraft } from './useRatingDraft';
+import { useSpot } from './useSpot';
 import { useStep } from './useStep';
-import { useSubmitRating } from './useSubmitRating';
+import WhoSees from './WhoSees';
 import YesNo from './YesNo';
 
 import type { PlaceDetail } from '@quietword/contract';
+import type { ScreenParams } from '@util/navigation/screenMap';
+import type { ReactElement } from 'react';
 
 interface RateStepProps {
     place: PlaceDetail;
-    /** As the address names it. */
-    wanted: string | undefined;
+    params: ScreenParams['Rate'];
 }
 
-export default function RateStep({ place, wanted }: RateStepProps): ReactElement {
+/** The steps go on without a position. Only sending needs one. */
+export default function RateStep({ place, params }: RateStepProps): ReactElement {
     const { t } = useTranslation();
-    const { user } = useAccount();
+    const formats = useFormats();
+    const spot = useSpot(params.spotCode);
     const { draft, change, discard } = useRatingDraft(place.id);
-    const { step, steps, advance, goToPrevious } = useStep(place, wanted, draft.score);
-    const submit = useSubmitRating(place);
-    const presence = usePresence()(place, draft.fix);
-    const fix = presence.kind === 'here' ? presence.fix : null;
+    const { step, steps, advance, goToPrevious } = useStep(place, params, draft);
+    const presenceAt = usePresence();
+    const { kind: sensed } = presenceAt(place, null);
+    const questionIds = place.questions.map(({ id }) => id);
+    const { wasOnSite, askedIds } = useOpenFlow(place.id, sensed === 'here' || sensed === 'poor_accuracy', questionIds);
+    const presence = presenceAt(place, draft.fix, wasOnSite);
     const isFirstOrLast = step === 'score' || step === 'recommend';
-    const [isDiscarding, setDiscarding] = useState(false);
+    const isBegun = draft.score !== null;
 
     function finishStep(changes: Partial<RatingDraft> = {}): void {
-        change({ ...changes, fix: fix ?? draft.fix });
+        change({
+            // The guest has now seen the questions as they are, and the answers to no others.
+            answers: step === 'questions' ? answersAmong(questionIds, draft.answers) : draft.answers,
+            ...changes,
+            fix: presence.kind === 'here' ? keepFix(presence.fix, place) : draft.fix
+        });
         advance();
     }
 
-    const discardButton = draft.score !== null && (
-        <IconButton icon='trash-outline' tone='muted' label={t('thanks.discard')} onPress={() => setDiscarding(true)} />
-    );
+    const shown = { ...draft, answers: answersAmong(step === 'questions' ? questionIds : [], draft.answers) };
 
     return (
-        <Screen title={place.name} onBack={goToPrevious} actions={discardButton}>
+        <Screen
+            title={place.name}
+            subtitle={spot ? formats.spot(spot) : undefined}
+            onBack={goToPrevious}
+            actions={isBegun && <DiscardButton isIcon onDiscard={discard} />}
+        >
+            {!isFirstOrLast && presence.kind === 'not_asked' && (
+                <Notice banner icon='navigate-outline' text={t('location.reason')} />
+            )}
             <ScrollBody>
                 <StepHeading steps={steps} step={step} />
-                {step === 'score' && fix && (
+                {step === 'score' && (presence.kind === 'here' || isBegun) && (
                     <StarPicker
                         isOverall
                         label={t('rate.score')}
@@ -72,7 +88,7 @@ export default function RateStep({ place, wanted }: RateStepProps): ReactElement
                         <Text tone='muted'>{t('rate.optional')}</Text>
                         <QuestionFields
                             questions={place.questions}
-                            answers={draft.answers}
+                            answers={shown.answers}
                             onChange={(answers) =>
                                 (answersOnlyChoice(place.questions, answers) ? finishStep : change)({ answers })
                             }
@@ -80,7 +96,11 @@ export default function RateStep({ place, wanted }: RateStepProps): ReactElement
                     </>
                 )}
                 {step === 'opinion' && (
-                    <OpinionFields opinion={draft} onChange={change}>
+                    <OpinionFields
+                        opinion={draft}
+                        setting={{ placeKind: place.kind, spotKind: spot?.kind }}
+                        onChange={change}
+                    >
                         <DraftPhoto placeId={place.id} />
                     </OpinionFields>
                 )}
@@ -92,32 +112,27 @@ export default function RateStep({ place, wanted }: RateStepProps): ReactElement
                         onChange={(recommend) => change({ recommend })}
                     />
                 )}
-                {isFirstOrLast && presence.kind !== 'here' && <LocationNotice obstacle={presence} />}
-                {isFirstOrLast && (
-                    <Notice icon='lock-closed-outline' text={t('rate.whoSees', { name: user.displayName })} />
-                )}
+                {isFirstOrLast && presence.kind !== 'here' && <LocationNotice obstacle={presence} isForRating />}
+                {isFirstOrLast && <WhoSees />}
             </ScrollBody>
             {step === 'recommend' && (
-                <Footer>
-                    <ErrorText>{submit.errorText}</ErrorText>
-                    <Button
-                        label={t('rate.submit')}
-                        disabled={!fix || draft.recommend === null}
-                        isBusy={submit.isBusy}
-                        onPress={() => fix && submit.run(fix)}
-                    />
-                </Footer>
+                <SubmitFooter
+                    place={place}
+                    draft={draft}
+                    presence={presence}
+                    spotCode={params.spotCode}
+                    askedIds={askedIds}
+                />
             )}
-            {step !== 'recommend' && draft.score !== null && (
+            {step !== 'recommend' && isBegun && (
                 <Footer>
                     <Button
                         label={t('rate.next')}
-                        disabled={overlongStep(draft) === step || (isFirstOrLast && !fix)}
-                        onPress={finishStep}
+                        disabled={overlongStep(shown) === step}
+                        onPress={() => finishStep()}
                     />
                 </Footer>
             )}
-            {isDiscarding && <DiscardSheet onDiscard={discard} onClose={() => setDiscarding(false)} />}
         </Screen>
     );
 }

@@ -2,8 +2,9 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import { useIsInFront } from '@hooks/useIsInFront';
 
 import Text from '@components/text/Text';
 
@@ -22,7 +23,7 @@ export default function StepHeading({ steps, step }: StepHeadingProps): ReactEle
     const { t } = useTranslation();
     const heading = useRef<View>(null);
     const index = steps.indexOf(step);
-    const isInFront = useIsFocused();
+    const isInFront = useIsInFront();
 
     useEffect(() => {
         if (isInFront && heading.current) focusOn(heading.current);

@@ -1,5 +1,5 @@
 import { ApiError } from '@quietword/client/api/ApiError';
-import { givenAnswers, type Opinion } from '@quietword/client/rating/draft';
+import { answersAmong, editKey, givenAnswers, type Opinion } from '@quietword/client/rating/draft';
 import { keepFeedback } from '@quietword/client/sync/cache';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { photoFiles } from '@util/photos/photoFiles';
 import { showToast } from '@util/toast';
 import { changesFrom } from '@util/typed/changes';
 
-import { useWords } from './useWords';
+import { useSendAsMessages } from './useSendAsMessages';
 
 import type { Feedback } from '@quietword/contract';
 
@@ -41,15 +41,15 @@ async function upload(photo: { uri: string } | null): Promise<string | null> {
     return (await call('uploadPhoto', { form })).id;
 }
 
-export function useEdit(feedback: Feedback): Edit {
+export function useEdit(feedback: Feedback, questionIds: string[]): Edit {
     const { id: feedbackId, score, answers, opinionType, text, phraseKeys, recommend, photoUrl } = feedback;
     const { t } = useTranslation();
     const { conversations } = useAccount();
-    const { offerAsMessage } = useWords();
+    const sendAsMessages = useSendAsMessages();
     const languageHint = useReaderLanguage(({ language }) => language);
     const sentPhoto = photoUrl === null ? null : 'sent';
     const sent: EditedOpinion = { score, answers, opinionType, text, phraseKeys, recommend, photo: sentPhoto };
-    const edits = useEdits(`edit.${feedbackId}`, sent);
+    const edits = useEdits(editKey(feedbackId), sent);
     const opinion = edits.fields;
     const { photo, ...changes } = changesFrom(sent, opinion);
 
@@ -69,12 +69,12 @@ export function useEdit(feedback: Feedback): Edit {
 
     const save = useAction(async () => {
         const body = {
-            score: opinion.score ?? score,
-            answers: givenAnswers(opinion.answers),
-            opinionType: opinion.opinionType ?? opinionType,
+            score: opinion.score ?? undefined,
+            answers: givenAnswers(answersAmong(questionIds, opinion.answers)),
+            opinionType: opinion.opinionType ?? undefined,
             text: opinion.text,
             phraseKeys: opinion.phraseKeys,
-            recommend: opinion.recommend ?? recommend,
+            recommend: opinion.recommend ?? undefined,
             photoId: photo === undefined || photo === 'sent' ? undefined : await upload(photo),
             languageHint
         };
@@ -84,7 +84,7 @@ export function useEdit(feedback: Feedback): Edit {
     });
 
     const sendAsMessage = useAction(async () => {
-        await offerAsMessage(feedbackId, {
+        await sendAsMessages(feedbackId, {
             ...changes,
             answers: changesFrom(answers, opinion.answers),
             phraseKeys: opinion.phraseKeys.filter((key) => !phraseKeys.includes(key))

@@ -5,9 +5,11 @@ import { PICKING_PHOTO_FOR } from '@quietword/client/rating/draft';
 import { useDraft } from '@hooks/useDraft';
 
 import { goTo } from '@util/navigation/navigate';
-import { type Picked, recoverPhoto } from '@util/photos/pickPhoto';
+import { recoverPhoto } from '@util/photos/pickPhoto';
 
 import { useDraftChange } from './useRatingDraft';
+
+import type { Picked } from '@util/photos/photoRules';
 
 /** Android may close the app while the camera is open. This returns the guest to their rating, with the photo. */
 export function useInterruptedPhoto(): void {
@@ -18,8 +20,9 @@ export function useInterruptedPhoto(): void {
     const resume = useEffectEvent((picked: Picked): void => {
         setPickingFor(undefined);
         if (placeId === undefined || typeof picked === 'string') return;
-        change(placeId, { photoUri: picked.uri });
-        goTo('Rate', { placeId, step: 'opinion' });
+        const { score, spotCode } = change(placeId, { photoUri: picked.uri });
+        if (score === null && spotCode) goTo('Call', { spotCode });
+        else goTo('Rate', { placeId, step: 'opinion', spotCode });
     });
     useEffect(() => {
         if (placeId !== undefined) recoverPhoto().then((picked) => resume(picked), console.error);

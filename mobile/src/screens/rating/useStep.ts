@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import { type Step, stepsOf, stepToShow } from '@quietword/client/rating/draft';
-import { useNavigation } from '@react-navigation/native';
+import { type RatingDraft, type Step, stepsOf, stepToShow } from '@quietword/client/rating/draft';
 
-import { goBack, push, replaceWith } from '@util/navigation/navigate';
+import { useAfter } from '@hooks/useAfter';
+
+import { goBack, push, replaceWith, screenBeneath } from '@util/navigation/navigate';
 
 import type { PlaceDetail } from '@quietword/contract';
+import type { ScreenParams } from '@util/navigation/screenMap';
 
 interface StepControls {
     step: Step;
@@ -14,21 +16,32 @@ interface StepControls {
     goToPrevious: () => void;
 }
 
-export function useStep(place: PlaceDetail, wanted: string | undefined, score: number | null): StepControls {
-    const navigation = useNavigation();
-    // Questions that arrive late must not take the screen from under a typing thumb.
-    const [step] = useState(stepToShow(wanted, place.questions.length > 0, score));
+/** For this long, questions that the device didn't know of can still take the place of the step after them. */
+const LATE_QUESTIONS_MS = 2000;
+
+export function useStep(
+    place: PlaceDetail,
+    params: ScreenParams['Rate'],
+    draft: Omit<RatingDraft, 'clientId'>
+): StepControls {
+    const due = stepToShow(params.step, place.questions.length > 0, draft.score);
+    const [step, setStep] = useState(due);
+    const [draftOnArrival] = useState(draft);
+    // Questions that arrive later must not take the screen from under a typing thumb.
+    const isUntouched = !useAfter(LATE_QUESTIONS_MS) && draft === draftOnArrival;
+    if (due === 'questions' && step === 'opinion' && isUntouched) setStep(due);
+
     const steps = stepsOf(place.questions.length > 0 || step === 'questions');
     const index = steps.indexOf(step);
 
     return {
         step,
         steps,
-        advance: () => push('Rate', { placeId: place.id, step: steps[index + 1] }),
+        // The questions are named even when there are none, so that their step looks for new ones.
+        advance: () => push('Rate', { ...params, step: step === 'score' ? 'questions' : steps[index + 1] }),
         goToPrevious() {
             // After a reload, the earlier steps aren't beneath this one. Nearby's card stands for the first.
-            const isAlone = navigation.getState()?.routes.at(-2)?.name !== 'Rate';
-            if (isAlone && index > 1) replaceWith('Rate', { placeId: place.id, step: steps[index - 1] });
+            if (screenBeneath() !== 'Rate' && index > 1) replaceWith('Rate', { ...params, step: steps[index - 1] });
             else goBack();
         }
     };

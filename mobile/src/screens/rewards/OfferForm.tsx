@@ -1,3 +1,5 @@
+import { type ComponentProps, type ReactElement, useState } from 'react';
+
 import { offerKinds, type RewardOffer, type RouteName } from '@quietword/contract';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,7 @@ import Choice from '@components/controls/Choice';
 import SwitchRow from '@components/controls/SwitchRow';
 import EditsForm from '@components/forms/EditsForm';
 import TextField from '@components/forms/TextField';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import Notice from '@components/status/Notice';
 import Text from '@components/text/Text';
 
@@ -20,13 +23,13 @@ import { goTo } from '@util/navigation/navigate';
 import { blankOffer, offerBodyOf, offerChangeOf, type OfferFields, offerFieldsOf } from '@util/rewards/offerFields';
 import { showToast } from '@util/toast';
 
-import type { ComponentProps, ReactElement } from 'react';
-
 interface OfferFormProps {
     placeId: string;
     offer?: RewardOffer;
     others: RewardOffer[];
 }
+
+type Intent = 'save' | 'start' | 'stop';
 
 const refreshes: RouteName[] = ['listOffers', 'getPlace'];
 const TYPED = ['title', 'value', 'currency', 'description', 'expiryDays', 'stock'] as const;
@@ -41,33 +44,36 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
     );
     const { fields, change } = edits;
     const clientIdOf = useClientId();
-    const replaced = fields.auto && offer?.active !== false && others.find(({ auto, active }) => auto && active);
+    const running = fields.auto ? others.find(({ auto, active }) => auto && active) : undefined;
+    const [replacing, setReplacing] = useState<Intent>();
 
-    function leave(): void {
+    // Starting an offer saves its edits too. Stopping one must not wait until they are valid.
+    async function store(intent: Intent): Promise<void> {
+        if (offer) {
+            const edited = intent === 'stop' ? {} : offerChangeOf(offer, fields, locale);
+            const active = intent === 'save' ? undefined : intent === 'start';
+            await call('changeOffer', { params: { id: offer.id }, body: { ...edited, active } });
+        } else {
+            const body = { ...offerBodyOf(fields, locale), clientId: clientIdOf(fields) };
+            await call('createOffer', { params: { id: placeId }, body });
+        }
+        if (intent === 'stop' && edits.hasEdits) return;
         showToast(t('common.saved'));
         goTo('Offers', { placeId });
+        edits.discard();
     }
 
     const save = useAction(
-        async () => {
-            await (offer
-                ? call('changeOffer', { params: { id: offer.id }, body: offerChangeOf(offer, fields, locale) })
-                : call('createOffer', {
-                      params: { id: placeId },
-                      body: { ...offerBodyOf(fields, locale), clientId: clientIdOf(fields) }
-                  }));
-            leave();
-            edits.discard();
+        async (intent: Intent) => {
+            const willRun = intent === 'start' || (intent === 'save' && offer?.active !== false);
+            if (!running || !willRun) return store(intent);
+            // A bad field is shown before the question is asked.
+            offerBodyOf(fields, locale);
+            setReplacing(intent);
         },
         { refreshes, fields: [...TYPED] }
     );
-    const toggle = useAction(
-        async ({ id, active }: RewardOffer) => {
-            await call('changeOffer', { params: { id }, body: { active: !active } });
-            if (!edits.hasEdits) leave();
-        },
-        { refreshes, toastsErrors: true }
-    );
+    const replace = useAction(() => store(replacing ?? 'save').then(() => setReplacing(undefined)), { refreshes });
     const typed = (field: (typeof TYPED)[number]): Omit<ComponentProps<typeof TextField>, 'label'> => ({
         value: fields[field],
         onChangeText: (text) => change({ [field]: text }),
@@ -75,7 +81,7 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
     });
 
     return (
-        <EditsForm save={save} edits={edits}>
+        <EditsForm save={{ ...save, run: () => save.run('save') }} edits={edits}>
             {offer?.active === false && <Notice kind='waiting' icon='pause-circle' text={t('offers.stopped')} />}
             {offer && <Notice icon='information-circle-outline' text={t('offers.keepsTerms')} />}
             <TextField label={t('offers.name')} {...typed('title')} />
@@ -113,16 +119,21 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
             <Text variant='caption' tone='muted'>
                 {t('offers.shown')}
             </Text>
-            {replaced && (
-                <Notice kind='waiting' icon='swap-horizontal' text={t('offers.replaces', { title: replaced.title })} />
-            )}
             {offer && (
                 <Button
                     kind='outlined'
                     icon={offer.active ? 'pause' : 'play'}
                     label={t(offer.active ? 'offers.stop' : 'offers.restart')}
-                    onPress={() => toggle.run(offer)}
-                    isBusy={toggle.isBusy}
+                    onPress={() => save.run(offer.active ? 'stop' : 'start')}
+                />
+            )}
+            {replacing && running && (
+                <ConfirmSheet
+                    title={t('offers.replaceTitle')}
+                    text={t('offers.replaces', { title: running.title })}
+                    confirmLabel={t('offers.replace')}
+                    action={replace}
+                    onClose={() => setReplacing(undefined)}
                 />
             )}
         </EditsForm>

@@ -56,14 +56,14 @@ function OfferRow({ offer }: { offer: RewardOffer }): ReactElement {
             trailing={<Icon name='chevron-forward' tone='muted' />}
             onPress={() => goTo('EditOffer', { placeId: offer.placeId, offerId: offer.id })}
         >
-            <Text tone={offer.active ? 'accent' : 'muted'}>{formats.worth(offer)}</Text>
+            <Text tone={offer.active ? 'text' : 'muted'}>{formats.worth(offer)}</Text>
             <Line>
                 {!offer.active && <Tag icon='pause-circle' tone='waiting' label={t('offers.stopped')} />}
                 <Tag
                     icon={offer.auto ? 'flash-outline' : 'hand-left-outline'}
                     label={t(offer.auto ? 'offers.automatic' : 'offers.manual')}
                 />
-                {offer.stock === 0 && <Tag icon='alert-circle' tone='deepAccent' label={t('offers.soldOut')} />}
+                {offer.stock === 0 && <Tag icon='alert-circle' tone='waiting' label={t('offers.soldOut')} />}
                 {Boolean(offer.stock) && <Tag icon='cube-outline' label={t('offers.inStock', { n: offer.stock })} />}
                 <Tag icon='time-outline' label={t('common.units.days', { count: offer.expiryDays })} />
             </Line>

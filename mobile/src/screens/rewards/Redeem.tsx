@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { useIsFocused } from '@react-navigation/native';
-import { Camera } from 'expo-camera';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
+import { useIsInFront } from '@hooks/useIsInFront';
 
 import Button from '@components/controls/Button';
 import TextField from '@components/forms/TextField';
@@ -13,17 +12,18 @@ import ScrollBody from '@components/layout/ScrollBody';
 import Notice from '@components/status/Notice';
 
 import { call } from '@util/account/session';
-import { prepareScanner } from '@util/rewards/prepareScanner';
 
+import Redemptions from './Redemptions';
 import RedeemResult from './RedeemResult';
 import Scanner from './Scanner';
+import { useCamera } from './useCamera';
 
 import type { Reward } from '@quietword/contract';
 
 export default function Redeem(): ReactElement {
     const { t } = useTranslation();
-    const isFocused = useIsFocused();
-    const [camera, setCamera] = useState<'off' | 'on' | 'unavailable'>('off');
+    const isInFront = useIsInFront();
+    const camera = useCamera();
     const [code, setCode] = useState('');
     const [redeemed, setRedeemed] = useState<Reward>();
     const redeem = useAction(
@@ -31,16 +31,13 @@ export default function Redeem(): ReactElement {
             setRedeemed(await call('redeemReward', { body: { code: text } }));
             setCode('');
         },
-        { fields: ['code'] }
+        { fields: ['code'], refreshes: ['listRedemptions'] }
     );
-    const openCamera = useAction(
-        async () => {
-            const [{ granted }] = await Promise.all([Camera.requestCameraPermissionsAsync(), prepareScanner()]);
-            type('');
-            setCamera(granted ? 'on' : 'unavailable');
-        },
-        { toastsErrors: true }
-    );
+
+    function openCamera(): void {
+        type('');
+        camera.open.run();
+    }
 
     function type(text: string): void {
         setCode(text);
@@ -50,7 +47,7 @@ export default function Redeem(): ReactElement {
 
     // One code for each tap: a second one in view must not be spent by itself.
     function submit(text: string): void {
-        if (camera === 'on') setCamera('off');
+        camera.close();
         setCode(text);
         redeem.run(text);
     }
@@ -59,21 +56,21 @@ export default function Redeem(): ReactElement {
         <Screen isRoot title={t('common.tabs.redeem')}>
             <ScrollBody>
                 {(redeemed || redeem.errorText !== null) && <RedeemResult redeemed={redeemed} error={redeem.error} />}
-                {camera === 'on' && isFocused ? (
+                {camera.state === 'on' && isInFront ? (
                     <>
-                        <Scanner onScan={submit} onFail={() => setCamera('unavailable')} />
-                        <Button kind='plain' label={t('common.cancel')} onPress={() => setCamera('off')} />
+                        <Scanner hint={t('redeem.aim')} onScan={submit} onFail={camera.fail} />
+                        <Button kind='plain' label={t('common.cancel')} onPress={camera.close} />
                     </>
                 ) : (
                     <Button
                         icon='qr-code-outline'
                         label={t('redeem.scan')}
-                        onPress={openCamera.run}
-                        isBusy={openCamera.isBusy}
+                        onPress={openCamera}
+                        isBusy={camera.open.isBusy}
                         disabled={redeem.isBusy}
                     />
                 )}
-                {camera === 'unavailable' && (
+                {camera.state === 'unavailable' && (
                     <Notice kind='waiting' icon='videocam-off-outline' text={t('redeem.noCamera')} />
                 )}
                 <TextField
@@ -93,6 +90,7 @@ export default function Redeem(): ReactElement {
                     onPress={() => submit(code)}
                     isBusy={redeem.isBusy}
                 />
+                <Redemptions />
             </ScrollBody>
         </Screen>
     );

@@ -31,7 +31,8 @@ export default function RedeemResult({ redeemed, error }: RedeemResultProps): Re
     const card = useRef<View>(null);
     const refused = error instanceof ApiError ? error.reward : undefined;
     const reward = redeemed ?? refused;
-    const refusal = failedWith(error, 'not_found') ? t('redeem.unknown') : errorText(error);
+    const known = refused?.paused && failedWith(error, 'locked') ? t('redeem.paused') : errorText(error);
+    const refusal = failedWith(error, 'not_found') ? t('redeem.unknown') : known;
     const tone = redeemed ? 'resolved' : 'deepAccent';
 
     useEffect(() => {

@@ -33,7 +33,7 @@ export default function RewardRow({
         <Row title={reward.placeName} leading={<Logo name={reward.placeName} />} onPress={onShow}>
             <View style={styles.body}>
                 <View style={styles.words}>
-                    <Text variant='heading' tone={isUsable ? 'accent' : 'muted'}>
+                    <Text variant='heading' tone={isUsable ? 'text' : 'muted'}>
                         {formats.worth(reward)}
                     </Text>
                     <UserText inRow>{reward.title}</UserText>
@@ -44,9 +44,14 @@ export default function RewardRow({
                 {isScannable ? (
                     <DeferredQrCode value={reward.code} size={sizes.logo * 2} />
                 ) : (
-                    isUsable && <Icon name='qr-code-outline' size={sizes.target} tone='accent' />
+                    isUsable && <Icon name='qr-code-outline' size={sizes.target} />
                 )}
             </View>
+            {isUsable && reward.placeAddress ? (
+                <UserText inRow variant='caption' tone='muted'>
+                    {reward.placeAddress}
+                </UserText>
+            ) : null}
             <RewardStatus reward={reward} now={now} />
         </Row>
     );

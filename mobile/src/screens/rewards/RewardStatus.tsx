@@ -1,4 +1,4 @@
-import { type Reward, rewardStateAt } from '@quietword/contract';
+import { type Reward, rewardStateAt, type ThreadReward } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
@@ -12,7 +12,7 @@ import { dateAndTime } from '@util/typed/wallClock';
 import type { ReactElement } from 'react';
 
 interface RewardStatusProps {
-    reward: Reward;
+    reward: ThreadReward & Partial<Reward>;
     now: number;
     /** At the till, the time is what matters. */
     isOnlyTime?: boolean;
@@ -32,10 +32,16 @@ export default function RewardStatus({ reward, now, isOnlyTime }: RewardStatusPr
     // With the time of day, since a reward runs out at the hour it was given.
     const date = formats.time(reward.redeemedAt ?? reward.expiresAt, dateAndTime);
     const when = reward.expiredReason ? t('wallet.placeClosed') : t(dated, { date });
+    if (state === 'issued' && reward.paused)
+        return <Tag icon='pause-circle' tone='waiting' label={t('wallet.paused')} />;
+    // A thread's copy doesn't tell when it ended.
+    if (state !== 'issued' && reward.code === undefined) {
+        return <Tag icon={icon} tone={tone} label={t(`common.rewardStates.${state}`)} />;
+    }
     if (isOnlyTime)
         return (
             <Text variant='name' centered>
-                {when}
+                {[when, reward.redeemedByName].filter(Boolean).join(' · ')}
             </Text>
         );
     // The date's own words name the state.

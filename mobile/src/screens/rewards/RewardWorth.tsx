@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '@hooks/useFormats';
 
 import Text from '@components/text/Text';
 import UserText from '@components/text/UserText';
+
+import OfferWords from './OfferWords';
 
 import type { Reward } from '@quietword/contract';
 import type { ReactElement } from 'react';
@@ -18,17 +20,18 @@ export default function RewardWorth({ reward, isSpent }: RewardWorthProps): Reac
     const formats = useFormats();
 
     return (
-        <View>
-            <Text variant='display' tone={isSpent ? 'muted' : 'accent'} centered>
+        <View style={styles.worth}>
+            <Text variant='display' tone={isSpent ? 'muted' : 'text'} centered>
                 {formats.worth(reward)}
             </Text>
-            <UserText variant='button' centered>
-                {reward.title}
-            </UserText>
-            {reward.description !== '' && <UserText centered>{reward.description}</UserText>}
+            <OfferWords terms={reward} />
             <UserText tone='muted' centered>
-                {reward.placeName}
+                {[reward.placeName, reward.placeAddress].filter(Boolean).join('\n')}
             </UserText>
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    worth: { alignItems: 'center' }
+});

@@ -3,13 +3,13 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
-import { useTranslation } from 'react-i18next';
 
 import Text from '@components/text/Text';
 
 import { palette, radii, space } from '@util/theme';
 
 interface ScannerProps {
+    hint: string;
     /** Called once, though the camera reports a code for as long as it sees it. */
     onScan: (text: string) => void;
     onFail: () => void;
@@ -17,8 +17,7 @@ interface ScannerProps {
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 
-export default function Scanner({ onScan, onFail }: ScannerProps): ReactElement {
-    const { t } = useTranslation();
+export default function Scanner({ hint, onScan, onFail }: ScannerProps): ReactElement {
     const hasScanned = useRef(false);
 
     function scanned({ data }: BarcodeScanningResult): void {
@@ -38,7 +37,7 @@ export default function Scanner({ onScan, onFail }: ScannerProps): ReactElement 
                 />
             </View>
             <Text tone='muted' centered>
-                {t('redeem.aim')}
+                {hint}
             </Text>
         </View>
     );

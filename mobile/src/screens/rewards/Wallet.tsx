@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiPages } from '@hooks/useApi';
 import { useNow } from '@hooks/useNow';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import DeferredQrCode from '@components/images/DeferredQrCode';
 import Screen from '@components/layout/Screen';
@@ -19,6 +20,7 @@ export default function Wallet(): ReactElement {
     const { t } = useTranslation();
     const rewards = useApiPages('listRewards', { query: {} });
     const now = useNow();
+    useRefreshWhileShown('listRewards');
     const [shownId, setShownId] = useState<string>();
     const shown = rewards.items.find(({ id }) => id === shownId);
 

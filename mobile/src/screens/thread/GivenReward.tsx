@@ -7,14 +7,14 @@ import { useAccount } from '@providers/AccountProvider';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 
-import Button from '@components/controls/Button';
 import Icon from '@components/images/Icon';
 import Line from '@components/layout/Line';
 import Text from '@components/text/Text';
 import UserText from '@components/text/UserText';
 
-import { goTo } from '@util/navigation/navigate';
 import { palette, radii, space } from '@util/theme';
+
+import EarnedReward from '../rating/EarnedReward';
 
 import type { ReactElement } from 'react';
 
@@ -22,15 +22,20 @@ interface GivenRewardProps {
     reward: ThreadReward;
 }
 
+/** A guest with no account has no wallet, so their own reward shows its code here. */
 export default function GivenReward({ reward }: GivenRewardProps): ReactElement {
+    const isOwn = useAccount().user.role === 'consumer';
+    return <View style={styles.entry}>{isOwn ? <EarnedReward reward={reward} /> : <Record reward={reward} />}</View>;
+}
+
+function Record({ reward }: GivenRewardProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
-    const { user } = useAccount();
     const state = rewardStateAt(reward, useNow());
     const tone = state === 'issued' ? 'resolved' : 'muted';
 
     return (
-        <Line style={[styles.reward, state !== 'issued' && styles.spent]}>
+        <Line style={[styles.record, state !== 'issued' && styles.spent]}>
             <Icon name='gift-outline' size={24} tone={tone} />
             <View style={styles.words}>
                 <UserText variant='name' inRow>
@@ -40,18 +45,13 @@ export default function GivenReward({ reward }: GivenRewardProps): ReactElement 
                     {[formats.worth(reward), t(`common.rewardStates.${state}`)].join(' · ')}
                 </Text>
             </View>
-            {user.role === 'consumer' && (
-                <Button kind='plain' label={t('common.tabs.wallet')} onPress={() => goTo('Wallet')} />
-            )}
         </Line>
     );
 }
 
 const styles = StyleSheet.create({
-    reward: {
-        marginHorizontal: space.m,
-        marginTop: space.xs,
-        marginBottom: space.s,
+    entry: { marginHorizontal: space.m, marginTop: space.xs, marginBottom: space.s },
+    record: {
         paddingHorizontal: space.m,
         paddingVertical: space.s,
         borderRadius: radii.card,

@@ -4,8 +4,11 @@ import type { KeptPhotos } from './photoFiles';
 export const photoFiles: KeptPhotos = {
     addressOf: (uri) => uri,
     async formOf(uri) {
+        // A `blob:` address, of a large file that the browser couldn't shrink, dies with its page.
+        const file = await fetch(uri).catch(() => null);
+        if (!file) return null;
         const form = new FormData();
-        form.append('photo', await (await fetch(uri)).blob(), 'photo.jpg');
+        form.append('photo', await file.blob(), 'photo');
         return form;
     },
     discard: () => undefined

@@ -1,13 +1,10 @@
 import * as Picker from 'expo-image-picker';
 
-import { refusePhoto } from './photoRules';
+import { type PhotoOptions, type PhotoSource, type Picked, refusePhoto } from './photoRules';
 import { shrinkPhoto } from './shrinkPhoto';
 
-export type PhotoSource = 'library' | 'camera';
-export type Picked = { uri: string } | 'cancelled' | 'denied';
-
-async function prepare({ assets }: Picker.ImagePickerResult): Promise<Picked> {
-    return assets?.[0] ? { uri: await shrinkPhoto(assets[0].uri) } : 'cancelled';
+async function prepare({ assets }: Picker.ImagePickerResult, options?: PhotoOptions): Promise<Picked> {
+    return assets?.[0] ? { uri: await shrinkPhoto(assets[0].uri, options) } : 'cancelled';
 }
 
 /** Before Android 10 the camera also asks for storage, and a refusal comes as an error. */
@@ -16,11 +13,12 @@ function asDenial(error: { code?: string }): Picked {
     throw error;
 }
 
-/** A small JPEG on this device, for `photoFiles`. Only the camera needs a permission. */
-export async function pickPhoto(source: PhotoSource): Promise<Picked> {
-    if (source === 'library') return Picker.launchImageLibraryAsync().then(prepare, refusePhoto);
+/** A small picture on this device, for `photoFiles`. Only the camera needs a permission. */
+export async function pickPhoto(source: PhotoSource, options?: PhotoOptions): Promise<Picked> {
+    const shrink = (result: Picker.ImagePickerResult): Promise<Picked> => prepare(result, options);
+    if (source === 'library') return Picker.launchImageLibraryAsync().then(shrink, refusePhoto);
     const { granted } = await Picker.requestCameraPermissionsAsync();
-    return granted ? Picker.launchCameraAsync().then(prepare, asDenial) : 'denied';
+    return granted ? Picker.launchCameraAsync().then(shrink, asDenial) : 'denied';
 }
 
 /** The photo that was being picked when Android closed the app to free memory. */

@@ -10,7 +10,7 @@ export interface WalletEntry {
 
 /** The usable rewards first, and otherwise in the order given. */
 export function walletEntries(rewards: Reward[], now: number): WalletEntry[] {
-    const usable = new Set(rewards.filter((reward) => rewardStateAt(reward, now) === 'issued'));
+    const usable = new Set(rewards.filter((reward) => rewardStateAt(reward, now) === 'issued' && !reward.paused));
     const counts = new Map<string | null, number>();
     for (const { placeId } of usable) counts.set(placeId, (counts.get(placeId) ?? 0) + 1);
     return [...new Set([...usable, ...rewards])].map((reward) => {

@@ -37,7 +37,8 @@ export function readNumber(typed: string, locale: string): number | NumberProble
     if (typed.length > LONGEST) return 'not_number';
     const text = plainFigures(typed);
     if (text === '') return 'required';
-    const signed = text.replace(/^[%\u066a\p{Sc}] ?| ?[%\u066a\p{Sc}]$/gu, '');
+    // A price tag writes a whole amount as 5,- or 5.--
+    const signed = text.replace(/^[%\u066a\p{Sc}] ?| ?[%\u066a\p{Sc}]$/gu, '').replace(/(\d)[.,:] ?--?$/, '$1');
     const figures = signed.replace(/^[+-] ?/, '');
     const mark = decimalMarkIn(figures, locale);
     if (mark === null) return 'ambiguous_number';

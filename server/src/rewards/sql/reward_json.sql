@@ -6,6 +6,6 @@ create function reward_json(reward rewards) returns json language sql stable as 
         'title', reward.title, 'description', reward.description, 'language', reward.language, 'kind', reward.kind,
         'value', reward.value, 'currency', reward.currency, 'issuedAt', iso_time(reward.issued_at),
         'expiresAt', iso_time(reward.expires_at), 'redeemedAt', iso_time(reward.redeemed_at),
-        'expiredReason', reward.expired_reason
+        'expiredReason', reward.expired_reason, 'placeAddress', (select address from places where id = reward.place_id)
     )
 $$;
