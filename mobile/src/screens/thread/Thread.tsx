@@ -8,7 +8,7 @@ import { useAccount } from '@providers/AccountProvider';
 import IconButton from '@components/controls/IconButton';
 import { deferred } from '@components/layout/deferred';
 import Screen from '@components/layout/Screen';
-import AlertsOffer from '@components/status/AlertsOffer';
+import AfterSending from '@screens/rating/AfterSending';
 
 import ThreadBody from './ThreadBody';
 import { useThreadNames } from './useThreadNames';
@@ -31,7 +31,7 @@ export default function Thread({ route }: ScreenProps<'Thread'>): ReactElement {
             <ThreadBody
                 feedbackId={feedbackId}
                 spotCode={spotCode}
-                intro={feedback && user.role === 'consumer' && <AlertsOffer />}
+                intro={feedback && user.role === 'consumer' && <AfterSending feedback={feedback} />}
             />
         </Screen>
     );
