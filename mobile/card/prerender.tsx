@@ -6,11 +6,12 @@ import { StyleSheet } from 'react-native';
 import { type CardTexts, type CardVisit, chooseLanguage } from '@quietword/contract';
 import { renderToString } from 'preact-render-to-string';
 
-import Directed from '@components/layout/Directed';
+import CardFront from '@screens/rating/CardFront';
 
 import { openPage, PAGE_DATA_ID, type PageData, textsFile } from '@util/card/page';
 import { i18n, readIn, useReaderLanguage } from '@util/language/readerLanguage.card';
 
+import Frame from './Frame';
 import Front from './Front';
 import { passRefsAsProps } from './preactOptions';
 
@@ -57,9 +58,13 @@ export function render(visit: CardVisit): string {
     readIn(visit.chosenLanguage, data.firstTexts);
 
     const front = (
-        <Directed>
-            <Front card={visit.card} score={null} onScore={ignore} onCall={ignore} />
-        </Directed>
+        <Frame>
+            <Front card={visit.card}>
+                {(place) => (
+                    <CardFront place={place} spot={visit.card.spot} score={null} onScore={ignore} onCall={ignore} />
+                )}
+            </Front>
+        </Frame>
     );
     const body = renderToString(front as VNode);
     const title = renderToString((<title>{visit.card.place?.name ?? i18n.t('common.appName')}</title>) as VNode);

@@ -12,7 +12,7 @@ import { ROOT } from './processes';
 const MOBILE = join(ROOT, 'mobile');
 const CARD = join(MOBILE, 'card');
 
-export const OLDEST_BROWSERS = ['safari15', 'chrome94', 'firefox93'];
+export const OLDEST_BROWSERS = ['safari15', 'chrome94', 'firefox125'];
 
 /** Syntax is lowered for those browsers, but a pattern or a method that they lack can't be. */
 const TOO_NEW =
@@ -32,7 +32,8 @@ function optionsFor(entry: string, twins: string[], define: Record<string, unkno
                 'react/jsx-runtime': 'preact/jsx-runtime',
                 'react-dom/client': 'preact/compat/client',
                 'react-dom': 'preact/compat',
-                react: 'preact/compat',
+                react: join(MOBILE, 'src/util/card/react.ts'),
+                'unicode-segmenter/grapheme': join(MOBILE, 'src/util/card/graphemes.ts'),
                 'react-native': 'react-native-web',
                 'react-i18next': join(MOBILE, 'src/util/card/useTranslation.ts')
             }
@@ -63,9 +64,10 @@ async function bundleScripts(folder: string): Promise<OutputChunk[]> {
             dir: folder,
             minify: true,
             comments: false,
+            codeSplitting: { groups: [{ name: 'first', tags: ['$initial'] }, { name: 'later' }] },
             hashCharacters: 'hex',
             entryFileNames: 'first-[hash:16].js',
-            chunkFileNames: 'later-[hash:16].js'
+            chunkFileNames: '[name]-[hash:16].js'
         }
     });
     const scripts = output.filter((file) => file.type === 'chunk');

@@ -17,10 +17,17 @@ export interface RequestParts {
 export type Transport = (route: Route, parts: RequestParts, sessionToken?: string) => Promise<unknown>;
 
 // An error in place of a file arrives as a Blob, so only its status can be read.
-const FILE_FAILURES: Record<number, FailureCode> = { 401: 'unauthorized', 404: 'not_found', 429: 'too_fast' };
+const FILE_FAILURES: Record<number, FailureCode> = {
+    401: 'unauthorized',
+    404: 'not_found',
+    403: 'forbidden',
+    429: 'too_fast',
+    500: 'internal',
+    503: 'unavailable'
+};
 
 function failureOf({ status, data }: HttpReply, route: Route): ApiError {
-    if (route.file) return new ApiError(FILE_FAILURES[status] ?? (status === 500 ? 'internal' : 'offline'));
+    if (route.file) return new ApiError(FILE_FAILURES[status] ?? 'offline');
     const detail = (data as { error?: ErrorDetail } | null)?.error;
     if (detail && Object.keys(errorStatuses).includes(detail.code)) return ApiError.from(detail);
     // Any other answer came from a proxy or a Wi-Fi portal.

@@ -5,8 +5,9 @@ import { createEmitter } from '@quietword/client/sync/emitter';
 import { call } from '@util/account/session';
 import { usePage } from '@util/card/page';
 
+import type { ItemOf, ListRoute, PagedSource } from './useApi';
 import type { Reply, Request } from '@quietword/client/api/client';
-import type { RouteName } from '@quietword/contract';
+import type { Page, RouteName } from '@quietword/contract';
 
 interface Read<Data> {
     data: Data | undefined;
@@ -21,7 +22,10 @@ const outdated = createEmitter<RouteName[]>();
 export async function refreshCard(): Promise<void> {
     const { query, isPreview } = usePage.getState();
     const card = await call(isPreview ? 'previewCard' : 'getCard', { query });
-    usePage.setState(({ place }) => ({ card, place: card.place ?? place }));
+    usePage.setState(({ place }) => ({
+        card: isPreview ? { ...card, state: 'open' } : card,
+        place: card.place ?? place
+    }));
 }
 
 async function refresh(names: RouteName[]): Promise<void> {
@@ -39,7 +43,8 @@ export function useApi<Name extends RouteName>(
 ): Read<Reply<Name>> {
     const card = usePage((page) => page.card);
     const key = JSON.stringify(request);
-    const isOwnCard = name === 'getCard' && [card.spot?.code, card.place?.id].some((id) => id && key.includes(id));
+    // Every screen here is about the one card.
+    const isOwnCard = name === 'getCard';
     const isWanted = enabled && !isOwnCard;
     const [read, setRead] = useState<{ key: string; data?: Reply<Name>; error?: unknown }>();
 
@@ -59,4 +64,15 @@ export function useApi<Name extends RouteName>(
 
     const { data, error = null } = read?.key === key ? read : {};
     return { data: isOwnCard ? (card as Reply<Name>) : data, error, isLoading: isWanted && !data && !error, refetch };
+}
+
+/** A list's first page. */
+export function useApiPages<Name extends ListRoute>(
+    name: Name,
+    request: Request<Name>,
+    options?: { enabled?: boolean }
+): PagedSource<ItemOf<Name>> {
+    const { data, refetch, ...read } = useApi(name, request, options);
+    const items = (data as Page<ItemOf<Name>> | undefined)?.items ?? [];
+    return { ...read, items, isLoadingMore: false, loadMore: () => undefined, refresh: refetch };
 }

@@ -31,8 +31,8 @@ export interface PagedSource<Item> {
     refresh: () => Promise<unknown>;
 }
 
-type ListRoute = { [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never }[RouteName];
-type ItemOf<Name extends ListRoute> = Reply<Name> extends Page<infer Item> ? Item : never;
+export type ListRoute = { [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never }[RouteName];
+export type ItemOf<Name extends ListRoute> = Reply<Name> extends Page<infer Item> ? Item : never;
 
 function queryOptions({ keepPrevious, ...options }: QueryOptions): object {
     return { ...options, placeholderData: keepPrevious ? keepPreviousData : undefined };

@@ -1,9 +1,8 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useMemo, useState } from 'react';
-
-import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 
 import { useSession } from '@util/account/session';
-import { createQueryClient } from '@util/queries/queryClient';
+
+import QueryProvider from './QueryProvider';
 
 import type { User } from '@quietword/contract';
 import type { Account } from '@util/account/openAccount';
@@ -12,19 +11,18 @@ interface AccountProviderProps {
     children: ReactNode;
 }
 
-type SignedIn = Account & { user: User };
+export type SignedIn = Account & { user: User };
 
-const AccountContext = createContext<SignedIn | null>(null);
+export const AccountContext = createContext<SignedIn | null>(null);
 
 export default function AccountProvider({ children }: AccountProviderProps): ReactElement {
     const user = useSession((session) => session.user);
     const account = useSession((session) => session.account);
-    const [signedOutQueries] = useState(createQueryClient);
     const signedIn = useMemo(() => user && account && { ...account, user }, [user, account]);
 
     return (
         <AccountContext value={signedIn}>
-            <QueryClientProvider client={account?.queryClient ?? signedOutQueries}>{children}</QueryClientProvider>
+            <QueryProvider client={account?.queryClient}>{children}</QueryProvider>
         </AccountContext>
     );
 }

@@ -58,11 +58,17 @@ export const contractWithoutSchemas: Plugin = {
 const FOR_OWNERS = ['previewCard', 'updatePlace'];
 
 const ICON = '\0icon:';
-const ICON_FOLDER = join(dirname(resolve('ionicons/package.json')), 'dist/svg');
+const ICON_FOLDER = join(dirname(resolve('ionicons')), 'svg');
 const iconFile = (name: string): string => join(ICON_FOLDER, `${name}.svg`);
-// A quoted word that follows one of these is something else that shares an icon's name.
-const QUOTED_WORD =
-    /(role|tone|kind|variant|type|step|keyboardType|autoComplete|inputMode)?(?:=|: | [!=]== )?'([a-z][a-z-]+)'/g;
+
+/** A single word, such as 'text' or 'radio', counts only on a line that speaks of an icon. */
+function iconsNamedIn(code: string): string[] {
+    return code.split('\n').flatMap((line) =>
+        Array.from(line.matchAll(/'([a-z][a-z-]+)'/g), ([, name = '']) => name)
+            .filter((name) => name.includes('-') || /icon|name=|^\s*[?:] /i.test(line))
+            .filter((name) => existsSync(iconFile(name)))
+    );
+}
 
 /** Gives each module the icons that it names, so that an icon arrives with the first code that can show it. */
 export const iconsOnDemand: Plugin = {
@@ -70,10 +76,7 @@ export const iconsOnDemand: Plugin = {
     transform: {
         filter: { id: /mobile[\\/](src|card)[\\/].*\.tsx?$/, code: /icon/i },
         handler(code) {
-            const names = [...code.matchAll(QUOTED_WORD)].flatMap(([, other, name = '']) =>
-                !other && existsSync(iconFile(name)) ? [name] : []
-            );
-            return code + [...new Set(names)].map((name) => `\nimport 'icon:${name}';`).join('');
+            return code + [...new Set(iconsNamedIn(code))].map((name) => `\nimport 'icon:${name}';`).join('');
         }
     },
     resolveId: { filter: { id: /^icon:/ }, handler: (id) => ({ id: `\0${id}`, moduleSideEffects: true }) },

@@ -10,6 +10,9 @@ export interface RippleProps extends AccessibilityProps {
     style: StyleProp<ViewStyle>;
 }
 
+/** Those that it leaves unanswered on anything but a button. */
+export const PRESSING_KEYS = [' '];
+
 /** Shows a press. Screens use `Touchable`. */
 export default function Ripple({ children, ...rest }: RippleProps): ReactElement {
     return (

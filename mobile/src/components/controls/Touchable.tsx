@@ -3,7 +3,7 @@ import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } f
 import { takeTap } from '@util/input/doubleTap';
 import { sizes } from '@util/theme';
 
-import Ripple from './Ripple';
+import Ripple, { PRESSING_KEYS } from './Ripple';
 
 import type { ReactElement, ReactNode } from 'react';
 
@@ -31,10 +31,10 @@ export default function Touchable({
     role = 'button',
     ...rest
 }: TouchableProps): ReactElement {
-    // react-native-web answers the space bar for buttons only.
+    // Only a button answers these keys by itself.
     const keyboard = {
         onKeyDown(event: KeyPress): void {
-            if (event.key !== ' ' || role === 'button' || disabled) return;
+            if (!PRESSING_KEYS.includes(event.key) || role === 'button' || disabled) return;
             event.preventDefault();
             onPress();
         }

@@ -15,7 +15,13 @@ export interface Opened {
 // The address stays the card's. Each entry of the browser's history holds the screens that lie above the card's front.
 const inHistory = (): Opened[] => (history.state as { stack?: Opened[] } | null)?.stack ?? [];
 
-export const useStack = create<{ stack: Opened[] }>(() => ({ stack: [] }));
+interface Stack {
+    stack: Opened[];
+    /** Whether any screen has been open since the page loaded. */
+    hasMoved: boolean;
+}
+
+export const useStack = create<Stack>(() => ({ stack: [], hasMoved: false }));
 
 const current = (): Opened[] => useStack.getState().stack;
 
@@ -37,25 +43,26 @@ function writeHistory(): void {
 }
 
 function show(stack: Opened[]): void {
-    useStack.setState({ stack });
+    useStack.setState({ stack, hasMoved: true });
     // Leaving the stack and opening a screen often come together.
     queueMicrotask(writeHistory);
 }
 
 /** Shows what was open before a reload, and follows Back and Forward. */
 export function followHistory(): void {
-    useStack.setState({ stack: inHistory() });
+    useStack.setState({ stack: inHistory(), hasMoved: inHistory().length > 0 });
     addEventListener('popstate', () => {
-        if (!isGoingBack) return useStack.setState({ stack: inHistory() });
+        if (!isGoingBack) return useStack.setState({ stack: inHistory(), hasMoved: true });
         isGoingBack = false;
         writeHistory();
     });
 }
 
-/** Any other screen is the app's. */
+/** The card's front stands for the list of feedback. Any other screen is the app's. */
 function open(beneath: Opened[], [screen, params]: Destination): void {
     const name = ON_THE_CARD.find((held) => held === screen);
     if (name) show([...beneath, { name, params }]);
+    else if (screen === 'MyFeedback') show([]);
     else location.assign(screen === 'Wallet' ? '/wallet' : '/');
 }
 

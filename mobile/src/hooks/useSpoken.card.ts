@@ -1,0 +1,2 @@
+/** Browsers read `role='alert'` and `role='status'` by themselves. */
+export function useSpoken(): void {}

@@ -1,0 +1,6 @@
+import type { QueryProviderProps } from './QueryProvider';
+import type { ReactNode } from 'react';
+
+export default function QueryProvider({ children }: QueryProviderProps): ReactNode {
+    return children;
+}

@@ -1,0 +1,15 @@
+// Stands in for React on the card page.
+import { useRef, useState } from 'preact/compat';
+
+export * from 'preact/compat';
+export { default } from 'preact/compat';
+
+export function useEffectEvent<Args extends unknown[], Result>(handler: (...args: Args) => Result): typeof handler {
+    const latest = useRef(handler);
+    latest.current = handler;
+    return useState(
+        () =>
+            (...args: Args) =>
+                latest.current(...args)
+    )[0];
+}
