@@ -5,6 +5,8 @@ import {
     geocodeMatchSchema,
     geocodeQuery,
     nearbyQuery,
+    pinCheckQuery,
+    pinCheckSchema,
     pinQuery,
     placeChangeInput,
     placeDetailSchema,
@@ -12,7 +14,9 @@ import {
     placeInput,
     placeSchema,
     questionSchema,
-    questionsInput
+    questionsInput,
+    timeZoneMatchSchema,
+    timeZoneQuery
 } from '../schemas/places';
 import { BUSINESS, type Route } from './route';
 
@@ -59,6 +63,22 @@ export const placeRoutes = {
         params: idParams,
         reply: placeSchema
     },
+    previewPlaceDeletion: {
+        summary: 'What deleting a place would end',
+        method: 'GET',
+        path: '/places/:id/deletion',
+        access: BUSINESS,
+        params: idParams,
+        reply: z.object({ mustClose: z.boolean(), unredeemedRewards: z.number() })
+    },
+    deletePlace: {
+        summary: 'Delete a place that is closed or has no feedback',
+        method: 'DELETE',
+        path: '/places/:id',
+        access: BUSINESS,
+        params: idParams,
+        status: 204
+    },
     findPlaces: {
         summary: 'Active places, nearest first',
         method: 'GET',
@@ -99,6 +119,22 @@ export const placeRoutes = {
         access: 'signedIn',
         query: geocodeQuery,
         reply: pageOf(geocodeMatchSchema)
+    },
+    checkPin: {
+        summary: "How far a pin is from the middle of its address's city",
+        method: 'GET',
+        path: '/pin-check',
+        access: ['business', 'operator'],
+        query: pinCheckQuery,
+        reply: pinCheckSchema
+    },
+    findTimeZones: {
+        summary: 'Time zones by their name, or by a city in them',
+        method: 'GET',
+        path: '/time-zones',
+        access: BUSINESS,
+        query: timeZoneQuery,
+        reply: pageOf(timeZoneMatchSchema)
     },
     getTimeZone: {
         summary: 'The likely time zone of a pin',

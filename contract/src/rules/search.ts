@@ -34,3 +34,44 @@ export function searchForm(text: string): string {
         .trim()
         .normalize('NFC');
 }
+
+/** Marks that people type or leave out as they please. */
+const LOOSE_PUNCTUATION = /['".&·・!?¡¿:;()«»“”„/-]/g;
+/** Each stands for "&" in some language. */
+const CONNECTORS = new Set(['and', 'n', 'und', 'et', 'y', 'e', 'en', 'og', 'och', 'i', 'и', 've', 'dan']);
+const SPELLED_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const HIRAGANA_TO_KATAKANA = 0x60;
+
+function bare(word: string): string {
+    return word
+        .replace(LOOSE_PUNCTUATION, '')
+        .replace(/[ぁ-ゖゝゞ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA));
+}
+
+/** In lower case, as typed on a keyboard without umlauts: "müller" is "mueller". */
+export function spelledOut(text: string): string {
+    return text
+        .normalize('NFC')
+        .toLowerCase()
+        .replace(/[äöüøå]/g, (letter) => SPELLED_OUT[letter] ?? letter);
+}
+
+/** The words of a search. A place is found when its `searchTextOf` holds them all. */
+export function searchWords(query: string): string[] {
+    const words = searchForm(query)
+        .split(/[ ,،、/-]+/)
+        .map(bare)
+        .filter((word) => word !== '');
+    const telling = words.filter((word) => !CONNECTORS.has(word));
+    return [...new Set(telling.length > 0 ? telling : words)];
+}
+
+/** Name, address, and the other ways to type their words. The server stores it: a change must mark those rows stale. */
+export function searchTextOf({ name, address }: { name: string; address: string }): string {
+    const written = `${searchForm(name)}\n${searchForm(address)}`;
+    const others = [written, searchForm(spelledOut(`${name} ${address}`)), written.replace(/([aou])e|(a)a/g, '$1$2')]
+        .flatMap((text) => text.replace(/ & /g, '&').split(/[\s,،、]+/))
+        .map(bare)
+        .filter((word) => !written.includes(word));
+    return others.length > 0 ? `${written}\n${[...new Set(others)].join(' ')}` : written;
+}

@@ -62,10 +62,14 @@ export const placeDetailSchema = placeSchema.extend({
 });
 export type PlaceDetail = z.infer<typeof placeDetailSchema>;
 
-function isTimeZone(name: string): boolean {
+// Intl takes other three-letter names for zones that few mean: BST is Bangladesh to it.
+const ZONE_NAME = /^(UTC|GMT|[CEMW]ET|[EMH]ST|[a-z].{3,})$/i;
+
+/** By this device's own data, which may be older than the server's. */
+export function isTimeZone(name: string): boolean {
     try {
         // Offsets are refused: PostgreSQL reads their sign the other way round.
-        return /^[a-z]/i.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+        return ZONE_NAME.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
     } catch {
         return false;
     }
@@ -131,7 +135,9 @@ export const questionsInput = z.object({
                 phraseKey: phraseKeyInput.nullish()
             })
         )
-        .max(limits.questionsPerPlace)
+        .max(limits.questionsPerPlace),
+    /** The ids that the editor started from, in order. If another device has changed them since, 409 `outdated`. */
+    basedOn: z.array(idInput).max(limits.questionsPerPlace).optional()
 });
 
 export const geocodeQuery = z.object({ q: lineOfText(textLimits.address) });
@@ -140,7 +146,20 @@ export const geocodeMatchSchema = z.object({
     label: z.string(),
     lat: z.number(),
     lng: z.number(),
-    /** Only a `place` is exact enough for a pin. The others centre the map. */
-    kind: z.enum(['place', 'postal_code', 'city'])
+    kind: z.enum(['place', 'postal_code', 'city']),
+    /** Only one of the caller's own places is sure enough for a pin. Other matches centre the map. */
+    isOwn: z.boolean().optional()
 });
 export type GeocodeMatch = z.infer<typeof geocodeMatchSchema>;
+
+export const pinCheckQuery = pinQuery.extend({ address: lineOfText(textLimits.address) });
+
+export const pinCheckSchema = z.object({ city: z.object({ label: z.string(), metres: z.number() }).nullable() });
+
+export const timeZoneQuery = z.object({ q: searchInput.optional() });
+
+export const timeZoneMatchSchema = z.object({
+    timeZone: z.string(),
+    /** The city that was searched for, when it is not the one in the zone's name. */
+    city: z.string().nullable()
+});

@@ -10,7 +10,7 @@ import type { RouteName } from '@quietword/contract';
 const EVERY_MS = 15_000;
 
 /** For a read that others change and no socket event announces: fetches it whenever its screen shows, and again meanwhile. */
-export function useRefreshWhileShown(name: RouteName): void {
+export function useRefreshWhileShown(name: RouteName, everyMs = EVERY_MS): void {
     const queryClient = useQueryClient();
     const isForeground = useIsForeground();
 
@@ -20,8 +20,8 @@ export function useRefreshWhileShown(name: RouteName): void {
             const refresh = (): void =>
                 void queryClient.invalidateQueries({ queryKey: [name] }, { cancelRefetch: false });
             refresh();
-            const timer = setInterval(refresh, EVERY_MS);
+            const timer = setInterval(refresh, everyMs);
             return () => clearInterval(timer);
-        }, [queryClient, name, isForeground])
+        }, [queryClient, name, everyMs, isForeground])
     );
 }

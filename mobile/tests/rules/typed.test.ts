@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { readCoordinates, writeCoordinates } from '@util/typed/coordinates';
+import { pinProblem, readCoordinates, writeCoordinates } from '@util/typed/coordinates';
 import { readNumber, writeNumber } from '@util/typed/numbers';
+import { completePlusCode, readShortPlusCode } from '@util/typed/plusCodes';
 import { instantOf, wallClockOf } from '@util/typed/wallClock';
 
 const seeded = { seed: 7, numRuns: 300 };
@@ -75,6 +76,48 @@ describe('coordinates', () => {
         'refuses "%s"',
         (typed) => expect(readCoordinates(typed)).toBeNull()
     );
+
+    const tower = { lat: expect.closeTo(48.8584, 3), lng: expect.closeTo(2.2945, 3) };
+
+    test.each([
+        'https://www.google.com/maps/place/X/@48.9,2.3,12z/data=!3d51.5!4d-0.12!3m5!8m2!3d48.8584!4d2.2945!16s',
+        'https://www.google.com/maps/search/48.8584,+2.2945?entry=tts',
+        'https://www.google.com/maps/place/48.8584,2.2945/@48.9,2.3,12z',
+        'https://www.google.com/maps/dir/?api=1&origin=51.5,-0.12&destination=48.8584%2C2.2945',
+        'https://maps.apple.com/?sll=48.9,2.3&ll=48.8584,2.2945&q=Tour%20Eiffel',
+        'https://maps.apple.com/place?coordinate=48.8584%2C2.2945',
+        'https://www.openstreetmap.org/#map=17/48.8584/2.2945',
+        'https://www.openstreetmap.org/?mlat=48.8584&mlon=2.2945#map=12/48.9/2.3',
+        'https://www.bing.com/maps?cp=48.9~2.3&sp=point.48.8584_2.2945_Tower',
+        'https://www.bing.com/maps?cp=48.8584%7E2.2945&lvl=17',
+        'https://waze.com/ul?ll=48.8584%2C2.2945&navigate=yes',
+        'https://yandex.com/maps/?ll=2.2945%2C48.8584&z=17',
+        'geo:0,0?q=48.8584,2.2945(Tower)',
+        'Eiffel Tower\nhttps://maps.google.com/?q=48.8584,2.2945',
+        '8FW4V75V+9R',
+        'https://plus.codes/8fw4v75v+9r'
+    ])('finds the tower in %s', (typed) => expect(readCoordinates(typed)).toEqual(tower));
+
+    test('completes a short plus code by its town', () => {
+        const { code, town } = readShortPlusCode('v75v+9r Paris, France')!;
+        expect(town).toBe('Paris, France');
+        expect(readCoordinates(completePlusCode(code, { lat: 48.853, lng: 2.349 })!)).toEqual(tower);
+    });
+
+    test("reads O by the screen's language", () => {
+        expect(readCoordinates('52,52 N 13,40 O', 'de-AT')).toEqual({ lat: 52.52, lng: 13.4 });
+        expect(readCoordinates('40,42 N 3,70 O', 'es')).toEqual({ lat: 40.42, lng: -3.7 });
+    });
+
+    test.each([
+        ['52,52 N 13,40 O', 'ambiguous_direction'],
+        ['https://maps.app.goo.gl/AbCd123', 'short_link'],
+        ['Café Río https://maps.apple/p/AbCd', 'short_link'],
+        ['geo:0,0?q=Paris', 'not_coordinates']
+    ])('says why %s is no pin', (typed, reason) => {
+        expect(readCoordinates(typed, 'en')).toBeNull();
+        expect(pinProblem(typed).reason).toBe(reason);
+    });
 
     test('reads back what the field shows', () => {
         const degrees = (most: number) => fc.integer({ min: -most * 1e6, max: most * 1e6 }).map((n) => n / 1e6);

@@ -1,30 +1,21 @@
+import { distanceMetres } from '@quietword/contract';
+
 import areaNames from './areaNames.json';
-import { partsOf, wordsOf } from './words';
+import { cityWordsOf } from './words';
 
-import type { Coordinates } from '@quietword/contract';
+import type { City } from './cityList';
+import type { Phrase } from './cityPhrases';
 
-export interface City extends Coordinates {
-    name: string;
-    searchName: string;
-    country: string;
-    region: string;
-    population: number;
+interface Reading {
+    city: City;
+    phrase: Phrase;
 }
 
-/** A run of the query's words that may name a city, within one of the parts between its commas. */
-interface Phrase {
-    text: string;
-    wordCount: number;
-    part: string;
-    opensPart: boolean;
-    closesPart: boolean;
-}
-
-const MOST_WORDS_IN_A_NAME = 5;
-const MOST_PHRASES = 100;
 /** Deep inside "1 High Street", only a well-known name counts: there is a town called Street. */
 const WELL_KNOWN_POPULATION = 50_000;
 const FULL_NAME_WEIGHT = 50;
+const MAIN_NAME_WEIGHT = 4;
+const SURROUNDINGS_METRES = 100_000;
 
 /** What people write after a town, by country code, or by that and the GeoNames code of a state. */
 const AREA_NAMES: Record<string, string[] | undefined> = areaNames;
@@ -34,58 +25,75 @@ export function stateOf({ country, region }: City): string | undefined {
     return AREA_NAMES[`${country} ${region}`]?.[0];
 }
 
-/** Towns come late in an address, so the last phrases are the ones kept. */
-export function phrasesOf(query: string): Phrase[] {
-    const phrases = partsOf(query).flatMap((part) => {
-        const partWords = wordsOf(part).filter((word) => !/\d/.test(word));
-        return partWords.flatMap((_word, start) =>
-            partWords.slice(start, start + MOST_WORDS_IN_A_NAME).map((_last, extra) => {
-                const words = partWords.slice(start, start + extra + 1);
-                const closesPart = start + words.length === partWords.length;
-                return { text: words.join(' '), wordCount: words.length, part, opensPart: start === 0, closesPart };
-            })
-        );
-    });
-    return phrases.slice(-MOST_PHRASES);
+const isWholePart = ({ opensPart, closesPart }: Phrase): boolean => opensPart && closesPart;
+const isFullName = ({ city, phrase }: Reading): boolean => city.searchName === phrase.text;
+
+function isPlausible(reading: Reading): boolean {
+    const { city, phrase } = reading;
+    if (isFullName(reading)) return phrase.opensPart || phrase.isTownsTurn || city.population >= WELL_KNOWN_POPULATION;
+    // Beside a number, a word is taken as finished: "5th Ave" is not the start of Averill Park.
+    return isWholePart(phrase) && city.searchName.startsWith(phrase.mayBeUnfinished ? phrase.text : `${phrase.text} `);
+}
+
+/** "York" in "New York" names no city of its own. */
+function withoutFragments(readings: Reading[]): Reading[] {
+    const names = [...new Set(readings.filter(isFullName).map(({ phrase }) => phrase))];
+    const isFragment = ({ text, part }: Phrase): boolean =>
+        names.some((name) => name.part === part && name.text !== text && name.text.includes(text));
+    return readings.filter(({ phrase }) => !isFragment(phrase));
+}
+
+function fitOf(phrase: Phrase): number {
+    if (isWholePart(phrase)) return 4;
+    return phrase.isTownsTurn ? 3 : 2;
+}
+
+function weightOf(reading: Reading): number {
+    const { population, isMainName } = reading.city;
+    return population * (isFullName(reading) ? FULL_NAME_WEIGHT : 1) * (isMainName ? MAIN_NAME_WEIGHT : 1);
 }
 
 /** The cities that explain the most of the query, largest first. */
 export function bestCities(cities: City[], phrases: Phrase[], countryNames: (country: string) => string[]): City[] {
-    const ranked = cities.flatMap((city) => {
+    const readings = withoutFragments(
+        cities.flatMap((city) => phrases.map((phrase) => ({ city, phrase })).filter(isPlausible))
+    );
+    const largeCities = readings.filter(
+        (reading) => isFullName(reading) && reading.city.population >= WELL_KNOWN_POPULATION
+    );
+
+    /** Its country, its state, and the large city that it lies by, as in "Campinas, São Paulo". */
+    function qualifiersOf({ city, phrase }: Reading): string[] {
         const areas = [city.country, `${city.country} ${city.region}`].flatMap((code) => AREA_NAMES[code] ?? []);
-        const qualifiers = [city.country, ...countryNames(city.country), ...areas].map((name) =>
-            wordsOf(name).join(' ')
-        );
-        return phrases.flatMap((phrase, index) => {
-            if (!names(phrase, city)) return [];
-            // Only after the name: "Rue de Berlin" is not in Germany, nor "Albany Street, New York" in Albany.
-            const qualifying = phrases
-                .slice(index + 1)
-                .filter(({ text, part }) => qualifiers.includes(text) && (phrase.closesPart || part === phrase.part));
-            const fit = [phrase, ...qualifying].reduce((sum, each) => sum + fitOf(each), 0);
-            const weight = (city.population + 1) * (city.searchName === phrase.text ? FULL_NAME_WEIGHT : 1);
-            return { city, fit, weight };
-        });
+        const neighbours = largeCities
+            .filter((other) => isWholePart(phrase) && phrase.mayBeUnfinished && other.city.region === city.region)
+            .filter((other) => distanceMetres(other.city, city) < SURROUNDINGS_METRES)
+            .map((other) => other.phrase.text);
+        return [
+            ...[city.country, ...countryNames(city.country), ...areas].map((name) => cityWordsOf(name).join(' ')),
+            ...neighbours
+        ];
+    }
+
+    const ranked = readings.map((reading) => {
+        const { city, phrase } = reading;
+        const qualifiers = qualifiersOf(reading);
+        // Only after the name: "Rue de Berlin" is not in Germany, nor "Albany Street, New York" in Albany.
+        const qualifying = phrases
+            .slice(phrases.indexOf(phrase) + 1)
+            .filter(
+                ({ text, part }) =>
+                    qualifiers.includes(text) && (part === phrase.part ? text !== phrase.text : phrase.closesPart)
+            );
+        return {
+            city,
+            fit: [phrase, ...qualifying].reduce((sum, each) => sum + fitOf(each), 0),
+            weight: weightOf(reading)
+        };
     });
     const bestFit = Math.max(...ranked.map(({ fit }) => fit));
     return ranked
         .filter(({ fit }) => fit === bestFit)
         .sort((a, b) => b.weight - a.weight)
         .map(({ city }) => city);
-}
-
-/** Such a phrase may be only the start of a name. */
-export function isWholePart({ opensPart, closesPart }: Phrase): boolean {
-    return opensPart && closesPart;
-}
-
-function names(phrase: Phrase, { searchName, population }: City): boolean {
-    if (!isWholePart(phrase))
-        return searchName === phrase.text && (phrase.opensPart || population >= WELL_KNOWN_POPULATION);
-    // Beside a number, a word is taken as finished: "5th Ave" is not the start of Averill Park.
-    return `${searchName} `.startsWith(/\p{Nd}/u.test(phrase.part) ? `${phrase.text} ` : phrase.text);
-}
-
-function fitOf(phrase: Phrase): number {
-    return phrase.wordCount + (isWholePart(phrase) ? 1 : 0);
 }

@@ -1,11 +1,14 @@
 import { matchCities } from './cities';
-import { matchPlaces, matchPostalCode } from './ownPlaces';
+import { matchPlaces, matchPostalCode, nearestPostalCode } from './ownPlaces';
 import { asPostalCode, postalCodeIn } from './postalCodes';
 
 import type { Db } from '../database/tables';
 import type { GeocodeMatch } from '@quietword/contract';
 
-/** The most exact matches first: this server's places, then postal codes from their addresses, then cities. */
+/**
+ * The most exact matches first: this server's places, then postal codes from their addresses, then cities.
+ * A query that is just a city's name gives the city first.
+ */
 export async function geocode(
     db: Db,
     query: string,
@@ -17,6 +20,10 @@ export async function geocode(
     if (bareCode && areas.length > 0) return areas;
 
     const { exact, near } = await matchPlaces(db, query, caller.id);
-    const matches = [...exact, ...areas, ...(await matchCities(query, caller.language))];
-    return matches.length > 0 ? matches : near;
+    const { cities, isJustCity } = await matchCities(query, caller.language);
+    const matches = isJustCity ? [...cities, ...exact] : [...exact, ...areas, ...cities];
+    if (matches.length > 0) return matches;
+
+    const neighbour = code && (await nearestPostalCode(db, code, caller.id));
+    return neighbour ? matchPostalCode(db, neighbour, caller.id) : near;
 }

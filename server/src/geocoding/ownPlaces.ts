@@ -14,10 +14,14 @@ const MOST_CANDIDATES = 200;
 const MOST_MATCHES = 5;
 /** About 156 km across. Countries share codes, so each such cell is a match of its own. */
 const REGION_LETTERS = 3;
+/** Codes that start alike are in one district. */
+const DISTRICT_CHARACTERS = 2;
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
 
 function placesKnownTo(db: Db, userId: string): SelectQueryBuilder<Tables, 'places', object> {
-    return db.selectFrom('places').where((eb) => eb('status', '=', 'active').or('ownerId', '=', userId));
+    return db
+        .selectFrom('places')
+        .where((eb) => eb.or([eb('status', '=', 'active').and('closedAt', 'is', null), eb('ownerId', '=', userId)]));
 }
 
 function holdsWord(words: string[], wanted: string): boolean {
@@ -48,12 +52,12 @@ export async function matchPlaces(
     if (words.length === 0) return { exact: [], near: [] };
 
     const holders = placesKnownTo(db, userId)
-        .select(['name', 'address', 'lat', 'lng', 'searchText'])
+        .select(['name', 'address', 'lat', 'lng', 'ownerId', 'searchText'])
         .where(sql<boolean>`words_in(search_text) @@ words_query(${words.join(' ')})`)
         .limit(MOST_READ);
     const candidates = await db
         .selectFrom(holders.as('holders'))
-        .select(['name', 'address', 'lat', 'lng'])
+        .select(['name', 'address', 'lat', 'lng', 'ownerId'])
         .orderBy(sql`strpos(search_text, ${searchForm(partsOf(query)[0] ?? '')} || ',') = 0`)
         .orderBy(sql`length(search_text)`)
         .limit(MOST_CANDIDATES)
@@ -66,7 +70,13 @@ export async function matchPlaces(
         exact: places
             .filter((place) => singlesOut(words, place))
             .slice(0, MOST_MATCHES)
-            .map(({ name, address, lat, lng }) => ({ label: `${name}, ${address}`, lat, lng, kind: 'place' })),
+            .map(({ name, address, lat, lng, ownerId }) => ({
+                label: `${name}, ${address}`,
+                lat,
+                lng,
+                kind: 'place',
+                isOwn: ownerId === userId
+            })),
         near: places.slice(0, 1).map(({ address, lat, lng }) => ({ label: address, lat, lng, kind: 'city' }))
     };
 }
@@ -94,4 +104,24 @@ export async function matchPostalCode(db: Db, code: string, userId: string): Pro
         );
         return { label: fromCode.join(', '), lat, lng, kind: 'postal_code' };
     });
+}
+
+function sharedStart(a: string, b: string): number {
+    return [...`${a} `].findIndex((character, at) => character !== b[at]);
+}
+
+/** The known code that is most like this one, in its district. Neighbouring codes are mostly neighbouring areas. */
+export async function nearestPostalCode(db: Db, code: string, userId: string): Promise<string | undefined> {
+    const district = code.slice(0, DISTRICT_CHARACTERS);
+    const known = placesKnownTo(db, userId)
+        .select(sql<string>`postal_code`.as('code'))
+        .where(({ between }) => between('postalCode', district, `${district}~`))
+        .where(sql<boolean>`(length(postal_code) = ${code.length} or postal_code ~ '[a-z]')`)
+        .limit(1);
+    const sides = [
+        ...(await known.where('postalCode', '<', code).orderBy('postalCode', 'desc').execute()),
+        ...(await known.where('postalCode', '>', code).orderBy('postalCode').execute())
+    ].map((side) => side.code);
+    const gapTo = (side: string): number => Math.abs(Number(side) - Number(code)) || -sharedStart(code, side);
+    return sides.sort((a, b) => gapTo(a) - gapTo(b))[0];
 }

@@ -13,3 +13,10 @@ export function wordsOf(text: string): string[] {
 export function partsOf(address: string): string[] {
     return address.split(/[,;،、，]/).map((part) => part.trim());
 }
+
+const ABBREVIATIONS = new Map(Object.entries({ st: 'saint', ste: 'sainte', ft: 'fort', mt: 'mount' }));
+
+/** Those words, with the abbreviations in cities' names spelled out. */
+export function cityWordsOf(text: string): string[] {
+    return wordsOf(text).map((word) => ABBREVIATIONS.get(word) ?? word);
+}

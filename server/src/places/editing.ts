@@ -6,6 +6,7 @@ import { transact } from '../database/queries';
 import { postalCodeIn } from '../geocoding/postalCodes';
 import { invalid } from '../http/errors';
 import { touchPlaceFeedback } from '../live/changes';
+import { announceWaitingPlace } from '../notifications/announce';
 import { checkOwnPhoto } from '../photos/queries';
 import { flagEdit } from './editFlags';
 import { geohashOf } from './geohashCover';
@@ -44,6 +45,7 @@ async function columnsOf(db: Db, place: PlaceFields): Promise<Omit<Insertable<Ta
         timeZone: await storableTimeZone(db, place.timeZone ?? likelyTimeZone(place)),
         geohash: geohashOf(place),
         searchText: searchTextOf(place),
+        searchIsStale: false,
         postalCode: postalCodeIn(address)
     };
 }
@@ -65,10 +67,7 @@ export function createPlace(
             const first = managedPlaces(trx, owner).where((eb) => eb.and({ clientId }));
             return { place: await first.executeTakeFirstOrThrow(), isRepeat: true };
         }
-        await sql`
-            insert into notices (recipient_id, kind, place_id)
-            select id, 'place_waiting', ${created.id}::uuid from users where role = 'operator'
-        `.execute(trx);
+        await announceWaitingPlace(trx);
         return { place: created, isRepeat: false };
     });
 }

@@ -1,14 +1,17 @@
-import { type Question, type RouteInput, writtenLanguage } from '@quietword/contract';
+import { limits, type Question, type RouteInput, writtenLanguage } from '@quietword/contract';
 
 import { lockManagedPlace } from '../access/places';
 import { transact } from '../database/queries';
-import { invalid, notFound } from '../http/errors';
+import { ApiError, invalid, notFound } from '../http/errors';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
-type Wanted = RouteInput<'setQuestions'>['body']['questions'][number];
+type Questionnaire = RouteInput<'setQuestions'>['body'];
+type Wanted = Questionnaire['questions'][number];
+
+const MOST_STORED = limits.questionsPerPlace + limits.retiredQuestionsPerPlace;
 
 export function activeQuestions(db: Db, placeIds: string[]): Promise<Question[]> {
     return db
@@ -26,7 +29,8 @@ function asksTheSame(stored: Question, { text, type, phraseKey }: Wanted): boole
 
 /**
  * For each wanted question, the stored one that it continues. A reworded question continues none, so that answers
- * keep their wording. Matching by wording too makes a repeated request change nothing.
+ * keep their wording. Matching by wording too makes a repeated request change nothing, and gives a question that is
+ * asked again its earlier answers.
  */
 function continued(stored: Question[], wanted: Wanted[]): (Question | undefined)[] {
     const byId = wanted.map((question, index) => {
@@ -37,7 +41,9 @@ function continued(stored: Question[], wanted: Wanted[]): (Question | undefined)
         const named = stored.find(({ id }) => id === question.id) ?? notFound();
         return asksTheSame(named, question) ? named : undefined;
     });
-    const unclaimed = stored.filter((question) => question.active && !byId.includes(question));
+    const unclaimed = stored
+        .filter((question) => !byId.includes(question))
+        .sort((a, b) => Number(b.active) - Number(a.active));
     return wanted.map((question, index) => {
         if (byId[index]) return byId[index];
         const twin = unclaimed.findIndex((candidate) => asksTheSame(candidate, question));
@@ -45,11 +51,19 @@ function continued(stored: Question[], wanted: Wanted[]): (Question | undefined)
     });
 }
 
+/** A request that would change nothing passes, as it may be a repeat after a lost reply. */
+function checkUpToDate(stored: Question[], kept: (Question | undefined)[], basedOn?: string[]): void {
+    const current = stored.filter(({ active }) => active).map(({ id }) => id);
+    const isCurrent = (ids: (string | undefined)[]): boolean => JSON.stringify(ids) === JSON.stringify(current);
+    if (basedOn && !isCurrent(basedOn) && !isCurrent(kept.map((question) => question?.id)))
+        throw new ApiError('outdated');
+}
+
 export async function setQuestions(
     { db, detectLanguage }: Services,
     owner: Caller,
     placeId: string,
-    wanted: Wanted[]
+    { questions: wanted, basedOn }: Questionnaire
 ): Promise<Question[]> {
     const tagged = await Promise.all(
         wanted.map(async ({ text, type, phraseKey }, order) => {
@@ -59,10 +73,20 @@ export async function setQuestions(
     );
     return transact(db, async (trx) => {
         await lockManagedPlace(trx, owner, placeId);
-        const kept = continued(
-            await trx.selectFrom('questions').selectAll().where('placeId', '=', placeId).orderBy('order').execute(),
-            wanted
-        );
+        const stored = await trx
+            .selectFrom('questions')
+            .selectAll()
+            .where('placeId', '=', placeId)
+            .orderBy('order')
+            .execute();
+        const kept = continued(stored, wanted);
+        checkUpToDate(stored, kept, basedOn);
+        const added = kept.filter((question) => !question).length;
+        if (added > 0 && stored.length + added > MOST_STORED) {
+            throw new ApiError('limit_reached', {
+                message: `A place keeps ${MOST_STORED} questions at most, retired ones too.`
+            });
+        }
         await trx
             .updateTable('questions')
             .set({ active: false })

@@ -6,7 +6,8 @@ import { readDetails } from './details';
 import { changePlace, createPlace } from './editing';
 import { nearbyPage } from './nearby';
 import { setQuestions } from './questions';
-import { likelyTimeZone } from './timeZones';
+import { renewStaleSearchTexts } from './searchText';
+import { findTimeZones, likelyTimeZone } from './timeZones';
 import { toPlace } from './view';
 
 import type { Api } from '../http/api';
@@ -17,8 +18,9 @@ import type { Services } from '../services';
 const NEW_PLACES: RateLimit = { name: 'new places', most: 500, windowMs: 3_600_000 };
 const PLACE_EDITS: RateLimit = { name: 'place edits', most: 120, windowMs: 60_000 };
 
-export function placeRoutes({ handle }: Api, services: Services): void {
+export async function placeRoutes({ handle }: Api, services: Services): Promise<void> {
     const { db, limiter } = services;
+    await renewStaleSearchTexts(db);
 
     handle('findPlaces', ({ query }) => nearbyPage(db, query));
 
@@ -56,8 +58,13 @@ export function placeRoutes({ handle }: Api, services: Services): void {
 
     handle('setQuestions', async ({ caller, params, body }) => {
         limiter.take(PLACE_EDITS, caller.id);
-        return { items: await setQuestions(services, caller, params.id, body.questions), nextCursor: null };
+        return { items: await setQuestions(services, caller, params.id, body), nextCursor: null };
     });
+
+    handle('findTimeZones', async ({ caller, query }) => ({
+        items: await findTimeZones(query.q ?? '', caller.language),
+        nextCursor: null
+    }));
 
     handle('getTimeZone', async ({ query }) => ({ timeZone: likelyTimeZone(query) }));
 }

@@ -1,12 +1,14 @@
 import timeZoneAt from '@photostructure/tz-lookup';
+import { type Coordinates, type RouteReply, searchForm, searchWords } from '@quietword/contract';
 import { sql } from 'kysely';
 
+import { matchCities } from '../geocoding/cities';
 import { invalid } from '../http/errors';
 
 import type { Db } from '../database/tables';
-import type { Coordinates } from '@quietword/contract';
 
 const INVALID_PARAMETER = '22023';
+const MOST_LISTED = 20;
 
 /** Approximate near borders, which is why the manager can correct it. */
 export function likelyTimeZone({ lat, lng }: Coordinates): string {
@@ -22,4 +24,17 @@ export async function storableTimeZone(db: Db, typed: string): Promise<string> {
         throw error.code === INVALID_PARAMETER ? invalid({ field: 'timeZone', reason: 'not_time_zone' }) : error;
     });
     return name;
+}
+
+/** Phones have no list of zones. Few people know their zone's name, so any city finds it too. */
+export async function findTimeZones(query: string, language: string): Promise<RouteReply<'findTimeZones'>['items']> {
+    const words = searchWords(query.replaceAll('_', ' '));
+    const named = ['UTC', ...Intl.supportedValuesOf('timeZone')]
+        .filter((timeZone) => words.every((word) => searchForm(timeZone).includes(word)))
+        .map((timeZone) => ({ timeZone, city: null }));
+    const { cities } = await matchCities(query, language);
+    const matches = [...named, ...cities.map((city) => ({ timeZone: likelyTimeZone(city), city: city.label }))];
+    return matches
+        .filter((match) => matches.find(({ timeZone }) => timeZone === match.timeZone) === match)
+        .slice(0, MOST_LISTED);
 }

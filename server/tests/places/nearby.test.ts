@@ -1,7 +1,8 @@
-import { distanceMetres, type Place } from '@quietword/contract';
+import { distanceMetres, type Place, searchTextOf, searchWords } from '@quietword/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { renewStaleSearchTexts } from '../../src/places/searchText';
 import { makePlace } from '../support/fixtures';
 import { useServer } from '../support/useServer';
 import { pointAt } from './points';
@@ -71,6 +72,7 @@ describe('nearby search', () => {
         const places = {
             pending: { status: 'pending' },
             suspended: { status: 'suspended' },
+            closed: { closedAt: hoursFromNow(-1) },
             over: event(-24.1),
             ended: event(-23.9),
             upcoming: event(100)
@@ -102,6 +104,46 @@ describe('nearby search', () => {
         for (const [q, name] of Object.entries(searches)) expect(await namesNear(spot, { q }), q).toEqual([name]);
         expect(await namesNear(spot, { q: ' ' })).toHaveLength(6);
         expect(await namesNear(spot, { q: 'c_fe' })).toEqual([]);
+    });
+
+    it('finds names as people type them, also those stored under an older rule', async () => {
+        const spot = { lat: 25, lng: 25 };
+        const searches = {
+            "McDonald's": ['mcdonalds', 'mc donald’s'],
+            'Marcos Pizza': ["marco's"],
+            'Coca Cola Zero': ['coca-cola'],
+            'Salt & Pepper': ['salt and pepper', 'salt&pepper', 'pepper & salt'],
+            'Fish and Chips': ['fish & chips', "fish 'n' chips"],
+            Müller: ['mueller', 'muller'],
+            Schroeder: ['schröder'],
+            'K.F.C.': ['kfc'],
+            'Café Río': ['rio cafe'],
+            ラーメン一番: ['らーめん'],
+            すし太郎: ['スシ']
+        };
+        for (const name of Object.keys(searches)) {
+            await makePlace(server, cast.owner, { ...spot, name, address: 'X', searchText: '', searchIsStale: true });
+        }
+        await renewStaleSearchTexts(server.db);
+        for (const [name, typed] of Object.entries(searches)) {
+            for (const q of typed) expect(await namesNear(spot, { q }), q).toEqual([name]);
+        }
+    });
+
+    it("agrees with the device's search of saved places", async () => {
+        const spot = { lat: 26, lng: 26 };
+        const text = (maxLength) =>
+            fc.string({ unit: fc.constantFrom(..."aeuü'-& %_\\らラ😀"), minLength: 1, maxLength });
+        const places = [];
+        for (const name of fc.sample(text(8), { numRuns: 40, seed: 1 }).filter((name) => name.trim())) {
+            places.push(await approvedPlace(server, cast.owner, cast.operator, { ...spot, name, address: 'X' }));
+        }
+        for (const q of fc.sample(text(4), { numRuns: 80, seed: 2 })) {
+            const expected = places.filter((place) =>
+                searchWords(q).every((word) => searchTextOf(place).includes(word))
+            );
+            expect((await namesNear(spot, { q })).sort(), q).toEqual(expected.map(({ name }) => name).sort());
+        }
     });
 
     it('lists a place exactly as Place Detail shows it to a consumer', async () => {

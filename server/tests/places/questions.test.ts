@@ -64,6 +64,31 @@ describe('a questionnaire', () => {
         expect((await server.ok(cast.owner, 'getPlace', { params: place })).questions).toEqual([clean]);
     });
 
+    it('gives a question that is asked again its old id', async () => {
+        const [clean] = await set([CLEAN]);
+        await set([SOUP]);
+        expect(await set([CLEAN])).toEqual([clean]);
+    });
+
+    it("refuses an editor that started before another device's save, but not a repeat", async () => {
+        const [clean] = await set([CLEAN]);
+        const save = (questions) =>
+            server.call(cast.owner, 'setQuestions', { params: place, body: { questions, basedOn: [clean.id] } });
+        const { body } = await save([clean, SOUP]);
+        expect((await save([clean, SOUP])).body).toEqual(body);
+        expect((await save([])).error.code).toBe('outdated');
+        expect((await server.ok(cast.owner, 'getPlace', { params: place })).questions).toEqual(body.items);
+    });
+
+    it('takes no new wording past the bound on retired questions, and can still be rearranged', async () => {
+        const [clean] = await set([CLEAN]);
+        const retired = { placeId: place.id, order: 0, type: 'stars', language: 'en', active: false } as const;
+        const rows = Array.from({ length: 509 }, (_, n) => ({ ...retired, text: `Old ${n}` }));
+        await server.db.insertInto('questions').values(rows).execute();
+        expect((await put([clean, SOUP])).error.code).toBe('limit_reached');
+        expect(await set([{ text: 'Old 7', type: 'stars' }, clean])).toHaveLength(2);
+    });
+
     it('ends as one of two that are saved at once', async () => {
         const ten = (prefix) => Array.from({ length: 10 }, (_, n) => ({ text: `${prefix} ${n}`, type: 'stars' }));
         await Promise.all([set(ten('A')), set(ten('B'))]);

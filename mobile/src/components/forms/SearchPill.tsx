@@ -26,7 +26,14 @@ export default function SearchPill({ label, onSearch }: SearchPillProps): ReactE
     const [text, setText] = useState('');
     const [isFocused, setFocused] = useState(false);
     const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
-    useEffect(() => search.cancel, [search]);
+    // A word that is no longer shown must not go on filtering.
+    useEffect(
+        () => () => {
+            search.cancel();
+            onSearch('');
+        },
+        [search, onSearch]
+    );
 
     function type(next: string): void {
         setText(next);
@@ -68,6 +75,6 @@ const styles = StyleSheet.create({
         borderColor: palette.wash,
         backgroundColor: palette.wash
     },
-    focused: { borderColor: palette.accent },
+    focused: { borderColor: palette.text },
     input: { flex: 1 }
 });

@@ -6,15 +6,26 @@ import { palette, radii, sizes } from '@util/theme';
 
 import type { ReactElement } from 'react';
 
-interface DotProps {
+export interface DotProps {
     kind: keyof typeof kinds;
     /** For a cluster. */
     count?: string;
 }
 
+/** The dot for one pin, or for several that overlap. */
+export function dotOf(
+    pins: { id: string }[],
+    selectedId: string | null | undefined,
+    write: (count: number) => string
+): DotProps {
+    const count = pins.length > 1 ? write(pins.length) : undefined;
+    return { kind: pins.some(({ id }) => id === selectedId) ? 'selected' : count ? 'cluster' : 'place', count };
+}
+
 export default function Dot({ kind, count }: DotProps): ReactElement {
+    // A native marker takes its size from this view, which would otherwise be optimised away.
     return (
-        <View style={styles.box}>
+        <View collapsable={false} style={styles.box}>
             <View style={[styles.dot, kinds[kind]]}>
                 {count !== undefined && (
                     <Text variant='label' tone='white' maxFontSizeMultiplier={1}>

@@ -1,15 +1,14 @@
-import { Platform } from 'react-native';
+import { deferred } from '@components/layout/deferred';
 
-import Constants from 'expo-constants';
-
-import GoogleMap from './GoogleMap';
 import Plot from './Plot';
+import { useHasStreetMap } from './useHasStreetMap';
 
-import type { MapProps } from './mapProps';
+import type { StreetMapProps } from './mapProps';
 import type { ReactElement } from 'react';
 
-/** Fills its parent. Google's map crashes without a key, so the plain plot stands in. */
-export default function PlaceMap(props: MapProps): ReactElement {
-    const hasKey = Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] === true;
-    return hasKey ? <GoogleMap {...props} /> : <Plot {...props} />;
+const StreetMap = deferred(() => import('./StreetMap'));
+
+/** Fills its parent: Google's map where there is a key that works, and otherwise the plain plot. */
+export default function PlaceMap(props: StreetMapProps): ReactElement {
+    return useHasStreetMap() ? <StreetMap {...props} /> : <Plot {...props} />;
 }

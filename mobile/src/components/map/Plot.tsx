@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -9,21 +9,28 @@ import { useFormats } from '@hooks/useFormats';
 import IconButton from '@components/controls/IconButton';
 import Touchable from '@components/controls/Touchable';
 
-import { cluster, coordinatesAt, offsetOf, type Point } from '@util/map/projection';
+import { placeLabels } from '@util/map/labels';
+import { cluster, coordinatesAt, nextIn, offsetOf, type Point } from '@util/map/projection';
 import { dragged, pixelsOf, type PlotView, viewAround, zoomed } from '@util/map/view';
 import { palette, radii, raised, sizes, space } from '@util/theme';
 
-import Dot from './Dot';
+import Dot, { dotOf } from './Dot';
+import PinName from './PinName';
 import Rings from './Rings';
 import { useGestures } from './useGestures';
 
 import type { MapPin, MapProps } from './mapProps';
 import type { Coordinates } from '@quietword/contract';
 
-/** A map without tiles: distance rings around the centre, and pins. */
+const REST_MS = 300;
+const MOST_NAMES = 12;
+const CONTROLS = { width: sizes.target + 2 * space.s, height: 3 * sizes.target + 2 * space.s };
+
+/** A map without tiles: distance rings around the centre, and named pins. */
 export default function Plot(props: MapProps): ReactElement {
-    const { centre, radiusMetres, user, pins = [], selectedId, onSelect, movable } = props;
-    const { t } = useTranslation();
+    const { centre, radiusMetres, user, pins = [], selectedId, onSelect, onRest } = props;
+    const { t, i18n } = useTranslation();
+    const isMirrored = i18n.dir() === 'rtl';
     const formats = useFormats();
     const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
     const reach = Math.max(Math.min(width, height) - sizes.target, sizes.target) / 2;
@@ -40,26 +47,36 @@ export default function Plot(props: MapProps): ReactElement {
 
     const { handlers, hasJustMoved } = useGestures({
         onMove: (pixels, zoom) => move((from) => zoomed(dragged(from, pixels, reach), zoom)),
-        onTap({ x, y }) {
-            movable?.onMove(
-                coordinatesAt(dragged(view, { x: width / 2 - x, y: height / 2 - y }, reach).middle, centre)
-            );
-            onSelect?.(null);
-        }
+        onTap: () => onSelect?.(null)
     });
 
-    // Places in one building never come apart, so each tap picks the next of them.
+    const { lat, lng } = coordinatesAt(view.middle, centre);
+    useEffect(() => {
+        const timer = setTimeout(() => onRest?.({ lat, lng }), REST_MS);
+        return () => clearTimeout(timer);
+    }, [lat, lng, onRest]);
+
     function open(group: [MapPin, ...MapPin[]]): void {
         if (hasJustMoved()) return;
         const closer = viewAround(group.map((pin) => offsetOf(pin, centre)));
         if (cluster(group, (pin) => pointOf(pin, closer), sizes.target).length > 1) move(() => closer);
-        else onSelect?.((group[group.findIndex(({ id }) => id === selectedId) + 1] ?? group[0]).id);
+        else onSelect?.(nextIn(group, selectedId).id);
     }
 
     const inView = cluster(pins, (pin) => pointOf(pin), sizes.target).filter(
         ({ x, y }) => Math.abs(x) < width / 2 && Math.abs(y) < height / 2
     );
     const hub = pointOf(centre);
+    const nameOf = ([{ name }, ...others]: [MapPin, ...MapPin[]]): string =>
+        others.length === 0 ? name : `${name} +${formats.number(others.length)}`;
+    const labels = placeLabels(
+        [
+            ...inView.map(({ items, x, y }, rank) => ({ x, y, name: rank < MOST_NAMES ? nameOf(items) : undefined })),
+            ...(user ? [pointOf(user)] : [])
+        ],
+        { width, height },
+        [{ ...CONTROLS, x: ((isMirrored ? -1 : 1) * (width - CONTROLS.width)) / 2, y: (CONTROLS.height - height) / 2 }]
+    );
 
     return (
         <View
@@ -80,33 +97,33 @@ export default function Plot(props: MapProps): ReactElement {
                         <Dot kind='user' />
                     </View>
                 )}
-                {inView.map(({ items, ...point }) => {
-                    const isOne = items.length === 1;
-                    const isSelected = items.some(({ id }) => id === selectedId);
-                    return (
-                        <Touchable
-                            key={items[0].id}
-                            aria-label={isOne ? items[0].name : t('map.cluster', { n: items.length })}
-                            onPress={() => open(items)}
-                            style={[styles.pin, at(point)]}
-                        >
-                            <Dot
-                                kind={isSelected ? 'selected' : isOne ? 'place' : 'cluster'}
-                                count={isOne ? undefined : formats.number(items.length)}
-                            />
-                        </Touchable>
-                    );
-                })}
-                {movable?.at && (
-                    <View role='img' aria-label={t('map.pin')} style={[styles.mark, at(pointOf(movable.at))]}>
-                        <Dot kind='selected' />
-                    </View>
+                {inView.map(
+                    ({ items }, rank) =>
+                        labels[rank] && <PinName key={items[0].id} name={nameOf(items)} label={labels[rank]} />
                 )}
+                {inView.map(({ items, ...point }) => (
+                    <Touchable
+                        key={items[0].id}
+                        repeats
+                        aria-label={items.length === 1 ? items[0].name : t('map.cluster', { n: items.length })}
+                        onPress={() => open(items)}
+                        style={[styles.pin, at(point)]}
+                    >
+                        <Dot {...dotOf(items, selectedId, formats.number)} />
+                    </Touchable>
+                ))}
             </View>
             <View style={styles.controls}>
-                <IconButton icon='add' tone='text' label={t('map.zoomIn')} onPress={() => move((v) => zoomed(v, 2))} />
+                <IconButton
+                    icon='add'
+                    repeats
+                    tone='text'
+                    label={t('map.zoomIn')}
+                    onPress={() => move((v) => zoomed(v, 2))}
+                />
                 <IconButton
                     icon='remove'
+                    repeats
                     tone='text'
                     label={t('map.zoomOut')}
                     onPress={() => move((v) => zoomed(v, 1 / 2))}

@@ -10,10 +10,17 @@ export interface MapProps {
     /** How far from the centre the map shows at first. */
     radiusMetres: number;
     user?: Coordinates | null;
+    /** The most important first. */
     pins?: MapPin[];
     selectedId?: string | null;
     /** Null for a tap beside every pin. */
     onSelect?: (id: string | null) => void;
-    /** One pin that a tap on the map moves. */
+    /** The middle of the view, whenever it comes to rest. It must keep its identity, as a state setter does. */
+    onRest?: (middle: Coordinates) => void;
+}
+
+/** Only a map with streets can tell where a door is. */
+export interface StreetMapProps extends MapProps {
+    /** One pin that a tap or a drag moves. */
     movable?: { at: Coordinates | null; onMove: (to: Coordinates) => void };
 }

@@ -9,8 +9,7 @@ interface Grip extends Point {
 }
 
 interface GestureListeners {
-    /** In pixels from the view's corner. */
-    onTap: (at: Point) => void;
+    onTap: () => void;
     onMove: (pixels: Point, zoom: number) => void;
 }
 
@@ -58,8 +57,8 @@ export function useGestures({ onTap, onMove }: GestureListeners): Gestures {
                 if (from.span > 0 !== to.span > 0) return;
                 onMove({ x: to.x - from.x, y: to.y - from.y }, from.span > 0 ? to.span / from.span : 1);
             },
-            onResponderRelease({ nativeEvent: { locationX, locationY } }) {
-                if (gesture.current.isTap) onTap({ x: locationX, y: locationY });
+            onResponderRelease() {
+                if (gesture.current.isTap) onTap();
                 else gesture.current.endedAt = Date.now();
             }
         }

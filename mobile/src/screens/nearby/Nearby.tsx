@@ -2,35 +2,39 @@ import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 
 import { StyleSheet, View } from 'react-native';
 
-import { type GeocodeMatch, type PlaceKind, placeKinds } from '@quietword/contract';
+import { type Coordinates, type GeocodeMatch, type Place, type PlaceKind, placeKinds } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useTracker } from '@providers/TrackerProvider';
 import { useDraft } from '@hooks/useDraft';
 import { useIsWide } from '@hooks/useIsWide';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
+import Button from '@components/controls/Button';
 import Choice from '@components/controls/Choice';
+import IconButton from '@components/controls/IconButton';
 import SearchPill from '@components/forms/SearchPill';
 import { deferred } from '@components/layout/deferred';
 import Screen from '@components/layout/Screen';
 import PagedList from '@components/lists/PagedList';
-import PlaceMap from '@components/map/PlaceMap';
 
-import { mapRadius } from '@util/places/nearby';
+import { push } from '@util/navigation/navigate';
 import { palette, sizes, space } from '@util/theme';
 
 import { useInterruptedPhoto } from '../rating/useInterruptedPhoto';
 import AreaSearch from './AreaSearch';
+import NearbyMap from './NearbyMap';
 import NoneNearby from './NoneNearby';
 import OnSite from './OnSite';
 import PlaceRow from './PlaceRow';
 import UnsentRatings from './UnsentRatings';
-import { useAnchor, useNearbyPlaces } from './useNearbyPlaces';
+import { useAnchor, useForgetUnlisted, useNearbyPlaces } from './useNearbyPlaces';
 
 const PreviewCard = deferred(() => import('./PreviewCard'));
 /** After the first screen has settled, and before the signal goes. */
 const PRELOAD_AFTER_MS = 3000;
+const REFRESH_MS = 30_000;
 
 export default function Nearby(): ReactElement {
     const { t } = useTranslation();
@@ -41,15 +45,19 @@ export default function Nearby(): ReactElement {
     const [area, setArea] = useDraft<GeocodeMatch>('area');
     const [q, setQ] = useState('');
     const [kind, setKind] = useState<PlaceKind>();
-    const [selectedId, setSelectedId] = useState<string | null>(null);
+    const [tapped, setTapped] = useState<Place>();
+    const [pointOnMap, setPointOnMap] = useState<Coordinates | null>(null);
 
-    const origin = centre ?? area ?? null;
-    const anchor = useAnchor(origin);
-    const all = useNearbyPlaces(anchor, {});
+    const home = useAnchor(centre ?? area ?? null);
+    const atHome = useNearbyPlaces(home, {});
+    const anchor = home && (pointOnMap ?? home);
+    const origin = centre ?? anchor;
     // The tapped chip answers first, and the rows follow.
-    const listedKind = useDeferredValue(kind);
-    const listed = useNearbyPlaces(anchor, { kind: listedKind, q: q || undefined });
-    const selected = listed.items.find(({ id }) => id === selectedId);
+    const filter = { kind: useDeferredValue(kind), q: q || undefined };
+    const listed = useNearbyPlaces(anchor, filter);
+    const selected = listed.items.find(({ id }) => id === tapped?.id) ?? tapped;
+    useForgetUnlisted(home, atHome);
+    useRefreshWhileShown('findPlaces', REFRESH_MS);
     useInterruptedPhoto();
 
     useEffect(() => {
@@ -57,15 +65,22 @@ export default function Nearby(): ReactElement {
         return () => clearTimeout(timer);
     }, []);
 
+    function chooseArea(match: GeocodeMatch | undefined): void {
+        setArea(match);
+        setPointOnMap(null);
+        setTapped(undefined);
+    }
+
     const map = anchor && (
         <View style={isWide ? styles.fill : styles.strip}>
-            <PlaceMap
+            <NearbyMap
                 centre={anchor}
-                radiusMetres={mapRadius(listed.items, anchor)}
                 user={centre}
-                pins={listed.items}
-                selectedId={selectedId}
-                onSelect={setSelectedId}
+                listed={listed.items}
+                filter={filter}
+                selected={selected}
+                onSelect={setTapped}
+                onSearchAt={setPointOnMap}
             />
         </View>
     );
@@ -74,8 +89,16 @@ export default function Nearby(): ReactElement {
         <View style={[styles.header, !anchor && styles.alone]}>
             <View style={styles.lead}>
                 <UnsentRatings />
-                <OnSite places={all.items} />
-                {!centre && (area || !isLocating) && <AreaSearch area={area} onChange={setArea} />}
+                <OnSite places={atHome.items} />
+                {!centre && !pointOnMap && (area || !isLocating) && <AreaSearch area={area} onChange={chooseArea} />}
+                {pointOnMap && (
+                    <Button
+                        kind='plain'
+                        icon='return-up-back'
+                        label={centre || !area ? t('nearby.backToMe') : t('nearby.backTo', { name: area.label })}
+                        onPress={() => setPointOnMap(null)}
+                    />
+                )}
                 {anchor && <SearchPill label={t('nearby.search')} onSearch={setQ} />}
             </View>
             {anchor && (
@@ -95,13 +118,26 @@ export default function Nearby(): ReactElement {
     );
 
     return (
-        <Screen isRoot title={t('common.tabs.nearby')}>
+        <Screen
+            isRoot
+            title={t('common.tabs.nearby')}
+            actions={<IconButton icon='scan-outline' label={t('nearby.scan')} onPress={() => push('ScanCard')} />}
+        >
             <View style={styles.panes}>
                 <View style={isWide && anchor ? styles.listPane : styles.fill}>
                     <PagedList
                         source={listed}
                         header={header}
-                        empty={anchor ? <NoneNearby isFiltered={q !== '' || listedKind !== undefined} /> : <View />}
+                        empty={
+                            anchor ? (
+                                <NoneNearby
+                                    isFiltered={Boolean(filter.q ?? filter.kind)}
+                                    areaName={centre || pointOnMap ? undefined : area?.label}
+                                />
+                            ) : (
+                                <View />
+                            )
+                        }
                         renderItem={(place) => <PlaceRow place={place} from={origin} />}
                     />
                 </View>
@@ -112,7 +148,7 @@ export default function Nearby(): ReactElement {
                             key={selected.id}
                             place={selected}
                             from={origin}
-                            onClose={() => setSelectedId(null)}
+                            onClose={() => setTapped(undefined)}
                         />
                     </View>
                 )}

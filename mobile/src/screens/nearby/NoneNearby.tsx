@@ -9,15 +9,22 @@ import type { ReactElement } from 'react';
 
 interface NoneNearbyProps {
     isFiltered: boolean;
+    /** The city or postal code in the middle of the search, if that is where it was. */
+    areaName?: string;
 }
 
-export default function NoneNearby({ isFiltered }: NoneNearbyProps): ReactElement {
+/** Says what was searched, and where. */
+export default function NoneNearby({ isFiltered, areaName: name }: NoneNearbyProps): ReactElement {
     const { t } = useTranslation();
     const distance = useFormats().distance(limits.searchRadiusMetres);
 
     return isFiltered ? (
-        <EmptyState icon='search-outline' title={t('nearby.noMatch')} text={t('nearby.noMatchText')} />
+        <EmptyState icon='search-outline' title={t('nearby.noMatch')} text={t('nearby.noMatchText', { distance })} />
     ) : (
-        <EmptyState icon='map-outline' title={t('nearby.emptyTitle', { distance })} text={t('nearby.emptyText')} />
+        <EmptyState
+            icon='map-outline'
+            title={name ? t('nearby.emptyAround', { distance, name }) : t('nearby.emptyTitle', { distance })}
+            text={t('nearby.emptyText')}
+        />
     );
 }

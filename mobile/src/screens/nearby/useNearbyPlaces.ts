@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { ApiError } from '@quietword/client/api/ApiError';
 import { serverNow } from '@quietword/client/api/serverClock';
@@ -9,7 +9,7 @@ import { type PagedSource, useApiPages } from '@hooks/useApi';
 import { useIsOffline } from '@hooks/useIsOffline';
 
 import { call } from '@util/account/session';
-import { nearestFirst, type PlaceFilter, searchSaved } from '@util/places/nearby';
+import { isStillListed, missingFrom, nearestFirst, type PlaceFilter, searchSaved } from '@util/places/nearby';
 
 const SEARCH_AGAIN_METRES = 100;
 const DETAILS_FRESH_MS = 60_000;
@@ -24,27 +24,50 @@ export function useAnchor(origin: Coordinates | null): Coordinates | null {
 }
 
 /** The server's places around a point or, while it hasn't answered, the saved ones. */
-export function useNearbyPlaces(anchor: Coordinates | null, filter: PlaceFilter): PagedSource<Place> {
+export function useNearbyPlaces(
+    anchor: Coordinates | null,
+    filter: PlaceFilter,
+    options?: { keepPrevious: boolean }
+): PagedSource<Place> {
     const queryClient = useQueryClient();
     const isOffline = useIsOffline();
     const query = { lat: 0, lng: 0, ...anchor, ...filter };
-    const found = useApiPages('findPlaces', { query }, { enabled: anchor !== null });
+    const answer = useApiPages('findPlaces', { query }, { ...options, enabled: anchor !== null });
+    const items = useMemo(() => answer.items.filter((place) => isStillListed(place, serverNow())), [answer.items]);
+    const found = { ...answer, items };
 
     useEffect(() => {
-        if (!isOffline) void saveDetails(queryClient, found.items);
-    }, [queryClient, found.items, isOffline]);
+        if (!isOffline) void saveDetails(queryClient, items);
+    }, [queryClient, items, isOffline]);
 
     const isUnanswered = found.isLoading || (found.error instanceof ApiError && found.error.isTransient);
     if (!anchor || found.items.length > 0 || !isUnanswered) return found;
 
-    const saved = queryClient.getQueriesData<Place>({ queryKey: ['getPlace'] }).flatMap(([, place]) => place ?? []);
-    const items = nearestFirst(searchSaved(saved, anchor, filter, serverNow()), anchor);
+    const saved = savedPlaces(queryClient);
+    const matches = nearestFirst(searchSaved(saved, anchor, filter, serverNow()), anchor);
     // With no signal, the saved places are the whole answer, also when none of them matches.
     const isFinal = (isOffline || !found.isLoading) && searchSaved(saved, anchor, {}, serverNow()).length > 0;
-    return isFinal ? { ...found, items, isLoading: false, error: null } : { ...found, items };
+    return isFinal ? { ...found, items: matches, isLoading: false, error: null } : { ...found, items: matches };
 }
 
 const keyOf = (id: string): unknown[] => ['getPlace', { params: { id } }];
+
+function savedPlaces(queryClient: QueryClient): Place[] {
+    return queryClient.getQueriesData<Place>({ queryKey: ['getPlace'] }).flatMap(([, place]) => place ?? []);
+}
+
+/** Takes the places that have left the server's unfiltered answer out of the offline search too. */
+export function useForgetUnlisted(anchor: Coordinates | null, { items, isLoading, error }: PagedSource<Place>): void {
+    const queryClient = useQueryClient();
+    const isAnswered = !useIsOffline() && !isLoading && !error;
+
+    useEffect(() => {
+        if (!anchor || !isAnswered) return;
+        for (const { id } of missingFrom(items, savedPlaces(queryClient), anchor)) {
+            queryClient.removeQueries({ queryKey: keyOf(id), type: 'inactive' });
+        }
+    }, [queryClient, anchor, items, isAnswered]);
+}
 
 /** Keeps the listed places' questions and offers, so that they open at once and can be rated with no signal. */
 async function saveDetails(queryClient: QueryClient, places: Place[]): Promise<void> {

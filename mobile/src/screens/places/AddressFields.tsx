@@ -4,16 +4,21 @@ import { limits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
+import { useSettled } from '@hooks/useSettled';
 
 import Button from '@components/controls/Button';
 import Choice from '@components/controls/Choice';
+import IconButton from '@components/controls/IconButton';
 import TextField from '@components/forms/TextField';
 import { deferred } from '@components/layout/deferred';
-import Line from '@components/layout/Line';
+import PinCheck from '@components/map/PinCheck';
+import { useHasStreetMap } from '@components/map/useHasStreetMap';
 import Notice from '@components/status/Notice';
 import Text from '@components/text/Text';
 
+import { problemText } from '@util/language/errorTexts';
 import { radii, space } from '@util/theme';
+import { pinProblem } from '@util/typed/coordinates';
 
 import { usePinFinder } from './usePinFinder';
 
@@ -24,17 +29,28 @@ import type { ReactElement } from 'react';
 
 interface AddressFieldsProps {
     edits: Edits<PlaceFields>;
-    save: Action<void>;
+    save: Action<boolean>;
 }
 
-const PlaceMap = deferred(() => import('@components/map/PlaceMap'));
+const StreetMap = deferred(() => import('@components/map/StreetMap'));
 
 export default function AddressFields({ edits, save }: AddressFieldsProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
+    const hasStreetMap = useHasStreetMap();
     const { fields, change } = edits;
     const { pin, centre, matches, chosen, advice, find, takePosition, choose, typePin, movePin } = usePinFinder(edits);
-    const pinError = pin ? undefined : save.fieldError('pin');
+    const settledAddress = useSettled(fields.address);
+    // Without streets to look at, only the manager's own places are worth choosing.
+    const options = matches.flatMap(({ label, isOwn }, value) => (hasStreetMap || isOwn ? { label, value } : []));
+
+    function pinError(): string | undefined {
+        if (pin) return undefined;
+        const problem = pinProblem(fields.pin);
+        // These two are no half-typed text, so they need not wait for Save.
+        if (problem.reason !== 'not_coordinates') return problemText(problem);
+        return save.fieldError('pin') && (fields.pin.trim() === '' ? t('pin.required') : problemText(problem));
+    }
 
     return (
         <View style={styles.fields}>
@@ -49,64 +65,67 @@ export default function AddressFields({ edits, save }: AddressFieldsProps): Reac
                 {...save.field('address')}
                 error={find.errorText ?? save.fieldError('address')}
                 enterKeyHint='search'
+                trailing={
+                    <IconButton icon='search' label={t('placeForm.find')} onPress={find.run} disabled={find.isBusy} />
+                }
             />
-            <Line>
-                <Button
-                    kind='outlined'
-                    icon='search'
-                    label={t('placeForm.find')}
-                    onPress={find.run}
-                    isBusy={find.isBusy}
-                    style={styles.grows}
-                />
-                <Button
-                    kind='outlined'
-                    icon='locate'
-                    label={t('location.use')}
-                    onPress={takePosition.run}
-                    isBusy={takePosition.isBusy}
-                    style={styles.grows}
-                />
-            </Line>
-            {matches.length > 0 && (
+            {options.length > 0 && (
                 <Choice<number | undefined>
                     label={t('placeForm.find')}
-                    options={matches.map(({ label }, value) => ({ label, value }))}
+                    options={options}
                     value={chosen}
                     onChange={(index = 0) => choose(index)}
                 />
             )}
-            {advice && <Notice kind='waiting' icon='location-outline' text={t(`placeForm.${advice}`)} />}
+            <Text role='heading' aria-level={2} variant='name' style={styles.heading}>
+                {t('map.pin')}
+            </Text>
+            <Text tone='muted'>{t('pin.why', { distance: formats.distance(limits.onSiteMetres) })}</Text>
+            {advice && (
+                <Notice
+                    kind='waiting'
+                    icon='location-outline'
+                    text={t(`pin.${advice === 'areaOnly' && !hasStreetMap ? 'noMatch' : advice}`)}
+                />
+            )}
+            <Button
+                kind='outlined'
+                icon='locate'
+                label={t('pin.here')}
+                onPress={takePosition.run}
+                isBusy={takePosition.isBusy}
+            />
             <TextField
-                label={t('placeForm.coordinates')}
-                hint={t('placeForm.coordinatesHint', { distance: formats.distance(limits.onSiteMetres) })}
+                label={t('pin.link')}
+                hint={t('pin.linkHint')}
                 value={fields.pin}
                 onChangeText={typePin}
                 {...save.field('pin')}
-                error={pinError && fields.pin.trim() === '' ? t('placeForm.pinRequired') : pinError}
+                error={pinError()}
                 autoCapitalize='none'
                 autoCorrect={false}
             />
-            {centre && (
+            {hasStreetMap && centre && (
                 <>
                     <View style={styles.map}>
-                        <PlaceMap
+                        <StreetMap
                             centre={centre}
                             radiusMetres={limits.onSiteMetres}
                             movable={{ at: pin, onMove: movePin }}
                         />
                     </View>
                     <Text variant='caption' tone='muted'>
-                        {t('placeForm.movePin')}
+                        {t('pin.tapMap')}
                     </Text>
                 </>
             )}
+            {pin && <PinCheck address={settledAddress} pin={pin} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     fields: { gap: space.s },
-    grows: { flexGrow: 1 },
+    heading: { marginTop: space.s },
     map: { height: 240, overflow: 'hidden', borderRadius: radii.card }
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Image } from 'expo-image';
+import { API_PREFIX } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
@@ -8,10 +8,12 @@ import { useAction } from '@hooks/useAction';
 import Button from '@components/controls/Button';
 import ErrorText from '@components/forms/ErrorText';
 import Logo from '@components/images/Logo';
+import Picture from '@components/images/Picture';
 import Line from '@components/layout/Line';
 
+import { call } from '@util/account/session';
 import { photoFiles } from '@util/photos/photoFiles';
-import { pickPhoto } from '@util/photos/pickPhoto';
+import { pickLogo } from '@util/places/pickLogo';
 
 import type { Edits } from '@hooks/useEdits';
 import type { PlaceFields } from '@util/places/placeFields';
@@ -25,35 +27,33 @@ interface LogoFieldProps {
 
 const SIZE = 60;
 
+/** Uploads at once, so that it shows the logo as guests will see it. */
 export default function LogoField({ edits: { fields, change }, savedUrl, error }: LogoFieldProps): ReactElement {
     const { t } = useTranslation();
-    const picked = fields.logo === 'saved' ? null : fields.logo;
-    const choose = useAction(async () => {
-        const photo = await pickPhoto('library');
-        if (typeof photo === 'object') replace(photo);
-    });
+    const { name, logo } = fields;
+    const upload = useAction(async (form: FormData) => change({ logo: await call('uploadPhoto', { form }) }));
+    const choose = (): void => void pickLogo().then((form) => form && upload.run(form), console.error);
 
-    function replace(logo: PlaceFields['logo']): void {
-        if (picked) photoFiles.discard(picked.uri);
-        change({ logo });
+    function preview(): ReactElement {
+        if (logo === null || logo === 'saved') return <Logo name={name} url={logo && savedUrl} size={SIZE} />;
+        if ('id' in logo) return <Logo name={name} url={`${API_PREFIX}/photos/${logo.id}`} size={SIZE} />;
+        return <Picture uri={photoFiles.addressOf(logo.uri)} fit='contain' style={styles.logo} />;
     }
 
     return (
         <View>
             <Line>
-                {picked ? (
-                    <Image source={photoFiles.addressOf(picked.uri)} accessibilityLabel='' style={styles.logo} />
-                ) : (
-                    <Logo name={fields.name} url={fields.logo && savedUrl} size={SIZE} />
+                {preview()}
+                <Button kind='plain' label={t('placeForm.chooseLogo')} onPress={choose} isBusy={upload.isBusy} />
+                {logo && (
+                    <Button kind='plain' label={t('placeForm.removeLogo')} onPress={() => change({ logo: null })} />
                 )}
-                <Button kind='plain' label={t('placeForm.chooseLogo')} onPress={choose.run} isBusy={choose.isBusy} />
-                {fields.logo && <Button kind='plain' label={t('placeForm.removeLogo')} onPress={() => replace(null)} />}
             </Line>
-            <ErrorText>{choose.errorText ?? error}</ErrorText>
+            <ErrorText>{upload.errorText ?? error}</ErrorText>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    logo: { width: SIZE, height: SIZE, borderRadius: SIZE / 2 }
+    logo: { width: SIZE, height: SIZE }
 });

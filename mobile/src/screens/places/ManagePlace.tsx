@@ -10,6 +10,7 @@ import UserText from '@components/text/UserText';
 
 import { goTo } from '@util/navigation/navigate';
 
+import ClosePlace from './ClosePlace';
 import OwnPlaceRow from './OwnPlaceRow';
 import PlaceScreen from './PlaceScreen';
 
@@ -20,7 +21,8 @@ const PARTS = [
     { screen: 'EditPlace', icon: 'create-outline', title: 'placeForm.editTitle' },
     { screen: 'Questionnaire', icon: 'list-outline', title: 'questionnaire.title' },
     { screen: 'Offers', icon: 'gift-outline', title: 'offers.title' },
-    { screen: 'TableCard', icon: 'qr-code-outline', title: 'tableCard.title' }
+    { screen: 'TableCard', icon: 'qr-code-outline', title: 'myPlaces.cards' },
+    { screen: 'Team', icon: 'people-outline', title: 'myPlaces.team' }
 ] as const;
 
 export default function ManagePlace({ route }: ScreenProps<'ManagePlace'>): ReactElement {
@@ -38,11 +40,12 @@ export default function ManagePlace({ route }: ScreenProps<'ManagePlace'>): Reac
                         <Row
                             key={screen}
                             title={t(title)}
-                            leading={<Icon name={icon} tone='accent' />}
+                            leading={<Icon name={icon} />}
                             trailing={<Icon name='chevron-forward' tone='muted' />}
                             onPress={() => goTo(screen, { placeId })}
                         />
                     ))}
+                    <ClosePlace place={place} />
                 </ScrollBody>
             )}
         </PlaceScreen>
@@ -56,7 +59,7 @@ function OperatorContact(): ReactElement | null {
     if (!contact) return null;
 
     return (
-        <Row title={t('privacy.contactTitle')} leading={<Icon name='mail-outline' tone='accent' />}>
+        <Row title={t('privacy.contactTitle')} leading={<Icon name='mail-outline' />}>
             <UserText inRow selectable>
                 {contact}
             </UserText>

@@ -1,6 +1,8 @@
+import { eventPhase, type Place } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@hooks/useFormats';
+import { useNow } from '@hooks/useNow';
 
 import Icon from '@components/images/Icon';
 import Logo from '@components/images/Logo';
@@ -10,7 +12,6 @@ import Tag from '@components/status/Tag';
 import Text from '@components/text/Text';
 import UserText from '@components/text/UserText';
 
-import type { Place } from '@quietword/contract';
 import type { ReactElement } from 'react';
 
 interface OwnPlaceRowProps {
@@ -21,12 +22,21 @@ interface OwnPlaceRowProps {
 const STATUSES = {
     pending: { icon: 'time', tone: 'waiting' },
     active: { icon: 'checkmark-circle', tone: 'resolved' },
-    suspended: { icon: 'ban', tone: 'deepAccent' }
+    suspended: { icon: 'ban', tone: 'deepAccent' },
+    closed: { icon: 'lock-closed', tone: 'muted' },
+    ended: { icon: 'flag', tone: 'muted' }
 } as const;
+
+function statusOf(place: Place, now: number): keyof typeof STATUSES {
+    if (place.status === 'suspended') return 'suspended';
+    if (place.closedAt) return 'closed';
+    return eventPhase(place, now) === 'ended' ? 'ended' : place.status;
+}
 
 export default function OwnPlaceRow({ place, onPress }: OwnPlaceRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
+    const status = statusOf(place, useNow());
     const count = place.ratingCount ?? 0;
 
     return (
@@ -40,7 +50,7 @@ export default function OwnPlaceRow({ place, onPress }: OwnPlaceRowProps): React
                 {place.address}
             </UserText>
             <Line>
-                <Tag {...STATUSES[place.status]} label={t(`common.placeStatuses.${place.status}`)} />
+                <Tag {...STATUSES[status]} label={t(`common.placeStatuses.${status}`)} />
                 {count > 0 && (
                     <>
                         <Tag icon='star' label={formats.score(place.avgScore ?? 0)} />
@@ -54,9 +64,9 @@ export default function OwnPlaceRow({ place, onPress }: OwnPlaceRowProps): React
                     </>
                 )}
             </Line>
-            {place.status !== 'active' && (
+            {status !== 'active' && (
                 <Text variant='caption' tone='muted'>
-                    {t(`myPlaces.${place.status}`)}
+                    {t(`myPlaces.${status}`)}
                 </Text>
             )}
             {place.statusReason ? <UserText inRow>{place.statusReason}</UserText> : null}

@@ -1,26 +1,24 @@
-import { ApiError } from '@quietword/client/api/ApiError';
 import { type Place, placeKinds } from '@quietword/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '@hooks/useAction';
-import { useClientId } from '@hooks/useClientId';
 import { useEdits } from '@hooks/useEdits';
 
 import Choice from '@components/controls/Choice';
 import EditsForm from '@components/forms/EditsForm';
 import TextField from '@components/forms/TextField';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
-import { goTo } from '@util/navigation/navigate';
-import { photoFiles } from '@util/photos/photoFiles';
-import { placeBodyOf, placeChangeOf, type PlaceFields, placeFieldsOf, zoneOfPin } from '@util/places/placeFields';
-import { showToast } from '@util/toast';
+import { placeFieldsOf, zoneOfPin } from '@util/places/placeFields';
 import { readCoordinates } from '@util/typed/coordinates';
 
 import AddressFields from './AddressFields';
 import DateTimeField from './DateTimeField';
 import LogoField from './LogoField';
+import TimeZoneField from './TimeZoneField';
+import { useSavePlace } from './useSavePlace';
 
 import type { ReactElement } from 'react';
 
@@ -28,51 +26,23 @@ interface PlaceFormProps {
     place?: Place;
 }
 
-const SHOWN_FIELDS = ['name', 'address', 'pin', 'openingHours', 'startsAt', 'endsAt', 'timeZone', 'photo'];
 const EVENT_DATES = ['startsAt', 'endsAt'] as const;
 
 export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const edits = useEdits(`place.${place?.id ?? 'new'}`, placeFieldsOf(place));
     const { fields, change } = edits;
-    const clientIdOf = useClientId();
-    const pin = readCoordinates(fields.pin);
+    const { save, doubts, dismissDoubts } = useSavePlace(edits, place);
+    const pin = readCoordinates(fields.pin, i18n.language);
     const { data: pinZone = place?.timeZone } = useQuery({
         queryKey: ['getTimeZone', pin, place?.timeZone],
         queryFn: pin ? () => zoneOfPin(call, pin, place) : skipToken,
         placeholderData: (previous) => previous
     });
-
-    function discard(): void {
-        if (fields.logo && fields.logo !== 'saved') photoFiles.discard(fields.logo.uri);
-        edits.discard();
-    }
-
-    const save = useAction(
-        async () => {
-            const body = placeBodyOf(
-                fields,
-                fields.timeZone?.trim() || (pin ? await zoneOfPin(call, pin, place) : undefined)
-            );
-            const logoId = await uploaded(fields.logo);
-            if (place) {
-                await call('changePlace', {
-                    params: { id: place.id },
-                    body: { ...placeChangeOf(place, body), logoId }
-                });
-                goTo('ManagePlace', { placeId: place.id });
-            } else {
-                await call('createPlace', { body: { ...body, logoId, clientId: clientIdOf(fields) } });
-                goTo('MyPlaces');
-            }
-            showToast(t('common.saved'));
-            discard();
-        },
-        { refreshes: ['listMyPlaces', 'getPlace', 'getReport'], fields: SHOWN_FIELDS }
-    );
+    const timeZone = fields.timeZone || pinZone;
 
     return (
-        <EditsForm save={save} edits={{ ...edits, discard }}>
+        <EditsForm save={{ ...save, run: () => save.run(false) }} edits={edits}>
             <TextField
                 label={t('placeForm.name')}
                 value={fields.name}
@@ -105,26 +75,30 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
                     multiline
                 />
             )}
-            <TextField
-                label={t('placeForm.timeZone')}
-                hint={t('placeForm.timeZoneHint')}
-                value={fields.timeZone ?? pinZone ?? ''}
-                placeholder={pinZone}
-                onChangeText={(timeZone) => change({ timeZone })}
-                {...save.field('timeZone')}
-                autoCapitalize='none'
-                autoCorrect={false}
+            {timeZone && (
+                <TimeZoneField
+                    value={timeZone}
+                    onChange={(chosen) => change({ timeZone: chosen })}
+                    error={save.fieldError('timeZone')}
+                />
+            )}
+            <LogoField
+                edits={edits}
+                savedUrl={place?.logoUrl}
+                error={save.fieldError('photo') ?? (save.fieldError('logoId') && t('placeForm.logoGone'))}
             />
-            <LogoField edits={edits} savedUrl={place?.logoUrl} error={save.fieldError('photo')} />
+            {doubts.length > 0 && (
+                <ConfirmSheet
+                    title={t('placeForm.doubts.title')}
+                    confirmLabel={t('placeForm.doubts.save')}
+                    action={{ ...save, run: () => save.run(true) }}
+                    onClose={dismissDoubts}
+                >
+                    {doubts.map((doubt) => (
+                        <Text key={doubt}>{t(`placeForm.doubts.${doubt}`)}</Text>
+                    ))}
+                </ConfirmSheet>
+            )}
         </EditsForm>
     );
-}
-
-/** The `logoId` to send, which is undefined for a logo that stays. */
-async function uploaded(logo: PlaceFields['logo']): Promise<string | null | undefined> {
-    if (logo === null) return null;
-    if (logo === 'saved') return undefined;
-    const form = await photoFiles.formOf(logo.uri);
-    if (!form) throw new ApiError('invalid', [{ field: 'photo', reason: 'not_image' }]);
-    return (await call('uploadPhoto', { form })).id;
 }

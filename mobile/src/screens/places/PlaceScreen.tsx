@@ -1,7 +1,11 @@
+import { ApiError, failedWith } from '@quietword/client/api/ApiError';
+
 import { useApi } from '@hooks/useApi';
 
 import Screen from '@components/layout/Screen';
 import Pending from '@components/status/Pending';
+
+import { useSession } from '@util/account/session';
 
 import type { PlaceDetail } from '@quietword/contract';
 import type { ReactElement } from 'react';
@@ -13,13 +17,19 @@ interface PlaceScreenProps {
     children: (place: PlaceDetail) => ReactElement;
 }
 
-/** A screen about one of the manager's places. */
+/** A screen about one of the manager's own places. Anyone may read an active place, so its owner is checked here. */
 export default function PlaceScreen({ placeId, title, children }: PlaceScreenProps): ReactElement {
-    const { data: place, error, refetch } = useApi('getPlace', { params: { id: placeId } });
+    const { data, error, refetch } = useApi('getPlace', { params: { id: placeId } });
+    const isForeign = useSession(({ user }) => data !== undefined && data.ownerId !== user?.id);
+    const place = isForeign || failedWith(error, 'not_found') ? undefined : data;
 
     return (
         <Screen title={title ?? place?.name ?? '…'} subtitle={title && place?.name}>
-            {place ? children(place) : <Pending error={error} onRetry={refetch} />}
+            {place ? (
+                children(place)
+            ) : (
+                <Pending error={isForeign ? new ApiError('forbidden') : error} onRetry={refetch} />
+            )}
         </Screen>
     );
 }

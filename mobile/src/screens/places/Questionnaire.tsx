@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 import { useEdits } from '@hooks/useEdits';
+import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import Button from '@components/controls/Button';
 import EditsForm from '@components/forms/EditsForm';
+import Notice from '@components/status/Notice';
 import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
@@ -20,6 +22,15 @@ import QuestionBank from './QuestionBank';
 import QuestionEditor, { type EditedQuestion } from './QuestionEditor';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
+
+interface Fields {
+    questions: EditedQuestion[];
+    /** The ids of the saved questions when the editing began. */
+    basedOn?: string[];
+}
+
+const wordingOf = (questions: Omit<EditedQuestion, 'key'>[]): string =>
+    JSON.stringify(questions.map(({ text, type }) => [text, type]));
 
 /** Those below the fold follow the first frame. */
 const DRAWN_FIRST = 4;
@@ -38,10 +49,13 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
     const { t } = useTranslation();
     const [led, setLed] = useState<{ key?: string }>();
     const [isBankOpen, setBankOpen] = useState(false);
-    const edits = useEdits<{ questions: EditedQuestion[] }>(`questions.${place.id}`, {
+    const edits = useEdits<Fields>(`questions.${place.id}`, {
         questions: place.questions.map(({ id, text, type, phraseKey }) => ({ key: id, text, type, phraseKey }))
     });
-    const { questions } = edits.fields;
+    const savedIds = place.questions.map(({ id }) => id);
+    const { questions, basedOn = edits.hasEdits ? [] : savedIds } = edits.fields;
+    const isOutdated = basedOn.join() !== savedIds.join() && wordingOf(questions) !== wordingOf(place.questions);
+    useRefreshWhileShown('getPlace');
     const drawn = useDeferredValue(Infinity, DRAWN_FIRST);
     const isFull = questions.length >= limits.questionsPerPlace;
     const save = useAction(
@@ -50,7 +64,7 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
                 ...question,
                 id: place.questions.find(({ id }) => id === key)?.id
             }));
-            await call('setQuestions', { params: { id: place.id }, body: { questions: asked } });
+            await call('setQuestions', { params: { id: place.id }, body: { questions: asked, basedOn } });
             showToast(t('common.saved'));
             goTo('ManagePlace', { placeId: place.id });
             edits.discard();
@@ -61,7 +75,18 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
     function arrange(next: EditedQuestion[]): void {
         // Errors are by position, which may have changed.
         if (save.error) save.reset();
-        edits.change({ questions: next });
+        if (wordingOf(next) === wordingOf(place.questions)) edits.discard();
+        else edits.change({ questions: next, basedOn });
+    }
+
+    function keepOwn(): void {
+        save.reset();
+        edits.change({ basedOn: savedIds });
+    }
+
+    function takeSaved(): void {
+        save.reset();
+        edits.discard();
     }
 
     function add(question: Omit<EditedQuestion, 'key'>): void {
@@ -82,6 +107,12 @@ function QuestionList({ place }: { place: PlaceDetail }): ReactElement {
 
     return (
         <EditsForm save={save} edits={edits}>
+            {isOutdated && (
+                <Notice kind='waiting' icon='alert-circle-outline' text={t('common.errors.outdated')}>
+                    <Button kind='outlined' label={t('questionnaire.takeSaved')} onPress={takeSaved} />
+                    <Button kind='plain' label={t('questionnaire.keepOwn')} onPress={keepOwn} />
+                </Notice>
+            )}
             <Text tone='muted'>{t('questionnaire.intro', { limit: limits.questionsPerPlace })}</Text>
             {questions.slice(0, drawn).map((question, index) => (
                 <QuestionEditor

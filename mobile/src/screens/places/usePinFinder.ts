@@ -1,10 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
 
 import { useTracker } from '@providers/TrackerProvider';
 import { type Action, useAction } from '@hooks/useAction';
+import { useApi } from '@hooks/useApi';
+import { useSettled } from '@hooks/useSettled';
 
 import { call } from '@util/account/session';
 import { readCoordinates, writeCoordinates } from '@util/typed/coordinates';
+import { completePlusCode, readShortPlusCode } from '@util/typed/plusCodes';
 
 import type { Edits } from '@hooks/useEdits';
 import type { Coordinates, GeocodeMatch } from '@quietword/contract';
@@ -28,10 +33,21 @@ interface PinFinder extends Finding {
 
 const SHOWN_MATCHES = 4;
 
-/** The ways to a place's pin: its address, the device's position, typed coordinates and the map. */
+/** The full form of a short plus code, by the town that follows it or else by the address. */
+function useCompletedPlusCode({ pin, address }: PlaceFields): string | null {
+    const short = readShortPlusCode(pin);
+    const town = short?.town || address.trim();
+    const q = useSettled(short ? town : '');
+    const matches = useApi('geocode', { query: { q } }, { enabled: q !== '' }).data?.items;
+    const area = q === town ? matches?.find(({ kind }) => kind !== 'place') : undefined;
+    return short && area ? completePlusCode(short.code, area) : null;
+}
+
+/** The ways to a place's pin: the device's position, a link, a code or coordinates, its address, and a street map. */
 export function usePinFinder({ fields, change }: Edits<PlaceFields>): PinFinder {
+    const { i18n } = useTranslation();
     const { locate } = useTracker();
-    const pin = readCoordinates(fields.pin);
+    const pin = readCoordinates(fields.pin, i18n.language);
     const [finding, setFinding] = useState<Finding>({ matches: [] });
     // Apart from the pin, so that the map holds still while the pin is moved on it.
     const [centre, setCentre] = useState(pin);
@@ -43,23 +59,27 @@ export function usePinFinder({ fields, change }: Edits<PlaceFields>): PinFinder 
 
     function typePin(typed: string): void {
         setPin(typed);
-        setCentre(readCoordinates(typed) ?? centre);
+        setCentre(readCoordinates(typed, i18n.language));
     }
+
+    const completed = useCompletedPlusCode(fields);
+    useEffect(() => {
+        if (completed) change({ pin: completed });
+    }, [completed, change]);
 
     function choose(matches: GeocodeMatch[], chosen: number): void {
         const match = matches[chosen];
         if (!match) return setFinding({ matches, advice: 'noMatch' });
-        // A pin in the middle of a town would stop everyone on site from rating.
-        const isExact = match.kind === 'place';
-        if (isExact) change({ pin: writeCoordinates(match) });
+        // A pin in the middle of a town, or at a namesake, would stop everyone on site from rating.
+        if (match.isOwn) change({ pin: writeCoordinates(match) });
         setCentre(match);
-        setFinding({ matches, chosen, advice: isExact ? undefined : 'areaOnly' });
+        setFinding({ matches, chosen, advice: match.isOwn ? undefined : 'areaOnly' });
     }
 
     const find = useAction(async () => {
         const matches = (await call('geocode', { query: { q: fields.address } })).items.slice(0, SHOWN_MATCHES);
         // A pin that is already set moves only on a tap.
-        if (pin && matches[0]?.kind === 'place') setFinding({ matches });
+        if (pin && matches[0]?.isOwn) setFinding({ matches });
         else choose(matches, 0);
     });
     const takePosition = useAction(
@@ -79,6 +99,9 @@ export function usePinFinder({ fields, change }: Edits<PlaceFields>): PinFinder 
         takePosition,
         typePin,
         choose: (index) => choose(finding.matches, index),
-        movePin: (to) => setPin(writeCoordinates(to))
+        movePin(to) {
+            setCentre(centre ?? pin);
+            setPin(writeCoordinates(to));
+        }
     };
 }

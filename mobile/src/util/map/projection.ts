@@ -46,3 +46,13 @@ export function roundDistance(metres: number): number {
     const power = 10 ** Math.floor(Math.log10(metres));
     return power * ([5, 2].find((factor) => factor * power <= metres) ?? 1);
 }
+
+/** On a street map, whose world is 256 pixels wide at zoom 0. */
+export function metresPerPixel(lat: number, zoom: number): number {
+    return (eastMetresPerDegree(lat) * 360) / (256 * 2 ** zoom);
+}
+
+/** Places in one building never come apart, so each tap picks the next of them. */
+export function nextIn<Item extends { id: string }>(group: [Item, ...Item[]], selectedId?: string | null): Item {
+    return group[group.findIndex(({ id }) => id === selectedId) + 1] ?? group[0];
+}

@@ -7,7 +7,7 @@ export interface PlotView {
 }
 
 const NEAREST_METRES = 25;
-const FARTHEST_METRES = 8000;
+const FARTHEST_METRES = 20_000;
 
 const inRange = (radius: number): number => Math.min(FARTHEST_METRES, Math.max(NEAREST_METRES, radius));
 

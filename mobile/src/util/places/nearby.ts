@@ -6,12 +6,15 @@ import {
     limits,
     type Place,
     type PlaceKind,
-    searchForm
+    searchTextOf,
+    searchWords
 } from '@quietword/contract';
 
 import type { Fix } from '@quietword/client/location/presence';
 
 const PLACES_IN_VIEW = 8;
+/** A place that is this much nearer wins, however vague the fix. */
+const CLEARLY_NEARER_METRES = 50;
 
 export interface InRange {
     place: Place;
@@ -31,20 +34,36 @@ export function nearestFirst(places: Place[], from: Coordinates): Place[] {
 export function likeliest([nearest, ...others]: [InRange, ...InRange[]], guessedId: string | undefined): InRange {
     const guess = others.find(({ place }) => place.id === guessedId);
     const { place, fix } = nearest;
-    const isClose = guess && distanceMetres(fix, guess.place) - distanceMetres(fix, place) <= 2 * fix.accuracy;
+    const isClose =
+        guess &&
+        distanceMetres(fix, guess.place) - distanceMetres(fix, place) <= Math.min(fix.accuracy, CLEARLY_NEARER_METRES);
     return isClose ? guess : nearest;
+}
+
+/** Whether search still shows a place that it showed earlier, as far as a device can tell. */
+export function isStillListed(place: Place, now: number): boolean {
+    return !place.closedAt && eventPhase(place, now - durations.endedEventListedMs) !== 'ended';
 }
 
 /** The server's search, over the places saved on this device. */
 export function searchSaved(places: Place[], from: Coordinates, { kind, q = '' }: PlaceFilter, now: number): Place[] {
-    const wanted = searchForm(q);
+    const words = searchWords(q);
+    const holdsWords = (text: string): boolean => words.every((word) => text.includes(word));
     return places.filter(
         (place) =>
             distanceMetres(from, place) <= limits.searchRadiusMetres &&
-            eventPhase(place, now - durations.endedEventListedMs) !== 'ended' &&
+            isStillListed(place, now) &&
             (kind === undefined || place.kind === kind) &&
-            searchForm(`${place.name} ${place.address}`).includes(wanted)
+            holdsWords(searchTextOf(place))
     );
+}
+
+/** The saved places that an unfiltered answer would hold if they were still listed: they were suspended or closed. */
+export function missingFrom(answer: Place[], saved: Place[], from: Coordinates): Place[] {
+    const last = answer.length < limits.pageSize ? undefined : answer.at(-1);
+    const reach = last ? distanceMetres(from, last) : limits.searchRadiusMetres;
+    const listed = new Set(answer.map(({ id }) => id));
+    return saved.filter((place) => !listed.has(place.id) && distanceMetres(from, place) < reach);
 }
 
 /** Wide enough for the nearest few of a list that comes nearest first. */

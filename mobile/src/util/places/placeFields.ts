@@ -1,6 +1,5 @@
 import {
     type Coordinates,
-    type FieldProblem,
     type Place,
     placeInput,
     type PlaceKind,
@@ -9,12 +8,13 @@ import {
 } from '@quietword/contract';
 
 import { assertFormValid, changesFrom } from '../typed/changes';
-import { readCoordinates, writeCoordinates } from '../typed/coordinates';
+import { pinProblem, readCoordinates, writeCoordinates } from '../typed/coordinates';
 import { instantOf, wallClockOf } from '../typed/wallClock';
 
 import type { Call } from '@quietword/client/api/client';
 
-type PlaceBody = RouteRequest<'createPlace'>['body'];
+export type Doubt = 'oldPin' | 'pastDates';
+export type PlaceBody = RouteRequest<'createPlace'>['body'];
 
 /** A place as its form holds it. */
 export interface PlaceFields {
@@ -28,7 +28,10 @@ export interface PlaceFields {
     endsAt: string;
     /** Null follows the pin. */
     timeZone: string | null;
-    logo: { uri: string } | 'saved' | null;
+    /** An upload, or in an older draft a file on this device. */
+    logo: { id: string } | { uri: string } | 'saved' | null;
+    /** Kept from the first try to make a new place, so that no later try makes a second. */
+    clientId?: string;
 }
 
 export function placeFieldsOf(place?: Place): PlaceFields {
@@ -55,8 +58,8 @@ export async function zoneOfPin(call: Call, pin: Coordinates, place?: Place): Pr
 }
 
 /** `timeZone` is undefined only while there is no pin to take it from. */
-export function placeBodyOf(fields: PlaceFields, timeZone: string | undefined): PlaceBody {
-    const pin = readCoordinates(fields.pin);
+export function placeBodyOf(fields: PlaceFields, timeZone: string | undefined, language?: string): PlaceBody {
+    const pin = readCoordinates(fields.pin, language);
     const zone = placeInput.shape.timeZone.safeParse(timeZone).data ?? 'UTC';
     const isEvent = fields.kind === 'event';
     const body = {
@@ -69,8 +72,7 @@ export function placeBodyOf(fields: PlaceFields, timeZone: string | undefined): 
         endsAt: isEvent ? instantOf(fields.endsAt, zone) : null,
         timeZone
     };
-    const noPin: FieldProblem = { field: 'pin', reason: 'not_coordinates' };
-    assertFormValid(placeInput, body, [pin ? null : noPin, placeProblem(body)]);
+    assertFormValid(placeInput, body, [pin ? null : pinProblem(fields.pin), placeProblem(body)]);
     return body;
 }
 
@@ -80,4 +82,12 @@ export function placeChangeOf(place: Place, body: PlaceBody): Partial<PlaceBody>
     return 'lat' in change || 'lng' in change
         ? { ...change, lat: body.lat, lng: body.lng, timeZone: body.timeZone }
         : change;
+}
+
+/** What is allowed, but more likely a slip, in a new place or in the changes to one. */
+export function doubtsAbout(changes: Partial<PlaceBody>, now: number): Doubt[] {
+    const doubts: Doubt[] = [];
+    if ('address' in changes && !('lat' in changes)) doubts.push('oldPin');
+    if (changes.endsAt && Date.parse(changes.endsAt) < now) doubts.push('pastDates');
+    return doubts;
 }

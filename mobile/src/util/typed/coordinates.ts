@@ -1,20 +1,22 @@
-import { type Coordinates, latitudeInput, longitudeInput } from '@quietword/contract';
+import {
+    type Coordinates,
+    type FieldProblem,
+    latitudeInput,
+    longitudeInput,
+    primaryLanguage
+} from '@quietword/contract';
 
+import { isShortLink, pairInLink } from './mapLinks';
 import { plainFigures } from './numbers';
+import { pairInPlusCode } from './plusCodes';
 
 const LONGEST = 4000;
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
-const SIGNED = `(-?${NUMBER})`;
 const ANGLE = `(${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)?)`;
 const BETWEEN = '(?: ?[,;/] ?| )';
 
-// A map link names its pin before its centre, which may be streets away.
-const IN_LINKS = [
-    `!3d${SIGNED}!4d${SIGNED}`,
-    `[?&]mlat=${SIGNED}&mlon=${SIGNED}`,
-    `[?&](?:q|query|coordinate)=${SIGNED},[+ ]?${SIGNED}`,
-    `(?:@|[?&]ll=|^geo:)${SIGNED},${SIGNED}`
-].map((pattern) => new RegExp(pattern, 'i'));
+/** "O" is east where it stands for Ost, and west where it stands for oeste or ouest. */
+const LANGUAGES_BY_MEANING_OF_O = { E: ['de', 'nl', 'af', 'sv', 'da', 'nb'], W: ['es', 'fr', 'it', 'pt', 'ca'] };
 const WITH_SIGNS = new RegExp(`^([+-]?) ?${ANGLE}${BETWEEN}([+-]?) ?${ANGLE}$`);
 const LETTERS_BEFORE = new RegExp(`^([NSEW]) ?${ANGLE}${BETWEEN}?([NSEW]) ?${ANGLE}$`);
 const LETTERS_AFTER = new RegExp(`^${ANGLE} ?([NSEW])${BETWEEN}?${ANGLE} ?([NSEW])$`);
@@ -25,18 +27,20 @@ function degreesOf(angle = '', side = ''): number {
     return (/[-SW]/.test(side) ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
 }
 
-function fromLink(text: string): number[] | undefined {
-    const link = text.replace(/%2C/gi, ',').replace(/%20/g, ' ');
-    return IN_LINKS.map((pattern) => pattern.exec(link))
-        .find(Boolean)
-        ?.slice(1)
-        .map(Number);
+function meaningOfO(language: string): string {
+    return (
+        Object.entries(LANGUAGES_BY_MEANING_OF_O).find(([, tags]) => tags.includes(primaryLanguage(language)))?.[0] ??
+        'O'
+    );
 }
 
-function fromAngles(text: string): number[] | undefined {
+function fromAngles(text: string, language: string): number[] | undefined {
     const dotted = text.includes('.') ? text : text.replace(/(\d+),(\d+)/g, '$1.$2');
     const angles = dotted
         .toUpperCase()
+        .replace(/[ÖØL]/, 'E')
+        .replace('V', 'W')
+        .replace('O', meaningOfO(language))
         .replace(/^[([] ?| ?[)\]]$/g, '')
         .replace(/[′’‘]/g, "'")
         .replace(/''|[”“]/g, '"');
@@ -49,11 +53,18 @@ function fromAngles(text: string): number[] | undefined {
     return /[EW]/.test(firstSide) ? pair.reverse() : pair;
 }
 
-export function readCoordinates(typed: string): Coordinates | null {
+/** From coordinates, a plus code or a map app's link. `language` is that of the screen. */
+export function readCoordinates(typed: string, language = 'en'): Coordinates | null {
     if (typed.length > LONGEST) return null;
     const text = plainFigures(typed.replace(/[º˚]/g, '°').replace(/\u066b/g, '.'));
-    const [lat = NaN, lng = NaN] = fromLink(text) ?? fromAngles(text) ?? [];
+    const [lat = NaN, lng = NaN] = pairInPlusCode(text) ?? pairInLink(text) ?? fromAngles(text, language) ?? [];
     return latitudeInput.safeParse(lat).success && longitudeInput.safeParse(lng).success ? { lat, lng } : null;
+}
+
+/** Why a text that `readCoordinates` refused is no pin. */
+export function pinProblem(typed: string): FieldProblem {
+    if (isShortLink(typed)) return { field: 'pin', reason: 'short_link' };
+    return { field: 'pin', reason: readCoordinates(typed, 'de') ? 'ambiguous_direction' : 'not_coordinates' };
 }
 
 /** To about 10 centimetres. */

@@ -6,22 +6,32 @@ import { useTranslation } from 'react-i18next';
 import ClusteredMap from 'react-native-map-clustering';
 import { type LatLng, Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
+import { useFormats } from '@hooks/useFormats';
+
 import { METRES_PER_DEGREE } from '@util/map/projection';
 import { palette } from '@util/theme';
 
-import Dot from './Dot';
+import DotMarker from './DotMarker';
 
-import type { MapProps } from './mapProps';
+import type { StreetMapProps } from './mapProps';
 import type { Coordinates } from '@quietword/contract';
 import type MapView from 'react-native-maps';
 
-const latLngOf = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
-const MIDDLE = { x: 0.5, y: 0.5 };
+/** As react-native-map-clustering hands it over. */
+interface Cluster {
+    id: number;
+    geometry: { coordinates: [lng: number, lat: number] };
+    properties: { point_count: number };
+    onPress: () => void;
+}
 
-export default function GoogleMap(props: MapProps): ReactElement {
-    const { centre, radiusMetres, user, pins = [], selectedId, onSelect, movable } = props;
+const latLngOf = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
+
+export default function StreetMap(props: StreetMapProps): ReactElement {
+    const { centre, radiusMetres, user, pins = [], selectedId, onSelect, onRest, movable } = props;
     const { lat, lng } = centre;
     const { t } = useTranslation();
+    const formats = useFormats();
     const map = useRef<MapView>(null);
 
     const region = useMemo((): Region => {
@@ -41,7 +51,17 @@ export default function GoogleMap(props: MapProps): ReactElement {
             showsUserLocation={Boolean(user)}
             toolbarEnabled={false}
             clusteringEnabled={!movable}
-            clusterColor={palette.accent}
+            renderCluster={({ id, geometry: { coordinates }, properties, onPress }: Cluster) => (
+                <DotMarker
+                    key={`cluster ${id}`}
+                    kind='cluster'
+                    count={formats.number(properties.point_count)}
+                    coordinate={{ longitude: coordinates[0], latitude: coordinates[1] }}
+                    aria-label={t('map.cluster', { n: properties.point_count })}
+                    onPress={onPress}
+                />
+            )}
+            onRegionChangeComplete={({ latitude, longitude }) => onRest?.({ lat: latitude, lng: longitude })}
             aria-label={t('map.label')}
             onPress={({ nativeEvent }) => {
                 if (nativeEvent.action === 'marker-press') return;
@@ -51,15 +71,13 @@ export default function GoogleMap(props: MapProps): ReactElement {
             style={styles.map}
         >
             {pins.map((pin) => (
-                <Marker
+                <DotMarker
                     key={pin.id}
+                    kind={pin.id === selectedId ? 'selected' : 'place'}
                     coordinate={latLngOf(pin)}
-                    anchor={MIDDLE}
                     aria-label={pin.name}
                     onPress={() => onSelect?.(pin.id)}
-                >
-                    <Dot kind={pin.id === selectedId ? 'selected' : 'place'} />
-                </Marker>
+                />
             ))}
             {movable?.at && (
                 <Marker
