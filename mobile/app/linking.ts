@@ -6,6 +6,7 @@ import {
     type PathConfigMap
 } from '@react-navigation/native';
 
+import { roleHeadingFor } from '@util/account/arrival';
 import { serverUrl } from '@util/api/serverUrl';
 import { type ScreenName, screenPaths, signedOutScreens, tabs, tabsOfRole } from '@util/navigation/screenMap';
 
@@ -33,23 +34,32 @@ function signedOutLinking(): Linking {
             const state = getStateFromPath(next, options);
             if (state || next === '/') return state;
             // Any other address waits until the user is signed in. A table card's guest is most likely new.
-            const first = next.startsWith(appPaths.place('')) ? screenPaths.SignUp : screenPaths.SignIn;
+            const first = roleHeadingFor(next) ? screenPaths.SignUp : screenPaths.SignIn;
             return getStateFromPath(`${first}?next=${encodeURIComponent(next)}`, options);
         }
     };
 }
 
-function signedInLinking(role: Role): Linking {
+export const screensWithoutRole: ScreenName[] = ['ChooseRole', 'Terms', 'Privacy'];
+
+/** What opens over the tabs. A guest can still sign in. */
+export function screensOverTabs(isGuest: boolean): ScreenName[] {
+    return ['SignInLink', 'Join', ...(isGuest ? (['SignIn', 'SignUp', 'RequestLink'] as const) : [])];
+}
+
+function signedInLinking(role: Role, isGuest: boolean): Linking {
     const stacks = tabsOfRole[role].map((tab) => {
         const { screens } = tabs[tab];
         return [tab, { initialRouteName: screens[0], screens: pathsOf(screens) }];
     });
     const Tabs = { screens: Object.fromEntries(stacks) } as PathConfigMap<ParamListBase>[string];
-    return { prefixes, config: { initialRouteName: 'Tabs', screens: { Tabs, ...pathsOf(['SignInLink', 'Join']) } } };
+    return { prefixes, config: { initialRouteName: 'Tabs', screens: { Tabs, ...pathsOf(screensOverTabs(isGuest)) } } };
 }
 
 /** `undefined` when no one is signed in, and `null` for a user who has no role yet. */
-export function linkingFor(role: Role | null | undefined): Linking {
+export function linkingFor(role: Role | null | undefined, isGuest = false): Linking {
     if (role === undefined) return signedOutLinking();
-    return role === null ? { prefixes, config: { screens: pathsOf(['ChooseRole']) } } : signedInLinking(role);
+    return role === null
+        ? { prefixes, config: { initialRouteName: 'ChooseRole', screens: pathsOf(screensWithoutRole) } }
+        : signedInLinking(role, isGuest);
 }

@@ -82,6 +82,8 @@ export interface SessionManager<Account> {
         options?: { landingPath?: string; behind?: boolean }
     ): Promise<void>;
     startSession(session: HeldSession, landingPath?: string): Promise<void>;
+    /** Opens the app anew at a path, with none of its present screens left behind. */
+    landAt(path: string): void;
     confirmEmail(code: string, claim?: Claim): Promise<void>;
     /** Takes the server's latest copy of the signed-in user. */
     keepUser(user: User): Promise<void>;
@@ -257,6 +259,7 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
             await startSession(session, landingPath);
         },
         startSession,
+        landAt: (landingPath) => store.setState(({ number }) => ({ number: number + 1, landingPath })),
         async confirmEmail(code, claim) {
             const session = await client.call('confirmEmail', { body: { code, ...claim } });
             await inTurn(() => goOn(session));

@@ -64,6 +64,23 @@ export const moderationRoutes = {
         params: idParams,
         status: 204
     },
+    reviewGroup: {
+        summary: "Suspend or restore all accounts of a burst's flag",
+        method: 'POST',
+        path: '/operator/flags/:id/group',
+        access: OPERATOR,
+        params: idParams,
+        body: userReviewInput,
+        status: 204
+    },
+    listSuspendedGroups: {
+        summary: 'The flags of bursts whose accounts are suspended, newest first',
+        method: 'GET',
+        path: '/operator/groups',
+        access: OPERATOR,
+        query: pageQuery,
+        reply: pageOf(flagSchema)
+    },
     listUsers: {
         summary: 'Users, by name or address',
         method: 'GET',

@@ -12,7 +12,7 @@ export const placeReviewInput = z.object({ status: z.enum(['active', 'suspended'
 
 export const flagInput = z.object({ reason: requiredText(textLimits.reason) });
 
-export const userReviewInput = z.object({ suspended: z.boolean() });
+export const userReviewInput = z.object({ suspended: z.boolean(), reason: optionalReason });
 
 export const placeQueueQuery = pageQuery.extend({
     status: z.enum(placeStatuses).optional(),
@@ -23,7 +23,7 @@ export const userQueueQuery = pageQuery.extend({ suspended: booleanInQuery.optio
 
 export const queuedPlaceSchema = placeSchema.extend({
     ownerName: z.string(),
-    ownerEmail: z.string(),
+    ownerEmail: z.string().nullable(),
     ownerSuspended: z.boolean()
 });
 export type QueuedPlace = z.infer<typeof queuedPlaceSchema>;
@@ -35,8 +35,8 @@ export type QueuedUser = z.infer<typeof queuedUserSchema>;
 
 export const flagSchema = z.object({
     id: z.string(),
-    /** Users raise the first two. The server raises the others when an approved place is edited. */
-    kind: z.enum(['place', 'thread', 'renamed', 'moved']),
+    /** Users raise the first two. The server raises the others: on edits of an approved place, and on a burst of ratings. */
+    kind: z.enum(['place', 'thread', 'renamed', 'moved', 'burst']),
     /** The user's words. For `renamed` it is the former name, and for `moved` the former coordinates. */
     reason: z.string(),
     placeId: z.string(),
@@ -47,9 +47,12 @@ export const flagSchema = z.object({
     lng: z.number(),
     feedbackId: z.string().nullable(),
     reporterName: z.string().nullable(),
-    /** The other party of the thread, or the place's owner. */
-    accusedId: z.string(),
-    accusedName: z.string(),
+    against: z.enum(['consumer', 'business']),
+    /** The other party of the thread, or the place's owner. Null for a burst, and once that account is deleted. */
+    accusedId: z.string().nullable(),
+    accusedName: z.string().nullable(),
+    /** A burst's new accounts and guests, and the average of their ratings of the place. */
+    group: z.object({ size: z.number(), averageScore: z.number().nullable(), suspended: z.boolean() }).nullable(),
     createdAt: time
 });
 export type Flag = z.infer<typeof flagSchema>;

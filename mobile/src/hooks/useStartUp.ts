@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { keepLanguageWithAccount } from '@util/account/accountLanguage';
 import { restoreSession } from '@util/account/session';
 import { labelPage } from '@util/language/directionProps';
 import { applyLanguage, useReaderLanguage } from '@util/language/readerLanguage';
@@ -25,6 +26,7 @@ export function useStartUp(): StartUp {
     useEffect(() => {
         if (!error) start().then(() => setReady(true), setError);
     }, [error]);
+    useEffect(() => (isReady ? keepLanguageWithAccount() : undefined), [isReady]);
     useEffect(() => labelPage(direction, locale), [direction, locale]);
 
     return { isReady, error, retry: () => setError(null) };

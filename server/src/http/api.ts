@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import type { Caller } from './caller';
 import type { RateLimit } from './rateLimits';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import type { Readable } from 'node:stream';
 
 declare module 'fastify' {
     interface FastifyRequest {
@@ -22,7 +23,7 @@ type Call<Name extends RouteName> = RouteInput<Name> & {
 
 /** A string stands for a reply that is already JSON. It goes out unchecked. */
 type Result<Name extends RouteName> = (typeof routes)[Name] extends { file: string }
-    ? Buffer | string
+    ? Buffer | string | Readable
     : RouteReply<Name> | string;
 
 interface HandleOptions extends Pick<RouteOptions, 'bodyLimit'> {

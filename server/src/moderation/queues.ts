@@ -10,7 +10,7 @@ import type { Page, QueuedPlace, QueuedUser, RouteInput } from '@quietword/contr
 
 /** Users have no stored search form. Most names are close enough to it without case and Latin accents. */
 function nameOrAddressHolds(q: string): RawBuilder<boolean> {
-    const person = sql`lower(users.display_name || ' ' || users.email)`;
+    const person = sql`lower(concat_ws(' ', users.display_name, users.email))`;
     return sql`(
         normalize(regexp_replace(normalize(${person}, nfkd), '[\\u0300-\\u036f]', '', 'g')) like all (${wordPatterns(q)})
         or strpos(${person}, lower(${q.trim()})) > 0

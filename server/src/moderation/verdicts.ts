@@ -1,14 +1,13 @@
 import { lockManagedPlace } from '../access/places';
-import { endSessions } from '../accounts/sessions';
 import { transact } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
+import { sendNotice } from '../notifications/announce';
 import { acceptEdit } from '../places/editFlags';
 import { closeFlags } from './flags';
 
 import type { Db, Row } from '../database/tables';
 import type { Caller } from '../http/caller';
-import type { Services } from '../services';
-import type { QueuedUser, RouteInput } from '@quietword/contract';
+import type { RouteInput } from '@quietword/contract';
 
 /** Either verdict is about the place as it now stands. Only a suspension also answers what users reported. */
 export function reviewPlace(
@@ -27,17 +26,33 @@ export function reviewPlace(
         if (owner.suspended && status === 'active') {
             throw new ApiError('suspended', { message: "The place's manager is suspended. Restore them first." });
         }
+        const before = await trx
+            .selectFrom('places')
+            .select(['status', 'statusReason'])
+            .where('id', '=', id)
+            .forNoKeyUpdate()
+            .executeTakeFirstOrThrow(notFound);
         const place = await trx
             .updateTable('places')
             .set({ status, statusReason: reason?.trim() ? reason : null, approved: null, suspendedWithOwner: false })
             .where('id', '=', id)
             .returningAll()
             .executeTakeFirstOrThrow(notFound);
-        await closeFlags(trx)
-            .where('placeId', '=', id)
-            .where('accusedId', '=', place.ownerId)
-            .$if(status === 'active', (flags) => flags.where('reporterId', 'is', null))
-            .execute();
+        await closeFlags(trx, (eb) =>
+            eb.and([
+                eb.and({ placeId: id, accusedId: place.ownerId }),
+                status === 'active' ? eb('reporterId', 'is', null) : eb.lit(true)
+            ])
+        );
+        if (before.status !== status || before.statusReason !== place.statusReason) {
+            const kind =
+                status === 'suspended'
+                    ? 'placeSuspended'
+                    : before.status === 'suspended'
+                      ? 'placeRestored'
+                      : 'placeApproved';
+            await sendNotice(trx, place.ownerId, { kind, placeId: id, reason: place.statusReason });
+        }
         return place;
     });
 }
@@ -50,45 +65,6 @@ export function dismissFlag(db: Db, operator: Caller, id: string): Promise<void>
             .where('id', '=', id)
             .executeTakeFirstOrThrow(notFound);
         const place = await lockManagedPlace(trx, operator, placeId);
-        const closed = await closeFlags(trx).where('id', '=', id).returning('id').executeTakeFirst();
-        if (closed) await acceptEdit(trx, place, kind);
+        if ((await closeFlags(trx, (eb) => eb('id', '=', id))) > 0) await acceptEdit(trx, place, kind);
     });
-}
-
-async function suspend(trx: Db, userId: string): Promise<void> {
-    await endSessions(trx, userId);
-    // No one would answer their guests, or honour the rewards.
-    await trx
-        .updateTable('places')
-        .set({ status: 'suspended', suspendedWithOwner: true })
-        .where('ownerId', '=', userId)
-        .where('status', '=', 'active')
-        .execute();
-    await closeFlags(trx).where('accusedId', '=', userId).where('reporterId', 'is not', null).execute();
-}
-
-async function restore(trx: Db, userId: string): Promise<void> {
-    await trx
-        .updateTable('places')
-        .set({ status: 'active', suspendedWithOwner: false })
-        .where('ownerId', '=', userId)
-        .where('suspendedWithOwner', '=', true)
-        .execute();
-}
-
-export async function reviewUser({ db, callers }: Services, id: string, suspended: boolean): Promise<QueuedUser> {
-    const user = await transact(db, async (trx) => {
-        const reviewed = await trx
-            .updateTable('users')
-            .set({ suspended })
-            .where('id', '=', id)
-            .returningAll()
-            .executeTakeFirstOrThrow(notFound);
-        if (reviewed.role === 'operator')
-            throw new ApiError('forbidden', { message: 'An operator cannot be suspended.' });
-        await (suspended ? suspend : restore)(trx, id);
-        return reviewed;
-    });
-    await callers.changed(id);
-    return user;
 }

@@ -26,12 +26,15 @@ interface ConfirmEmailProps {
     /** Why to give an address. */
     intro?: string;
     onConfirmed?: () => void;
+    /** Shown when a business or an operator has to sign in again first. */
+    signInAgain?: ReactElement;
 }
 
-const SENT_TO = 'codeSentTo';
+/** The draft that holds the address to which a code is on its way. */
+export const SENT_TO = 'codeSentTo';
 
 /** An address, then the code that was mailed to it. A guest thereby gets an account. */
-export default function ConfirmEmail({ intro, onConfirmed }: ConfirmEmailProps): ReactElement {
+export default function ConfirmEmail({ intro, onConfirmed, signInAgain }: ConfirmEmailProps): ReactElement {
     const { t } = useTranslation();
     const { user } = useAccount();
     // A draft, since a phone may drop the page while its user fetches the code.
@@ -63,6 +66,8 @@ export default function ConfirmEmail({ intro, onConfirmed }: ConfirmEmailProps):
         setCode(typed);
         if (codeDigits(typed).length === limits.mailedCodeLength) confirm.run(typed);
     }
+
+    if (signInAgain && failedWith(send.error, 'sign_in_again')) return signInAgain;
 
     if (sentTo === undefined) {
         return (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@components/controls/Button';
 
-import { goTo } from '@util/navigation/navigate';
+import { useSession } from '@util/account/session';
+import { goBack, goTo } from '@util/navigation/navigate';
 
 import type { ReactElement } from 'react';
 
@@ -14,6 +15,7 @@ interface OtherWaysProps {
 
 export default function OtherWays({ next }: OtherWaysProps): ReactElement {
     const { t } = useTranslation();
+    const isGuest = useSession(({ user }) => user !== null);
 
     return (
         <View>
@@ -24,6 +26,7 @@ export default function OtherWays({ next }: OtherWaysProps): ReactElement {
                 icon='lock-closed-outline'
                 onPress={() => goTo('Privacy')}
             />
+            {isGuest && <Button kind='plain' label={t('common.back')} onPress={goBack} />}
         </View>
     );
 }

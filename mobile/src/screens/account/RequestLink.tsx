@@ -9,7 +9,6 @@ import ErrorText from '@components/forms/ErrorText';
 import Notice from '@components/status/Notice';
 
 import { call } from '@util/account/session';
-import { placeIdIn } from '@util/account/tableCard';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { goBack } from '@util/navigation/navigate';
 
@@ -27,7 +26,7 @@ export default function RequestLink({ route }: ScreenProps<'RequestLink'>): Reac
     const request = useAction(
         async () => {
             setSentTo(null);
-            await call('requestLink', { body: { email, language, placeId: placeIdIn(route.params?.next) } });
+            await call('requestLink', { body: { email, language, next: route.params?.next } });
             setSentTo(email.trim());
         },
         { fields: ['email'] }

@@ -36,7 +36,7 @@ export default function RolePicker({ value, onChange }: RolePickerProps): ReactE
                     >
                         <Icon
                             name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-                            tone={isChosen ? 'accent' : 'muted'}
+                            tone={isChosen ? 'text' : 'muted'}
                         />
                         <View style={styles.words}>
                             <Text variant='name'>{t(`account.roles.${role}`)}</Text>
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
         borderColor: palette.line,
         borderRadius: radii.button
     },
-    chosen: { borderColor: palette.accent, backgroundColor: palette.accentWash },
+    chosen: { borderColor: palette.text, backgroundColor: palette.wash },
     words: { flex: 1 }
 });

@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@hooks/useAction';
 
 import Button from '@components/controls/Button';
-import ErrorText from '@components/forms/ErrorText';
 import PasswordField from '@components/forms/PasswordField';
 import Notice from '@components/status/Notice';
 
-import { call, startSession, useSession } from '@util/account/session';
+import { signInWith, useSession } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
+import Refusal from './Refusal';
+import Suspended from './Suspended';
 import { useTypedEmail } from './useTypedEmail';
 import Welcome from './Welcome';
 
@@ -23,9 +24,10 @@ export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
     const { t } = useTranslation();
     const next = route.params?.next;
     const endedBy = useSession((session) => session.endedBy);
+    const suspensionReason = useSession((session) => session.suspensionReason);
     const [email, setEmail] = useTypedEmail();
     const [password, setPassword] = useState('');
-    const signIn = useAction(async () => startSession(await call('signIn', { body: { email, password } }), next), {
+    const signIn = useAction(() => signInWith('signIn', { body: { email, password } }, { landingPath: next }), {
         fields: ['email', 'password']
     });
 
@@ -33,6 +35,7 @@ export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
         <Welcome>
             {endedBy === 'expired' && <Notice kind='waiting' icon='time-outline' text={t('account.expired')} />}
             {endedBy === 'deleted' && <Notice icon='trash-outline' text={t('account.deleted')} />}
+            {endedBy === 'suspended' && !signIn.error && <Suspended reason={suspensionReason} />}
             <EmailField
                 value={email}
                 onChangeText={setEmail}
@@ -46,7 +49,7 @@ export default function SignIn({ route }: ScreenProps<'SignIn'>): ReactElement {
                 {...signIn.field('password')}
                 onSubmit={signIn.run}
             />
-            <ErrorText>{signIn.errorText}</ErrorText>
+            <Refusal error={signIn.error} text={signIn.errorText} />
             <Button label={t('account.signIn')} onPress={signIn.run} isBusy={signIn.isBusy} />
             <Button kind='outlined' label={t('account.signUp')} onPress={() => goTo('SignUp', { next })} />
             <OtherWays next={next} />

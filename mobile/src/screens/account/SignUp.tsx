@@ -10,14 +10,17 @@ import ErrorText from '@components/forms/ErrorText';
 import NameField from '@components/forms/NameField';
 import PasswordField from '@components/forms/PasswordField';
 
-import { call, startSession } from '@util/account/session';
-import { placeIdIn } from '@util/account/tableCard';
+import { roleHeadingFor } from '@util/account/arrival';
+import { signInWith, useSession } from '@util/account/session';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { goTo } from '@util/navigation/navigate';
+import { showToast } from '@util/toast';
 
+import { SENT_TO } from './ConfirmEmail';
 import EmailField from './EmailField';
 import OtherWays from './OtherWays';
 import RolePicker, { type ChosenRole } from './RolePicker';
+import TermsLine from './TermsLine';
 import { useTypedEmail } from './useTypedEmail';
 import Welcome from './Welcome';
 
@@ -27,21 +30,29 @@ export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
     const { t } = useTranslation();
     const next = route.params?.next;
     const language = useReaderLanguage((reader) => reader.language);
-    const [role, setRole] = useState<ChosenRole>('consumer');
+    const knownRole = roleHeadingFor(next);
+    const [chosenRole, setRole] = useState<ChosenRole>('consumer');
+    const role = knownRole ?? chosenRole;
     const [displayName, setDisplayName] = useState('');
     const [email, setEmail] = useTypedEmail();
     const [password, setPassword] = useState('');
     const signUp = useAction(
-        async () =>
-            startSession(await call('signUp', { body: { role, displayName, email, password, language } }), next),
+        async () => {
+            await signInWith(
+                'signUp',
+                { body: { role, displayName, email, password, language } },
+                { landingPath: next }
+            );
+            await useSession.getState().account?.drafts.save(SENT_TO, email.trim());
+            showToast(t('email.codeWaits'));
+        },
         { fields: ['displayName', 'email', 'password'] }
     );
-    const isFromCard = Boolean(placeIdIn(next));
     const isTaken = failedWith(signUp.error, 'email_taken');
 
     return (
-        <Welcome intro={isFromCard ? t('account.fromCard') : undefined}>
-            {!isFromCard && <RolePicker value={role} onChange={setRole} />}
+        <Welcome intro={knownRole && t(knownRole === 'business' ? 'account.invited' : 'account.fromCard')}>
+            {!knownRole && <RolePicker value={role} onChange={setRole} />}
             <NameField
                 value={displayName}
                 onChangeText={setDisplayName}
@@ -66,6 +77,7 @@ export default function SignUp({ route }: ScreenProps<'SignUp'>): ReactElement {
             />
             {!isTaken && <ErrorText>{signUp.errorText}</ErrorText>}
             <Button label={t('account.signUp')} onPress={signUp.run} isBusy={signUp.isBusy} />
+            <TermsLine />
             <Button kind='outlined' label={t('account.haveAccount')} onPress={() => goTo('SignIn', { next })} />
             <OtherWays next={next} />
         </Welcome>

@@ -3,6 +3,7 @@ import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import LanguagePicker from '@components/language/LanguagePicker';
 import Text from '@components/text/Text';
 
 import { space } from '@util/theme';
@@ -30,6 +31,9 @@ export default function Welcome({ title, intro, children }: WelcomeProps): React
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}
             >
                 <View style={styles.column}>
+                    <View style={styles.language}>
+                        <LanguagePicker />
+                    </View>
                     <View style={styles.head}>
                         <Image source={mark} alt='' aria-hidden style={styles.mark} />
                         <Text role='heading' variant='display' tone='accent' centered>
@@ -50,6 +54,7 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1, justifyContent: 'center', padding: space.l },
     column: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: space.m },
+    language: { alignItems: 'flex-end' },
     head: { alignItems: 'center', gap: space.xs, paddingBottom: space.s },
     mark: { width: 56, height: 56, marginBottom: space.xs }
 });

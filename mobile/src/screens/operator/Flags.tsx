@@ -7,11 +7,13 @@ import { useFormats } from '@hooks/useFormats';
 import { useRefreshWhileShown } from '@hooks/useRefreshWhileShown';
 
 import Button from '@components/controls/Button';
+import Choice from '@components/controls/Choice';
 import Logo from '@components/images/Logo';
 import Line from '@components/layout/Line';
 import Screen from '@components/layout/Screen';
 import PagedList from '@components/lists/PagedList';
 import Row from '@components/lists/Row';
+import PinCheck from '@components/map/PinCheck';
 import EmptyState from '@components/status/EmptyState';
 import Tag from '@components/status/Tag';
 import Text from '@components/text/Text';
@@ -21,6 +23,7 @@ import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 import { writeCoordinates } from '@util/typed/coordinates';
 
+import BurstRow from './BurstRow';
 import Position from './Position';
 import SuspendSheet, { type Suspect } from './SuspendSheet';
 import { useVerdict } from './useVerdict';
@@ -31,15 +34,37 @@ import type { Flag } from '@quietword/contract';
 export default function Flags(): ReactElement {
     const { t } = useTranslation();
     const [suspect, setSuspect] = useState<Suspect | null>(null);
-    const flags = useApiPages('listFlags', { query: {} });
-    useRefreshWhileShown('listFlags');
+    const [list, setList] = useState<'listFlags' | 'listSuspendedGroups'>('listFlags');
+    const flags = useApiPages(list, { query: {} });
+    useRefreshWhileShown(list);
 
     return (
         <Screen isRoot title={t('common.tabs.flags')}>
+            <Choice
+                scrolls
+                label={t('operator.status')}
+                options={[
+                    { value: 'listFlags', label: t('operator.open') },
+                    { value: 'listSuspendedGroups', label: t('operator.suspendedGroups') }
+                ]}
+                value={list}
+                onChange={setList}
+            />
             <PagedList
                 source={flags}
-                renderItem={(flag) => <FlagRow key={flag.id} flag={flag} onSuspend={setSuspect} />}
-                empty={<EmptyState icon='flag-outline' title={t('operator.noFlags')} />}
+                renderItem={(flag) =>
+                    flag.group ? (
+                        <BurstRow key={flag.id} flag={flag} group={flag.group} onSuspend={setSuspect} />
+                    ) : (
+                        <FlagRow key={flag.id} flag={flag} onSuspend={setSuspect} />
+                    )
+                }
+                empty={
+                    <EmptyState
+                        icon='flag-outline'
+                        title={t(list === 'listFlags' ? 'operator.noFlags' : 'operator.noGroups')}
+                    />
+                }
             />
             {suspect && <SuspendSheet suspect={suspect} onClose={() => setSuspect(null)} />}
         </Screen>
@@ -54,7 +79,8 @@ interface FlagRowProps {
 function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
-    const { id, feedbackId, placeId, placeName, accusedId, accusedName, reporterName } = flag;
+    const { id, feedbackId, placeId, placeName, accusedId, reporterName } = flag;
+    const accusedName = flag.accusedName || t('common.guest');
     const dismiss = useVerdict(() => call('dismissFlag', { params: { id } }), t('operator.dismissed'));
 
     return (
@@ -67,6 +93,7 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
                 <>
                     <Position>{flag.reason}</Position>
                     <Text selectable>{t('operator.nowAt', { position: writeCoordinates(flag) })}</Text>
+                    <PinCheck address={flag.address} pin={flag} />
                 </>
             ) : (
                 <UserText inRow>{flag.reason}</UserText>
@@ -74,8 +101,12 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
             <Line>
                 <Tag icon='time-outline' label={formats.moment(flag.createdAt)} />
                 {reporterName !== null && (
-                    <Tag icon='person-outline' label={t('operator.reportedBy', { name: reporterName })} />
+                    <Tag
+                        icon='person-outline'
+                        label={t('operator.reportedBy', { name: reporterName || t('common.guest') })}
+                    />
                 )}
+                {accusedId === null && <Tag icon='trash-outline' label={t('operator.accountGone')} />}
             </Line>
             <Verdicts>
                 <Button kind='outlined' label={t('operator.dismiss')} onPress={dismiss.run} isBusy={dismiss.isBusy} />
@@ -86,16 +117,20 @@ function FlagRow({ flag, onSuspend }: FlagRowProps): ReactElement {
                         onPress={() => goTo('Thread', { feedbackId })}
                     />
                 )}
-                <Button
-                    kind='plain'
-                    label={t('operator.suspendPlace')}
-                    onPress={() => onSuspend({ kind: 'place', id: placeId, name: placeName })}
-                />
-                <Button
-                    kind='plain'
-                    label={t('operator.suspendNamed', { name: accusedName })}
-                    onPress={() => onSuspend({ kind: 'user', id: accusedId, name: accusedName })}
-                />
+                {flag.against === 'business' && (
+                    <Button
+                        kind='plain'
+                        label={t('operator.suspendPlace')}
+                        onPress={() => onSuspend({ kind: 'place', id: placeId, name: placeName })}
+                    />
+                )}
+                {accusedId !== null && (
+                    <Button
+                        kind='plain'
+                        label={t('operator.suspendNamed', { name: accusedName })}
+                        onPress={() => onSuspend({ kind: 'user', id: accusedId, name: accusedName })}
+                    />
+                )}
             </Verdicts>
         </Row>
     );

@@ -14,6 +14,7 @@ import Line from '@components/layout/Line';
 import Screen from '@components/layout/Screen';
 import PagedList from '@components/lists/PagedList';
 import Row from '@components/lists/Row';
+import PinCheck from '@components/map/PinCheck';
 import EmptyState from '@components/status/EmptyState';
 import Tag from '@components/status/Tag';
 import UserText from '@components/text/UserText';
@@ -83,13 +84,14 @@ function PlaceRow({ place, onSuspend }: PlaceRowProps): ReactElement {
             <Position variant='caption' tone='muted'>
                 {writeCoordinates(place)}
             </Position>
+            {status === 'pending' && <PinCheck address={place.address} pin={place} />}
             <Line>
                 <Tag icon='pricetag-outline' label={t(`common.placeKinds.${place.kind}`)} />
                 {startsAt && endsAt && (
                     <Tag icon='calendar-outline' label={`${atPlace(startsAt)} – ${atPlace(endsAt)}`} />
                 )}
                 <Tag icon='person-outline' label={place.ownerName} />
-                <Tag icon='mail-outline' label={place.ownerEmail} />
+                {place.ownerEmail !== null && <Tag icon='mail-outline' label={place.ownerEmail} />}
                 {place.ownerSuspended && (
                     <Tag icon='ban-outline' tone='deepAccent' label={t('operator.ownerSuspended')} />
                 )}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { ApiError } from '@quietword/client/api/ApiError';
 import { textLimits } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,7 @@ import { showToast } from '@util/toast';
 import { QUEUES } from './useVerdict';
 
 export interface Suspect {
-    kind: 'place' | 'user';
+    kind: 'place' | 'user' | 'group';
     id: string;
     name: string;
 }
@@ -29,8 +30,13 @@ export default function SuspendSheet({ suspect: { kind, id, name }, onClose }: S
     const [reason, setReason] = useState('');
     const suspend = useAction(
         async () => {
+            if (reason.trim() === '') throw new ApiError('invalid', [{ field: 'reason', reason: 'required' }]);
             if (kind === 'place') await call('reviewPlace', { params: { id }, body: { status: 'suspended', reason } });
-            else await call('reviewUser', { params: { id }, body: { suspended: true } });
+            else
+                await call(kind === 'user' ? 'reviewUser' : 'reviewGroup', {
+                    params: { id },
+                    body: { suspended: true, reason }
+                });
             showToast(t('operator.suspended', { name }));
             onClose();
         },
@@ -45,16 +51,14 @@ export default function SuspendSheet({ suspect: { kind, id, name }, onClose }: S
             action={suspend}
             onClose={onClose}
         >
-            {kind === 'place' && (
-                <TextField
-                    label={t('operator.reason')}
-                    value={reason}
-                    onChangeText={setReason}
-                    {...suspend.field('reason')}
-                    limit={textLimits.reason}
-                    multiline
-                />
-            )}
+            <TextField
+                label={t('operator.reason')}
+                value={reason}
+                onChangeText={setReason}
+                {...suspend.field('reason')}
+                limit={textLimits.reason}
+                multiline
+            />
         </ConfirmSheet>
     );
 }

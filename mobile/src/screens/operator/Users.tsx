@@ -52,7 +52,8 @@ interface UserRowProps {
 function UserRow({ user, onSuspend }: UserRowProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
-    const { id, displayName: name, role, suspended } = user;
+    const { id, role, suspended } = user;
+    const name = user.displayName || t('common.guest');
     const restore = useVerdict(
         () => call('reviewUser', { params: { id }, body: { suspended: false } }),
         t('operator.restored', { name })
@@ -66,7 +67,7 @@ function UserRow({ user, onSuspend }: UserRowProps): ReactElement {
     return (
         <Row title={name} leading={<Logo name={name} />}>
             <Line>
-                <Tag icon='mail-outline' label={user.email} />
+                {user.email !== null && <Tag icon='mail-outline' label={user.email} />}
                 {role && <Tag icon='person-outline' label={t(`account.roles.${role}`)} />}
                 <Tag icon='calendar-outline' label={formats.date(user.createdAt)} />
                 {suspended && <Tag icon='ban-outline' tone='deepAccent' label={t('common.placeStatuses.suspended')} />}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { failedWith } from '@quietword/client/api/ApiError';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
@@ -11,29 +12,34 @@ import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import Text from '@components/text/Text';
+import SignInAgain from '@screens/account/SignInAgain';
 
-import { call, endSession } from '@util/account/session';
+import { call, deleteAccount } from '@util/account/session';
+import { screenPaths } from '@util/navigation/screenMap';
 
 import type { RouteReply } from '@quietword/contract';
 
 export default function DeleteAccount(): ReactElement {
     const { t } = useTranslation();
-    const { user } = useAccount();
+    const title = t(useAccount().user.isGuest ? 'guest.erase' : 'settings.deleteAccount');
     const [losses, setLosses] = useState<RouteReply<'previewDeletion'> | null>(null);
     const ask = useAction(async () => setLosses(await call('previewDeletion', {})));
-    const erase = useAction(async () => {
-        await call('deleteMe', {});
-        await endSession('deleted', user);
-    });
+    const erase = useAction(deleteAccount);
+    const needsSignIn = losses?.needsSignIn || failedWith(erase.error, 'sign_in_again');
+    const refusal = failedWith(ask.error, 'locked') ? t('deleteAccount.lastOperator') : ask.errorText;
 
     return (
-        <Screen title={t('settings.deleteAccount')}>
+        <Screen title={title}>
             <ScrollBody>
                 <Text>{t('deleteAccount.erases')}</Text>
-                <ErrorText>{ask.errorText}</ErrorText>
-                <Button label={t('settings.deleteAccount')} onPress={ask.run} isBusy={ask.isBusy} />
+                <ErrorText>{refusal}</ErrorText>
+                {needsSignIn ? (
+                    <SignInAgain next={screenPaths.DeleteAccount} />
+                ) : (
+                    <Button label={title} onPress={ask.run} isBusy={ask.isBusy} />
+                )}
             </ScrollBody>
-            {losses && (
+            {losses && !needsSignIn && (
                 <ConfirmSheet
                     title={t('deleteAccount.confirm')}
                     confirmLabel={t('common.delete')}

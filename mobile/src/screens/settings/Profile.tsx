@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
-import { useDraft } from '@hooks/useDraft';
 
 import Button from '@components/controls/Button';
 import ErrorText from '@components/forms/ErrorText';
@@ -12,18 +11,15 @@ import NameField from '@components/forms/NameField';
 import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
 import Text from '@components/text/Text';
-import UserText from '@components/text/UserText';
 
 import { call, keepUser } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 import { showToast } from '@util/toast';
 
-import type { ReactElement } from 'react';
-
 export default function Profile(): ReactElement {
     const { t } = useTranslation();
     const { user } = useAccount();
-    const [displayName = user.displayName, setDisplayName] = useDraft<string>('displayName');
+    const [displayName = user.displayName, setDisplayName] = useState<string>();
     const save = useAction(
         async () => {
             await keepUser(await call('changeMe', { body: { displayName } }));
@@ -44,12 +40,11 @@ export default function Profile(): ReactElement {
                     enterKeyHint='done'
                     onSubmitEditing={() => save.run()}
                 />
-                <View>
-                    <Text variant='caption' tone='muted'>
-                        {t('account.email')}
+                {displayName !== user.displayName && (
+                    <Text variant='label' tone='waiting'>
+                        {t('settings.notSaved')}
                     </Text>
-                    <UserText inRow>{user.email}</UserText>
-                </View>
+                )}
                 <ErrorText>{save.errorText}</ErrorText>
                 <Button label={t('common.save')} onPress={save.run} isBusy={save.isBusy} />
             </ScrollBody>

@@ -24,6 +24,7 @@ export const {
     restoreSession,
     signInWith,
     startSession,
+    landAt,
     confirmEmail,
     keepUser,
     endSession,

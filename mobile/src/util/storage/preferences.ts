@@ -6,13 +6,15 @@ import { deviceStorage } from './deviceStorage';
 interface Preferences {
     /** Null follows the device. */
     language: string | null;
+    /** The account that `language` belongs to, and its choice when this device last heard of it. */
+    agreed: { userId: string; language: string | null } | null;
     alwaysTranslate: boolean;
     declinedAlerts: boolean;
 }
 
-/** Choices that belong to this device, whoever is signed in. */
+/** Choices that are kept on this device. */
 export const usePreferences = create<Preferences>()(
-    persist((): Preferences => ({ language: null, alwaysTranslate: false, declinedAlerts: false }), {
+    persist((): Preferences => ({ language: null, agreed: null, alwaysTranslate: false, declinedAlerts: false }), {
         name: 'quietword.preferences',
         storage: createJSONStorage(() => deviceStorage),
         skipHydration: true

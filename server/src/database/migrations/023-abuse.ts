@@ -1,15 +1,13 @@
 export default `
 alter table users add column suspension_reason text;
 
--- A flag outlives the accounts of both sides.
+-- A flag outlives the account that it is about.
 alter table flags
     drop constraint flags_kind_check,
     add constraint flags_kind_check check (kind in ('place', 'thread', 'renamed', 'moved', 'burst')),
     drop constraint flags_accused_id_fkey,
     alter column accused_id drop not null,
     add constraint flags_accused_id_fkey foreign key (accused_id) references users on delete set null,
-    drop constraint flags_reporter_id_fkey,
-    add constraint flags_reporter_id_fkey foreign key (reporter_id) references users on delete set null,
     -- Set while a burst's accounts are suspended as a group.
     add column group_suspended_at timestamptz(3);
 create index flags_by_accused on flags (accused_id);
