@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
+import { failsAs } from '../errors';
 import { textLimits } from '../limits';
+import { fitsPhrase } from '../phrasebook/kinds';
 import { sides } from '../rules/feedbackStates';
 import { clientIdInput, idInput, languageInput, phraseKeyInput, requiredText, time } from './fields';
 import { spotCodeInput } from './spots';
-
-const LARGEST_PHRASE_VALUE = 9999;
 
 export const messageSchema = z.object({
     id: z.string(),
@@ -26,17 +26,22 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageInput = z.object({
-    feedbackId: idInput,
-    clientId: clientIdInput,
-    text: requiredText(textLimits.message),
-    languageHint: languageInput.optional(),
-    phraseKey: phraseKeyInput.nullish(),
-    phraseValue: z.int().min(0).max(LARGEST_PHRASE_VALUE).nullish(),
-    // These two are the consumer's "Something else is wrong": it reopens a resolved thread, and moves it to the spot.
-    reopen: z.boolean().optional(),
-    spotCode: spotCodeInput.nullish()
-});
+export const messageInput = z
+    .object({
+        feedbackId: idInput,
+        clientId: clientIdInput,
+        text: requiredText(textLimits.message),
+        languageHint: languageInput.optional(),
+        phraseKey: phraseKeyInput.nullish(),
+        phraseValue: z.int32().min(0).nullish(),
+        // These two are the consumer's "Something else is wrong": it reopens a resolved thread, and moves it to the spot.
+        reopen: z.boolean().optional(),
+        spotCode: spotCodeInput.nullish()
+    })
+    .refine(({ phraseKey, phraseValue }) => fitsPhrase(phraseKey, phraseValue), {
+        ...failsAs('not_allowed'),
+        path: ['phraseValue']
+    });
 export type MessageInput = z.input<typeof messageInput>;
 
 export const readInput = z.object({ feedbackId: idInput, upTo: idInput });

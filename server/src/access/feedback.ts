@@ -1,38 +1,46 @@
+import { type Side, sideOf } from '@quietword/contract';
 import { type RawBuilder, sql } from 'kysely';
 
-import { type FeedbackRow, preparedFeedback } from '../database/feedbackRows';
-import { notFound } from '../http/errors';
+import { type FeedbackRow, feedbackWhere } from '../database/feedbackRows';
+import { ApiError, notFound } from '../http/errors';
+import { worksAt } from './places';
 
 import type { Db, Row } from '../database/tables';
 import type { Caller } from '../http/caller';
 
-/** A role is chosen once, so a user is always on the same side of a thread. An operator is on neither. */
-function asParty(caller: Caller): RawBuilder<boolean> {
-    return caller.role === 'business' ? sql`owner_id = ${caller.id}` : sql`consumer_id = ${caller.id}`;
+/** An operator reads threads, but takes no part in one. */
+export function partySide(caller: Caller): Side {
+    const side = sideOf(caller);
+    if (!side) throw new ApiError('forbidden');
+    return side;
 }
 
-/** Feedback is for its two parties and operators. To anyone else it does not exist. */
+/** For a query on `feedback`. It is for its two sides and operators; to anyone else it does not exist. */
 export function visibleTo(caller: Caller): RawBuilder<boolean> {
-    return caller.role === 'operator' ? sql`true` : asParty(caller);
+    if (caller.role === 'operator') return sql`true`;
+    return caller.role === 'business' ? worksAt(caller, 'feedback.placeId') : sql`feedback.consumer_id = ${caller.id}`;
 }
 
-// Planning the view takes longer than reading it.
-const findVisible = preparedFeedback<[id: string, readerId: string, isOperator: boolean]>(
-    'feedback_views',
-    'id = $1 and ($2 in (owner_id, consumer_id) or $3)'
+const findVisible = feedbackWhere<[id: string, readerId: string, isOperator: boolean]>(
+    'id = $1 and ($3 or side_in(consumer_id, owner_id, place_id, $2) is not null)'
 );
 
 export async function readableFeedback(db: Db, caller: Caller, id: string): Promise<FeedbackRow> {
-    return (await findVisible(db, id, caller.id, caller.role === 'operator'))[0] ?? notFound();
+    return (await findVisible(db, id, caller.id, caller.role === 'operator')) ?? notFound();
 }
 
-/** For the two parties only. The row stays locked until the transaction ends. */
+/** For the two sides only. The row stays locked until the transaction ends. */
 export function lockOwnFeedback(trx: Db, caller: Caller, id: string): Promise<Row<'feedback'>> {
     return trx
         .selectFrom('feedback')
         .selectAll()
         .where('id', '=', id)
-        .where(asParty(caller))
+        .where(sql<boolean>`side_in(consumer_id, owner_id, place_id, ${caller.id}) is not null`)
         .forUpdate()
         .executeTakeFirstOrThrow(notFound);
+}
+
+/** A block stops everything that could carry words: messages, rewards and photos. */
+export function isBlocked(thread: Pick<Row<'feedback'>, 'blockedByConsumer' | 'blockedByOwner'>): boolean {
+    return thread.blockedByConsumer || thread.blockedByOwner;
 }

@@ -1,6 +1,6 @@
 import { clientEvents, closeCodes, type ServerFrame } from '@quietword/contract';
 
-import { callerOfSession } from '../accounts/callers';
+import { channelsHeardBy } from '../access/audience';
 import { ApiError, apiErrorOf, validated } from '../http/errors';
 import { type Listener, senderOn } from '../live/sockets';
 import { actOn, type Frame, readFrame } from './frames';
@@ -15,15 +15,29 @@ const MOST_BYTES_BEFORE_FIRST_FRAME = 16 * 1024;
 const MOST_WAITING_FRAMES = 16;
 const FRAMES_PER_USER: RateLimit = { name: 'frames', most: 1800, windowMs: 60_000 };
 
-/** Takes up a change to the user, or closes the socket if its session has ended. */
-export async function recheck({ db }: Services, listener: Listener): Promise<void> {
-    try {
-        const caller = await callerOfSession(db, listener.caller.sessionId);
-        if (caller) listener.caller = caller;
-        else listener.close(closeCodes.unauthorized);
-    } catch {
-        listener.close(closeCodes.catchUp);
-    }
+const rechecks = new WeakMap<Listener, Promise<void>>();
+
+async function takeUpChanges({ db, callers, live }: Services, listener: Listener): Promise<void> {
+    const caller = await callers.ofSession(listener.caller.sessionId);
+    // A guest's session can move to an account.
+    if (caller?.id !== listener.caller.id) return listener.close(closeCodes.unauthorized);
+    listener.caller = caller;
+
+    const channels = await channelsHeardBy(db, caller);
+    if (channels.join() === listener.channels.join()) return;
+    live.sockets.tune(listener, channels);
+    const placeIds = channels.filter((channel) => channel !== caller.id);
+    listener.send(JSON.stringify({ event: 'team:changed', data: { placeIds } } satisfies ServerFrame));
+}
+
+/** Takes up a change to the user or their teams, or closes the socket if its session has ended. */
+export function recheck(services: Services, listener: Listener): Promise<void> {
+    // In turn, so that an older answer can't undo a removal.
+    const done = Promise.resolve(rechecks.get(listener))
+        .then(() => takeUpChanges(services, listener))
+        .catch(() => listener.close(closeCodes.catchUp));
+    rechecks.set(listener, done);
+    return done;
 }
 
 /**
@@ -31,7 +45,7 @@ export async function recheck({ db }: Services, listener: Listener): Promise<voi
  * that first answers the frame under way.
  */
 export function serveSocket(services: Services, socket: WebSocket, stream: Socket): () => Promise<void> {
-    const { callers, live, limiter, log } = services;
+    const { db, callers, live, limiter, log } = services;
     let listener: Listener | undefined;
     let lastFrame = Promise.resolve();
     let waiting = 0;
@@ -51,8 +65,9 @@ export function serveSocket(services: Services, socket: WebSocket, stream: Socke
         const caller = event === 'auth' && (await callers.find(validated(clientEvents.auth, data).token));
         if (!caller) throw new ApiError('unauthorized');
 
+        const channels = await channelsHeardBy(db, caller);
         clearTimeout(deadline);
-        listener = { socket, caller, close, send: sendText };
+        listener = { socket, caller, channels, close, send: sendText };
         live.sockets.add(listener);
         send({ event: 'ready', data: { serverTime: new Date().toISOString() } });
         if (callers.changeCount() !== changesBefore) await recheck(services, listener);

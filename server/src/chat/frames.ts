@@ -1,7 +1,8 @@
 import { type Acks, type ClientEvent, clientEvents } from '@quietword/contract';
 import * as z from 'zod';
 
-import { ApiError, invalid, validated } from '../http/errors';
+import { partySide } from '../access/feedback';
+import { invalid, validated } from '../http/errors';
 import { parseJson } from '../http/json';
 import { sendMessage } from './messages';
 import { markRead } from './reading';
@@ -20,10 +21,6 @@ export function readFrame(text: string): Frame {
     return validated(frameSchema, parseJson(text));
 }
 
-function checkParty({ role }: Caller): void {
-    if (role !== 'consumer' && role !== 'business') throw new ApiError('forbidden');
-}
-
 /** Acts on a signed-in socket's frame, and gives what its `ack` holds. */
 export async function actOn(
     services: Services,
@@ -34,10 +31,9 @@ export async function actOn(
         case 'ping':
             return { serverTime: new Date().toISOString() };
         case 'message:send':
-            checkParty(caller);
-            return sendMessage(services, caller, validated(clientEvents[event], data));
+            return sendMessage(services, caller, partySide(caller), validated(clientEvents[event], data));
         case 'message:read':
-            checkParty(caller);
+            partySide(caller);
             await markRead(services, caller, validated(clientEvents[event], data));
             return null;
         default:

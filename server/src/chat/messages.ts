@@ -5,15 +5,17 @@ import {
     type Message,
     type messageInput,
     type Page,
+    type PhraseKey,
     shorten,
-    stateChanges,
+    type Side,
     writtenLanguage
 } from '@quietword/contract';
 
 import { readableFeedback } from '../access/feedback';
-import { preparedFeedback } from '../database/feedbackRows';
-import { retrying } from '../database/queries';
-import { ApiError } from '../http/errors';
+import { prepared, retrying } from '../database/queries';
+import { problemsIn } from '../feedback/opinion';
+import { refusable } from '../feedback/refusals';
+import { ApiError, notFound } from '../http/errors';
 import { badCursor } from '../http/paging';
 
 import type { Db } from '../database/tables';
@@ -22,49 +24,77 @@ import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 import type * as z from 'zod';
 
+type Draft = z.output<typeof messageInput>;
+
 const PREVIEW_CHARACTERS = 120;
 const MESSAGES_PER_USER: RateLimit = { name: 'messages', most: 300, windowMs: 60_000 };
+const THANKS: PhraseKey = 'guest.thanks';
+const YESES: unknown[] = ['settled.yes', 'chat.yes'] satisfies PhraseKey[];
 
-const storeMessage =
-    preparedFeedback<[draft: string, preview: string, from: readonly string[], to: string]>(
-        'send_message($1, $2, $3, $4)'
-    );
+const storeMessage = refusable<[draft: string, preview: string, meaning: string]>('send_message($1, $2, $3)');
+const findFirstCopy = prepared<Message, [feedbackId: string, senderId: string, clientId: string]>(
+    'select * from message_views where feedback_id = $1 and sender_id = $2 and client_id = $3'
+);
+const findRange = prepared<Message, [feedbackId: string, start: number, end: number]>(
+    'select * from message_views where feedback_id = $1 and seq >= $2 and seq < $3 order by seq'
+);
 
-async function firstCopyOrRefusal(db: Db, caller: Caller, feedbackId: string, clientId: string): Promise<Message> {
-    await readableFeedback(db, caller, feedbackId);
-    return db
-        .selectFrom('messages')
-        .selectAll()
-        .where((eb) => eb.and({ feedbackId, clientId, senderId: caller.id }))
-        .executeTakeFirstOrThrow(() => new ApiError('blocked'));
+/** What a consumer's message does to its thread. Only what holds is named. */
+function meaningOf({ phraseKey, reopen, spotCode }: Draft): object {
+    const { latestProblem, problemKeys, holdsUrgent } = problemsIn(phraseKey ? [phraseKey] : []);
+    const meaning = {
+        problem: latestProblem,
+        isTallied: problemKeys.length > 0,
+        isUrgent: holdsUrgent,
+        isThanks: phraseKey === THANKS,
+        isYes: YESES.includes(phraseKey),
+        reopens: reopen,
+        spotCode
+    };
+    return Object.fromEntries(Object.entries(meaning).filter(([, value]) => value));
 }
 
-export async function sendMessage(
-    { db, live, limiter, detectLanguage }: Services,
-    caller: Caller,
-    { feedbackId, clientId, text, languageHint = caller.language, phraseKey = null }: z.output<typeof messageInput>
-): Promise<Message> {
-    limiter.take(MESSAGES_PER_USER, caller.id);
-    const senderId = caller.id;
+async function store(services: Services, sender: Caller, side: Side, draft: Draft): Promise<Message> {
+    const { db, live, detectLanguage } = services;
+    const { feedbackId, clientId, text, languageHint = sender.language, phraseKey = null } = draft;
     const language = phraseKey ? writtenLanguage(languageHint) : await detectLanguage(text, languageHint);
-    const content = { id: randomUUID(), text, language };
-    const draft = {
+    const phraseValue = phraseKey ? (draft.phraseValue ?? null) : null;
+    const content = { id: randomUUID(), side, text, language };
+    const source = { senderId: sender.id, phraseKey, phraseValue };
+    const row = JSON.stringify({
         ...content,
         feedback_id: feedbackId,
         client_id: clientId,
-        sender_id: senderId,
-        phrase_key: phraseKey
+        sender_id: sender.id,
+        phrase_key: phraseKey,
+        phrase_value: phraseValue
+    });
+    const preview = JSON.stringify({ ...source, side, text: shorten(text, PREVIEW_CHARACTERS) });
+    const meaning = JSON.stringify(side === 'consumer' ? meaningOf(draft) : {});
+
+    const thread = await retrying(() => storeMessage(db, row, preview, meaning));
+    const message = {
+        ...content,
+        ...source,
+        clientId,
+        feedbackId: thread.id,
+        seq: thread.messageCount,
+        senderName: sender.displayName || null,
+        sentAt: thread.updatedAt,
+        readAt: null
     };
-    const preview = { senderId, text: shorten(text, PREVIEW_CHARACTERS), phraseKey };
-    const { from, to } = stateChanges.message;
-
-    const [row] = await retrying(() => storeMessage(db, JSON.stringify(draft), JSON.stringify(preview), from, to));
-    if (!row) return firstCopyOrRefusal(db, caller, feedbackId, clientId);
-
-    const { id, messageCount: seq, updatedAt: sentAt } = row;
-    const message = { ...content, clientId, feedbackId: id, seq, senderId, phraseKey, sentAt, readAt: null };
-    live.message(message, row);
+    live.message(message, thread);
     return message;
+}
+
+export async function sendMessage(services: Services, sender: Caller, side: Side, draft: Draft): Promise<Message> {
+    services.limiter.take(MESSAGES_PER_USER, sender.id);
+    try {
+        return await store(services, sender, side, draft);
+    } catch (error) {
+        if (!(error instanceof ApiError && error.detail.code === 'already_used')) throw error;
+        return (await findFirstCopy(services.db, draft.feedbackId, sender.id, draft.clientId))[0] ?? notFound();
+    }
 }
 
 export async function listMessages(
@@ -78,12 +108,5 @@ export async function listMessages(
     // A thread's numbers have no gaps, so a page is a range of them.
     const end = Math.min(cursor ? Number(cursor) : Infinity, messageCount + 1);
     const start = end - limits.pageSize;
-    const items = await db
-        .selectFrom('messages')
-        .selectAll()
-        .where('feedbackId', '=', feedbackId)
-        .where((eb) => eb.between('seq', start, end - 1))
-        .orderBy('seq')
-        .execute();
-    return { items, nextCursor: start > 1 ? String(start) : null };
+    return { items: await findRange(db, feedbackId, start, end), nextCursor: start > 1 ? String(start) : null };
 }

@@ -19,7 +19,7 @@ const SOCKET_OPTIONS = { maxPayload: limits.frameBytes, autoPong: false, closeTi
 const SOCKETS_PER_ADDRESS: RateLimit = { name: 'sockets', most: 6000, windowMs: 60_000 };
 
 export async function socketRoutes({ app }: Api, services: Services): Promise<void> {
-    const { callers, live, limiter, maintenance } = services;
+    const { callers, live, limiter, jobs } = services;
     const unanswered = new WeakSet<WebSocket>();
     const endings = new Set<() => Promise<void>>();
 
@@ -49,7 +49,7 @@ export async function socketRoutes({ app }: Api, services: Services): Promise<vo
         await Promise.all(live.sockets.of(userId).map((listener) => recheck(services, listener)));
     });
 
-    maintenance.every('ping sockets', HEARTBEAT_MS, async () => {
+    jobs.everyHere('ping sockets', HEARTBEAT_MS, async () => {
         for (const [index, socket] of [...app.websocketServer.clients].entries()) {
             if ((index + 1) % PINGS_AT_ONCE === 0) await sleep(PAUSE_BETWEEN_PINGS_MS);
             if (unanswered.has(socket)) socket.terminate();

@@ -5,9 +5,7 @@ import type { Db, Row } from './tables';
 
 export type FeedbackRow = Row<'feedbackViews'>;
 
-interface PackedRow {
-    packed: Record<string, unknown>;
-}
+type PackedRow = Record<string, unknown>;
 
 const fields = new Map<string, { name: string; isTime: boolean }>();
 
@@ -18,7 +16,7 @@ function fieldOf(column: string): { name: string; isTime: boolean } {
     return field;
 }
 
-function unpack({ packed }: PackedRow): FeedbackRow {
+function unpack(packed: PackedRow): FeedbackRow {
     const row: Record<string, unknown> = {};
     for (const column in packed) {
         const { name, isTime } = fields.get(column) ?? fieldOf(column);
@@ -29,17 +27,24 @@ function unpack({ packed }: PackedRow): FeedbackRow {
 }
 
 /**
- * A prepared statement for one row of `feedback_views`, or of a function that returns one. It travels as one JSON
- * value, because describing 40 columns for a single row took a fifth of the time of a message.
+ * A prepared statement whose one column, `packed`, is a row of `feedback_views` as JSON, or null. Describing 60 columns
+ * for a single row would take a fifth of the time of a message.
  */
 export function preparedFeedback<Values extends unknown[]>(
-    source: string,
-    condition = 'true'
-): (db: Db, ...values: Values) => Promise<FeedbackRow[]> {
-    const read = prepared<PackedRow, Values>(
-        `select row_to_json(item) as packed from ${source} item where ${condition}`
-    );
-    return async (db, ...values) => (await read(db, ...values)).map(unpack);
+    text: string
+): (db: Db, ...values: Values) => Promise<FeedbackRow | undefined> {
+    const read = prepared<{ packed: PackedRow | null }, Values>(text);
+    return async (db, ...values) => {
+        const packed = (await read(db, ...values))[0]?.packed;
+        return packed ? unpack(packed) : undefined;
+    };
+}
+
+/** The same for the one feedback that meets a condition. Planning the view takes longer than reading it. */
+export function feedbackWhere<Values extends unknown[]>(
+    condition: string
+): (db: Db, ...values: Values) => Promise<FeedbackRow | undefined> {
+    return preparedFeedback(`select row_to_json(shown) as packed from feedback_views shown where ${condition}`);
 }
 
 export const loadFeedback = prepared<FeedbackRow, [ids: string[]]>('select * from feedback_views where id = any ($1)');

@@ -2,6 +2,9 @@ import {
     type Answer,
     type Answers,
     type Feedback,
+    isPhraseKey,
+    isProblemPhrase,
+    isUrgentPhrase,
     NO_LANGUAGE,
     type QuestionType,
     type Wording
@@ -10,7 +13,7 @@ import {
 import { prepared } from '../database/queries';
 import { invalid } from '../http/errors';
 
-import type { Db } from '../database/tables';
+import type { Db, Row } from '../database/tables';
 import type { LanguageDetector } from '../language/detector';
 
 /** Tags a text with its language. */
@@ -26,6 +29,19 @@ const findQuestions = prepared<Wording, [placeId: string, ids: string[]]>(`
 
 export function taggerFor(detect: LanguageDetector, hint: string): Tagger {
     return async (text) => (text === '' ? NO_LANGUAGE : detect(text, hint));
+}
+
+/** What phrases that were sent together say is wrong. A newer app's problem counts as one, but is in no report. */
+export function problemsIn(
+    phraseKeys: string[]
+): Pick<Row<'feedback'>, 'problemKeys' | 'latestProblem' | 'holdsUrgent'> {
+    const problems = [...new Set(phraseKeys.filter(isProblemPhrase))];
+    const urgent = problems.find(isUrgentPhrase);
+    return {
+        problemKeys: problems.filter(isPhraseKey),
+        latestProblem: urgent ?? problems[0] ?? null,
+        holdsUrgent: urgent !== undefined
+    };
 }
 
 function isBlank(answer: Answer): boolean {

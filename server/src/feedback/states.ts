@@ -1,32 +1,72 @@
-import { type Feedback, stateAfter } from '@quietword/contract';
+import { type Feedback, stateAfter, type ThreadLine } from '@quietword/contract';
+import { type RawBuilder, sql } from 'kysely';
 
-import { lockOwnFeedback, readableFeedback } from '../access/feedback';
-import { transact } from '../database/queries';
-import { toFeedback } from './view';
+import { isBlocked } from '../access/feedback';
+import { announce } from '../notifications/announce';
+import { changeThread, updateThread } from './changing';
 
+import type { Db, Row } from '../database/tables';
 import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 
-const NOTICES = { resolve: 'resolved', reopen: 'reopened' } as const;
+const NOW = sql<string>`now()`;
 
-/** A change that does not apply, such as a second opening, changes nothing and is no error. */
-export async function changeState(
-    { db, live }: Services,
-    caller: Caller,
-    id: string,
-    change: 'open' | 'resolve' | 'reopen'
-): Promise<Feedback> {
-    const { row, isChanged } = await transact(db, async (trx) => {
-        const before = await lockOwnFeedback(trx, caller, id);
-        const state = stateAfter(before.state, change);
-        const isChanged = state !== before.state;
-        if (isChanged) await trx.updateTable('feedback').set({ state }).where('id', '=', id).execute();
-        if (isChanged && change !== 'open') {
-            const recipientId = caller.id === before.ownerId ? before.consumerId : before.ownerId;
-            await trx.insertInto('notices').values({ recipientId, kind: NOTICES[change], feedbackId: id }).execute();
-        }
-        return { row: await readableFeedback(trx, caller, id), isChanged };
+const withLine = (kind: ThreadLine['kind'], actor: Caller): RawBuilder<string> =>
+    sql`with_line(feedback, ${kind}, ${actor.id})`;
+
+const hasSeenAll = ({ movedAt }: Row<'feedback'>, upTo?: string): boolean =>
+    upTo === undefined || Date.parse(upTo) >= Date.parse(movedAt);
+
+async function tellOtherSide(trx: Db, thread: Row<'feedback'>, actor: Caller, kind: ThreadLine['kind']): Promise<void> {
+    if (!isBlocked(thread)) await announce(trx, thread.id, kind, actor.role === 'consumer' ? 'business' : 'consumer');
+}
+
+export function openFeedback(services: Services, staff: Caller, id: string, upTo?: string): Promise<Feedback> {
+    return changeThread(services, staff, id, async (trx, thread) => {
+        const state = stateAfter(thread.state, 'open');
+        const unreadByOwner = thread.unreadByOwner && !hasSeenAll(thread, upTo);
+        if (thread.seenAt && state === thread.state && unreadByOwner === thread.unreadByOwner) return;
+        await updateThread(trx, id, { state, unreadByOwner, seenAt: thread.seenAt ?? NOW });
     });
-    if (isChanged) live.feedback('feedback:state', row);
-    return toFeedback(row, caller.id);
+}
+
+export function markSeen(services: Services, consumer: Caller, id: string, upTo?: string): Promise<Feedback> {
+    return changeThread(services, consumer, id, async (trx, thread) => {
+        if (thread.consumerHasNews && hasSeenAll(thread, upTo)) await updateThread(trx, id, { consumerHasNews: false });
+    });
+}
+
+export function resolveFeedback(services: Services, consumer: Caller, id: string): Promise<Feedback> {
+    return changeThread(services, consumer, id, async (trx, thread) => {
+        const state = stateAfter(thread.state, 'resolve');
+        if (state === thread.state) return;
+        const raised = isBlocked(thread) ? {} : { unreadByOwner: true, movedAt: sql<string>`next_move(moved_at)` };
+        await updateThread(trx, id, { state, lines: withLine('resolved', consumer), ...raised });
+        await tellOtherSide(trx, thread, consumer, 'resolved');
+    });
+}
+
+export function reopenFeedback(services: Services, caller: Caller, id: string): Promise<Feedback> {
+    return changeThread(services, caller, id, async (trx, thread) => {
+        if (stateAfter(thread.state, 'reopen') === thread.state) return;
+        await sql`select reopen_thread(feedback, ${caller.id}) is null from feedback where id = ${id}`.execute(trx);
+        await tellOtherSide(trx, thread, caller, 'reopened');
+    });
+}
+
+/** Of two who take it together, the second finds a name that they did not ask to take over from. */
+export function takeFeedback(services: Services, staff: Caller, id: string, from?: string): Promise<Feedback> {
+    return changeThread(services, staff, id, async (trx, thread) => {
+        if (thread.takenBy === staff.id || (thread.takenBy !== null && thread.takenBy !== from)) return;
+        await updateThread(trx, id, { takenBy: staff.id, lines: withLine('taken', staff) });
+        await tellOtherSide(trx, thread, staff, 'taken');
+    });
+}
+
+export function handleFeedback(services: Services, staff: Caller, id: string): Promise<Feedback> {
+    return changeThread(services, staff, id, async (trx, thread) => {
+        if (thread.handledAt || thread.state === 'resolved') return;
+        await updateThread(trx, id, { handledAt: NOW, unansweredSince: null, lines: withLine('handled', staff) });
+        await tellOtherSide(trx, thread, staff, 'handled');
+    });
 }

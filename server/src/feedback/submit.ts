@@ -2,119 +2,146 @@ import { randomUUID } from 'node:crypto';
 
 import {
     durations,
-    EARTH_RADIUS_METRES,
-    eventPhase,
+    type FeedbackKind,
+    HOUR_MS,
     isAccurate,
     limits,
-    positionRefusal,
     type RatingResult,
-    type RouteInput
+    type RouteInput,
+    type SpotKind
 } from '@quietword/contract';
 
-import { type FeedbackRow, preparedFeedback } from '../database/feedbackRows';
-import { prepared, retrying } from '../database/queries';
+import { type FeedbackRow, feedbackWhere } from '../database/feedbackRows';
+import { retrying } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
+import { intervalOf } from '../jobs/queue';
 import { checkOwnPhoto } from '../photos/queries';
+import { UNCONFIRMED_REWARDS_PER_DAY } from '../rewards/claims';
 import { newRewardCode } from '../rewards/codes';
 import { toReward } from '../rewards/view';
-import { readAnswers, taggerFor } from './opinion';
+import { findSpot } from '../spots/spots';
+import { problemsIn, readAnswers, taggerFor } from './opinion';
+import { refusable } from './refusals';
 import { toFeedback } from './view';
 
-import type { Db, Row } from '../database/tables';
 import type { Caller } from '../http/caller';
+import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 
 type Rating = RouteInput<'submitFeedback'>['body'];
-type Site = Pick<Row<'places'>, 'lat' | 'lng' | 'kind' | 'startsAt' | 'endsAt'>;
+type Call = RouteInput<'submitCall'>['body'];
+type Draft = Partial<Rating> & Pick<Rating, 'clientId' | 'placeId' | 'ageMs'>;
 
-const interval = (ms: number): string => `${Math.round(ms)} milliseconds`;
-const GAP = interval(durations.betweenRatingsMs);
-// No way is longer than the one along a meridian and then a parallel, and a degree is longest on a great circle.
-const SURELY_ON_SITE_DEGREES = (((limits.onSiteMetres - 1) / EARTH_RADIUS_METRES) * 180) / Math.PI;
-
-const findSite = prepared<Site, [placeId: string]>(
-    "select lat, lng, kind, starts_at, ends_at from places where id = $1 and status = 'active'"
-);
-const storeRating = preparedFeedback<[row: string, age: string, gap: string, rewardCode: string, reach: number | null]>(
-    'submit_feedback($1, $2, $3, $4, $5)'
-);
-const findByClientId = preparedFeedback<[consumerId: string, clientId: string]>(
-    'feedback_views',
-    'consumer_id = $1 and client_id = $2'
-);
-const findRatingNear = prepared<{ id: string }, [consumerId: string, placeId: string, age: string, gap: string]>(
-    'select id from rating_near($1, $2, now() - $3::interval, $4)'
-);
-
-async function checkOnSite(db: Db, { placeId, position, ageMs }: Rating): Promise<void> {
-    const site = (await findSite(db, placeId))[0] ?? notFound();
-    const refusal = positionRefusal(position, site);
-    if (refusal) throw new ApiError(refusal);
-    if (eventPhase(site, Date.now() - ageMs) !== 'running') throw new ApiError('outside_event_dates');
+export interface Submission {
+    result: RatingResult;
+    isRepeat: boolean;
 }
 
-async function explainRefusal(db: Db, caller: Caller, { placeId, ageMs }: Rating): Promise<never> {
-    const [earlier] = await findRatingNear(db, caller.id, placeId, interval(ageMs), GAP);
-    throw earlier ? new ApiError('already_rated', { feedbackId: earlier.id }) : new ApiError('not_found');
-}
+const GAP = intervalOf(durations.betweenRatingsMs);
 
-async function rowOf({ db, detectLanguage }: Services, caller: Caller, rating: Rating): Promise<string> {
-    const { placeId, photoId, text = '', position } = rating;
-    const tag = taggerFor(detectLanguage, rating.languageHint ?? caller.language);
+// A card can be photographed and used from anywhere. An area's is shared by a crowd.
+const CALLS_PER_SPOT: RateLimit = { name: 'calls to a spot', most: 20, windowMs: HOUR_MS };
+const CALLS_PER_AREA: RateLimit = { name: 'calls to an area', most: 120, windowMs: HOUR_MS };
+const callLimitOf = (kind: SpotKind): RateLimit => (kind === 'area' ? CALLS_PER_AREA : CALLS_PER_SPOT);
+
+const storeFeedback = refusable<
+    [
+        draft: string,
+        age: string,
+        gap: string,
+        reachMetres: number,
+        spotCode: string | null,
+        deviceId: string | null,
+        rewardCode: string,
+        unconfirmedRewards: number | null
+    ]
+>('submit_feedback($1, $2, $3, $4, $5, $6, $7, $8)');
+
+const findByClientId = feedbackWhere<[consumerId: string, clientId: string]>('consumer_id = $1 and client_id = $2');
+
+async function rowOf(services: Services, caller: Caller, kind: FeedbackKind, draft: Draft): Promise<string> {
+    const { db, detectLanguage } = services;
+    const { placeId, photoId, text = '', phraseKeys = [], position } = draft;
+    const tag = taggerFor(detectLanguage, draft.languageHint ?? caller.language);
     if (photoId != null) await checkOwnPhoto(db, caller, photoId, 'photoId');
-    const { answers, asked } = await readAnswers(db, placeId, rating.answers ?? {}, tag);
+    const { answers, asked } = await readAnswers(db, placeId, draft.answers ?? {}, tag);
+    const { problemKeys, latestProblem, holdsUrgent } = problemsIn(phraseKeys);
     return JSON.stringify({
         id: randomUUID(),
-        client_id: rating.clientId,
+        client_id: draft.clientId,
+        kind,
         place_id: placeId,
         consumer_id: caller.id,
-        score: rating.score,
+        score: draft.score,
         answers,
         asked,
-        opinion_type: rating.opinionType,
+        opinion_type: draft.opinionType,
         text,
         language: await tag(text),
-        phrase_keys: rating.phraseKeys ?? [],
+        phrase_keys: phraseKeys,
+        problem_keys: problemKeys,
+        latest_problem: latestProblem,
+        holds_urgent: holdsUrgent,
         photo_id: photoId,
-        recommend: rating.recommend,
-        consumer_lat: position.lat,
-        consumer_lng: position.lng
+        recommend: draft.recommend,
+        consumer_lat: position?.lat,
+        consumer_lng: position?.lng
     });
 }
 
-async function store(services: Services, caller: Caller, rating: Rating): Promise<FeedbackRow> {
-    const { db } = services;
-    if (rating.ageMs > durations.queuedRatingMs) throw new ApiError('too_old');
-    const row = await rowOf(services, caller, rating);
-    const tryToStore = async (reach: number | null): Promise<FeedbackRow | undefined> =>
-        (await retrying(() => storeRating(db, row, interval(rating.ageMs), GAP, newRewardCode(), reach)))[0];
-
-    // Most ratings are plainly on site, and take one round trip without a look at the place first.
-    const stored = isAccurate(rating.position.accuracy) && (await tryToStore(SURELY_ON_SITE_DEGREES));
-    if (stored) return stored;
-
-    await checkOnSite(db, rating);
-    return (await tryToStore(null)) ?? explainRefusal(db, caller, rating);
+async function store(services: Services, caller: Caller, kind: FeedbackKind, draft: Draft): Promise<FeedbackRow> {
+    const { db, settings } = services;
+    const { ageMs, spotCode = null, deviceId = null } = draft;
+    if (ageMs > durations.queuedRatingMs) throw new ApiError('too_old');
+    const row = await rowOf(services, caller, kind, draft);
+    const unconfirmedRewards = settings.RATE_LIMIT ? UNCONFIRMED_REWARDS_PER_DAY : null;
+    const [age, reach] = [intervalOf(ageMs), limits.onSiteMetres];
+    return retrying(() =>
+        storeFeedback(db, row, age, GAP, reach, spotCode, deviceId, newRewardCode(), unconfirmedRewards)
+    );
 }
 
 function resultOf(row: FeedbackRow): RatingResult {
     const reward = row.rewards?.find(({ automatic }) => automatic);
-    return { feedback: toFeedback(row, row.consumerId), reward: reward ? toReward(reward) : null };
+    return {
+        feedback: toFeedback(row, 'consumer'),
+        reward: reward ? toReward(reward) : null,
+        claimable: row.withheldReward === 'unconfirmed'
+    };
 }
 
-export async function submitFeedback(
-    services: Services,
+/** What was stored once stays accepted, though by now it may be too old, its card revoked or its place closed. */
+async function once(
+    { db, live }: Services,
     caller: Caller,
-    rating: Rating
-): Promise<{ result: RatingResult; isRepeat: boolean }> {
+    clientId: string,
+    attempt: () => Promise<FeedbackRow>
+): Promise<Submission> {
     try {
-        const row = await store(services, caller, rating);
-        services.live.feedback('feedback:new', row);
+        const row = await attempt();
+        live.feedback('feedback:new', row);
         return { result: resultOf(row), isRepeat: false };
     } catch (error) {
-        // A rating that was stored once stays accepted, though by now it may be too old or its place suspended.
-        const [first] = error instanceof ApiError ? await findByClientId(services.db, caller.id, rating.clientId) : [];
+        const first = error instanceof ApiError && (await findByClientId(db, caller.id, clientId));
         if (!first) throw error;
         return { result: resultOf(first), isRepeat: true };
     }
+}
+
+export function submitRating(services: Services, caller: Caller, rating: Rating): Promise<Submission> {
+    return once(services, caller, rating.clientId, async () => {
+        if (!isAccurate(rating.position.accuracy)) throw new ApiError('poor_accuracy');
+        return store(services, caller, 'rating', rating);
+    });
+}
+
+export function submitCall(services: Services, caller: Caller, { position, ...call }: Call): Promise<Submission> {
+    const { db, limiter } = services;
+    return once(services, caller, call.clientId, async () => {
+        const { placeId, kind } = (await findSpot(db, call.spotCode)) ?? notFound();
+        // By code, so that replacing a misused card also lifts its limit.
+        await limiter.takeShared(callLimitOf(kind), call.spotCode);
+        const goodFix = position && isAccurate(position.accuracy) ? position : undefined;
+        return store(services, caller, 'call', { ...call, placeId, position: goodFix });
+    });
 }

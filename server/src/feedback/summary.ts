@@ -2,32 +2,32 @@ import { DAY_MS, type InboxSummary } from '@quietword/contract';
 
 import { fromNow, prepared } from '../database/queries';
 
+import type { Inbox } from '../access/inbox';
 import type { Db } from '../database/tables';
 
 const DAYS = 30;
 /** As in `tally_outcome`: a band's longest wait over its shortest. */
 const BAND_WIDTH = 1.1;
-const PERIOD_START = `now() - interval '${DAYS * 24} hours'`;
+const IN_PERIOD = `day > (now() at time zone 'UTC')::date - ${DAYS}`;
 
 type Band = [count: number, waitMsSum: number];
 
-// The period is made of the places' local days, as in their reports.
 const readTallies = prepared<
-    { count: number; resolvedCount: number; bands: Band[] },
-    [ownerId: string, placeId: string | null]
+    { count: number; resolvedCount: number; settledCount: number; bands: Band[] },
+    [ownerIds: string[], scopeIds: string[]]
 >(`
-    select coalesce(sum(resolved_count), 0) as resolved_count,
+    select coalesce(sum(resolved_count), 0) as resolved_count, coalesce(sum(settled_count), 0) as settled_count,
         coalesce(json_agg(array[count, wait_ms_sum] order by band) filter (where band >= 0 and count > 0), '[]') as bands,
         (
-            select coalesce(sum((
-                select sum(count) from place_days where place_id = places.id and day > local_start::date
-            )), 0)
-            from places, timezone(time_zone, ${PERIOD_START}) local_start
-            where owner_id = $1 and id = coalesce($2, id)
+            select coalesce(sum((select sum(problem_count) from place_days where place_id = places.id and ${IN_PERIOD})), 0)
+            from places where owner_id = any ($1) and (id = any ($2) or owner_id = any ($2))
         ) as count
     from (
-        select band, sum(count) as count, sum(resolved_count) as resolved_count, sum(wait_ms_sum::float8) as wait_ms_sum
-        from outcomes where owner_id = $1 and scope_id = coalesce($2::uuid, $1) and day_start > ${PERIOD_START}
+        select band, sum(count) as count, sum(resolved_count) as resolved_count, sum(settled_count) as settled_count,
+            sum(wait_ms_sum::float8) as wait_ms_sum
+        from unnest($1::uuid[], $2::uuid[]) as scopes (owner, scope), lateral (
+            select * from outcomes where owner_id = owner and scope_id = scope and ${IN_PERIOD} offset 0
+        ) tallied
         group by band
     ) tallies
 `);
@@ -46,18 +46,21 @@ function medianWaitMs(bands: Band[]): number | null {
     return middle < 0 ? null : Math.round((waitAt(bands, Math.floor(middle)) + waitAt(bands, Math.ceil(middle))) / 2);
 }
 
-export async function summarizeInbox(db: Db, ownerId: string, placeId: string | undefined): Promise<InboxSummary> {
-    const { count, resolvedCount, bands } = (await readTallies(db, ownerId, placeId ?? null))[0]!;
+export async function summarizeInbox(db: Db, inbox: Inbox): Promise<InboxSummary> {
+    const scopes = inbox.flatMap(({ ownerId, placeIds }) => (placeIds ?? [ownerId]).map((id) => ({ ownerId, id })));
+    const [ownerIds, scopeIds] = [scopes.map(({ ownerId }) => ownerId), scopes.map(({ id }) => id)];
+    const { count, resolvedCount, settledCount, bands } = (await readTallies(db, ownerIds, scopeIds))[0]!;
     return {
         count,
+        medianFirstReplyMs: medianWaitMs(bands),
         resolvedShare: count === 0 ? null : resolvedCount / count,
-        medianFirstReplyMs: medianWaitMs(bands)
+        settledShare: count === 0 ? null : settledCount / count
     };
 }
 
 export async function forgetOldOutcomes(db: Db): Promise<void> {
     await db
         .deleteFrom('outcomes')
-        .where('dayStart', '<', fromNow(-DAYS * DAY_MS))
+        .where('day', '<', fromNow(-(DAYS + 3) * DAY_MS))
         .execute();
 }

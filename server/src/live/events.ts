@@ -1,5 +1,6 @@
-import { closeCodes, type Message, type ServerEventFrame } from '@quietword/contract';
+import { closeCodes, type Feedback, type Message, type ServerEventFrame, type Side, sides } from '@quietword/contract';
 
+import { audienceOf } from '../access/audience';
 import { type FeedbackRow, loadFeedback } from '../database/feedbackRows';
 import { prepared } from '../database/queries';
 import { toFeedback } from '../feedback/view';
@@ -10,7 +11,7 @@ import type { Thread } from './changes';
 import type { News, Peers } from './news';
 import type { FastifyBaseLogger } from 'fastify';
 
-/** Events for a thread's two parties, on whichever process they are. Call after the commit. None of them fails. */
+/** Events for a thread's two sides, on whichever process they are. Call after the commit. None of them fails. */
 export interface Live {
     sockets: Sockets;
     feedback: (event: 'feedback:new' | 'feedback:state', row: FeedbackRow) => void;
@@ -23,40 +24,41 @@ export interface Live {
 
 type ThreadNews = Extract<News, { thread: Thread }>;
 
-// Past this, as when a busy place is renamed, the parties are told to catch up in pages.
+// Past this, as when a busy place is renamed, both sides are told to catch up in pages.
 const MOST_EVENTS_AT_ONCE = 100;
 
-const loadMessages = prepared<Message, [ids: string[]]>('select * from messages where id = any ($1)');
+const loadMessages = prepared<Message, [ids: string[]]>('select * from message_views where id = any ($1)');
 
-const partiesOf = (thread: Thread): string[] => [thread.consumerId, thread.ownerId];
-const threadOf = ({ id, consumerId, ownerId }: Thread): Thread => ({ id, consumerId, ownerId });
+const channelsOf = (thread: Thread): string[] => sides.flatMap((side) => audienceOf(thread, side));
+const threadOf = ({ id, consumerId, ownerId, placeId }: Thread): Thread => ({ id, consumerId, ownerId, placeId });
 
-function frameOf(
-    news: ThreadNews,
-    readerId: string,
-    row?: FeedbackRow,
-    message?: Message
-): ServerEventFrame | undefined {
-    switch (news.kind) {
-        case 'feedback:deleted':
-            return { event: news.kind, data: { id: news.thread.id } };
-        case 'message:read':
-            return { event: news.kind, data: { feedbackId: news.thread.id, upTo: news.upTo, readAt: news.readAt } };
-        case 'message:new':
-            return message && { event: news.kind, data: message };
-        default:
-            return row && { event: news.kind, data: toFeedback(row, readerId) };
-    }
-}
-
-export function createLive(db: Db, peers: Peers, log: FastifyBaseLogger): Live {
+export function createLive(
+    db: Db,
+    peers: Peers,
+    log: FastifyBaseLogger,
+    show: (row: FeedbackRow, side: Side) => Feedback = toFeedback
+): Live {
     const sockets = new Sockets();
     let lastDelivery = Promise.resolve();
 
+    function frameOf(news: ThreadNews, side: Side, row?: FeedbackRow, message?: Message): ServerEventFrame | undefined {
+        switch (news.kind) {
+            case 'feedback:deleted':
+                return { event: news.kind, data: { id: news.thread.id } };
+            case 'message:read':
+                return { event: news.kind, data: { feedbackId: news.thread.id, upTo: news.upTo, readAt: news.readAt } };
+            case 'message:new':
+                return message && { event: news.kind, data: message };
+            default:
+                return row && { event: news.kind, data: show(row, side) };
+        }
+    }
+
     function deliver(news: ThreadNews, row?: FeedbackRow, message?: Message): void {
-        for (const userId of partiesOf(news.thread)) {
-            const frame = sockets.has(userId) && frameOf(news, userId, row, message);
-            if (frame) sockets.send(userId, frame);
+        for (const side of sides) {
+            const channels = audienceOf(news.thread, side).filter((channel) => sockets.has(channel));
+            const frame = channels.length > 0 && frameOf(news, side, row, message);
+            if (frame) sockets.send(channels, frame);
         }
     }
 
@@ -83,9 +85,9 @@ export function createLive(db: Db, peers: Peers, log: FastifyBaseLogger): Live {
     }
 
     function receive(batch: News[]): Promise<void> {
-        for (const news of batch) if (news.kind === 'catchUp') sockets.close(closeCodes.catchUp, [news.userId]);
+        for (const news of batch) if (news.kind === 'catchUp') sockets.close(closeCodes.catchUp, [news.channel]);
         const awaited = batch.filter(
-            (news): news is ThreadNews => 'thread' in news && partiesOf(news.thread).some((id) => sockets.has(id))
+            (news): news is ThreadNews => 'thread' in news && channelsOf(news.thread).some((id) => sockets.has(id))
         );
         if (awaited.length === 0) return Promise.resolve();
 
@@ -94,7 +96,7 @@ export function createLive(db: Db, peers: Peers, log: FastifyBaseLogger): Live {
             .then(() => loadAndDeliver(awaited))
             .catch((err: unknown) => {
                 log.warn({ err }, 'Could not load live events');
-                sockets.close(closeCodes.catchUp, new Set(awaited.flatMap((news) => partiesOf(news.thread))));
+                sockets.close(closeCodes.catchUp, new Set(awaited.flatMap((news) => channelsOf(news.thread))));
             });
         return lastDelivery;
     }
@@ -102,7 +104,7 @@ export function createLive(db: Db, peers: Peers, log: FastifyBaseLogger): Live {
     function announce(kind: 'feedback:state' | 'feedback:deleted', threads: Thread[]): Promise<void> {
         const batch: News[] =
             threads.length > MOST_EVENTS_AT_ONCE
-                ? [...new Set(threads.flatMap(partiesOf))].map((userId) => ({ kind: 'catchUp', userId }))
+                ? [...new Set(threads.flatMap(channelsOf))].map((channel) => ({ kind: 'catchUp', channel }))
                 : threads.map((thread) => ({ kind, thread: threadOf(thread) }));
         batch.forEach(peers.tell);
         return receive(batch);

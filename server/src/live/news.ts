@@ -2,7 +2,8 @@ import type { Thread } from './changes';
 
 /** What one process tells the others. It holds ids only, and they read the rest from the database. */
 export type News =
-    | { kind: 'account' | 'catchUp'; userId: string }
+    | { kind: 'account'; userId: string }
+    | { kind: 'catchUp'; channel: string }
     | { kind: 'feedback:new' | 'feedback:state' | 'feedback:deleted'; thread: Thread }
     | { kind: 'message:new'; thread: Thread; messageId: string }
     | { kind: 'message:read'; thread: Thread; upTo: string; readAt: string };

@@ -6,8 +6,8 @@ import type { News, Peers } from './news';
 import type { FastifyBaseLogger } from 'fastify';
 
 const BATCH_MS = 5;
-// A notification takes under 8,000 bytes, and the longest news is about 260.
-const NEWS_PER_PAYLOAD = 25;
+// A notification takes under 8,000 bytes, and the longest news is about 320.
+const NEWS_PER_PAYLOAD = 20;
 const HEARTBEAT_MS = 1000;
 const BEATS_BEFORE_DEAD = 6;
 const LONGEST_WAIT_MS = 1000;

@@ -23,41 +23,51 @@ export function senderOn(socket: WebSocket, stream: Socket): (text: string) => v
 export interface Listener {
     socket: WebSocket;
     caller: Caller;
+    /** The user's id, and those of the places in whose teams they are. */
+    channels: string[];
     send: (text: string) => void;
     /** Also drops the frames that are still waiting. */
     close: (code: number) => void;
 }
 
-/** This process's signed-in sockets. */
+/** This process's signed-in sockets, by the channels that they hear. */
 export class Sockets {
-    private readonly byUser = new Map<string, Set<Listener>>();
+    private readonly byChannel = new Map<string, Set<Listener>>();
 
     add(listener: Listener): void {
-        if (listener.socket.readyState === listener.socket.CLOSED) return;
-        const userId = listener.caller.id;
-        const listeners = this.byUser.get(userId) ?? new Set();
-        for (const oldest of this.of(userId).slice(0, 1 - MOST_SOCKETS_PER_USER)) oldest.close(closeCodes.tooFast);
-        this.byUser.set(userId, listeners.add(listener));
-        listener.socket.once('close', () => {
-            listeners.delete(listener);
-            if (listeners.size === 0) this.byUser.delete(userId);
-        });
+        for (const oldest of this.of(listener.caller.id).slice(0, 1 - MOST_SOCKETS_PER_USER)) {
+            oldest.close(closeCodes.tooFast);
+        }
+        this.tune(listener, listener.channels);
+        listener.socket.once('close', () => this.tune(listener, []));
     }
 
-    has(userId: string): boolean {
-        return this.byUser.has(userId);
+    /** From now on the socket hears these channels, and no others. */
+    tune(listener: Listener, channels: string[]): void {
+        for (const channel of listener.channels) {
+            this.byChannel.get(channel)?.delete(listener);
+            if (this.byChannel.get(channel)?.size === 0) this.byChannel.delete(channel);
+        }
+        listener.channels = listener.socket.readyState === listener.socket.CLOSED ? [] : channels;
+        for (const channel of listener.channels) {
+            this.byChannel.set(channel, (this.byChannel.get(channel) ?? new Set()).add(listener));
+        }
     }
 
-    of(userId: string): Listener[] {
-        return [...(this.byUser.get(userId) ?? [])];
+    has(channel: string): boolean {
+        return this.byChannel.has(channel);
     }
 
-    send(userId: string, frame: ServerFrame): void {
+    of(channel: string): Listener[] {
+        return [...(this.byChannel.get(channel) ?? [])];
+    }
+
+    send(channels: string[], frame: ServerFrame): void {
         const text = JSON.stringify(frame);
-        for (const listener of this.of(userId)) listener.send(text);
+        for (const channel of channels) for (const listener of this.of(channel)) listener.send(text);
     }
 
-    close(code: number, userIds: Iterable<string> = this.byUser.keys()): void {
-        for (const userId of userIds) for (const listener of this.of(userId)) listener.close(code);
+    close(code: number, channels: Iterable<string> = this.byChannel.keys()): void {
+        for (const channel of channels) for (const listener of this.of(channel)) listener.close(code);
     }
 }

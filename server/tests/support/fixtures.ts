@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type RatingInput, type Role, searchForm } from '@quietword/contract';
+import { type CallInput, type RatingInput, type Role, searchForm, type SpotKind } from '@quietword/contract';
 import geohash from 'ngeohash';
 
 import { startSession } from '../../src/accounts/sessions';
@@ -10,7 +10,7 @@ import type { TestServer } from './server';
 import type { Insertable } from 'kysely';
 
 type Fields<Table extends keyof Tables> = Partial<Insertable<Tables[Table]>>;
-type Spot = { id: string; lat: number; lng: number };
+type Site = { id: string; lat: number; lng: number };
 
 export type TestUser = Awaited<ReturnType<typeof makeUser>>;
 
@@ -69,7 +69,7 @@ export function makeQuestion({ db }: Pick<TestServer, 'db'>, place: { id: string
 }
 
 /** The body of a complaint, sent from the place itself. */
-export function ratingOf(place: Spot, fields: Partial<RatingInput> = {}): RatingInput {
+export function ratingOf(place: Site, fields: Partial<RatingInput> = {}): RatingInput {
     return {
         clientId: randomUUID(),
         placeId: place.id,
@@ -81,7 +81,7 @@ export function ratingOf(place: Spot, fields: Partial<RatingInput> = {}): Rating
     };
 }
 
-export function rate(server: TestServer, consumer: TestUser, place: Spot, fields: Partial<RatingInput> = {}) {
+export function rate(server: TestServer, consumer: TestUser, place: Site, fields: Partial<RatingInput> = {}) {
     return server.ok(consumer, 'submitFeedback', { body: ratingOf(place, fields) });
 }
 
@@ -92,4 +92,34 @@ export async function makeThread(server: TestServer, fields: Partial<RatingInput
     const place = await makePlace(server, owner);
     const { feedback } = await rate(server, consumer, place, fields);
     return { owner, consumer, place, feedback, params: { id: feedback.id } };
+}
+
+/** A signed-in consumer without an account. */
+export async function makeGuest(server: TestServer) {
+    const { user, ...tokens } = await server.ok(null, 'startGuest', { body: { language: 'en' } });
+    return { ...user, ...tokens };
+}
+
+/** Somebody who has accepted the owner's invitation to a place. */
+export async function makeMember(server: TestServer, owner: TestUser, place: { id: string }, member?: TestUser) {
+    member ??= await makeUser(server, 'business', { displayName: 'Sample member' });
+    const { token } = await server.ok(owner, 'createInvitation', { params: { id: place.id } });
+    await server.ok(member, 'acceptInvitation', { body: { token } });
+    return member;
+}
+
+export async function makeSpot(
+    server: TestServer,
+    owner: TestUser,
+    place: { id: string },
+    label = '12',
+    kind: SpotKind = 'table'
+) {
+    return (await server.ok(owner, 'createSpots', { params: { id: place.id }, body: { kind, labels: [label] } }))
+        .items[0]!;
+}
+
+/** The body of "Send someone". */
+export function callOf(spot: { code: string }, fields: Partial<CallInput> = {}): CallInput {
+    return { clientId: randomUUID(), spotCode: spot.code, phraseKeys: ['guest.sendSomeone'], ...fields };
 }

@@ -51,11 +51,12 @@ export async function seedFeedback(
     await sql`
         insert into feedback (
             client_id, place_id, owner_id, consumer_id, score, opinion_type, state, recommend, consumer_lat, consumer_lng,
-            unanswered_since, owner_unread_count, consumer_unread_count, rated_at, created_at
+            unanswered_since, owner_unread_count, unread_by_owner, consumer_unread_count, holds_urgent, kind, rated_at, created_at
         )
-        select gen_random_uuid(), ${place.id}, ${place.ownerId}, ${consumer.id}, 1 + ${pick('score', 5)},
-            (${opinionTypes}::text[])[1 + ${pick('opinion', 4)}], (${feedbackStates}::text[])[1 + ${pick('state', 4)}],
-            n % 2 = 0, 0, 0, case when ${pick('waits', 2)} = 0 then moment end, ${pick('owner', 2)}, ${pick('consumer', 2)},
+        select gen_random_uuid(), ${place.id}, ${place.ownerId}, ${consumer.id}, case when n % 9 > 0 then 1 + ${pick('score', 5)} end,
+            case when n % 9 > 0 then (${opinionTypes}::text[])[1 + ${pick('opinion', 4)}] end, (${feedbackStates}::text[])[1 + ${pick('state', 4)}],
+            case when n % 9 > 0 then n % 2 = 0 end, 0, 0, case when ${pick('waits', 2)} = 0 then moment end, ${pick('owner', 2)}, ${pick('owner', 2)} = 1, ${pick('consumer', 2)},
+            ${pick('urgent', 5)} = 0, case when n % 9 > 0 then 'rating' else 'call' end,
             moment, moment
         from generate_series(1, ${count}::integer) n,
             lateral (select date_trunc('day', now()) - interval '2 days' - n / 7 * interval '1 minute' as moment) m

@@ -1,27 +1,50 @@
 import type { Json } from './columns';
-import type { Answers, Feedback, FeedbackState, OpinionType } from '@quietword/contract';
+import type {
+    Answers,
+    Feedback,
+    FeedbackKind,
+    FeedbackState,
+    OpinionType,
+    PlaceKind,
+    Side,
+    SpotKind,
+    ThreadLine
+} from '@quietword/contract';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface FeedbackColumns {
-    /** A trigger raises `version` and sets `changed` and `updatedAt` on every update. */
+    /** Triggers derive the columns that can't be written, and raise `version`, `changed` and `updatedAt`. */
     feedback: {
+        kind: Generated<FeedbackKind>;
+        spotKind: SpotKind | null;
         answers: Json<Answers>;
         asked: Json<Feedback['asked']>;
-        opinionType: OpinionType;
+        opinionType: OpinionType | null;
         phraseKeys: Json<string[]>;
         state: Generated<FeedbackState>;
         lastMessage: Json<Feedback['lastMessage']>;
+        lines: Json<(Omit<ThreadLine, 'name'> & { userId: string | null })[]>;
+        withheldReward: Feedback['withheldReward'];
+        day: Generated<string>;
+        movedAt: Generated<string>;
+        isProblem: GeneratedAlways<boolean>;
+        urgent: GeneratedAlways<boolean>;
         needsReply: GeneratedAlways<boolean>;
-        unreadByOwner: GeneratedAlways<boolean>;
+        unreadByConsumer: GeneratedAlways<boolean>;
+        facets: GeneratedAlways<number>;
     };
+    messages: { side: Side };
+    spots: { kind: SpotKind };
 }
 
 /** Not generated, since PostgreSQL calls every column of a view nullable. */
 export type FeedbackView<Tables extends { feedback: object; rewards: object }> = Tables['feedback'] & {
     placeName: string;
+    placeKind: PlaceKind;
     placeLogoId: string | null;
     consumerName: string;
-    blockedByConsumer: boolean;
-    blockedByOwner: boolean;
-    rewards: Omit<Selectable<Tables['rewards']>, 'clientId'>[] | null;
+    takerName: string | null;
+    ownerSuspended: boolean;
+    shownLines: ThreadLine[];
+    rewards: Omit<Selectable<Tables['rewards']>, 'clientId' | 'stockVersion' | 'redeemedBy'>[] | null;
 };

@@ -1,28 +1,43 @@
 -- Adds a feedback to its place's aggregates and tallies (step 1), or takes it out (step -1). Locks the place.
+-- A call counts only as a problem, and a suspended consumer's feedback not at all.
 create function tally_feedback(item feedback, step integer) returns void language plpgsql as $$
 declare
-    local_day date;
+    ratings integer := case item.kind when 'rating' then step else 0 end;
+    scores integer := step * coalesce(item.score, 0);
+    recommends integer := case when item.recommend then step else 0 end;
 begin
-    update places set rating_count = rating_count + step, score_sum = score_sum + step * item.score,
-        recommend_count = recommend_count + step * item.recommend::integer
-    where id = item.place_id
-    returning (item.rated_at at time zone time_zone)::date into local_day;
+    if item.consumer_suspended then return; end if;
 
-    insert into place_days as tally values (
-        item.place_id, local_day, step, step * item.score, step * item.recommend::integer,
-        step * (item.opinion_type = 'complaint')::integer
-    )
-    on conflict (place_id, day) do update set count = tally.count + excluded.count,
-        score_sum = tally.score_sum + excluded.score_sum,
-        recommend_count = tally.recommend_count + excluded.recommend_count,
-        complaint_count = tally.complaint_count + excluded.complaint_count;
+    update places set rating_count = rating_count + ratings, score_sum = score_sum + scores,
+        recommend_count = recommend_count + recommends
+    where id = item.place_id;
+    if not found then return; end if;
+
+    -- The place's lock keeps two from inserting the same day.
+    update place_days set count = count + ratings, score_sum = score_sum + scores,
+        recommend_count = recommend_count + recommends,
+        complaint_count = complaint_count + case item.opinion_type when 'complaint' then step else 0 end,
+        problem_count = problem_count + case when item.is_problem then step else 0 end
+    where place_id = item.place_id and day = item.day;
+    if not found then
+        insert into place_days values (
+            item.place_id, item.day, ratings, scores, recommends,
+            case item.opinion_type when 'complaint' then step else 0 end, case when item.is_problem then step else 0 end
+        );
+    end if;
+
+    if item.problem_keys <> '{}' then
+        insert into problem_days as tally select item.place_id, item.day, key, step from unnest(item.problem_keys) key
+        on conflict (place_id, day, phrase_key) do update set count = tally.count + excluded.count;
+    end if;
 
     if item.answers = '{}' then return; end if;
 
     insert into question_days as tally
-    select key::uuid, local_day, tallied_answer(value), step from jsonb_each(item.answers)
+    select key::uuid, item.day, tallied_answer(value), step from jsonb_each(item.answers)
     on conflict (question_id, day, answer) do update set count = tally.count + excluded.count;
 
+    if not jsonb_path_exists(item.answers, '$.* ? (@.type() == "string")') then return; end if;
     if step > 0 then
         insert into text_answers
         select key::uuid, item.rated_at, item.id from jsonb_each(item.answers) where jsonb_typeof(value) = 'string';
