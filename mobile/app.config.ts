@@ -7,18 +7,19 @@ const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const ACCENT = '#D42430';
 const LOCALES = 'en es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
 
-const promptsIn = (locale: string): Record<'location' | 'camera' | 'photos', string> =>
+const promptsIn = (locale: string): Record<'location' | 'camera' | 'photos' | 'motion', string> =>
     require(`./src/locales/${locale === 'en' ? 'en/prompts' : locale}.json`).prompts;
 const prompts = promptsIn('en');
 
 /** iOS shows a permission's reason in the phone's language. Android words its own. */
 function iosPromptsIn(locale: string): { ios: Record<string, string> } {
-    const { location, camera, photos } = promptsIn(locale);
+    const { location, camera, photos, motion } = promptsIn(locale);
     return {
         ios: {
             NSLocationWhenInUseUsageDescription: location,
             NSCameraUsageDescription: camera,
-            NSPhotoLibraryUsageDescription: photos
+            NSPhotoLibraryUsageDescription: photos,
+            NSMotionUsageDescription: motion
         }
     };
 }
@@ -51,6 +52,9 @@ const config: ExpoConfig = {
     web: { output: 'single', favicon: './assets/mark.png' },
     locales: Object.fromEntries(LOCALES.map((locale) => [locale, iosPromptsIn(locale)])),
     plugins: [
+        // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+        'expo-system-ui',
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FFFFFF' }],
         [
             'expo-font',
@@ -69,7 +73,8 @@ const config: ExpoConfig = {
                 locationWhenInUsePermission: prompts.location,
                 locationAlwaysAndWhenInUsePermission: false,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false
+                // The app never asks, but the module links Core Motion, and the store refuses that without a reason.
+                motionUsagePermission: prompts.motion
             }
         ],
         [

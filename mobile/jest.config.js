@@ -33,7 +33,5 @@ module.exports = {
     globalTeardown: '<rootDir>/tests/support/stopServer.js',
     testTimeout: 180_000,
     maxWorkers: 2,
-    // The query cache's clean-up timers outlive the tests.
-    forceExit: true,
     projects: [project('ios'), project('android')]
 };

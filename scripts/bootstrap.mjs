@@ -51,6 +51,7 @@ if (name === 'prepare') {
 }
 
 install(root);
-if (name === 'bench' && process.argv[3] !== 'browser') install(join(root, 'bench'));
+if (name === 'bench' && !['browser', 'card'].includes(process.argv[3])) install(join(root, 'bench'));
 (await import('tsx/esm/api')).register();
+await import('../server/tools/cities.ts');
 await import(`./${name}.ts`);

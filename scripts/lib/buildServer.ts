@@ -23,10 +23,11 @@ export async function buildServer(): Promise<void> {
                 target: 'node20',
                 external: Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies })
             });
-            const folder = join(dirname(outfile), 'sql');
-            await rm(folder, { recursive: true, force: true });
+            const [sql, cities] = ['sql', 'cities'].map((name) => join(dirname(outfile), name)) as [string, string];
+            await Promise.all([sql, cities].map((folder) => rm(folder, { recursive: true, force: true })));
+            await cp(join(ROOT, 'server/src/geocoding/cities'), cities, { recursive: true });
             for (const file of await glob('server/src/*/sql/*.sql', { cwd: ROOT, absolute: true })) {
-                await cp(file, join(folder, basename(file)));
+                await cp(file, join(sql, basename(file)));
             }
         }
     });

@@ -41,7 +41,7 @@ function operation(operationId: string, route: Route): object {
 
 const paths: Record<string, Record<string, object>> = {};
 for (const [name, route] of Object.entries<Route>(routes)) {
-    (paths[route.path.replace(':id', '{id}')] ??= {})[route.method.toLowerCase()] = operation(name, route);
+    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = operation(name, route);
 }
 
 const components = {

@@ -22,12 +22,19 @@ test('the phone builds ask only for the permissions that the app uses, and say w
         Object.keys(ios.infoPlist)
             .flatMap((key) => key.match(/^NS(\w+)UsageDescription$/)?.[1] ?? [])
             .sort()
-    ).toEqual(['Camera', 'LocalNetwork', 'LocationWhenInUse', 'PhotoLibrary']);
+    ).toEqual(['Camera', 'LocalNetwork', 'LocationWhenInUse', 'Motion', 'PhotoLibrary']);
     expect(ios.infoPlist).toMatchObject(locales.en.ios);
     expect(Object.keys(locales)).toEqual(ios.infoPlist.CFBundleLocalizations);
     // Expo writes each between quotation marks, unescaped.
     for (const reason of Object.values(locales).flatMap(({ ios }: any) => Object.values(ios)))
         expect(reason).toMatch(/^[^"\\]+$/);
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
+    expect(android.strings.resources.string).toContainEqual(
+        expect.objectContaining({
+            _: 'light',
+            $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' })
+        })
+    );
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
     expect(asked.sort()).toEqual([
         'ACCESS_COARSE_LOCATION',

@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { version } from '../../../package.json';
 import { openDatabase } from '../database/open';
 import { readSettings } from '../settings';
+import { resetPassword, showMail } from './accounts';
 import { exitWithReason } from './failures';
 import { serve } from './serve';
 import { transfer } from './transfer';
@@ -15,6 +16,9 @@ Usage:
   quietword serve          Serve the API and the web app
   quietword backup FILE    Write all data, photos included, to a new file
   quietword restore FILE   Fill an empty database from a backup
+  quietword mail [ADDRESS] Show the latest mail, with its link or code, when no SMTP_URL is set
+  quietword reset-password [ADDRESS]
+                           Give an operator OPERATOR_PASSWORD, or else a new one that is printed
   quietword --help | --version
 
 The main settings, as environment variables:
@@ -36,20 +40,26 @@ function refuseUsage(problem: string): never {
 async function main(): Promise<void> {
     const options = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } } as const;
     const { values, positionals, tokens } = parseArgs({ options, strict: false, tokens: true });
-    const [command, file, ...extra] = positionals;
+    const [command, argument, ...extra] = positionals;
     if (values.help || command === 'help') return console.log(HELP);
     if (values.version) return console.log(version);
     for (const token of tokens) if (token.kind === 'option') refuseUsage(`There is no option ${token.rawName}`);
 
     if (command === 'serve') {
-        if (file !== undefined) refuseUsage('serve takes its settings from the environment');
+        if (argument !== undefined) refuseUsage('serve takes its settings from the environment');
         const settings = readSettings(process.env);
         settings.WEB_DIR ??= fileURLToPath(new URL('web', import.meta.url));
         return serve({ settings, db: await openDatabase(settings) });
     }
-    if (command !== 'backup' && command !== 'restore') refuseUsage('Name a command: serve, backup or restore');
-    if (!file || extra.length > 0) refuseUsage(`${command} takes one FILE`);
-    return transfer(command, file, readSettings(process.env));
+    if (command === 'mail' || command === 'reset-password') {
+        if (extra.length > 0) refuseUsage(`${command} takes at most one ADDRESS`);
+        return (command === 'mail' ? showMail : resetPassword)(readSettings(process.env), argument);
+    }
+    if (command !== 'backup' && command !== 'restore') {
+        refuseUsage('Name a command: serve, backup, restore, mail or reset-password');
+    }
+    if (!argument || extra.length > 0) refuseUsage(`${command} takes one FILE`);
+    return transfer(command, argument, readSettings(process.env));
 }
 
 await main().catch(exitWithReason);

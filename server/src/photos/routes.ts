@@ -12,12 +12,9 @@ import type { Services } from '../services';
 
 const UPLOADS: RateLimit = { name: 'uploads', most: 60, windowMs: HOUR_MS / 6 };
 
-export async function photoRoutes(
-    { app, handle }: Api,
-    { db, limiter, settings, maintenance }: Services
-): Promise<void> {
+export async function photoRoutes({ app, handle }: Api, { db, limiter, settings, jobs }: Services): Promise<void> {
     await app.register(multipart, uploadOptions);
-    maintenance.every('delete unused photos', HOUR_MS, () =>
+    jobs.every('delete unused photos', HOUR_MS, () =>
         Promise.all([deleteUnusedPhotos(db), deleteAbandonedUploads(settings.DATA_DIR)])
     );
 

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { execa } from 'execa';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { version } from '../../../package.json';
 import { freePort } from '../support/cluster';
@@ -109,4 +109,18 @@ test('from a busy port, through a backup while serving and a drained stop, to a 
     const signIn = fetch(`${copy.url}/api/v1/auth/signin`, { method: 'POST', headers, body });
     expect((await signIn.finally(() => copy.child.kill('SIGINT'))).status).toBe(200);
     expect((await copy.child).exitCode).toBe(0);
+
+    const reset = await quietword(['reset-password'], { DATA_DIR });
+    const renewed = { email, password: /Password: (\S+)/.exec(reset.stdout)![1] };
+    const again = await serve({ DATA_DIR });
+    onTestFinished(() => void again.child.kill('SIGKILL'));
+    const post = async (path: string, body: string) =>
+        (await fetch(`${again.url}/api/v1${path}`, { method: 'POST', headers, body })).status;
+    expect([await post('/auth/signin', body), await post('/auth/signin', JSON.stringify(renewed))]).toEqual([401, 200]);
+
+    await post('/auth/link', JSON.stringify({ email: 'sample@example.com' }));
+    const link = async () =>
+        /http\S+token=([\w-]+)/.exec((await quietword(['mail', 'Sample@Example.com'], { DATA_DIR })).stdout);
+    const [, token] = await vi.waitUntil(link, 60_000);
+    expect(await post('/auth/link/exchange', JSON.stringify({ token }))).toBe(200);
 });

@@ -203,7 +203,7 @@ it('deletes photos that are unused after a day', async () => {
         .set({ createdAt: hoursFromNow(-24.1) })
         .where('id', 'in', [logoId, unused, photoId])
         .execute();
-    await server.services.maintenance.runNow('delete unused photos');
+    await server.services.jobs.runNow('delete unused photos');
     expect((await Promise.all([logoId, unused, recent, photoId].map((id) => statuses(id, cast.owner)))).flat()).toEqual(
         [200, 404, 200, 200]
     );
@@ -218,7 +218,7 @@ it('deletes the logo of a place that has gone unapproved for 90 days', async () 
         await server.db.updateTable('photos').set({ createdAt }).where('id', '=', logoIds[at]).execute();
     }
 
-    await server.services.maintenance.runNow('delete unused photos');
+    await server.services.jobs.runNow('delete unused photos');
 
     expect((await Promise.all(logoIds.map((id) => statuses(id, cast.owner)))).flat()).toEqual([200, 200, 404]);
 });

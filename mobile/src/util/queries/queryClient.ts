@@ -1,7 +1,7 @@
 import { ApiError } from '@quietword/client/api/ApiError';
 import { storageKey } from '@quietword/client/storage/collection';
 import { withinBudget } from '@quietword/client/storage/withinBudget';
-import { DAY_MS, type RouteName } from '@quietword/contract';
+import { type RouteName } from '@quietword/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import {
@@ -12,7 +12,6 @@ import {
 
 import { deviceStorage } from '../storage/deviceStorage';
 
-const KEEP_MS = 20 * DAY_MS;
 const STORED_CHARACTERS = 600_000;
 
 /** What can be read offline. */
@@ -20,6 +19,7 @@ const STORED_QUERIES: RouteName[] = [
     'getSite',
     'listRewards',
     'listMyPlaces',
+    'listWorkplaces',
     'getInboxSummary',
     'listOffers',
     'getPlace',
@@ -33,10 +33,11 @@ export function createQueryClient(): QueryClient {
             // The socket, not the device, tells whether the server is there. See AccountProvider.
             queries: {
                 networkMode: 'always',
-                gcTime: KEEP_MS,
+                // What is stored for offline use comes from here, so nothing is dropped while the app runs.
+                gcTime: Infinity,
                 retry: (failures, error) => failures < 1 && error instanceof ApiError && error.isTransient
             },
-            mutations: { networkMode: 'always' }
+            mutations: { networkMode: 'always', gcTime: 0 }
         }
     });
 }
