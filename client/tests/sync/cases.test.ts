@@ -4,7 +4,18 @@ import { durations } from '@quietword/contract';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { serverNow } from '../../src/api/serverClock';
-import { clientOf, eventually, newPhone, newPlace, newUser, photos, rate, ratingOf, runServer } from './harness';
+import {
+    clientOf,
+    eventually,
+    newPhone,
+    newPlace,
+    newThread,
+    newUser,
+    photos,
+    rate,
+    ratingOf,
+    runServer
+} from './harness';
 
 runServer();
 afterEach(() => void vi.restoreAllMocks());
@@ -19,15 +30,6 @@ function formWithNoPicture() {
     const form = new FormData();
     form.append('photo', new Blob(['No picture']), 'photo.jpg');
     return form;
-}
-
-async function newThread() {
-    const [guest, owner] = [await newPhone('consumer'), await newPhone('business')];
-    const placeId = await newPlace(owner);
-    const { id } = await rate(guest, placeId);
-    for (const phone of [guest, owner])
-        await eventually(() => expect([phone.status(), phone.cached().length]).toEqual(['online', 1]));
-    return { guest, owner, placeId, id };
 }
 
 describe('the outbox', () => {
@@ -89,7 +91,7 @@ describe('the outbox', () => {
         const { guest, owner, id } = await newThread();
         owner.network.cut();
         await owner.say(id, 'Sorry');
-        const ready = { feedbackId: id, text: 'Is this settled?', phraseKey: 'settled.ask' };
+        const ready = { feedbackId: id, text: 'Is the problem solved?', phraseKey: 'settled.ask' };
         await owner.conversations.outbox.add({ kind: 'message', clientId: randomUUID(), message: ready });
         await guest.call('deleteFeedback', { params: { id } });
         owner.network.mend();

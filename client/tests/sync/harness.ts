@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
-import { afterAll, afterEach, beforeAll, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 
 import { spawnStandIn } from '../../../server/tests/support/spawnStandIn';
 import { createClient, tokensOf } from '../../src/api/client';
@@ -58,7 +58,7 @@ export async function newUser(role) {
 }
 
 /** A user with the app's own conversations running, over a network that can fail. */
-export async function newPhone(role, stored = new Map()) {
+export async function newPhone(role, stored = new Map(), options = {}) {
     const user = await newUser(role);
     let launches = 0;
     const stranded = new Map();
@@ -77,7 +77,7 @@ export async function newPhone(role, stored = new Map()) {
         const { transport, newSocket } = user.network;
         const client = clientOf(transport, user.session);
         const device = { client, storage, photos, newSocket, keepStranded, onPhotoLeftOut };
-        return openConversations({ userId: user.id, isParty: true, timing, ...device });
+        return openConversations({ userId: user.id, isParty: true, timing, ...device, ...options });
     }
 
     const phone = {
@@ -90,6 +90,13 @@ export async function newPhone(role, stored = new Map()) {
         cached: () => [...phone.conversations.cache.getState().feedback.values()].sort(newestFirst),
         thread: (id) => phone.conversations.cache.getState().threads.get(id) ?? [],
         status: () => phone.conversations.connection.store.getState().status,
+        unread: () => phone.conversations.cache.getState().unreadTotal,
+        /** Has the end of a thread on the screen. */
+        look(id) {
+            const { movedAt } = phone.conversations.cache.getState().feedback.get(id);
+            const upTo = phone.thread(id).findLast(({ side }) => side !== role)?.id;
+            phone.conversations.seen.mark(id, { side: role, upTo, movedAt });
+        },
         say: (feedbackId, text) =>
             phone.conversations.outbox.add({ kind: 'message', clientId: randomUUID(), message: { feedbackId, text } }),
         async restart() {
@@ -117,4 +124,18 @@ export function ratingOf(placeId, text = 'The soup was cold.') {
 export async function rate(guest, placeId, text?: string) {
     const { rating, clientId } = ratingOf(placeId, text);
     return (await guest.call('submitFeedback', { body: { ...rating, clientId } })).feedback;
+}
+
+export async function newThread() {
+    const [guest, owner] = [await newPhone('consumer'), await newPhone('business')];
+    const placeId = await newPlace(owner);
+    const { id } = await rate(guest, placeId);
+    for (const phone of [guest, owner])
+        await eventually(() => expect([phone.status(), phone.cached().length]).toEqual(['online', 1]));
+    return { guest, owner, placeId, id };
+}
+
+export async function join(member, owner, id) {
+    const { token } = await owner.call('createInvitation', { params: { id } });
+    await member.call('acceptInvitation', { body: { token } });
 }

@@ -12,6 +12,8 @@ export function newNetwork(url: string) {
     const sockets = new Set<WebSocket>();
     const network = {
         strikes: (_fault: Fault, _what: string) => false,
+        /** Which frames the server answers with an internal error. */
+        failsOn: (_data) => false,
         /** The `clientId` of each rating and message that reached the server, repeats included. */
         delivered: [] as string[],
 
@@ -31,7 +33,15 @@ export function newNetwork(url: string) {
             const cuts = (fault: Fault, event: string) =>
                 (isCut ||= network.strikes(fault, event)) && (socket.terminate(), true);
             socket.send = (text: string) => {
-                const { event, data } = JSON.parse(text);
+                const { event, data, ref } = JSON.parse(text);
+                if (network.failsOn(data))
+                    return void setTimeout(
+                        emit,
+                        0,
+                        'message',
+                        JSON.stringify({ event: 'error', data: { code: 'internal' }, ref }),
+                        false
+                    );
                 if (cuts('frame lost going out', event)) return;
                 if (data?.clientId) network.delivered.push(data.clientId);
                 send(text);
