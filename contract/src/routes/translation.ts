@@ -1,5 +1,5 @@
 import { idParams } from '../schemas/fields';
-import { offerTranslationInput, translationInput, translationSchema, translatorSchema } from '../schemas/translation';
+import { titleTranslationInput, translationInput, translationSchema, translatorSchema } from '../schemas/translation';
 import { EVERY_ROLE, type Route } from './route';
 
 export const translationRoutes = {
@@ -19,13 +19,22 @@ export const translationRoutes = {
         body: translationInput,
         reply: translationSchema
     },
+    translateReward: {
+        summary: "A reward's title, by the operator's translator",
+        method: 'POST',
+        path: '/rewards/:id/translate',
+        access: EVERY_ROLE,
+        params: idParams,
+        body: titleTranslationInput,
+        reply: translationSchema
+    },
     translateOffer: {
         summary: "An offer's title, by the operator's translator",
         method: 'POST',
         path: '/offers/:id/translate',
         access: EVERY_ROLE,
         params: idParams,
-        body: offerTranslationInput,
+        body: titleTranslationInput,
         reply: translationSchema
     }
 } as const satisfies Record<string, Route>;

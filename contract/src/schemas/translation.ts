@@ -2,10 +2,10 @@ import * as z from 'zod';
 
 import { idInput, languageInput } from './fields';
 
-export const offerTranslationInput = z.object({ target: languageInput });
+export const titleTranslationInput = z.object({ target: languageInput });
 
 /** Without an id, it is the feedback's own text. `questionId` names a text answer. */
-export const translationInput = offerTranslationInput.extend({
+export const translationInput = titleTranslationInput.extend({
     messageId: idInput.optional(),
     questionId: idInput.optional()
 });

@@ -11,7 +11,7 @@ import type { Caller } from '../http/caller';
 export interface Original {
     text: string;
     language: string;
-    source: { feedbackId?: string; messageId?: string; offerId?: string };
+    source: { feedbackId?: string; messageId?: string; offerId?: string; rewardId?: string };
 }
 
 export async function threadText(
@@ -38,7 +38,7 @@ export async function threadText(
     return { text: answer, language: asked.answerLanguage ?? NO_LANGUAGE, source };
 }
 
-/** An offer shows to whoever holds its reward, to its business, and on its place while it is automatic. */
+/** An offer shows to its business, and on its place while it is automatic. */
 export async function offerTitle(db: Db, caller: Caller, offerId: string): Promise<Original> {
     const offer = await db
         .selectFrom('offers')
@@ -46,13 +46,6 @@ export async function offerTitle(db: Db, caller: Caller, offerId: string): Promi
         .where('id', '=', offerId)
         .where((eb) =>
             eb.or([
-                eb.exists(
-                    db
-                        .selectFrom('rewards')
-                        .select('id')
-                        .where('consumerId', '=', caller.id)
-                        .where('offerId', '=', offerId)
-                ),
                 eb('placeId', 'in', managedPlaces(db, caller).clearSelect().select('places.id')),
                 eb.and([
                     eb('auto', '=', true),
@@ -63,4 +56,21 @@ export async function offerTitle(db: Db, caller: Caller, offerId: string): Promi
         )
         .executeTakeFirstOrThrow(notFound);
     return { ...offer, source: { offerId } };
+}
+
+/** A reward keeps the title that it was given with, and shows to its holder and its business. */
+export async function rewardTitle(db: Db, caller: Caller, rewardId: string): Promise<Original> {
+    const reward = await db
+        .selectFrom('rewards')
+        .select(['title as text', 'language'])
+        .where('id', '=', rewardId)
+        .where((eb) =>
+            eb('consumerId', '=', caller.id).or(
+                'placeId',
+                'in',
+                managedPlaces(db, caller).clearSelect().select('places.id')
+            )
+        )
+        .executeTakeFirstOrThrow(notFound);
+    return { ...reward, source: { rewardId } };
 }

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, writtenLanguage } from '@quietword/contract';
 
 import { ApiError } from '../http/errors';
 import { cacheKey, forgetOldTranslations, keepCached, readCached } from './cache';
-import { offerTitle, type Original, threadText } from './originals';
+import { offerTitle, type Original, rewardTitle, threadText } from './originals';
 import { createTranslator } from './translator';
 
 import type { Api } from '../http/api';
@@ -52,6 +52,10 @@ export function translationRoutes({ handle }: Api, { db, jobs, limiter, log, set
 
     handle('translateOffer', async ({ caller, params, body }) =>
         translate(caller, await offerTitle(db, caller, params.id), body.target)
+    );
+
+    handle('translateReward', async ({ caller, params, body }) =>
+        translate(caller, await rewardTitle(db, caller, params.id), body.target)
     );
 
     jobs.every('forget old translations', HOUR_MS, () => forgetOldTranslations(db));

@@ -81,6 +81,21 @@ describe("the operator's translator", () => {
         expect([(await ask(consumer, hidden)).status, (await ask(owner, hidden)).status]).toEqual([404, 200]);
     });
 
+    it("translates a reward's title for its holder and its business", async () => {
+        const { owner, consumer, place, feedback } = await korean();
+        const offer = await makeOffer(server, place, { title: 'Ein Kaffee gratis', language: 'de', auto: false });
+        const params = await server.ok(owner, 'grantReward', { params: feedback, body: { offerId: offer.id } });
+        const readers = [consumer, owner, await makeUser(server, 'consumer')];
+        const replies = await Promise.all(
+            readers.map((user) => server.call(user, 'translateReward', { params, body: { target: 'ko' } }))
+        );
+        expect(replies.map(({ body, status }) => body.text ?? status)).toEqual([
+            'de>ko Ein Kaffee gratis',
+            'de>ko Ein Kaffee gratis',
+            404
+        ]);
+    });
+
     it('leaves nothing behind when the thread is deleted', async () => {
         const { owner, consumer, feedback } = await korean();
         const held = () =>
