@@ -1,6 +1,8 @@
 import { DAY_MS } from '@quietword/contract';
 import { sql } from 'kysely';
 
+import { visibleTo } from '../access/feedback';
+import { worksAt } from '../access/places';
 import { fromNow } from '../database/queries';
 import { ApiError, invalid, isId, notFound } from '../http/errors';
 
@@ -48,10 +50,10 @@ export async function readPhoto(db: Db, caller: Caller, id: string): Promise<Buf
         .where(
             sql<boolean>`(
             owner_id = ${caller.id}
-            or exists (select from feedback where photo_id = photos.id and (owner_id = ${caller.id} or ${isOperator}))
+            or exists (select from feedback where photo_id = photos.id and ${visibleTo(caller)})
             or exists (
                 select from places where logo_id = photos.id and (
-                    status = 'active' or ${isOperator}
+                    status = 'active' or ${isOperator} or ${worksAt(caller, 'places.id')}
                     or exists (select from feedback where consumer_id = ${caller.id} and place_id = places.id)
                 )
             )

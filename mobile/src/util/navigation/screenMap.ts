@@ -39,7 +39,7 @@ export type ScreenParams = {
     Offers: OfPlace;
     /** `offerId` is `new` for a new one. */
     EditOffer: OfPlace & { offerId: string };
-    TableCard: OfPlace;
+    Spots: OfPlace;
     Reports: { placeId?: string; days?: string } | undefined;
     Redeem: undefined;
 
@@ -90,7 +90,7 @@ export const screenPaths: Record<ScreenName, string> = {
     Questionnaire: '/places/:placeId/questions',
     Offers: '/places/:placeId/offers',
     EditOffer: '/places/:placeId/offers/:offerId',
-    TableCard: '/places/:placeId/card',
+    Spots: '/places/:placeId/spots',
     Reports: '/reports',
     Redeem: '/redeem',
     PlaceQueue: appPaths.placeQueue,
@@ -126,7 +126,7 @@ export const tabs = {
             'Questionnaire',
             'Offers',
             'EditOffer',
-            'TableCard',
+            'Spots',
             'Team'
         ]
     },

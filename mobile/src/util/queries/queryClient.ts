@@ -20,6 +20,7 @@ const STORED_QUERIES: RouteName[] = [
     'listRewards',
     'listMyPlaces',
     'listWorkplaces',
+    'getWaiting',
     'getInboxSummary',
     'listOffers',
     'getPlace',
