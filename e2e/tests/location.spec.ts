@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { DAY_MS } from '../../contract/src/limits';
 import { test } from '../support/fixtures';
-import { moveTo, radio, writeComplaint } from '../support/rating';
+import { complain, moveTo, radio, WORDS, writeComplaint } from '../support/rating';
 import { button, field, row, text } from '../support/screens';
 import { COMPLAINT, northOf } from '../support/seed';
 
@@ -14,7 +14,7 @@ test('the position is asked for with its reason, and a refusal leaves a search b
     await expect(text(guest, 'confirms that you are on site')).toBeVisible();
 
     await guest.context().grantPermissions([]);
-    await button(guest, 'Use my position').click();
+    await button(guest, 'Use my location').click();
     await expect(text(guest, "Allow it in the browser's site settings")).toBeVisible();
     await field(guest, 'City or postal code').fill('sample kiosk');
     await row(guest, place.name).click();
@@ -50,13 +50,13 @@ test('with no position in 10 seconds, a retry is offered and the draft stays', a
     await guest.context().setGeolocation(null);
     await guest.clock.install({ time: Date.now() + 31 * 60_000 });
     await guest.reload();
-    await expect(text(guest, 'Finding your position').last()).toBeVisible();
+    await expect(text(guest, 'Finding your location').last()).toBeVisible();
 
     await guest.clock.fastForward(10_000);
-    await expect(text(guest, "Your position couldn't be found.").last()).toBeVisible();
+    await expect(text(guest, "Your location couldn't be found.").last()).toBeVisible();
     await expect(button(guest, 'Submit')).toBeDisabled();
     await button(guest, 'Try again').click();
-    await expect(text(guest, 'Finding your position').last()).toBeVisible();
+    await expect(text(guest, 'Finding your location').last()).toBeVisible();
     await moveTo(guest, here);
     await button(guest, 'Submit').click();
 
@@ -84,4 +84,50 @@ test.describe('an event can be rated only while it is on', () => {
             await expect(button(guest, 'Rate now')).toBeDisabled();
         });
     }
+});
+
+test('a guest who has left can read their words, but not rate with the old fix', async ({ seed, open, here }) => {
+    const place = await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await writeComplaint(guest, COMPLAINT);
+    const lastStep = guest.url();
+    await button(guest, 'Back').click();
+    await button(guest, 'Back').click();
+
+    await moveTo(guest, northOf(here, 4000));
+    await row(guest, place.address).click();
+    await expect(text(guest, 'You are 4 km away.')).toBeVisible();
+    await expect(button(guest, 'Rate now')).toBeDisabled();
+    await expect(text(guest, COMPLAINT)).toBeVisible();
+
+    await moveTo(guest, here, 5000);
+    await guest.goto(lastStep);
+    await expect(text(guest, 'Move outdoors')).toBeVisible();
+    await expect(button(guest, 'Submit')).toBeDisabled();
+});
+
+test('a rating that stays open can be sent on the way out', async ({ seed, open, here }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await radio(guest, '2 stars').click();
+    await field(guest, WORDS).fill(COMPLAINT);
+
+    await moveTo(guest, northOf(here, 400));
+    await button(guest, 'Next').click();
+    await radio(guest, 'No').click();
+    await button(guest, 'Submit').click();
+
+    await expect(text(guest, 'Sent to')).toBeVisible();
+});
+
+test('a browser that has no Permissions API can rate', async ({ seed, open }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await guest.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'permissions'));
+    await guest.reload();
+
+    await button(guest, 'Use my location').click();
+    await complain(guest);
+
+    await expect(text(guest, 'Sent to')).toBeVisible();
 });

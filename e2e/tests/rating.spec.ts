@@ -79,7 +79,7 @@ test('questions of all three types are answered, and an answer can be taken back
     await expect(step(guest, 3, 4)).toBeVisible();
     await button(guest, 'Next').click();
     await radio(guest, 'No').click();
-    await expect(text(guest, /Only the person in charge.*Sample Guest/)).toBeVisible();
+    await expect(text(guest, /Only the business, its team.*Sample Guest/)).toBeVisible();
     await button(guest, 'Submit').click();
 
     await expect(text(guest, 'Sent to')).toBeVisible();
@@ -193,4 +193,69 @@ test("a table card's guest signs up, lands on the place and rates it", async ({ 
     await expect(text(guest, `Sent to ${place.name}`)).toBeVisible();
     await button(guest, 'Done').click();
     await expect(text(guest, 'You have already rated this place')).toBeVisible();
+});
+
+test('answers to questions that have changed since are not sent, and hold nothing up', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    await addQuestions(seed, manager, place);
+    const guest = await open(await seed.consumer());
+    await radio(guest, '2 stars').click();
+    await radio(guest, 'Yes').click();
+    await field(guest, 'What did you order?').fill('a'.repeat(301));
+    await button(guest, 'Back').click();
+    await addQuestions(seed, manager, place, [{ text: 'Was it quiet?', type: 'yesno' }]);
+    await guest.reload();
+
+    await button(guest, 'Continue your rating').click();
+    await expect(text(guest, 'Was it quiet?')).toBeVisible();
+    await button(guest, 'Next').click();
+    await expect(step(guest, 3, 4)).toBeVisible();
+    await button(guest, 'Next').click();
+    await radio(guest, 'No').click();
+    await button(guest, 'Submit').click();
+
+    await expect(text(guest, 'Sent to')).toBeVisible();
+    expect((await seed.list<Feedback>(manager, '/feedback'))[0].answers).toEqual({});
+});
+
+test("a place's first questionnaire is asked though Nearby was open already", async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    const guest = await open(await seed.consumer());
+    await keptForOffline(guest);
+    await addQuestions(seed, manager, place);
+
+    await radio(guest, '2 stars').click();
+
+    await expect(text(guest, 'How was the service?')).toBeVisible();
+});
+
+test('Thanks for a problem shows it being seen and answered, and a long name is shown whole', async ({
+    seed,
+    open
+}) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager, `Sample ${'Very '.repeat(20)}Long Café`);
+    const guest = await open(await seed.consumer());
+    await row(guest, place.address).click();
+    await expect(guest.getByText(place.name, { exact: true }).filter({ visible: true })).toHaveCount(2);
+    await button(guest, 'Rate now').click();
+    await complain(guest);
+    await expect(text(guest, 'Not seen yet')).toBeVisible();
+
+    const [{ id }] = await seed.list<Feedback>(manager, '/feedback');
+    await seed.call(manager, 'POST', `/feedback/${id}/open`);
+
+    await expect(text(guest, 'Seen by the team')).toBeVisible();
+    await expect(field(guest, 'Message')).toBeVisible();
+});
+
+test("a pending place's link says that it isn't approved yet", async ({ server, seed, open }) => {
+    const place = await seed.pendingPlace(await seed.manager());
+    const guest = await open(await seed.consumer());
+
+    await guest.goto(`${server.url}/nearby/${place.id}`);
+
+    await expect(text(guest, "This place isn't approved yet")).toBeVisible();
 });

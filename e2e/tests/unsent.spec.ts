@@ -3,9 +3,18 @@ import sharp from 'sharp';
 
 import { durations } from '../../contract/src/limits';
 import { test } from '../support/fixtures';
-import { attachPhoto, complain, keptForOffline, radio, sidewaysPhoto, WORDS, writeComplaint } from '../support/rating';
+import {
+    attachPhoto,
+    complain,
+    keptForOffline,
+    moveTo,
+    radio,
+    sidewaysPhoto,
+    WORDS,
+    writeComplaint
+} from '../support/rating';
 import { button, field, text } from '../support/screens';
-import { COMPLAINT } from '../support/seed';
+import { COMPLAINT, northOf } from '../support/seed';
 
 import type { Feedback } from '@quietword/contract';
 
@@ -32,6 +41,7 @@ test('a queued photo survives a reload, and arrives small, upright and bare', as
 
     await guest.context().setOffline(false);
     await expect(text(guest, 'Your reward')).toBeVisible();
+    await expect.poll(() => seed.list(manager, '/feedback')).toMatchObject([{ photoUrl: expect.any(String) }]);
     const [{ photoUrl }] = await seed.list<Feedback>(manager, '/feedback');
     const bytes = await seed.call<ArrayBuffer>(manager, 'GET', `/photos/${photoUrl?.split('/').at(-1)}`);
     const photo = sharp(Buffer.from(bytes));
@@ -48,7 +58,7 @@ test('a file that is no picture is refused in words', async ({ seed, open }) => 
 
     for (const mimeType of ['image/heic', 'application/pdf']) {
         await attachPhoto(guest, { name: 'menu', mimeType, buffer: Buffer.from('No picture') });
-        await expect(text(guest, 'Choose a JPEG, PNG or WebP image.')).toBeVisible();
+        await expect(text(guest, 'Choose a picture, such as a JPEG or a PNG.')).toBeVisible();
         await guest.reload();
     }
 });
@@ -142,6 +152,53 @@ test('a double click on Next does not submit', async ({ seed, open }) => {
 
     await radio(guest, 'Yes').click();
     await button(guest, 'Submit').click();
-    await button(guest, 'Open chat').click();
     await expect(text(guest, /^Recommended$/)).toBeVisible();
+});
+
+test('a waiting rating can be read and withdrawn', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    await seed.place(manager);
+    const guest = await open(await seed.consumer());
+    await guest.route(SENDING, (route) => route.abort());
+    await complain(guest, COMPLAINT);
+    await button(guest, 'Done').click();
+
+    await button(guest, 'Show your rating').click();
+    await expect(text(guest, COMPLAINT)).toBeVisible();
+    await button(guest, 'Discard').click();
+    await guest.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+    await expect(radio(guest, '2 stars')).toBeVisible();
+    await guest.unroute(SENDING);
+    await guest.reload();
+
+    await expect(radio(guest, '2 stars')).toBeVisible();
+    expect(await seed.list(manager, '/feedback')).toEqual([]);
+});
+
+test('away from the place, a failed rating keeps its notice and its words', async ({ seed, open, here }) => {
+    await seed.place(await seed.manager());
+    const guest = await open(await seed.consumer());
+    await guest.route(SENDING, (route) => route.fulfill({ status: 422, json: { error: { code: 'too_old' } } }));
+    await complain(guest, COMPLAINT);
+
+    await moveTo(guest, northOf(here, 4000));
+
+    await expect(text(guest, 'You are 4 km away.')).toBeVisible();
+    await expect(button(guest, 'Rate again with this')).toBeDisabled();
+    await expect(text(guest, COMPLAINT)).toBeVisible();
+});
+
+test("a picture that the browser can't shrink goes up as it is", async ({ seed, open }) => {
+    const manager = await seed.manager();
+    await seed.place(manager);
+    const guest = await open(await seed.consumer());
+    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="90" height="60"><circle r="50" fill="red"/></svg>';
+    await radio(guest, '2 stars').click();
+    await attachPhoto(guest, { name: 'plan.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(svg) });
+    await expect(button(guest, 'Remove photo')).toBeVisible();
+    await button(guest, 'Next').click();
+    await radio(guest, 'No').click();
+    await button(guest, 'Submit').click();
+
+    await expect.poll(() => seed.list(manager, '/feedback')).toMatchObject([{ photoUrl: expect.any(String) }]);
 });

@@ -61,7 +61,7 @@ test('four taps send a rating and show its reward, and a second attempt opens it
 
     await tap('button', 'Done');
     await screen.findByText(/already rated/);
-    await tap('button', 'Open chat');
+    await tap('button', 'Open conversation');
     await screen.findAllByText('La sopa estaba fría.');
 });
 
@@ -103,7 +103,7 @@ test('location is asked for by a tap, not at launch', async () => {
 
     await screen.findByText(/confirms that you are on site/);
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
-    await tap('button', 'Use my position');
+    await tap('button', 'Use my location');
     await screen.findByText(/You're at/);
 });
 
@@ -121,11 +121,11 @@ test("the system's dialog for switching location on opens only for a tap", async
 });
 
 test.each([
-    [/This position is simulated/, () => (gps.mocked = true)],
+    [/This location is simulated/, () => (gps.mocked = true)],
     [/Location is not allowed/, () => (gps.permission = { granted: false, status: 'denied' })],
     [/Location is switched off/, () => (gps.hasServices = false)],
     [
-        /approximate position/,
+        /approximate location/,
         () => ((gps.permission = { granted: true, ios: { accuracy: 'reduced' } }), (gps.coords.accuracy = 3000))
     ],
     [/Move outdoors to confirm you are here/, () => (gps.coords.accuracy = 150)],
@@ -133,7 +133,7 @@ test.each([
 ])('Rate now is disabled and says %s', async (words, spoil) => {
     const { guest, place } = await visit();
     spoil();
-    await renderApp({ session: guest, path: `/place/${place.id}` });
+    await renderApp({ session: guest, path: `/nearby/${place.id}` });
 
     expect(await screen.findByRole('button', { name: 'Rate now' })).toBeDisabled();
     await screen.findByText(words);

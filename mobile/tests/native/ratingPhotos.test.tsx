@@ -80,7 +80,7 @@ test('a photo is shrunk, kept outside the cache until it is sent, then erased', 
     expect([documents().length, Paths.cache.list().length]).toEqual([1, 0]);
 
     await submit();
-    expect(await feedbackOf(owner)).toMatchObject([{ photoUrl: expect.any(String) }]);
+    await waitFor(async () => expect(await feedbackOf(owner)).toMatchObject([{ photoUrl: expect.any(String) }]));
     await waitFor(() => expect(documents()).toEqual([]));
 });
 
@@ -96,7 +96,9 @@ test('when the system closes the app behind the camera, it reopens on the rating
     await screen.findByRole('button', { name: 'Remove photo' });
     await submit();
 
-    expect(await feedbackOf(owner)).toMatchObject([{ text: 'Cold soup', photoUrl: expect.any(String) }]);
+    await waitFor(async () =>
+        expect(await feedbackOf(owner)).toMatchObject([{ text: 'Cold soup', photoUrl: expect.any(String) }])
+    );
 });
 
 test.each([

@@ -1,5 +1,12 @@
-import { centreAfter, onSiteFix, presenceAt, withFix } from '@quietword/client/location/presence';
-import { presenceWithDraft } from '@quietword/client/rating/keptFix';
+import {
+    allowsCall,
+    centreAfter,
+    likeliest,
+    onSiteFix,
+    presenceAt,
+    withFix
+} from '@quietword/client/location/presence';
+import { keepFix, presenceWithDraft, withDeparture } from '@quietword/client/rating/keptFix';
 import { distanceMetres, durations, positionRefusal } from '@quietword/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -42,6 +49,33 @@ describe('presence', () => {
         const indoors = presence([fix(0, 900)]);
         expect(presenceWithDraft(indoors, fix(0, 5, 30), NOW).kind).toBe('here');
         expect(presenceWithDraft(indoors, fix(0, 5, 31), NOW).kind).toBe('poor_accuracy');
+    });
+
+    test("once a good fix contradicts a draft's, it serves only a flow that stayed open, for 10 minutes", () => {
+        const kept = keepFix(fix(0, 5, 20), cafe);
+        const after = (away, hasStayedOpen, latest = away) =>
+            presenceWithDraft(presence([latest]), withDeparture(kept, [away]), NOW, hasStayedOpen).kind;
+        expect(after(fix(4000, 10), false)).toBe('too_far');
+        expect(after(fix(4000, 10, 5), false, fix(0, 9000))).toBe('poor_accuracy');
+        expect(after(fix(4000, 10, 10), true)).toBe('here');
+        expect(after(fix(4000, 10, 11), true, fix(4000, 10))).toBe('too_far');
+        expect(after(fix(4000, 900), false)).toBe('here');
+        expect(after(fix(4000, 10, 25), false, fix(0, 900))).toBe('here');
+    });
+
+    test('only a good fix that is far away stops a call', () => {
+        const fixes = [[], [fix(0, 900)], [fix(3000, 500)], [fix(3000, 10)]];
+        expect(fixes.map((held) => allowsCall(presence(held)))).toEqual([true, true, true, false]);
+    });
+
+    test('the guessed place gives way to a clearly nearer one, however vague the fix', () => {
+        const [a, b] = [0, 110].map((metres) => ({ ...fix(metres, 0), id: String(metres) }));
+        const guessAt = (metres) =>
+            likeliest(
+                [b, a].map((place) => ({ place, fix: fix(metres, 60) })),
+                a.id
+            ).place;
+        expect([guessAt(60), guessAt(110)]).toEqual([a, b]);
     });
 
     test('only a fix that rules the shown spot out moves it', () => {

@@ -23,12 +23,21 @@ export async function countUnredeemed(db: Db, of: { consumerId: string } | { pla
     return count;
 }
 
-/** Before places are deleted with their feedback. Their rewards stay in the wallets, expired and with the reason. */
-export async function endRewardsOf(trx: Db, placeIds: string[]): Promise<void> {
+async function end(trx: Db, which: RawBuilder<unknown>): Promise<void> {
     await sql`
         update rewards set place_id = null, offer_id = null, feedback_id = null,
             place_name = (select name from places where places.id = rewards.place_id),
             expired_reason = case when ${STILL_VALID} then 'place_closed' end
-        where ${ofPlaces(placeIds)}
+        where ${which}
     `.execute(trx);
+}
+
+/** Before feedback is deleted with its place. Its rewards stay in the wallets, expired and with the reason. */
+export function endRewardsIn(trx: Db, feedbackIds: string[]): Promise<void> {
+    return end(trx, sql`feedback_id = any (${feedbackIds}::uuid[])`);
+}
+
+/** The same for whatever rewards these places have left. */
+export function endRewardsOf(trx: Db, placeIds: string[]): Promise<void> {
+    return end(trx, ofPlaces(placeIds));
 }

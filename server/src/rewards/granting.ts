@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 
-import { lockOwnFeedback } from '../access/feedback';
+import { isBlocked, lockOwnFeedback } from '../access/feedback';
 import { transact } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
-import { touchFeedback } from '../live/changes';
+import { THREAD_COLUMNS } from '../live/changes';
+import { announce } from '../notifications/announce';
 import { newRewardCode } from './codes';
-import { toReward } from './view';
+import { heldRewards, toHeldReward } from './wallet';
 
 import type { Db, Row } from '../database/tables';
 import type { Caller } from '../http/caller';
@@ -14,18 +15,10 @@ import type { Reward, RouteInput } from '@quietword/contract';
 
 type Grant = RouteInput<'grantReward'>['body'];
 
-async function issue(
-    trx: Db,
-    { id, placeId, consumerId }: Row<'feedback'>,
-    { offerId, clientId }: Grant
-): Promise<Row<'rewards'>> {
+async function issue(trx: Db, thread: Row<'feedback'>, { offerId, clientId }: Grant): Promise<Row<'rewards'>> {
+    const { id, placeId } = thread;
     // A reward's title would carry words past a block.
-    const block = await trx
-        .selectFrom('blocks')
-        .selectAll()
-        .where((eb) => eb.and({ placeId, consumerId }))
-        .executeTakeFirst();
-    if (block?.byConsumer || block?.byOwner) throw new ApiError('blocked');
+    if (isBlocked(thread)) throw new ApiError('blocked');
 
     const { rows } = await sql<Row<'rewards'>>`
         select reward.* from feedback, issue_reward(${offerId}, feedback, ${newRewardCode()}, false, ${clientId ?? null}) reward
@@ -43,13 +36,13 @@ async function issue(
 
 export async function grantReward(
     { db, live }: Services,
-    owner: Caller,
+    staff: Caller,
     feedbackId: string,
     grant: Grant
 ): Promise<{ reward: Reward; isRepeat: boolean }> {
     const { clientId } = grant;
     const { row, changed } = await transact(db, async (trx) => {
-        const feedback = await lockOwnFeedback(trx, owner, feedbackId);
+        const feedback = await lockOwnFeedback(trx, staff, feedbackId);
         const first =
             clientId &&
             (await trx
@@ -60,12 +53,14 @@ export async function grantReward(
         if (first) return { row: first, changed: null };
 
         const issued = await issue(trx, feedback, grant);
-        await trx
-            .insertInto('notices')
-            .values({ recipientId: feedback.consumerId, kind: 'reward', feedbackId })
-            .execute();
-        return { row: issued, changed: await touchFeedback(trx, { id: feedbackId }) };
+        await sql`select note_reward(${feedbackId})`.execute(trx);
+        await announce(trx, feedbackId, 'reward', 'consumer');
+        return {
+            row: issued,
+            changed: await trx.selectFrom('feedback').select(THREAD_COLUMNS).where('id', '=', feedbackId).execute()
+        };
     });
     if (changed) await live.feedbackChanged(changed);
-    return { reward: toReward(row), isRepeat: !changed };
+    const reward = await heldRewards(db).where('id', '=', row.id).executeTakeFirstOrThrow(notFound);
+    return { reward: toHeldReward(reward), isRepeat: !changed };
 }

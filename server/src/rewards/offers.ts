@@ -1,21 +1,35 @@
-import { offerProblem, type Page, type RewardOffer, type RewardTerms, type RouteInput } from '@quietword/contract';
+import {
+    limits,
+    offerProblem,
+    type Page,
+    type RewardOffer,
+    type RewardTerms,
+    type RouteInput
+} from '@quietword/contract';
+import { sql } from 'kysely';
 
-import { lockManagedPlace, managedPlace } from '../access/places';
+import { lockManagedPlace, workplace } from '../access/places';
 import { transact } from '../database/queries';
-import { invalid, notFound } from '../http/errors';
+import { ApiError, invalid, notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
+import type { Services } from '../services';
 
 type OfferFields = RouteInput<'createOffer'>['body'];
 
 /** Each place's running offer with stock: the automatic one, which a rating earns, or else the newest manual one. */
-export function shownOffers(db: Db, placeIds: string[]): Promise<RewardOffer[]> {
-    return db
+export async function shownOffers(db: Db, placeIds: string[], viewerId?: string): Promise<RewardOffer[]> {
+    const alreadyEarned = sql<boolean>`auto and exists (
+        select from users, recent_earners(offers.place_id, users.id, earners_of(users.id, mailbox, null), now())
+        where users.id = ${viewerId ?? null}
+    )`;
+    const offers = await db
         .selectFrom('offers')
         .distinctOn('placeId')
         .selectAll()
+        .select(alreadyEarned.as('alreadyEarned'))
         .where('placeId', 'in', placeIds)
         .where('active', '=', true)
         .where((eb) => eb('stock', 'is', null).or('stock', '>', 0))
@@ -23,10 +37,11 @@ export function shownOffers(db: Db, placeIds: string[]): Promise<RewardOffer[]> 
         .orderBy('auto', 'desc')
         .orderBy('createdAt', 'desc')
         .execute();
+    return offers.map((offer) => ({ ...offer, alreadyEarned: offer.alreadyEarned || undefined }));
 }
 
-export async function listOffers(db: Db, owner: Caller, placeId: string, cursor?: string): Promise<Page<RewardOffer>> {
-    await managedPlace(db, owner, placeId);
+export async function listOffers(db: Db, staff: Caller, placeId: string, cursor?: string): Promise<Page<RewardOffer>> {
+    await workplace(db, staff, placeId);
     const offers = db.selectFrom('offers').selectAll().where('placeId', '=', placeId);
     return pageByTime(offers, { table: 'offers', by: 'createdAt', direction: 'desc' }, cursor);
 }
@@ -46,12 +61,24 @@ async function stopAutomaticOffer(trx: Db, placeId: string): Promise<void> {
         .execute();
 }
 
-export function createOffer(
-    db: Db,
+async function checkRoom(trx: Db, placeId: string): Promise<void> {
+    const limit = limits.offersPerPlace;
+    const offers = trx.selectFrom('offers').select('id').where('placeId', '=', placeId);
+    if (await offers.offset(limit - 1).executeTakeFirst()) {
+        throw new ApiError('limit_reached', {
+            message: `A place has at most ${limit} offers. Edit an old one.`,
+            limit
+        });
+    }
+}
+
+export async function createOffer(
+    { db, detectLanguage }: Services,
     owner: Caller,
     placeId: string,
     fields: OfferFields
 ): Promise<{ offer: RewardOffer; isRepeat: boolean }> {
+    const language = await detectLanguage(fields.title, owner.language);
     return transact(db, async (trx) => {
         await lockManagedPlace(trx, owner, placeId);
         const { clientId } = fields;
@@ -61,22 +88,27 @@ export function createOffer(
             .where((eb) => eb.and({ placeId, clientId }));
         const first = clientId && (await sentBefore.executeTakeFirst());
         if (first) return { offer: first, isRepeat: true };
+        await checkRoom(trx, placeId);
         if (fields.auto) await stopAutomaticOffer(trx, placeId);
         const offer = await trx
             .insertInto('offers')
-            .values({ ...fields, ...checkedWorth(fields), placeId })
+            .values({ ...fields, ...checkedWorth(fields), language, placeId })
             .returningAll()
             .executeTakeFirstOrThrow();
         return { offer, isRepeat: false };
     });
 }
 
-export function changeOffer(
-    db: Db,
+export async function changeOffer(
+    { db, detectLanguage }: Services,
     owner: Caller,
     id: string,
     change: RouteInput<'changeOffer'>['body']
 ): Promise<RewardOffer> {
+    const language = change.title && (await detectLanguage(change.title, owner.language));
+    // An offer that an earlier release accepted can always be stopped or restocked.
+    const { value, ...rest } = change;
+    const changesWorth = [value, change.kind, change.currency].some((field) => field !== undefined);
     return transact(db, async (trx) => {
         const stored = trx.selectFrom('offers').selectAll().where('id', '=', id);
         const { placeId } = await stored.executeTakeFirstOrThrow(notFound);
@@ -86,7 +118,8 @@ export function changeOffer(
         // The stock is written only when it is named: a grant may have lowered it since the read.
         return trx
             .updateTable('offers')
-            .set({ ...change, ...checkedWorth(offer), active: offer.active })
+            .set({ ...rest, ...(changesWorth && checkedWorth(offer)), language, active: offer.active })
+            .$if(change.stock !== undefined, (update) => update.set('stockVersion', offer.stockVersion + 1))
             .where('id', '=', id)
             .returningAll()
             .executeTakeFirstOrThrow();

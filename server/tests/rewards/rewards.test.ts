@@ -4,6 +4,7 @@ import { DAY_MS, REWARD_CODE_ALPHABET } from '@quietword/contract';
 import { describe, expect, it } from 'vitest';
 
 import { newRewardCode } from '../../src/rewards/codes';
+import { newsOf } from '../notifications/news';
 import { allPages, hoursFromNow } from '../places/support';
 import { makeOffer, makePlace, makeThread, makeUser, rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
@@ -50,9 +51,7 @@ describe('a granted reward', () => {
             version: feedback.version + 1,
             rewards: [{ id: reward.id }]
         });
-        expect(
-            await server.db.selectFrom('notices').select('kind').where('recipientId', '=', consumer.id).execute()
-        ).toEqual([{ kind: 'reward' }]);
+        expect(await newsOf(server.db, feedback.id)).toContainEqual({ kind: 'reward', to: 'consumer' });
         socket.close();
     });
 
@@ -114,6 +113,57 @@ describe('redeeming', () => {
         const first = (await redeem(owner, code)).body;
         expect((await redeem(owner, code)).error.reward).toEqual(first);
         expect((await redeem(await makeUser(server, 'business'), code)).error).not.toHaveProperty('reward');
+    });
+
+    it('accepts letters that look like those of the code, and prefers the code as it was typed', async () => {
+        const { grant, owner } = await threadWithOffer();
+        const codeOf = async (code) => {
+            const { id } = (await grant()).body;
+            await server.db.updateTable('rewards').set({ code }).where('id', '=', id).execute();
+        };
+        for (const code of ['25AKX869', '22225555', 'ZZZZSSSS']) await codeOf(code);
+        expect((await redeem(owner, 'zs акх bg9')).body.code).toBe('25AKX869');
+        expect((await redeem(owner, 'zzzzssss')).body.code).toBe('ZZZZSSSS');
+    });
+
+    it('is open to the team, names who did it, and is listed', async () => {
+        const { offer, owner, consumer, place, params } = await threadWithOffer();
+        const member = await makeUser(server, 'business', { displayName: 'Sample Waiter' });
+        await server.db.insertInto('members').values({ placeId: place.id, userId: member.id }).execute();
+        expect(await allPages(server, member, 'listOffers', { params: place })).toHaveLength(1);
+        const { code } = await server.ok(member, 'grantReward', { params, body: { offerId: offer.id } });
+        expect((await redeem(member, code)).body.redeemedByName).toBe('Sample Waiter');
+
+        const listed = async (user) => (await server.ok(user, 'listRedemptions', {})).items;
+        expect(await listed(owner)).toMatchObject([{ code, redeemedByName: 'Sample Waiter' }]);
+        expect(await listed(member)).toHaveLength(1);
+        expect((await allPages(server, consumer, 'listRewards'))[0].redeemedByName).toBeUndefined();
+        await server.db.deleteFrom('members').where('userId', '=', member.id).execute();
+        expect(await listed(member)).toEqual([]);
+        expect((await redeem(member, code)).status).toBe(404);
+    });
+
+    it("shows the place's name and address as they are now", async () => {
+        const { grant, owner, consumer, place } = await threadWithOffer();
+        const { code } = (await grant()).body;
+        await server.ok(owner, 'changePlace', { params: place, body: { name: 'Sample Bistro' } });
+        const now = { placeName: 'Sample Bistro', placeAddress: place.address };
+        expect(await allPages(server, consumer, 'listRewards')).toMatchObject([now]);
+        expect((await redeem(owner, code)).body).toMatchObject(now);
+    });
+
+    it("waits while the holder or the place's owner is suspended", async () => {
+        const { grant, owner, consumer } = await threadWithOffer();
+        const { code } = (await grant()).body;
+        const suspend = ({ id }, suspended) =>
+            server.db.updateTable('users').set({ suspended }).where('id', '=', id).execute();
+        await suspend(owner, true);
+        expect(await allPages(server, consumer, 'listRewards')).toMatchObject([{ state: 'issued', paused: true }]);
+        await suspend(owner, false);
+        await suspend(consumer, true);
+        expect((await redeem(owner, code)).error).toMatchObject({ code: 'locked', reward: { paused: true } });
+        await suspend(consumer, false);
+        expect((await redeem(owner, code)).status).toBe(200);
     });
 
     it('takes any other QR code for no reward code', async () => {

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
         padding: space.m,
         paddingBottom: space.xs,
         borderRadius: radii.card,
-        backgroundColor: palette.accentWash
+        backgroundColor: palette.wash
     },
     more: { justifyContent: 'center', rowGap: 0 },
     rows: { marginHorizontal: -space.m }

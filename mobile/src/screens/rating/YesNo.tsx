@@ -35,7 +35,6 @@ export default function YesNo({ label, ...choice }: YesNoProps): ReactElement {
 function Option({ option, value, onChange, isVerdict }: OptionProps): ReactElement {
     const { t } = useTranslation();
     const isChosen = option === value;
-    const tone = isChosen ? 'deepAccent' : 'text';
     const thumb = option ? 'thumbs-up' : 'thumbs-down';
 
     return (
@@ -45,11 +44,9 @@ function Option({ option, value, onChange, isVerdict }: OptionProps): ReactEleme
             onPress={() => onChange(option)}
             style={[styles.option, isVerdict && styles.verdict, isChosen && styles.chosen]}
         >
-            {isVerdict && <Icon name={isChosen ? thumb : `${thumb}-outline`} size={36} tone={tone} />}
-            {!isVerdict && isChosen && <Icon name='checkmark' tone={tone} />}
-            <Text variant='name' tone={tone}>
-                {t(option ? 'common.yes' : 'common.no')}
-            </Text>
+            {isVerdict && <Icon name={isChosen ? thumb : `${thumb}-outline`} size={36} />}
+            {!isVerdict && isChosen && <Icon name='checkmark' />}
+            <Text variant='name'>{t(option ? 'common.yes' : 'common.no')}</Text>
         </Touchable>
     );
 }
@@ -67,5 +64,5 @@ const styles = StyleSheet.create({
         borderColor: palette.line
     },
     verdict: { flexDirection: 'column', paddingVertical: space.l },
-    chosen: { borderColor: palette.accent, backgroundColor: palette.accentWash }
+    chosen: { borderColor: palette.text, backgroundColor: palette.wash }
 });

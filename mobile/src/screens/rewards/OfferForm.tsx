@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@hooks/useAction';
 import { useClientId } from '@hooks/useClientId';
+import { useCorrections } from '@hooks/useCorrections';
 import { useEdits } from '@hooks/useEdits';
 
 import Button from '@components/controls/Button';
@@ -63,7 +64,7 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
         edits.discard();
     }
 
-    const save = useAction(
+    const saving = useAction(
         async (intent: Intent) => {
             const willRun = intent === 'start' || (intent === 'save' && offer?.active !== false);
             if (!running || !willRun) return store(intent);
@@ -73,6 +74,7 @@ export default function OfferForm({ placeId, offer, others }: OfferFormProps): R
         },
         { refreshes, fields: [...TYPED] }
     );
+    const save = useCorrections(saving, fields, { value: ['kind', 'currency'], currency: ['kind'] });
     const replace = useAction(() => store(replacing ?? 'save').then(() => setReplacing(undefined)), { refreshes });
     const typed = (field: (typeof TYPED)[number]): Omit<ComponentProps<typeof TextField>, 'label'> => ({
         value: fields[field],

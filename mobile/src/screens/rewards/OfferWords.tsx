@@ -1,20 +1,25 @@
-import { NO_LANGUAGE, type RewardTerms } from '@quietword/contract';
+import { NO_LANGUAGE, type RewardOffer, type ThreadReward } from '@quietword/contract';
 
 import TranslatableText from '@components/text/TranslatableText';
 
 import type { ReactElement } from 'react';
 
 interface OfferWordsProps {
-    terms: RewardTerms;
+    terms: RewardOffer | ThreadReward;
 }
 
 /** The owner's own words, with a translation on offer. */
 export default function OfferWords({ terms }: OfferWordsProps): ReactElement {
-    const { title, description, language = NO_LANGUAGE } = terms;
+    const { id, title, description, language = NO_LANGUAGE } = terms;
 
     return (
         <>
-            <TranslatableText variant='name' text={title} language={language} />
+            <TranslatableText
+                variant='name'
+                text={title}
+                language={language}
+                source={'auto' in terms ? { offerId: id } : { rewardId: id }}
+            />
             {description !== '' && <TranslatableText text={description} language={language} />}
         </>
     );

@@ -8,11 +8,6 @@ interface Size {
 export type PhotoSource = 'library' | 'camera';
 export type Picked = { uri: string } | 'cancelled' | 'denied';
 
-export interface PhotoOptions {
-    /** For a logo, which may be white on nothing. */
-    keepsTransparency?: boolean;
-}
-
 const LONGEST_SIDE = 1080;
 /** A receipt or a screenshot is more than twice as long as it is wide, and its width decides whether it can be read. */
 const STRIP = { shortSide: 800, longSide: 12_000 };

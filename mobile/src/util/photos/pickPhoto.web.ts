@@ -1,6 +1,6 @@
 import { shrinkPhoto } from './shrinkPhoto';
 
-import type { PhotoOptions, PhotoSource, Picked } from './photoRules';
+import type { PhotoSource, Picked } from './photoRules';
 
 function chooseFile(source: PhotoSource): Promise<File | undefined> {
     const input = Object.assign(document.createElement('input'), {
@@ -26,11 +26,11 @@ function chooseFile(source: PhotoSource): Promise<File | undefined> {
 }
 
 /** Call it in the tap itself, or the browser opens no picker. */
-export async function pickPhoto(source: PhotoSource, options?: PhotoOptions): Promise<Picked> {
+export async function pickPhoto(source: PhotoSource): Promise<Picked> {
     const file = await chooseFile(source);
     if (!file) return 'cancelled';
     const address = URL.createObjectURL(file);
-    return { uri: await shrinkPhoto(address, options).finally(() => URL.revokeObjectURL(address)) };
+    return { uri: await shrinkPhoto(address).finally(() => URL.revokeObjectURL(address)) };
 }
 
 export async function recoverPhoto(): Promise<Picked> {

@@ -4,7 +4,7 @@ import { limits } from '@quietword/contract';
 import { palette } from '@util/theme';
 
 import { dataAddressOf } from './dataAddress';
-import { fitted, JPEG_QUALITY, type PhotoOptions, refusePhoto } from './photoRules';
+import { fitted, JPEG_QUALITY, refusePhoto } from './photoRules';
 
 /** HEIC and AVIF, and SVG: what the server reads though a browser may not. */
 const SERVER_READS = /^[^]{4}ftyp(hei|hev|mif1|msf1|avi)|<svg[\s>]/;
@@ -22,7 +22,7 @@ async function asItIs(file: Blob): Promise<string> {
  * Gives a `data:` address, since a `blob:` one would not outlive the page. expo-image-manipulator resizes in JavaScript
  * here, which freezes the page for a second.
  */
-export async function shrinkPhoto(source: string, { keepsTransparency }: PhotoOptions = {}): Promise<string> {
+export async function shrinkPhoto(source: string): Promise<string> {
     const file = await (await fetch(source)).blob();
     const whole = await createImageBitmap(file).catch(() => null);
     if (!whole) return asItIs(file);
@@ -30,14 +30,11 @@ export async function shrinkPhoto(source: string, { keepsTransparency }: PhotoOp
     const drawing = canvas.getContext('2d');
     if (!drawing) throw new Error('There is no room for a canvas');
 
-    const isPng = keepsTransparency && file.type !== 'image/jpeg';
-    if (!isPng) {
-        // JPEG has no transparency, and would turn it black.
-        drawing.fillStyle = palette.white;
-        drawing.fillRect(0, 0, canvas.width, canvas.height);
-    }
+    // JPEG has no transparency, and would turn it black.
+    drawing.fillStyle = palette.white;
+    drawing.fillRect(0, 0, canvas.width, canvas.height);
     drawing.imageSmoothingQuality = 'high';
     drawing.drawImage(whole, 0, 0, canvas.width, canvas.height);
     whole.close();
-    return canvas.toDataURL(isPng ? 'image/png' : 'image/jpeg', JPEG_QUALITY);
+    return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
 }
