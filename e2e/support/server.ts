@@ -8,9 +8,9 @@ export const WEB_DIR = process.env.WEB_DIR ?? `${ROOT}dist/web`;
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
-/** The real server on an in-memory database, serving the built web app and pushing to mocks of APNs and FCM. */
+/** The real server on an in-memory database, serving the built web app and pushing to mocks of the push services. */
 export async function startServer(settings: Record<string, string> = {}) {
     const mocks = await startPushMocks();
     const server = await spawnStandIn(ROOT, { ...mocks.env, WEB_DIR, ...settings });
-    return { ...server, pushes: mocks.pushes, stop: () => server.stop().then(mocks.close) };
+    return { ...server, pushes: mocks.pushes, mocks, stop: () => server.stop().then(mocks.close) };
 }

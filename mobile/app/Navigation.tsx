@@ -8,7 +8,7 @@ import { navigationRef } from '@util/navigation/navigate';
 import { signedOutScreens } from '@util/navigation/screenMap';
 import { palette } from '@util/theme';
 
-import { linkingFor } from './linking';
+import { linkingFor, screensOverTabs, screensWithoutRole } from './linking';
 import RoleTabs from './RoleTabs';
 import { named } from './screens';
 import ScreenStack from './ScreenStack';
@@ -20,9 +20,10 @@ const theme = {
 
 export default function Navigation(): ReactElement {
     const role = useSession(({ user }) => user?.role);
+    const isGuest = useSession(({ user }) => user?.isGuest ?? false);
     const landingPath = useSession((session) => session.landingPath);
     const direction = useReaderLanguage((reader) => reader.direction);
-    const linking = useMemo(() => linkingFor(role), [role]);
+    const linking = useMemo(() => linkingFor(role, isGuest), [role, isGuest]);
     // After a sign-in or a sign-out, the address that launched the app no longer counts.
     const initialState =
         landingPath === null ? undefined : (getStateFromPath(landingPath, linking.config) ?? { routes: [] });
@@ -39,8 +40,8 @@ export default function Navigation(): ReactElement {
             <ScreenStack
                 screens={
                     role
-                        ? [['Tabs', RoleTabs], ...named(['SignInLink', 'Join'])]
-                        : named(role === null ? ['ChooseRole'] : signedOutScreens)
+                        ? [['Tabs', RoleTabs], ...named(screensOverTabs(isGuest))]
+                        : named(role === null ? screensWithoutRole : signedOutScreens)
                 }
             />
         </NavigationContainer>

@@ -8,13 +8,14 @@ import TrackerProvider from '@providers/TrackerProvider';
 import { useAlerts } from '@hooks/useAlerts';
 import { useIsWide } from '@hooks/useIsWide';
 import { useLiveQueries } from '@hooks/useLiveQueries';
+import { useTabs } from '@hooks/useTabs';
 
 import Coverable from '@components/layout/Coverable';
 import TabBar from '@components/layout/TabBar';
 import InboxPanes from '@screens/feedback/InboxPanes';
 
 import { navigationRef } from '@util/navigation/navigate';
-import { type ScreenParams, type TabName, tabs, tabsOfRole } from '@util/navigation/screenMap';
+import { type ScreenParams, type TabName, tabs } from '@util/navigation/screenMap';
 
 import { named, screens } from './screens';
 import ScreenStack from './ScreenStack';
@@ -29,12 +30,13 @@ const ALSO_PRELOADED = ['SignIn'] as const;
 export default function RoleTabs(): ReactElement {
     const role = useAccount().user.role ?? 'consumer';
     const isWide = useIsWide();
+    const shownTabs = useTabs();
     useLiveQueries();
     useAlerts();
 
     // Once the first screen is up, the role's other screens are fetched, so that they open at once and offline.
     useEffect(() => {
-        const names = tabsOfRole[role].flatMap((tab) => tabs[tab].screens);
+        const names = shownTabs.flatMap((tab) => tabs[tab].screens);
         let isCurrent = true;
         const timer = setTimeout(async () => {
             await Promise.allSettled([...names, ...ALSO_PRELOADED].map((name) => screens[name].preload()));
@@ -45,7 +47,7 @@ export default function RoleTabs(): ReactElement {
             isCurrent = false;
             clearTimeout(timer);
         };
-    }, [role]);
+    }, [role, shownTabs]);
 
     return (
         <TrackerProvider>
@@ -54,7 +56,7 @@ export default function RoleTabs(): ReactElement {
                 tabBar={(props) => <TabBar {...props} />}
                 screenOptions={{ headerShown: false, tabBarPosition: isWide ? RAIL_SIDE : 'bottom' }}
             >
-                {tabsOfRole[role].map((tab) => (
+                {shownTabs.map((tab) => (
                     <Tabs.Screen key={tab} name={tab} component={TabStack} />
                 ))}
             </Tabs.Navigator>

@@ -8,6 +8,8 @@
         />
         <meta name="theme-color" content="#FFFFFF" />
         <title>Quietword</title>
+        <link rel="manifest" href="/manifest.webmanifest" />
+        <link rel="apple-touch-icon" href="/icons/192.png" />
         <link rel="stylesheet" href="/inter/wght.css" />
         <style>
             html,

@@ -16,14 +16,15 @@ const KEPT = [
     'inter/*/inter-latin-wght-*'
 ];
 
-/** Adds the service worker to an exported web app, with the list of the files that it keeps. */
+/** Adds the two workers to an exported web app: the one for pushes, and the one that keeps these files. */
 export async function buildServiceWorker(folder: string): Promise<void> {
     const paths = globSync(KEPT, { cwd: folder }).map((file) => `/${file}`);
     await build({
-        entryPoints: [join(ROOT, 'mobile/web/serviceWorker.ts')],
+        entryPoints: ['serviceWorker.ts', 'pushWorker.ts'].map((file) => join(ROOT, 'mobile/web', file)),
         outdir: folder,
         bundle: true,
         minify: true,
-        define: { RELEASE: JSON.stringify(fingerprint(folder, KEPT)), APP_FILES: JSON.stringify(paths.sort()) }
+        target: 'safari15',
+        define: { RELEASE: JSON.stringify(`app-${fingerprint(folder, KEPT)}`), APP_FILES: JSON.stringify(paths.sort()) }
     });
 }

@@ -9,6 +9,7 @@ import { chatRoutes } from './chat/routes';
 import { socketRoutes } from './chat/socketRoutes';
 import { TIDY_EVERY_MS, tidyEmbedded } from './database/tidy';
 import { feedbackRoutes } from './feedback/routes';
+import { toFeedback } from './feedback/view';
 import { geocodingRoutes } from './geocoding/routes';
 import { createApi } from './http/api';
 import { sendError } from './http/errors';
@@ -22,6 +23,7 @@ import { noPeers, type Peers } from './live/news';
 import { joinPeers } from './live/peers';
 import { moderationRoutes } from './moderation/routes';
 import { createMailer } from './notifications/mailer';
+import { alertRoutes } from './notifications/routes';
 import { photoRoutes } from './photos/routes';
 import { placeRoutes } from './places/routes';
 import { reportRoutes } from './reports/routes';
@@ -36,7 +38,7 @@ import type { LanguageDetector } from './language/detector';
 import type { Services } from './services';
 import type { AddressInfo } from 'node:net';
 
-export interface AppOptions {
+export interface AppOptions extends Pick<Services, 'webPushDispatcher'> {
     settings: Settings;
     /** From `openDatabase`. Whoever opened it destroys it, after closing the app. */
     db: Db;
@@ -56,6 +58,7 @@ const AREAS = [
     reportRoutes,
     moderationRoutes,
     teamRoutes,
+    alertRoutes,
     spotRoutes,
     cardRoutes,
     translationRoutes,
@@ -65,18 +68,18 @@ const AREAS = [
 // Long enough for a photo over one bar of signal.
 const REQUEST_TIMEOUT_MS = 180_000;
 
-function createServices(app: FastifyInstance, { settings, db, detectLanguage }: AppOptions, peers: Peers): Services {
-    const jobs = createJobs(db, app.log);
+function createServices(app: FastifyInstance, options: AppOptions, peers: Peers): Services {
+    const { settings, db, detectLanguage, webPushDispatcher } = options;
     return {
         db,
         settings,
         detectLanguage,
+        webPushDispatcher,
         log: app.log,
         callers: createCallers(db, peers),
-        live: createLive(db, peers, app.log),
+        live: createLive(db, peers, app.log, toFeedback),
         limiter: settings.RATE_LIMIT ? createLimiter(db) : noLimits,
-        jobs,
-        maintenance: { every: jobs.everyHere, runNow: jobs.runNow },
+        jobs: createJobs(db, app.log),
         mailer: createMailer({
             smtpUrl: settings.SMTP_URL,
             mailFrom: settings.MAIL_FROM ?? `Quietword <quietword@${new URL(publicUrlOf(settings)).hostname}>`,
@@ -109,7 +112,8 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
     });
 
     services.jobs.every('forget attempts', 10 * 60_000, () => forgetOldAttempts(db));
-    if (!settings.DATABASE_URL) services.jobs.everyHere('tidy database', TIDY_EVERY_MS, () => tidyEmbedded(db));
+    if (!settings.DATABASE_URL)
+        services.jobs.everyHere('tidy database', TIDY_EVERY_MS, () => tidyEmbedded(db, settings.DATA_DIR));
 
     const api = createApi(app, services);
     for (const area of AREAS) await area(api, services);

@@ -7,6 +7,7 @@ import type { Live } from './live/events';
 import type { Mailer } from './notifications/mailer';
 import type { Settings } from './settings';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Dispatcher } from 'undici';
 
 /** What every feature is given. */
 export interface Services {
@@ -17,9 +18,9 @@ export interface Services {
     live: Live;
     limiter: Limiter;
     jobs: Jobs;
-    /** @deprecated Use `jobs`. */
-    maintenance: Pick<Jobs, 'every' | 'runNow'>;
     mailer: Mailer;
+    /** The way to the browsers' push services, in place of undici's own. */
+    webPushDispatcher?: Dispatcher;
     detectLanguage: LanguageDetector;
     /** The address for links, without a trailing slash. */
     publicUrl: () => string;

@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 
+import { useSession } from '@util/account/session';
 import { notifyInBackground } from '@util/alerts/browserNotices';
+import { prepareChime } from '@util/alerts/chime';
+import { silenceBrowser } from '@util/alerts/pushWorker';
+import { isPhoneBrowser } from '@util/device/isPhoneBrowser';
 import { navigationRef } from '@util/navigation/navigate';
 import { tabs, tabsOfRole } from '@util/navigation/screenMap';
 
 import { useUnreadCount } from './useUnreadCount';
 
-/** The tab's title, and notifications while the tab is in the background. */
-export function useDeviceAlerts(isAllowed: boolean): void {
+import type { AlertState } from './useDeviceAlerts';
+
+/** The tab's title and the icon's badge, and notifications while the tab is in the background. */
+export function useDeviceAlerts({ isAllowed, isPushed, isOnDuty }: AlertState): void {
     const { t } = useTranslation();
     const {
         conversations,
@@ -19,9 +25,28 @@ export function useDeviceAlerts(isAllowed: boolean): void {
     } = useAccount();
     const unread = useUnreadCount();
 
+    // Phones' browsers notify only through a service worker.
+    const notifies = isAllowed && notifyByPush && isOnDuty && !isPushed && !isPhoneBrowser;
+
     useEffect(
-        () => (isAllowed && notifyByPush ? notifyInBackground(conversations, userId) : undefined),
-        [isAllowed, notifyByPush, conversations, userId]
+        () => (notifies ? notifyInBackground(conversations, userId) : undefined),
+        [notifies, conversations, userId]
+    );
+
+    useEffect(() => {
+        if (role !== 'business') return;
+        addEventListener('click', prepareChime, { capture: true });
+        return () => removeEventListener('click', prepareChime, { capture: true });
+    }, [role]);
+
+    // Only an installed app has a badge.
+    useEffect(() => void navigator.setAppBadge?.(unread).catch(() => {}), [unread]);
+
+    useEffect(
+        () => () => {
+            if (isAllowed && useSession.getState().user?.id !== userId) silenceBrowser().catch(console.warn);
+        },
+        [isAllowed, userId]
     );
 
     useEffect(() => {

@@ -16,7 +16,7 @@ export interface Jobs {
     /** Does each job of a kind, one at a time. After a crash or an error it runs again, so it must be safe to repeat. */
     work: <Data>(job: Job<Data>, handler: (data: Data) => Promise<Outcome>) => void;
     /** For work in batches. `step` takes what is due by itself, and tells whether to go on before the next poll. */
-    whenDue: (job: Job<unknown>, step: () => Promise<boolean>) => void;
+    whenDue: (job: Job<unknown>, step: () => Promise<boolean>, options?: { mostAtOnce: number }) => void;
     /** Recurs on one of the processes, and keeps its time through a restart. */
     every: (name: string, intervalMs: number, task: Task) => void;
     /** Recurs in each process, for what that process holds, such as its sockets. */
@@ -51,7 +51,8 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
     const steps = new Map<string, () => Promise<boolean>>();
     const recurring = new Map<string, Task>();
     const unscheduled = new Map<string, number>();
-    const running = new Map<string, Promise<unknown>>();
+    const mostAtOnce = new Map<string, number>();
+    const running = new Map<Promise<unknown>, string>();
     const timers: NodeJS.Timeout[] = [];
     const reported = new LRUCache<string, true>({ max: 100, ttl: MINUTE_MS });
     const stopping = new AbortController();
@@ -64,10 +65,11 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
 
     /** Each kind runs by itself, so that a slow mail server holds up no push. */
     function begin(name: string, task: Task): void {
-        if (running.has(name) || stopping.signal.aborted) return;
+        const begun = [...running.values()].filter((other) => other === name).length;
+        if (begun >= (mostAtOnce.get(name) ?? 1) || stopping.signal.aborted) return;
         const run = task().catch((error: unknown) => report(name, error));
-        running.set(name, run);
-        void run.then(() => running.delete(name));
+        running.set(run, name);
+        void run.then(() => running.delete(run));
     }
 
     function wake({ name }: Job<unknown>): void {
@@ -92,7 +94,7 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
     }
 
     async function finishRunning(): Promise<void> {
-        while (running.size > 0) await Promise.all(running.values());
+        while (running.size > 0) await Promise.all(running.keys());
     }
 
     return {
@@ -100,7 +102,10 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
             const one = { batchSize: 1, leaseMs: LEASE_MS, mostAttempts: Infinity };
             steps.set(job.name, () => runBatch(db, job, { ...one, prepare: async () => (each) => handler(each.data) }));
         },
-        whenDue: ({ name }, step) => void steps.set(name, step),
+        whenDue({ name }, step, options) {
+            steps.set(name, step);
+            mostAtOnce.set(name, options?.mostAtOnce ?? 1);
+        },
         every(name, intervalMs, task) {
             recurring.set(name, task);
             unscheduled.set(name, Math.min(intervalMs, LONGEST_FIRST_WAIT_MS));

@@ -1,52 +1,74 @@
-import { appPaths, isolate } from '@quietword/contract';
+import {
+    type AlertFacts,
+    alertLines,
+    type AlertReader,
+    appPaths,
+    fillText,
+    isolate,
+    type ThreadAlert
+} from '@quietword/contract';
 
-import { SUBJECTS_PER_MAIL } from './planning';
-
+import type { Notice } from './announce';
 import type { Mail } from './mailer';
-import type { Phrasebook } from '@quietword/contract';
 
-type Letter = Omit<Mail, 'to'>;
+export type Letter = Omit<Mail, 'to'>;
 
-export interface ThreadNews {
+export interface ThreadNews extends AlertFacts {
     id: string;
     placeName: string;
-    news: 'feedback' | 'message' | 'reminder';
+    alert: ThreadAlert;
+    isProblem: boolean;
 }
 
-interface Stationery {
-    phrases: Phrasebook;
+export interface Stationery extends AlertReader {
     publicUrl: string;
+    /** Anyone could have typed an unconfirmed address, so it is sent no name or label that a user worded. */
+    isConfirmed: boolean;
 }
 
-// A function, since `$&` in a replacement string would be read as a pattern.
-const naming = (phrase: string, placeName: string): string => phrase.replace('{{place}}', () => isolate(placeName));
+export const THREADS_PER_MAIL = 10;
 
-function letter(subject: string, paragraphs: string[], phrases: Phrasebook): Letter {
-    return { subject, text: `${[...paragraphs, phrases['mail.turnOff']].join('\n\n')}\n` };
+function letter(subject: string, paragraphs: string[], { phrasebook }: Stationery): Letter {
+    return { subject, text: `${[...paragraphs, phrasebook['mail.turnOff']].join('\n\n')}\n` };
 }
 
-/** Names the place and what happened, and never what anyone wrote. */
-export function threadLetter(threads: [ThreadNews, ...ThreadNews[]], { phrases, publicUrl }: Stationery): Letter {
-    const [first] = threads;
-    const headline = ({ placeName, news }: ThreadNews): string => `${isolate(placeName)}: ${phrases[`notice.${news}`]}`;
+function about(placeName: string | null, text: string, { isConfirmed }: Stationery): string {
+    return placeName && isConfirmed ? `${isolate(placeName)}: ${text}` : text;
+}
+
+/** Names the place and what happened, and never what anyone wrote. The weightiest thread comes first. */
+export function threadLetter(threads: [ThreadNews, ...ThreadNews[]], stationery: Stationery): Letter {
+    const { phrasebook, publicUrl, isConfirmed } = stationery;
+    function headline(thread: ThreadNews): string {
+        const lines = alertLines(thread.alert, { ...thread, spot: isConfirmed ? thread.spot : null }, stationery);
+        return about(thread.placeName, lines.join(' – '), stationery);
+    }
     const paragraphs = threads
-        .slice(0, SUBJECTS_PER_MAIL)
-        .map((thread) => `${headline(thread)}\n${phrases['mail.open']}\n${publicUrl}${appPaths.thread(thread.id)}`);
-    if (threads.length > SUBJECTS_PER_MAIL) {
-        paragraphs.push(`${phrases['mail.unreadManySubject']}\n${publicUrl}${appPaths.inbox}`);
+        .slice(0, THREADS_PER_MAIL)
+        .map((thread) => `${headline(thread)}\n${phrasebook['mail.open']}\n${publicUrl}${appPaths.thread(thread.id)}`);
+    if (threads.length > THREADS_PER_MAIL) {
+        paragraphs.push(`${phrasebook['mail.unreadManySubject']}\n${publicUrl}${appPaths.inbox}`);
     }
 
-    const onePlace = threads.every(({ placeName }) => placeName === first.placeName);
-    if (first.news === 'reminder') {
-        return letter(onePlace ? headline(first) : phrases['notice.reminder'], paragraphs, phrases);
-    }
-    const subject = onePlace
-        ? naming(phrases['mail.unreadSubject'], first.placeName)
-        : phrases['mail.unreadManySubject'];
-    return letter(subject, paragraphs, phrases);
+    const [first] = threads;
+    if (first.isProblem && stationery.side === 'business') return letter(headline(first), paragraphs, stationery);
+    const subject =
+        isConfirmed && threads.every(({ placeName }) => placeName === first.placeName)
+            ? fillText(phrasebook['mail.unreadSubject'], { place: isolate(first.placeName) })
+            : phrasebook['mail.unreadManySubject'];
+    return letter(subject, paragraphs, stationery);
 }
 
-export function waitingPlacesLetter(names: [string, ...string[]], { phrases, publicUrl }: Stationery): Letter {
-    const line = (name: string): string => naming(phrases['mail.placeWaiting'], name);
-    return letter(line(names[0]), [names.map(line).join('\n'), `${publicUrl}${appPaths.placeQueue}`], phrases);
+export function waitingPlacesLetter(names: [string, ...string[]], stationery: Stationery): Letter {
+    const { phrasebook, publicUrl } = stationery;
+    const line = (name: string): string => fillText(phrasebook['mail.placeWaiting'], { place: isolate(name) });
+    return letter(line(names[0]), [names.map(line).join('\n'), `${publicUrl}${appPaths.placeQueue}`], stationery);
+}
+
+/** The reason is the operator's own, so any address may have it. */
+export function noticeLetter({ kind, reason }: Notice, placeName: string | null, stationery: Stationery): Letter {
+    const { phrasebook, publicUrl } = stationery;
+    const subject = about(placeName, phrasebook[`notice.${kind}`], stationery);
+    const why = reason ? [fillText(phrasebook['mail.reason'], { reason: isolate(reason) })] : [];
+    return { subject, text: `${[subject, ...why, publicUrl].join('\n\n')}\n` };
 }

@@ -1,106 +1,112 @@
-import { feedbackStates, opinionTypes, scores } from '@quietword/contract';
+import { type AlertFacts, alertLines, appPaths, MINUTE_MS, type ThreadAlert } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
-import { sql } from 'kysely';
 
 import { batchWrites } from '../database/batchWrites';
-import { type Channel, type Delivery, keyOf, type Send } from './deliveries';
-import { AWAITS_FIRST_REPLY } from './planning';
+import { prepared } from '../database/queries';
+import { defineJob } from '../jobs/queue';
 
-import type { Db, Row } from '../database/tables';
-import type { PushKind } from '../database/tables/notices';
-import type { PushResult, PushSender } from './push/sender';
+import type { Db } from '../database/tables';
+import type { BatchWork, LeasedJob, Outcome } from '../jobs/leasing';
+import type { Notice } from './announce';
+import type { Push } from './push/sender';
+import type { Device, Pusher } from './pusher';
 
-type Platform = Row<'devices'>['platform'];
-type PushSenders = Partial<Record<Platform, PushSender>>;
+/** One push to one device. `overdue` is the last reminder, which the owner gets by mail as well. */
+type PushJob = { userId: string; token: string } & (
+    | { kind: ThreadAlert | 'overdue'; feedbackId: string; placeId?: undefined }
+    | { kind: Notice['kind']; feedbackId?: undefined; placeId?: string }
+);
 
-const KINDS_WITH_MAIL: PushKind[] = ['feedback', 'message', 'reminder'];
+export const pushJob = defineJob<PushJob>('push');
+
 const LARGEST_BADGE = 99;
-// A payload holds 4,096 bytes, and a name of stacked marks can be longer.
-const TITLE_CODE_POINTS = 500;
+// A web push holds about 2,000 bytes, and a name of stacked marks can be longer.
+const TITLE_CODE_POINTS = 150;
 
-interface Target {
-    deliveryId: number;
-    userId: string;
-    feedbackId: string;
-    kind: PushKind;
-    token: string;
-    platform: Platform;
+interface Target extends Device, AlertFacts {
+    jobId: string;
     language: string;
-    placeName: string;
+    isBusiness: boolean;
+    cameByCard: boolean;
+    isProblem: boolean;
+    placeId: string | null;
+    placeName: string | null;
     badge: number;
 }
 
-/** The devices that still need each push. The owner's count lists every filter value, to stay within the index. */
-async function findTargets(db: Db, deliveries: Delivery[]): Promise<Target[]> {
-    const { rows } = await sql<Target>`
-        with due as (select * from deliveries where id = any (${deliveries.map(({ id }) => id)}::bigint[])),
-        people as materialized (
-            select id, language, (
-                select count(*) from (
-                    select from feedback
-                    where owner_id = users.id and score = any (${scores}::smallint[])
-                        and opinion_type = any (${opinionTypes}::text[]) and state = any (${feedbackStates}::text[])
-                        and needs_reply = any ('{true,false}') and unread_by_owner
-                    union all
-                    select from feedback where consumer_id = users.id and consumer_unread_count > 0
-                    limit ${LARGEST_BADGE}
-                ) unread
-            ) as badge
-            from users where id = any (array(select recipient_id from due)) and notify_by_push and not suspended
-        )
-        select due.id as delivery_id, people.id as user_id, feedback.id as feedback_id, due.kind, token, platform,
-            people.language, places.name as place_name, badge
-        from due
-        join people on people.id = recipient_id
-        join devices on user_id = recipient_id and token <> all (settled_tokens)
-        join feedback on feedback.id = subject_ids[1] and (due.kind <> 'reminder' or ${AWAITS_FIRST_REPLY})
-        join places on places.id = place_id
-        order by due.id
-    `.execute(db);
-    return rows;
+/** Those of the pushes that are still wanted. */
+const findTargets = prepared<Target, [jobs: string]>(`
+    with due as (
+        select * from jsonb_to_recordset($1::text::jsonb)
+            as job (id uuid, "userId" uuid, token text, kind text, "feedbackId" uuid, "placeId" uuid)
+    ), people as materialized (
+        select id, language, role = 'business' as is_business, display_name = '' as came_by_card,
+            unread_count(id, ${LARGEST_BADGE}) as badge
+        from users where id = any (array(select "userId" from due)) and notify_by_push and not suspended
+    )
+    select due.id as job_id, device.*, people.language, is_business, came_by_card, badge, (thread).place_id,
+        (thread).score, (thread).spot,
+        (thread).urgent, is_business and (thread).is_waiting is true as is_problem,
+        (select name from places where id = coalesce((thread).place_id, "placeId")) as place_name
+    from due
+    join people on people.id = "userId"
+    join lateral (
+        select token, platform, keys, is_failing from devices where token = due.token and user_id = "userId" offset 0
+    ) as device on true
+    left join lateral (select thread from alert_threads as thread where id = "feedbackId" offset 0) as known on true
+    where "feedbackId" is null or "userId" in (select * from alert_recipients(thread, kind, is_business))
+`);
+
+const callOffMail = prepared<unknown, [jobs: string]>(`
+    delete from pending_mail
+    using jsonb_to_recordset($1::text::jsonb) as push ("feedbackId" uuid, "userId" uuid, kind text)
+    where (feedback_id, recipient_id, reminder) = ("feedbackId", "userId", kind = 'reminder') and due_at is not null
+        and kind not in ('overdue', 'resolved', 'taken', 'handled')
+`);
+
+function pathOf({ feedbackId, placeId }: PushJob, target: Target): string {
+    if (!feedbackId) return placeId ? `/places/${placeId}` : '/';
+    return target.cameByCard
+        ? `${appPaths.place(target.placeId ?? '')}?thread=${feedbackId}`
+        : appPaths.thread(feedbackId);
 }
 
-async function callOffMail(db: Db, accepted: Target[]): Promise<void> {
-    await sql`
-        delete from pending_mail where due_at is not null and (feedback_id, recipient_id, reminder) in (
-            select "feedbackId", "userId", kind = 'reminder'
-            from jsonb_to_recordset(${JSON.stringify(accepted)}::text::jsonb)
-                as push ("feedbackId" uuid, "userId" uuid, kind text)
-        )
-    `.execute(db);
+async function pushOf({ id, data: job }: LeasedJob<PushJob>, target: Target): Promise<Push> {
+    const { language, badge, isProblem, placeName } = target;
+    const phrasebook = await loadPhrasebook(language);
+    const reader = { phrasebook, language, side: target.isBusiness ? 'business' : 'consumer' } as const;
+    const lines =
+        job.feedbackId === undefined
+            ? [phrasebook[`notice.${job.kind}`]]
+            : alertLines(job.kind === 'overdue' ? 'reminder' : job.kind, target, reader);
+    return {
+        key: id,
+        title: Array.from(placeName ?? 'Quietword')
+            .slice(0, TITLE_CODE_POINTS)
+            .join(''),
+        body: lines.join('\n'),
+        language,
+        badge,
+        isProblem,
+        path: pathOf(job, target),
+        data: { userId: job.userId, feedbackId: job.feedbackId, placeId: job.placeId }
+    };
 }
 
-export function pushChannel(db: Db, senders: PushSenders, warn: (line: string) => void): Channel {
-    const spareMail = batchWrites((accepted: Target[]) => callOffMail(db, accepted));
-    const dropDevice = batchWrites((tokens: string[]) =>
-        db.deleteFrom('devices').where('token', 'in', tokens).execute()
-    );
+export function pushChannel(db: Db, pusher: Pick<Pusher, 'send'>): BatchWork<PushJob> {
+    const spareMail = batchWrites((accepted: PushJob[]) => callOffMail(db, JSON.stringify(accepted)));
 
-    async function push(target: Target, key: string): Promise<PushResult | undefined> {
-        const result = await senders[target.platform]?.send(target.token, {
-            key,
-            title: Array.from(target.placeName).slice(0, TITLE_CODE_POINTS).join(''),
-            body: (await loadPhrasebook(target.language))[`notice.${target.kind}`],
-            badge: target.badge,
-            data: { feedbackId: target.feedbackId, userId: target.userId }
-        });
-        if (result && 'reason' in result) warn(`A push to ${target.platform} failed: ${result.reason}`);
-        if (result?.outcome === 'accepted' && KINDS_WITH_MAIL.includes(target.kind)) await spareMail(target);
-        if (result?.outcome === 'dead') await dropDevice(target.token);
-        return result;
-    }
-
-    async function senderFor(batch: Delivery[]): Promise<Send> {
-        const targets = await findTargets(db, batch);
-        return async (delivery) => {
-            const own = targets.filter(({ deliveryId }) => deliveryId === delivery.id);
-            const results = await Promise.all(own.map((target) => push(target, keyOf(delivery))));
-            const waits = results.flatMap((result) => (result?.outcome === 'retry' ? result.afterMs : []));
-            if (waits.length === 0) return undefined;
-            const settled = own.filter((_, index) => results[index]?.outcome !== 'retry').map(({ token }) => token);
-            return { afterMs: Math.max(...waits), settledTokens: [...delivery.settledTokens, ...settled] };
-        };
-    }
-
-    return { name: 'push', batchSize: 200, leaseMs: 60_000, senderFor };
+    return {
+        batchSize: 100,
+        leaseMs: MINUTE_MS,
+        async prepare(batch) {
+            const targets = await findTargets(db, JSON.stringify(batch.map(({ id, data }) => ({ ...data, id }))));
+            return async (job): Promise<Outcome> => {
+                const target = targets.find(({ jobId }) => jobId === job.id);
+                const result = target && (await pusher.send(target, await pushOf(job, target)));
+                if (result?.outcome === 'retry') return { retryAfterMs: result.afterMs };
+                if (result?.outcome === 'accepted') await spareMail(job.data);
+            };
+        }
+    };
 }

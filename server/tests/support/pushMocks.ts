@@ -1,4 +1,4 @@
-import { generateKeyPairSync, verify } from 'node:crypto';
+import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
@@ -7,10 +7,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { claimsOf } from './jwt';
+import { createWebPushMock } from './webPushMock';
+
 import type { KeyObject } from 'node:crypto';
 import type { AddressInfo, Server, Socket } from 'node:net';
 
-// Stand-ins for APNs and FCM, written from their documented requests and errors. They check the credentials' signatures.
+// Stand-ins for APNs, FCM and the browsers' push services, written from their documented requests and errors. They check the credentials' signatures.
 
 export interface ArrivedPush {
     platform: 'ios' | 'android';
@@ -33,6 +36,9 @@ export interface Refusal {
 
 export type PushMocks = Awaited<ReturnType<typeof startPushMocks>>;
 
+/** As a refusal's status: the connection stays open, and never answers again. */
+export const NO_ANSWER = 0;
+
 const TOPIC = 'app.quietword.test';
 const ACCESS_TOKEN = 'access-token';
 
@@ -43,6 +49,7 @@ export async function startPushMocks() {
     const pushes: ArrivedPush[] = [];
     const attempts: { token: string; at: number; authorization?: string }[] = [];
     const refusals = new Map<string, Refusal[]>();
+    const silent = new Set<number | undefined>();
     const issuedAccess = { count: 0 };
 
     function attempt(token: string, authorization?: string) {
@@ -64,6 +71,8 @@ export async function startPushMocks() {
         const key = String(request.headers['apns-collapse-id']);
         if (Buffer.byteLength(key) > 64) return refuse({ status: 400, reason: 'BadCollapseId' });
         const refusal = attempt(token, request.headers.authorization);
+        if (refusal?.status === NO_ANSWER) return void silent.add(request.stream.session!.socket.remotePort);
+        if (silent.has(request.stream.session!.socket.remotePort)) return;
         if (refusal) return refuse(refusal);
         pushes.push({ platform: 'ios', token, key, ...raw.aps.alert, badge: raw.aps.badge, data: raw.body, raw });
         response.end();
@@ -94,10 +103,14 @@ export async function startPushMocks() {
         }
         const refusal = attempt(token);
         if (refusal) return refuse(refusal);
-        const shown = { key: data.tag, title: data.title, body: data.message, badge: Number(data.badge) };
+        // Without this part, an app that is in front is not told.
+        const { tag: key, title, body: said } = raw.message.android.notification;
+        const shown = { key, title, body: said, badge: Number(data.badge) };
         pushes.push({ platform: 'android', token, ...shown, data: JSON.parse(data.body), raw });
         reply(200, { name: 'projects/test/messages/1' });
     });
+
+    const web = createWebPushMock(attempt);
 
     const sockets = new Set<Socket>();
     async function listen(server: Server) {
@@ -114,7 +127,9 @@ export async function startPushMocks() {
         APNS_TEAM_ID: 'TEAM',
         APNS_TOPIC: TOPIC,
         FCM_URL: await listen(google),
-        FCM_KEY_FILE: join(folder, 'fcm.json')
+        FCM_KEY_FILE: join(folder, 'fcm.json'),
+        // No setting of the server's: the tests' own start-up turns it into a dispatcher.
+        WEB_PUSH_MOCK_URL: await listen(web.server)
     };
     const pem = (key: KeyObject) => key.export({ type: 'pkcs8', format: 'pem' });
     const account = { project_id: 'test', client_email: 'push@example.com', token_uri: `${env.FCM_URL}/token` };
@@ -124,6 +139,8 @@ export async function startPushMocks() {
     return {
         env,
         pushes,
+        webPushes: web.pushes,
+        subscribe: web.subscribe,
         attempts,
         issuedAccess,
         dropConnections,
@@ -132,16 +149,9 @@ export async function startPushMocks() {
         async close() {
             apple.close();
             google.close();
+            web.server.close();
             dropConnections();
             await rm(folder, { recursive: true, force: true });
         }
     };
-}
-
-function claimsOf(jwt: string | null | undefined, key: KeyObject) {
-    const [header = '', payload = '', signature = ''] = (jwt ?? '').split('.');
-    const signed = Buffer.from(`${header}.${payload}`);
-    if (!verify('sha256', signed, { key, dsaEncoding: 'ieee-p1363' }, Buffer.from(signature, 'base64url'))) return null;
-    const read = (part: string) => JSON.parse(Buffer.from(part, 'base64url').toString());
-    return { ...read(header), ...read(payload) };
 }

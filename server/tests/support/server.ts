@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { type Route, type RouteName, type RouteReply, routes } from '@quietword/contract';
+import { MockAgent } from 'undici';
 
 import { createFirstOperator } from '../../src/accounts/operators';
 import { type AppOptions, buildApp } from '../../src/app';
@@ -12,10 +13,17 @@ import { type LanguageDetector, loadLanguageDetector } from '../../src/language/
 import { readSettings } from '../../src/settings';
 import { createPostgresDatabase, onPostgres, openMemoryDatabase } from './databases';
 import { pathOf, type Request, type Sender } from './requests';
+import { dispatcherTo } from './webPushMock';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 let detector: Promise<LanguageDetector> | undefined;
+
+function withoutNetwork() {
+    const agent = new MockAgent();
+    agent.disableNetConnect();
+    return agent;
+}
 
 /**
  * The real server, listening, with rate limits off, on a database of its own: in memory, or in the test run's
@@ -39,7 +47,9 @@ export async function startServer(
     const detectLanguage: LanguageDetector = async (text, hint) =>
         (await (detector ??= loadLanguageDetector(() => {})))(text, hint);
 
-    const { app, services } = await buildApp({ ...options, settings, db, detectLanguage });
+    const webPushDispatcher = env.WEB_PUSH_MOCK_URL ? dispatcherTo(env.WEB_PUSH_MOCK_URL) : withoutNetwork();
+
+    const { app, services } = await buildApp({ ...options, settings, db, detectLanguage, webPushDispatcher });
     const operator = await createFirstOperator(services);
     const drain = drainerOf(app);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
+import { usePushRegistration } from '@hooks/usePushRegistration';
 
 import Button from '@components/controls/Button';
 import IconButton from '@components/controls/IconButton';
@@ -26,15 +27,28 @@ export default function AlertsOffer(): ReactElement | null {
     // Android lets an app ask again after one refusal, which would bring the offer back.
     const ask = useAction(() => requestPermission().then(decline), { toastsErrors: true });
 
-    if (permission !== 'askable' || isDeclined || !user.notifyByPush || user.role === 'operator') return null;
+    usePushRegistration();
+
+    // A guest would not install a site for one conversation, and is offered mail instead.
+    const needsInstall = permission === 'needsInstall' && user.role === 'business';
+    if (!(permission === 'askable' || needsInstall) || isDeclined || !user.notifyByPush || user.role === 'operator')
+        return null;
 
     return (
         <View style={styles.offer}>
-            <Icon name='notifications-outline' tone='accent' />
+            <Icon name='notifications-outline' />
             <Text variant='label' style={styles.reason}>
-                {t(user.role === 'business' ? 'alerts.offerBusiness' : 'alerts.offerConsumer')}
+                {t(
+                    needsInstall
+                        ? 'alerts.needsInstall'
+                        : user.role === 'business'
+                          ? 'alerts.offerBusiness'
+                          : 'alerts.offerConsumer'
+                )}
             </Text>
-            <Button kind='plain' label={t('alerts.turnOn')} onPress={ask.run} style={styles.button} />
+            {!needsInstall && (
+                <Button kind='plain' label={t('alerts.turnOn')} onPress={ask.run} style={styles.button} />
+            )}
             <IconButton icon='close' tone='muted' label={t('account.notNow')} onPress={decline} />
         </View>
     );
@@ -46,8 +60,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.xs,
         paddingStart: space.m,
-        backgroundColor: palette.accentWash
+        backgroundColor: palette.wash
     },
-    reason: { flex: 1, paddingStart: space.xs },
+    reason: { flex: 1, paddingStart: space.xs, paddingVertical: space.xs },
     button: { maxWidth: '40%' }
 });

@@ -5,53 +5,48 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@providers/AccountProvider';
 import { useAction } from '@hooks/useAction';
 
-import Button from '@components/controls/Button';
 import SwitchRow from '@components/controls/SwitchRow';
 import ErrorText from '@components/forms/ErrorText';
 import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
-import Notice from '@components/status/Notice';
+import OffDutyNotice from '@screens/team/OffDutyNotice';
 
 import { call, keepUser } from '@util/account/session';
-import { requestPermission, usePermission } from '@util/alerts/permission';
-import { openSystemSettings } from '@util/alerts/systemPermission';
+import { useKeepsAwake } from '@util/alerts/keepAwake';
+
+import DeviceState from './DeviceState';
 
 export default function Notifications(): ReactElement {
     const { t } = useTranslation();
-    const isOperator = useAccount().user.role === 'operator';
+    const { role, email } = useAccount().user;
+    const isOperator = role === 'operator';
+    const keepsAwake = useKeepsAwake(({ isOn }) => isOn);
 
     return (
         <Screen title={t('settings.notifications')}>
+            <OffDutyNotice />
             <ScrollBody>
-                {!isOperator && <PermissionState />}
+                {!isOperator && <DeviceState />}
                 {!isOperator && (
                     <ChannelSwitch field='notifyByPush' label={t('alerts.push')} hint={t('alerts.pushHint')} />
                 )}
-                <ChannelSwitch
-                    field='notifyByMail'
-                    label={t('account.email')}
-                    hint={t(isOperator ? 'alerts.operatorMailHint' : 'alerts.mailHint')}
-                />
+                {email !== null && (
+                    <ChannelSwitch
+                        field='notifyByMail'
+                        label={t('account.email')}
+                        hint={t(isOperator ? 'alerts.operatorMailHint' : 'alerts.mailHint')}
+                    />
+                )}
+                {role === 'business' && (
+                    <SwitchRow
+                        label={t('duty.keepAwake')}
+                        hint={t('duty.keepAwakeHint')}
+                        value={keepsAwake}
+                        onChange={(isOn) => useKeepsAwake.setState({ isOn })}
+                    />
+                )}
             </ScrollBody>
         </Screen>
-    );
-}
-
-function PermissionState(): ReactElement | null {
-    const { t } = useTranslation();
-    const permission = usePermission();
-    const ask = useAction(requestPermission, { toastsErrors: true });
-    if (permission === null) return null;
-    if (permission === 'granted')
-        return <Notice kind='good' icon='checkmark-circle-outline' text={t('alerts.granted')} />;
-
-    return (
-        <Notice icon='notifications-off-outline' text={t(`alerts.${permission}`)}>
-            {permission === 'askable' && <Button label={t('alerts.turnOn')} onPress={ask.run} />}
-            {permission === 'refused' && openSystemSettings && (
-                <Button label={t('alerts.openSettings')} onPress={openSystemSettings} />
-            )}
-        </Notice>
     );
 }
 

@@ -1,41 +1,25 @@
-import { isUnread } from '@quietword/contract';
-
 import { useReaderLanguage } from '../language/readerLanguage';
 import { goTo } from '../navigation/navigate';
-import { onNotice } from './noticeFor';
+import { chime } from './chime';
+import { isPressing, type News, newsText, onNotice } from './noticeFor';
 
 import type { Conversations } from '@quietword/client/conversations';
-import type { Feedback, PhraseKey } from '@quietword/contract';
 
-const CHIME = { hertz: 880, volume: 0.15, seconds: 0.4 };
 /** Long enough for another tab that shows the thread to mark it read. */
 const WAIT_FOR_READING_MS = 700;
-let audio: AudioContext | undefined;
 
-// Most desktops show a page's notification without a sound.
-function chime(): void {
-    audio ??= new AudioContext();
-    void audio.resume();
-    const end = audio.currentTime + CHIME.seconds;
-    const tone = new OscillatorNode(audio, { frequency: CHIME.hertz });
-    const fade = new GainNode(audio);
-    fade.gain.setValueAtTime(CHIME.volume, audio.currentTime).exponentialRampToValueAtTime(0.001, end);
-    tone.connect(fade).connect(audio.destination);
-    tone.start();
-    tone.stop(end);
-}
-
-/** Tells a background tab's user what happened, never what was written. Returns the way to stop. */
+/** For a desktop browser that no push reaches: tells a background tab's user what happened. Returns the way to stop. */
 export function notifyInBackground(conversations: Conversations, userId: string): () => void {
     const shown = new Map<string, Notification>();
 
-    function show({ id, placeName }: Feedback, notice: PhraseKey): void {
-        const { phrasebook, language } = useReaderLanguage.getState();
+    function show(news: News): void {
+        const reader = useReaderLanguage.getState();
+        const { id, placeName } = news.about;
         shown.get(id)?.close();
         // The tag lets several tabs show one notification between them.
         const notification = new Notification(placeName, {
-            body: phrasebook[notice],
-            lang: language,
+            body: newsText(news, userId, reader),
+            lang: reader.language,
             tag: id,
             silent: true
         });
@@ -45,16 +29,17 @@ export function notifyInBackground(conversations: Conversations, userId: string)
             goTo('Thread', { feedbackId: id });
         };
         shown.set(id, notification);
-        chime();
+        // Most desktops show a page's notification without a sound. What is pressing has rung already.
+        if (!isPressing(news, userId)) chime();
     }
 
     let isOn = true;
-    const stopListening = onNotice(conversations, userId, (notice, about) => {
+    const stopListening = onNotice(conversations, userId, (news) => {
         if (!document.hidden) return;
         setTimeout(() => {
-            const latest = conversations.cache.getState().feedback.get(about.id);
-            const wasRead = !latest || (isUnread(about, userId) && !isUnread(latest, userId));
-            if (isOn && !wasRead) show(latest, notice);
+            const latest = conversations.cache.getState().feedback.get(news.about.id);
+            const wasRead = !latest || (news.about.unread && !latest.unread);
+            if (isOn && !wasRead) show(news);
         }, WAIT_FOR_READING_MS);
     });
 

@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 
-import { isPhraseKey } from '@quietword/contract';
+import { phraseText } from '@quietword/contract';
 
 import { announce } from '../accessibility/announce';
 import { i18n, useReaderLanguage } from '../language/readerLanguage';
 import { showToast } from '../toast';
-import { onNotice } from './noticeFor';
+import { isPressing, newsText, onNotice } from './noticeFor';
+import { ring } from './ring';
 import { threadOnScreen } from './threadOnScreen';
 
 import type { Conversations } from '@quietword/client/conversations';
@@ -13,13 +14,31 @@ import type { Outbox } from '@quietword/client/outbox/outbox';
 
 /** Tells a screen reader what happened, and in the open thread what was written. Returns the way to stop. */
 export function announceNews(conversations: Conversations, userId: string): () => void {
-    return onNotice(conversations, userId, (notice, { id, placeName, lastMessage }) => {
+    return onNotice(conversations, userId, (news) => {
         if (AppState.currentState !== 'active') return;
-        const { phrasebook } = useReaderLanguage.getState();
-        if (id !== threadOnScreen()) return announce(`${placeName}: ${phrasebook[notice]}`);
-        if (notice !== 'notice.message' || !lastMessage) return announce(phrasebook[notice]);
-        const { phraseKey, text } = lastMessage;
-        announce(i18n.t('thread.newMessage', { text: isPhraseKey(phraseKey) ? phrasebook[phraseKey] : text }));
+        const reader = useReaderLanguage.getState();
+        const { id, placeName, lastMessage } = news.about;
+        if (id !== threadOnScreen()) return announce(`${placeName}: ${newsText(news, userId, reader)}`);
+        if (!['message', 'problem'].includes(news.event) || !lastMessage)
+            return announce(newsText(news, userId, reader));
+        const { phraseKey, phraseValue, text } = lastMessage;
+        const phrase = phraseKey && phraseText(reader.phrasebook, reader.locale, phraseKey, phraseValue);
+        announce(i18n.t('thread.newMessage', { text: phrase ?? text }));
+    });
+}
+
+/** Chimes and vibrates for a problem, unless its thread is being read. Returns the way to stop. */
+export function ringForProblems(conversations: Conversations, userId: string, isPushed: boolean): () => void {
+    return onNotice(conversations, userId, (news) => {
+        const { id: feedbackId, placeName: title } = news.about;
+        const isBeingRead = AppState.currentState === 'active' && feedbackId === threadOnScreen();
+        if (isBeingRead || !isPressing(news, userId)) return;
+        ring({
+            title,
+            body: newsText(news, userId, useReaderLanguage.getState()),
+            data: { feedbackId, userId },
+            isPushed
+        });
     });
 }
 

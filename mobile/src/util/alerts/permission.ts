@@ -2,7 +2,8 @@ import { create } from 'zustand';
 
 import { askPermission, readPermission } from './systemPermission';
 
-export type Permission = 'granted' | 'askable' | 'refused' | 'unavailable';
+/** `needsInstall`: an iPhone's browser notifies only once the site is on the Home Screen. */
+export type Permission = 'granted' | 'askable' | 'refused' | 'needsInstall' | 'unavailable';
 
 /** Whether this device may show notifications. Null until it has been read. */
 export const usePermission = create<Permission | null>(() => null);

@@ -2,28 +2,15 @@ import { Platform } from 'react-native';
 
 import * as Notifications from 'expo-notifications';
 
-import { call } from '../account/session';
-import { goTo, navigationRef } from '../navigation/navigate';
+import { navigationRef } from '../navigation/navigate';
 import { createTurns } from '../turns';
-import { createChannel } from './systemPermission';
+import { openPushed } from './openPushed';
 import { threadOnScreen } from './threadOnScreen';
 
 import type { PushData } from '@quietword/contract';
 
 /** One user's clean-up must end before the next one's set-up starts. */
 export const inTurn = createTurns();
-
-async function sendToken({ data }: Notifications.DevicePushToken): Promise<void> {
-    await call('setDevice', { body: { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) } });
-}
-
-/** Gives the server this device's token, now and whenever it changes. Returns the way to stop. */
-export function registerDevice(): () => void {
-    const changes = Notifications.addPushTokenListener((token) => void sendToken(token).catch(console.warn));
-    // Without a network the token can take for ever, so it must not hold up the turns.
-    inTurn(createChannel).then(Notifications.getDevicePushTokenAsync).then(sendToken).catch(console.warn);
-    return () => changes.remove();
-}
 
 /** Needs no server, so it also holds after a sign-out that the server never heard of. */
 export function silenceDevice(): void {
@@ -35,6 +22,11 @@ export function silenceDevice(): void {
             Notifications.setBadgeCountAsync(0)
         ])
     );
+}
+
+/** On Android a count of 0 clears the whole tray, reminders too, and the icon's dot follows the tray anyway. */
+export async function showBadge(count: number): Promise<void> {
+    if (count > 0 || Platform.OS === 'ios') await inTurn(() => Notifications.setBadgeCountAsync(count));
 }
 
 function dataOf({ request }: Notifications.Notification): Partial<PushData> {
@@ -59,8 +51,8 @@ export function answerPushes(userId: string): () => void {
         if (tap.notification.request.identifier === lastTapId) return;
         lastTapId = tap.notification.request.identifier;
 
-        const { feedbackId, userId: recipientId } = dataOf(tap.notification);
-        if (feedbackId && recipientId === userId) goTo('Thread', { feedbackId });
+        const data = dataOf(tap.notification);
+        if (data.userId === userId) openPushed(data);
     }
 
     const openStored = (): void => open(Notifications.getLastNotificationResponse());

@@ -16,8 +16,11 @@ export async function createChannel(): Promise<void> {
 }
 
 export async function readPermission(): Promise<Permission> {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    return granted ? 'granted' : canAskAgain ? 'askable' : 'refused';
+    // On Android, `granted` stays true when notifications are switched off in the settings, and `status` doesn't.
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted) return canAskAgain ? 'askable' : 'refused';
+    const channel = await Notifications.getNotificationChannelAsync(PUSH_CHANNEL_ID);
+    return status === 'denied' || channel?.importance === Notifications.AndroidImportance.NONE ? 'refused' : 'granted';
 }
 
 export async function askPermission(): Promise<void> {

@@ -1,8 +1,8 @@
-export type PushKind = 'feedback' | 'message' | 'reward' | 'resolved' | 'reopened' | 'reminder';
-type MailKind = 'unread' | 'reminder' | 'place_waiting';
+import type { Json } from './columns';
+import type { WebPushInput } from '@quietword/contract';
+
+export type Platform = 'ios' | 'android' | 'web';
 
 export interface NoticeColumns {
-    devices: { platform: 'ios' | 'android' };
-    notices: { kind: PushKind | 'place_waiting' };
-    deliveries: { channel: 'push' | 'mail'; kind: PushKind | MailKind };
+    devices: { platform: Platform; keys: Json<WebPushInput['keys'] | null> };
 }

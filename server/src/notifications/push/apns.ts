@@ -1,20 +1,23 @@
 import { createSigner } from 'fast-jwt';
-import { Client, H2CClient } from 'undici';
+import { Client, type Dispatcher, H2CClient } from 'undici';
 
 import { failureOf, PUSH_TIMEOUT_MS, unreachable } from './sender';
 
-import type { Push, PushResult, PushSender } from './sender';
+import type { Address, Push, PushResult, PushSender } from './sender';
 import type { ApnsSettings } from './settings';
 
 // Apple refuses a provider token that is over an hour old, and one that is renewed within 20 minutes.
 const TOKEN_LIFE_MS = 40 * 60_000;
 const CONCURRENT_STREAMS = 100;
 
-export function createApnsSender({ url, key, keyId, teamId, topic }: ApnsSettings): PushSender {
+export function createApnsSender(
+    { url, key, keyId, teamId, topic }: ApnsSettings,
+    timeoutMs = PUSH_TIMEOUT_MS
+): PushSender {
     const connection = { pipelining: CONCURRENT_STREAMS, keepAliveTimeout: 10 * 60_000 };
-    const client = url.startsWith('http:')
-        ? new H2CClient(url, connection)
-        : new Client(url, { ...connection, allowH2: true });
+    const connect = (): Dispatcher =>
+        url.startsWith('http:') ? new H2CClient(url, connection) : new Client(url, { ...connection, allowH2: true });
+    let client = connect();
     const sign = createSigner({ key, algorithm: 'ES256', kid: keyId, iss: teamId });
     let provider = { token: '', renewAt: 0 };
 
@@ -38,7 +41,7 @@ export function createApnsSender({ url, key, keyId, teamId, topic }: ApnsSetting
             // Without these two, a POST waits for the one before it.
             idempotent: true,
             blocking: false,
-            signal: AbortSignal.timeout(PUSH_TIMEOUT_MS)
+            signal: AbortSignal.timeout(timeoutMs)
         });
         const { reason } = (await response.body.json().catch(() => ({}))) as { reason?: string };
         if (response.statusCode === 200) return { outcome: 'accepted' };
@@ -48,5 +51,19 @@ export function createApnsSender({ url, key, keyId, teamId, topic }: ApnsSetting
         return { outcome: 'retry', reason, afterMs: 0 };
     }
 
-    return { send: (token, push) => post(token, push).catch(unreachable), close: () => client.destroy() };
+    async function send({ token }: Address, push: Push): Promise<PushResult> {
+        const used = client;
+        try {
+            return await post(token, push);
+        } catch (error) {
+            // A timeout ends only its own stream, and leaves a dead connection open for the next push.
+            if ((error as Error).name === 'TimeoutError' && client === used) {
+                client = connect();
+                void used.destroy();
+            }
+            return unreachable(error as Error);
+        }
+    }
+
+    return { send, close: () => client.destroy() };
 }

@@ -11,6 +11,14 @@ interface FcmReply {
     error?: { status?: string; details?: { errorCode?: string }[] };
 }
 
+// What Google asks of a sender before it tries again.
+const SHORTEST_WAIT_MS = 10_000;
+const WAIT_AFTER_QUOTA_MS = 60_000;
+
+function waitingAtLeast(waitMs: number, result: PushResult): PushResult {
+    return result.outcome === 'retry' ? { ...result, afterMs: Math.max(waitMs, result.afterMs) } : result;
+}
+
 export function createFcmSender({ url, account }: FcmSettings): PushSender {
     const pool = new Pool(url, { connections: 32 });
     // JWT, unlike GoogleAuth, looks for no credentials but these. It ignores the key file's token address unless told.
@@ -30,17 +38,17 @@ export function createFcmSender({ url, account }: FcmSettings): PushSender {
             method: 'POST',
             path: `/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`,
             headers: { authorization: `Bearer ${access.token}`, 'content-type': 'application/json' },
-            // A data message, whose fields expo-notifications shows.
+            // With data alone, expo-notifications would show nothing while the app is in front.
             body: JSON.stringify({
                 message: {
                     token,
-                    android: { priority: 'HIGH' },
+                    android: { priority: 'HIGH', notification: { title, body, tag: key, channel_id: PUSH_CHANNEL_ID } },
                     data: {
                         tag: key,
                         title,
                         message: body,
                         channelId: PUSH_CHANNEL_ID,
-                        badge: String(badge),
+                        badge: badge?.toString(),
                         body: JSON.stringify(data)
                     }
                 }
@@ -50,8 +58,12 @@ export function createFcmSender({ url, account }: FcmSettings): PushSender {
         const { error } = (await response.body.json().catch(() => ({}))) as FcmReply;
         if (response.statusCode === 200) return { outcome: 'accepted' };
         const reason = error?.details?.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
-        return reason === 'UNREGISTERED' ? { outcome: 'dead' } : failureOf(response, reason);
+        if (reason === 'UNREGISTERED') return { outcome: 'dead' };
+        return waitingAtLeast(response.statusCode === 429 ? WAIT_AFTER_QUOTA_MS : 0, failureOf(response, reason));
     }
 
-    return { send: (token, push) => post(token, push).catch(unreachable), close: () => pool.destroy() };
+    return {
+        send: async ({ token }, push) => waitingAtLeast(SHORTEST_WAIT_MS, await post(token, push).catch(unreachable)),
+        close: () => pool.destroy()
+    };
 }

@@ -1,13 +1,15 @@
-import type { PushData } from '@quietword/contract';
+import type { WebPush, WebPushInput } from '@quietword/contract';
 import type { Dispatcher } from 'undici';
 
-export interface Push {
+export interface Push extends WebPush {
     /** A push replaces one with the same key on the phone. 64 bytes at most. */
     key: string;
-    title: string;
-    body: string;
-    badge: number;
-    data: PushData;
+}
+
+export interface Address {
+    /** For a browser, its endpoint. */
+    token: string;
+    keys?: WebPushInput['keys'] | null;
 }
 
 export type PushResult =
@@ -19,7 +21,7 @@ export type PushResult =
 
 export interface PushSender {
     /** Never rejects. */
-    send(token: string, push: Push): Promise<PushResult>;
+    send(address: Address, push: Push): Promise<PushResult>;
     close(): Promise<void>;
 }
 
