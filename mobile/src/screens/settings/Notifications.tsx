@@ -9,12 +9,11 @@ import SwitchRow from '@components/controls/SwitchRow';
 import ErrorText from '@components/forms/ErrorText';
 import Screen from '@components/layout/Screen';
 import ScrollBody from '@components/layout/ScrollBody';
+import DeviceState from '@screens/alerts/DeviceState';
 import OffDutyNotice from '@screens/team/OffDutyNotice';
 
 import { call, keepUser } from '@util/account/session';
 import { useKeepsAwake } from '@util/alerts/keepAwake';
-
-import DeviceState from './DeviceState';
 
 export default function Notifications(): ReactElement {
     const { t } = useTranslation();
