@@ -67,5 +67,3 @@ export async function citiesNamed(names: Set<string>, unfinished: Set<string>): 
     }
     return cities;
 }
-
-export const loadCities = (): void => undefined;

@@ -15,7 +15,7 @@ export async function readDetails(db: Db, caller: Caller, wantedIds: string[]): 
     const [places, questions, offers] = await Promise.all([
         visiblePlaces(db, caller).where('id', 'in', ids).execute(),
         activeQuestions(db, ids),
-        shownOffers(db, ids)
+        shownOffers(db, ids, caller.id)
     ]);
     return places
         .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))

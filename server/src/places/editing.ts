@@ -1,11 +1,12 @@
-import { placeProblem, type RouteInput } from '@quietword/contract';
-import { type Insertable, sql } from 'kysely';
+import { MINUTE_MS, placeProblem, type RouteInput } from '@quietword/contract';
 
 import { lockManagedPlace, managedPlaces } from '../access/places';
 import { transact } from '../database/queries';
+import { recountDays } from '../feedback/businesses';
 import { postalCodeIn } from '../geocoding/postalCodes';
 import { invalid } from '../http/errors';
-import { touchPlaceFeedback } from '../live/changes';
+import { defineJob, enqueue } from '../jobs/queue';
+import { touchInSlices } from '../live/changes';
 import { announceWaitingPlace } from '../notifications/announce';
 import { checkOwnPhoto } from '../photos/queries';
 import { flagEdit } from './editFlags';
@@ -16,10 +17,14 @@ import { likelyTimeZone, storableTimeZone } from './timeZones';
 import type { Db, Row, Tables } from '../database/tables';
 import type { Caller } from '../http/caller';
 import type { Services } from '../services';
+import type { Insertable } from 'kysely';
 
 type NewPlace = RouteInput<'createPlace'>['body'];
 type PlaceFields = Omit<NewPlace, 'clientId'>;
 type PlaceChange = RouteInput<'changePlace'>['body'];
+
+/** Finishes the recount for a new time zone, should the server stop in the middle of it. */
+export const finishRecount = defineJob<{ placeId: string }>('recount days');
 
 async function checkLogo(db: Db, owner: Caller, { logoId }: PlaceChange): Promise<void> {
     if (typeof logoId === 'string') await checkOwnPhoto(db, owner, logoId, 'logoId');
@@ -94,13 +99,16 @@ export async function changePlace(
             .where('id', '=', id)
             .returningAll()
             .executeTakeFirstOrThrow();
-        if (changed.timeZone !== stored.timeZone) await sql`select recount_days(${id})`.execute(trx);
+        if (changed.timeZone !== stored.timeZone) {
+            await enqueue(trx, finishRecount, { placeId: id }, { delayMs: MINUTE_MS });
+        }
         if (stored.status === 'active') await flagEdit(trx, stored, changed);
         return [stored, changed];
     });
     // After the commit, so that a place with much feedback takes ratings meanwhile.
+    if (after.timeZone !== before.timeZone) await recountDays(db, id);
     if (after.name !== before.name || after.logoId !== before.logoId) {
-        await live.feedbackChanged(await touchPlaceFeedback(db, id));
+        await live.feedbackChanged(await touchInSlices(db, { placeId: id }));
     }
     return after;
 }

@@ -1,9 +1,10 @@
 import { managedPlaces } from '../access/places';
+import { recountDays } from '../feedback/businesses';
 import { notFound } from '../http/errors';
 import { pageByTime } from '../http/paging';
-import { setClosed } from './closing';
+import { deletePlace, previewDeletion, setClosed } from './closing';
 import { readDetails } from './details';
-import { changePlace, createPlace } from './editing';
+import { changePlace, createPlace, finishRecount } from './editing';
 import { nearbyPage } from './nearby';
 import { setQuestions } from './questions';
 import { renewStaleSearchTexts } from './searchText';
@@ -19,8 +20,9 @@ const NEW_PLACES: RateLimit = { name: 'new places', most: 500, windowMs: 3_600_0
 const PLACE_EDITS: RateLimit = { name: 'place edits', most: 120, windowMs: 60_000 };
 
 export async function placeRoutes({ handle }: Api, services: Services): Promise<void> {
-    const { db, limiter } = services;
+    const { db, jobs, limiter } = services;
     await renewStaleSearchTexts(db);
+    jobs.work(finishRecount, ({ placeId }) => recountDays(db, placeId));
 
     handle('findPlaces', ({ query }) => nearbyPage(db, query));
 
@@ -55,6 +57,10 @@ export async function placeRoutes({ handle }: Api, services: Services): Promise<
     handle('closePlace', async ({ caller, params }) => toPlace(await setClosed(db, caller, params.id, true), caller));
 
     handle('reopenPlace', async ({ caller, params }) => toPlace(await setClosed(db, caller, params.id, false), caller));
+
+    handle('previewPlaceDeletion', ({ caller, params }) => previewDeletion(db, caller, params.id));
+
+    handle('deletePlace', ({ caller, params }) => deletePlace(services, caller, params.id));
 
     handle('setQuestions', async ({ caller, params, body }) => {
         limiter.take(PLACE_EDITS, caller.id);

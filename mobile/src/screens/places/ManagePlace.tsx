@@ -21,7 +21,7 @@ const PARTS = [
     { screen: 'EditPlace', icon: 'create-outline', title: 'placeForm.editTitle' },
     { screen: 'Questionnaire', icon: 'list-outline', title: 'questionnaire.title' },
     { screen: 'Offers', icon: 'gift-outline', title: 'offers.title' },
-    { screen: 'TableCard', icon: 'qr-code-outline', title: 'myPlaces.cards' },
+    { screen: 'Spots', icon: 'qr-code-outline', title: 'spots.title' },
     { screen: 'Team', icon: 'people-outline', title: 'myPlaces.team' }
 ] as const;
 

@@ -10,16 +10,7 @@ import {
     searchWords
 } from '@quietword/contract';
 
-import type { Fix } from '@quietword/client/location/presence';
-
 const PLACES_IN_VIEW = 8;
-/** A place that is this much nearer wins, however vague the fix. */
-const CLEARLY_NEARER_METRES = 50;
-
-export interface InRange {
-    place: Place;
-    fix: Fix;
-}
 
 export interface PlaceFilter {
     kind?: PlaceKind;
@@ -28,16 +19,6 @@ export interface PlaceFilter {
 
 export function nearestFirst(places: Place[], from: Coordinates): Place[] {
     return [...places].sort((a, b) => distanceMetres(from, a) - distanceMetres(from, b));
-}
-
-/** The earlier guess stands until another place is clearly nearer, so a wandering fix can't swap it under a thumb. */
-export function likeliest([nearest, ...others]: [InRange, ...InRange[]], guessedId: string | undefined): InRange {
-    const guess = others.find(({ place }) => place.id === guessedId);
-    const { place, fix } = nearest;
-    const isClose =
-        guess &&
-        distanceMetres(fix, guess.place) - distanceMetres(fix, place) <= Math.min(fix.accuracy, CLEARLY_NEARER_METRES);
-    return isClose ? guess : nearest;
 }
 
 /** Whether search still shows a place that it showed earlier, as far as a device can tell. */
