@@ -1,8 +1,9 @@
 import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
-import { limits } from '@quietword/contract';
 import sharp from 'sharp';
 
 import { test as base } from './fixtures';
+import { radio, WORDS } from './rating';
+import { button, field } from './screens';
 import { storedSession } from './storedSession';
 
 import type { Point, Seed } from './seed';
@@ -25,7 +26,7 @@ export async function dressedPlace(server: Server, seed: Seed, owner: Session, n
     await seed.call(owner, 'PATCH', `/places/${place.id}`, { logoId: logo.id });
 
     const topics = 'soup bread coffee music welcome terrace wine dessert bill washroom'.split(' ');
-    const questions = topics.slice(0, limits.questionsPerPlace).map((topic, at) => ({
+    const questions = topics.map((topic, at) => ({
         text: [`Tell us about the ${topic}`, `How was the ${topic}?`, `Did you like the ${topic}?`][at % 3],
         type: ['text', 'stars', 'yesno'][at % 3]
     }));
@@ -91,3 +92,24 @@ export const test = base.extend<CardFixtures>({
         expect(faults).toEqual([]);
     }
 });
+
+/** From the first screen of a place without questions, up to the last tap. */
+export async function writeOnCard(guest: Page, { stars = '2 stars', words = '', recommend = 'No' } = {}) {
+    await radio(guest, stars).tap();
+    if (words) await field(guest, WORDS).fill(words);
+    await button(guest, 'Next').tap();
+    await guest.getByRole('radio', { name: recommend, exact: true }).tap();
+}
+
+export async function rateOnCard(guest: Page, choices?: Parameters<typeof writeOnCard>[1]) {
+    await writeOnCard(guest, choices);
+    await button(guest, 'Submit').tap();
+}
+
+/** Holds back the files whose addresses match, until the returned function is called. */
+export async function holdBack(page: Page, address: RegExp) {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await page.route(address, (route) => released.then(() => route.continue()));
+    return release;
+}

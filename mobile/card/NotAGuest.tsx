@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { AccountContext, type SignedIn, useOptionalAccount } from '@providers/AccountProvider';
 import { useTracker, useWhereabouts } from '@providers/TrackerProvider';
 import { useApi } from '@hooks/useApi';
-import { refreshCard } from '@hooks/useApi.card';
 
 import Button from '@components/controls/Button';
 import MovePinOffer from '@components/map/MovePinOffer';
@@ -79,8 +78,8 @@ function Preview({ account, card }: { account: SignedIn; card: Card }): ReactEle
 /** The owner stands at their own table, which is the best test of the pin. */
 function PinCheck({ place }: { place: Place }): ReactElement {
     const tracker = useTracker();
-    const { latest } = useWhereabouts();
+    const { fixes } = useWhereabouts();
     useEffect(() => void tracker.request(), [tracker]);
 
-    return <MovePinOffer place={place} fix={latest} onMoved={() => void refreshCard().catch(console.warn)} />;
+    return <MovePinOffer place={place} fix={fixes.at(-1) ?? null} />;
 }

@@ -1,10 +1,10 @@
 import { render, type VNode } from 'preact';
 
 import { followArrowKeys } from '@util/accessibility/arrowKeys';
-import { restoreSession } from '@util/account/session';
+import { restoreSession, useSession } from '@util/account/session';
 import { openPage, PAGE_DATA_ID, type PageData } from '@util/card/page';
 import { readIn } from '@util/language/readerLanguage.card';
-import { followHistory } from '@util/navigation/navigate.card';
+import { followHistory, goTo, useStack } from '@util/navigation/navigate.card';
 
 import CardPage from './CardPage';
 import { followLanguage } from './followLanguage';
@@ -18,12 +18,19 @@ function takeOver(root: HTMLElement): void {
     const tapped = window.earlyTap && nameOf(window.earlyTap);
     window.earlyTap = null;
 
+    // The elements stay, so that a finger that is down on one still makes a tap. Their texts are written anew.
+    for (const element of root.querySelectorAll('*')) if (element.children.length === 0) element.textContent = '';
     render((<CardPage />) as VNode, root);
-    for (const control of controls()) delete control.dataset.early;
     if (tapped)
         controls()
             .find((control) => nameOf(control) === tapped)
             ?.click();
+}
+
+/** A push names the thread that it is about. */
+function openNotified(): void {
+    const feedbackId = new URLSearchParams(location.search).get('thread');
+    if (feedbackId && !useStack.getState().hasMoved && useSession.getState().user?.id) goTo('Thread', { feedbackId });
 }
 
 async function start(): Promise<void> {
@@ -37,6 +44,7 @@ async function start(): Promise<void> {
     openPage(data);
     readIn(data.chosenLanguage, data.firstTexts);
     await restoreSession({ allowsVisitor: true });
+    openNotified();
     takeOver(document.getElementById('root') as HTMLElement);
     await followLanguage();
 }

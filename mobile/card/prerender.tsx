@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { StyleSheet } from 'react-native';
 
-import { type CardTexts, type CardVisit, chooseLanguage } from '@quietword/contract';
+import { type Card, type CardTexts, type CardVisit, chooseLanguage } from '@quietword/contract';
 import { renderToString } from 'preact-render-to-string';
 
 import CardFront from '@screens/rating/CardFront';
@@ -31,29 +31,29 @@ declare const BUILT: {
 const { firstScripts, laterScripts, firstKeys, textsVersion, inlineScript, styles, icon } = BUILT;
 export { inlineScript };
 
-const isFirst = new Set(firstKeys);
-const firstTexts = new Map<string, CardTexts>();
+const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
+const textsOf = new Map<string, CardTexts>();
 const ignore = (): void => undefined;
 
 passRefsAsProps();
 
-function firstTextsIn(language: string): CardTexts {
-    const pick = (all: Record<string, string>): Record<string, string> =>
-        Object.fromEntries(
-            Object.entries(all).filter(([key]) => isFirst.has(key.replace(/_(zero|one|two|few|many|other)$/, '')))
-        );
-    const held = firstTexts.get(language);
-    if (held) return held;
-    const all = JSON.parse(readFileSync(join(__dirname, textsFile(language, textsVersion)), 'utf8')) as CardTexts;
-    const picked = { texts: pick(all.texts), phrasebook: pick(all.phrasebook) };
-    firstTexts.set(language, picked);
-    return picked;
+function firstTextsIn(language: string, { state, place }: Card): CardTexts {
+    const all =
+        textsOf.get(language) ??
+        (JSON.parse(readFileSync(join(__dirname, textsFile(language, textsVersion)), 'utf8')) as CardTexts);
+    textsOf.set(language, all);
+
+    const asked = place?.questions.map(({ phraseKey }) => phraseKey) ?? [];
+    const wanted = new Set([...firstKeys, ...asked, `card.states.${state}.title`, `card.states.${state}.text`]);
+    const pick = (texts: Record<string, string>): Record<string, string> =>
+        Object.fromEntries(Object.entries(texts).filter(([key]) => wanted.has(key.replace(PLURAL_FORM, ''))));
+    return { texts: pick(all.texts), phrasebook: pick(all.phrasebook) };
 }
 
 /** The card's front as a whole page. It runs to its end at once, so the stores can hold one visit at a time. */
 export function render(visit: CardVisit): string {
     const { screens } = chooseLanguage(visit.chosenLanguage, visit.deviceLanguages);
-    const data: PageData = { ...visit, firstTexts: firstTextsIn(screens), textsVersion, laterScripts };
+    const data: PageData = { ...visit, firstTexts: firstTextsIn(screens, visit.card), textsVersion, laterScripts };
     openPage(data);
     readIn(visit.chosenLanguage, data.firstTexts);
 

@@ -5,6 +5,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 
 import { glob } from 'tinyglobby';
 
+import { buildCard } from './buildCard';
 import { buildServiceWorker } from './buildServiceWorker';
 import { ROOT, run } from './processes';
 import { buildIfStale } from './staleness';
@@ -36,6 +37,7 @@ export async function buildWeb(): Promise<void> {
             const exported = join(MOBILE, 'dist', 'web');
             await run('expo', ['export', '--platform', 'web', '--output-dir', exported], IN_MOBILE);
             await buildServiceWorker(exported);
+            await buildCard(exported);
             await precompress(exported);
             await rm(path, { recursive: true, force: true });
             await mkdir(dirname(path), { recursive: true });

@@ -6,7 +6,7 @@ import { CARD_RENDERER_FILE } from '@quietword/contract';
 import { build, type BuildOptions, type OutputChunk } from 'rolldown';
 
 import { contractWithoutSchemas, iconsOnDemand, noHeavyLibraries } from './card/plugins';
-import { firstPhrases, keysUsedBy, textsByLanguage } from './card/texts';
+import { keysAtFirst, keysUsedBy, textsByLanguage } from './card/texts';
 import { ROOT } from './processes';
 
 const MOBILE = join(ROOT, 'mobile');
@@ -113,7 +113,7 @@ export async function buildCard(webFolder: string): Promise<OutputChunk[]> {
     const BUILT = {
         firstScripts: first.map(addressOf),
         laterScripts: scripts.filter((script) => !first.includes(script)).map(addressOf),
-        firstKeys: [...keysUsedBy(codeOf(first)), ...firstPhrases],
+        firstKeys: keysAtFirst(codeOf(first)),
         textsVersion,
         inlineScript: await bundleEarlyScript(),
         styles: (await readFile(join(CARD, 'page.css'), 'utf8')).replace(/\/\*.*?\*\/|\n\s*/gs, ''),

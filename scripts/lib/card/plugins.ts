@@ -40,22 +40,16 @@ export const contractWithoutSchemas: Plugin = {
         async handler(file) {
             const { routes, ...others } = await exportsOf(file);
             if (!routes) return constantsOf(file, others);
-            const forGuests = Object.entries(routes as Record<string, Route>)
-                .filter(
-                    ([name, { access }]) =>
-                        typeof access === 'string' || access.includes('consumer') || FOR_OWNERS.includes(name)
-                )
+            const slim = Object.entries(routes as Record<string, Route>)
+                .filter(([, { access }]) => String(access) !== 'operator')
                 .map(([name, { method, path, access, file, reply }]) => [
                     name,
                     { method, path, access: access === 'anyone' ? access : undefined, file, reply: reply && 1 }
                 ]);
-            return `export const routes = ${JSON.stringify(Object.fromEntries(forGuests))};`;
+            return `export const routes = ${JSON.stringify(Object.fromEntries(slim))};`;
         }
     }
 };
-
-/** What an owner's preview calls. */
-const FOR_OWNERS = ['previewCard', 'updatePlace'];
 
 const ICON = '\0icon:';
 const ICON_FOLDER = join(dirname(resolve('ionicons')), 'svg');

@@ -47,10 +47,15 @@ const serverOnly = new Set(
     Object.keys(read(['alerts', 'accounts'].map((name) => join(PHRASEBOOK, `en/${name}.json`))))
 );
 
-/** What a guest can meet before opening a picker or the conversation. */
-export const firstPhrases = phraseKeys.filter((key) =>
-    /^(spot|question|problem|compliment|card)\.|^guest\.sendSomeone/.test(key)
-);
+/** The first script names these too, but they can't come up until a guest has sent something or opened a picker. */
+const NOT_AT_FIRST =
+    /^(common\.errors\.(?!offline|device|too_large)|common\.problems\.(?!too_long|not_image)|card\.states\.)/;
+
+/** The texts and phrases that go into the page itself, given its first script. */
+export function keysAtFirst(script: string): string[] {
+    const phrases = phraseKeys.filter((key) => /^(spot|problem|compliment)\.|^guest\.sendSomeone$/.test(key));
+    return [...keysUsedBy(script).filter((key) => !NOT_AT_FIRST.test(key)), ...phrases];
+}
 
 /** Each language's share of the texts with these keys, and its phrases. */
 export async function textsByLanguage(keys: string[]): Promise<Record<string, CardTexts>> {

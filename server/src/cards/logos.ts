@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { Db } from '../database/tables';
 
 /** Twice what the card page shows. */
-const SIDE = 144;
+const SIDE = 128;
 
 // A photo never changes, and a crowd that scans at once waits for the same work.
 const logos = new LRUCache<string, string, Db>({

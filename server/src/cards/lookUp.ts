@@ -1,4 +1,11 @@
-import { type Card, type CardQuery, eventPhase, placeDetailSchema, spotCodeInput } from '@quietword/contract';
+import {
+    type Card,
+    type CardQuery,
+    durations,
+    eventPhase,
+    placeDetailSchema,
+    spotCodeInput
+} from '@quietword/contract';
 
 import { workplace } from '../access/places';
 import { isId, notFound } from '../http/errors';
@@ -63,7 +70,9 @@ export async function readCard(db: Db, query: CardQuery): Promise<Card> {
     // A revoked code is forgotten, so it can't be told from a mistyped one.
     if (!found) return hidden(query.code === undefined ? 'unknown' : 'revoked');
     const state = stateOf(found.place);
-    return ['open', 'upcoming', 'ended'].includes(state) ? shown(db, found) : hidden(state);
+    // An event stays public for as long as search lists it.
+    const isListed = eventPhase(found.place, Date.now() - durations.endedEventListedMs) !== 'ended';
+    return isListed && ['open', 'upcoming', 'ended'].includes(state) ? shown(db, found) : hidden(state);
 }
 
 export async function previewCard(db: Db, caller: Caller, query: CardQuery): Promise<Card> {

@@ -42,7 +42,10 @@ const GOOGLE_MAP: Directives = {
 };
 
 function withGoogleMap(own: Directives): Directives {
-    const widened = Object.entries(GOOGLE_MAP).map(([name, more]) => [name, [...(own[name] ?? []), ...more]] as const);
+    const widened = Object.entries(GOOGLE_MAP).map(([name, more]): [string, string[]] => [
+        name,
+        [...(own[name] ?? []), ...more]
+    ]);
     return { ...own, ...Object.fromEntries(widened) };
 }
 

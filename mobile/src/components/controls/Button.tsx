@@ -31,7 +31,7 @@ export default function Button({
     disabled,
     style
 }: ButtonProps): ReactElement {
-    const tone = disabled ? 'muted' : kind === 'filled' ? 'white' : 'accent';
+    const tone = disabled ? 'muted' : kind === 'filled' ? 'white' : 'text';
 
     return (
         <Touchable
@@ -42,7 +42,12 @@ export default function Button({
             style={[styles.button, kinds[kind], disabled && kind !== 'plain' && styles.disabled, style]}
         >
             {isBusy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
-            <Text variant={kind === 'filled' ? 'button' : 'name'} tone={tone} centered>
+            <Text
+                variant={kind === 'filled' ? 'button' : 'name'}
+                tone={tone}
+                centered
+                style={kind === 'plain' && !icon && styles.link}
+            >
                 {label}
             </Text>
         </Touchable>
@@ -51,7 +56,7 @@ export default function Button({
 
 const kinds = StyleSheet.create({
     filled: { backgroundColor: palette.accent, paddingVertical: space.s },
-    outlined: { backgroundColor: palette.white, borderWidth: 1, borderColor: palette.accent },
+    outlined: { backgroundColor: palette.white, borderWidth: 1, borderColor: palette.muted },
     plain: { paddingHorizontal: space.s }
 });
 
@@ -66,5 +71,6 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
         borderRadius: radii.button
     },
+    link: { textDecorationLine: 'underline' },
     disabled: { backgroundColor: palette.wash, borderColor: palette.wash }
 });

@@ -19,7 +19,6 @@ interface ChipProps {
 }
 
 export default function Chip({ label, onPress, role = 'button', selected = false, icon }: ChipProps): ReactElement {
-    const tone = selected ? 'deepAccent' : 'text';
     const shownIcon = selected && role !== 'button' ? 'checkmark' : icon;
 
     return (
@@ -29,10 +28,8 @@ export default function Chip({ label, onPress, role = 'button', selected = false
             aria-checked={role === 'button' ? undefined : selected}
             style={[styles.chip, selected && styles.selected]}
         >
-            {shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
-            <UserText tone={tone} inRow>
-                {label}
-            </UserText>
+            {shownIcon && <Icon name={shownIcon} size={16} />}
+            <UserText inRow>{label}</UserText>
         </Touchable>
     );
 }
@@ -51,5 +48,5 @@ const styles = StyleSheet.create({
         borderColor: palette.line,
         backgroundColor: palette.white
     },
-    selected: { borderColor: palette.accent, backgroundColor: palette.accentWash }
+    selected: { borderColor: palette.text, backgroundColor: palette.wash }
 });

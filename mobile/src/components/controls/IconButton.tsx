@@ -25,8 +25,8 @@ export default function IconButton({
     icon,
     label,
     onPress,
-    tone = 'accent',
     filled,
+    tone = filled ? 'accent' : 'text',
     disabled,
     repeats
 }: IconButtonProps): ReactElement {

@@ -31,7 +31,7 @@ export default function SwitchRow({ label, hint, value, onChange }: SwitchRowPro
                 )}
             </View>
             <View {...unmirrored.props} style={unmirrored.style}>
-                <Switch value={value} onValueChange={onChange} aria-label={label} color={palette.accent} />
+                <Switch value={value} onValueChange={onChange} aria-label={label} color={palette.text} />
             </View>
         </View>
     );

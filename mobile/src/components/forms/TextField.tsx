@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     input: { flex: 1 },
     multiline: { minHeight: 88, textAlignVertical: 'top' },
     refused: { borderColor: palette.accent },
-    focused: { borderBottomWidth: 2, borderColor: palette.accent, marginBottom: 0 },
+    focused: { borderBottomWidth: 2, marginBottom: 0 },
     foot: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s },
     counter: { flexShrink: 0 }
 });

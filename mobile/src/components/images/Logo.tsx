@@ -21,7 +21,7 @@ interface LogoProps {
 /** A place's logo, or the first letter of a name. */
 export default function Logo({ name, url = null, size = sizes.logo }: LogoProps): ReactElement {
     const initial = (
-        <Text variant={size > sizes.target ? 'title' : 'name'} tone='deepAccent' maxFontSizeMultiplier={1}>
+        <Text variant={size > sizes.target ? 'title' : 'name'} maxFontSizeMultiplier={1}>
             {firstCharacter(name).toUpperCase()}
         </Text>
     );
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         overflow: 'hidden',
         borderRadius: '50%',
-        backgroundColor: palette.accentWash
+        backgroundColor: palette.wash
     },
     picture: { backgroundColor: palette.white }
 });

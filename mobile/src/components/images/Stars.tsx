@@ -20,7 +20,7 @@ export default function Stars({ score, size = sizes.smallIcon }: StarsProps): Re
 
     return (
         <View accessible role='img' aria-label={t('common.stars', { count: score })} style={styles.stars}>
-            <Icon name='star' times={score} size={size} tone='accent' />
+            <Icon name='star' times={score} size={size} />
             {score < scores.length && (
                 <Icon name='star-outline' times={scores.length - score} size={size} tone='muted' />
             )}

@@ -13,7 +13,7 @@ interface SpinnerProps {
     fills?: boolean;
 }
 
-export default function Spinner({ tone = 'accent', fills }: SpinnerProps): ReactElement {
+export default function Spinner({ tone = 'muted', fills }: SpinnerProps): ReactElement {
     const { t } = useTranslation();
 
     return <ActivityIndicator color={palette[tone]} aria-label={t('common.loading')} style={fills && styles.fills} />;

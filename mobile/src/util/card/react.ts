@@ -1,6 +1,7 @@
 // Stands in for React on the card page.
 import { useRef, useState } from 'preact/compat';
 
+// @ts-expect-error Its types are written as CommonJS, though its code is a module.
 export * from 'preact/compat';
 export { default } from 'preact/compat';
 
