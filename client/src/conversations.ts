@@ -73,6 +73,7 @@ export async function openConversations(options: ConversationsOptions): Promise<
     const cache = createCache(await readCache(storage, userId));
     const frames = createEmitter<ServerEventFrame>();
     const changes = createEmitter<Change[]>();
+    const keepNews = (items: Feedback[]): void => changes.emit(keepFeedback(cache, items));
     const { store: isLate, watch } = watchLateness(timing.graceMs);
     const currentCall: Call = async (name, request) => {
         const { generation } = cache.getState();
@@ -88,8 +89,8 @@ export async function openConversations(options: ConversationsOptions): Promise<
     };
     const request: Connection['request'] = (event, data) => connection.request(event, data);
     const threads = createThreads(cache, call);
-    const unread = countUnread(cache, call, timing.gatherMs);
-    const seen = createSeen(cache, call, request);
+    const unread = countUnread(cache, call, timing);
+    const seen = createSeen(cache, call, request, timing);
     const receipts = createStore<Record<string, Receipt>>(() => ({}));
 
     const outbox = await openOutbox({
@@ -107,12 +108,6 @@ export async function openConversations(options: ConversationsOptions): Promise<
             if (item.kind !== 'message' && item.photoUri !== null) photos.discard(item.photoUri);
         }
     });
-
-    function keepNews(items: Feedback[]): void {
-        const news = keepFeedback(cache, items);
-        if (news.some(({ before }) => !before)) unread.recount();
-        changes.emit(news);
-    }
 
     function startAfresh(): void {
         resetCache(cache);
@@ -162,8 +157,11 @@ export async function openConversations(options: ConversationsOptions): Promise<
     const connection = keepConnected({ needed, open, catchUp, timing, watch });
     stops.push(
         unread.stop,
+        seen.stop,
         connection.store.subscribe(({ status }) => {
-            if (status === 'online' && isParty) void seen.flush().then(unread.recount);
+            if (status !== 'online' || !isParty) return;
+            seen.flush();
+            unread.recount();
         })
     );
     tidy();

@@ -43,7 +43,7 @@ export const test = base.extend<Fixtures>({
 });
 
 /** The open thread's rating and messages. */
-export const timeline = (page: Page) => page.getByRole('region', { name: 'Chat' });
+export const timeline = (page: Page) => page.getByRole('region', { name: 'Conversation' });
 
 export async function write(page: Page, words: string) {
     await field(page, 'Message').fill(words);

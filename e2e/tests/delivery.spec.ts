@@ -153,7 +153,7 @@ test('in a background tab a message stays unread, counts in the title, and notif
 
     await desktop.hide(true);
     await seed.rating(await seed.consumer(), place, { text: 'No napkins' });
-    await expect.poll(desktop.notices).toContain(`${place.name}: You have new feedback.`);
+    await expect.poll(desktop.notices).toContain(`${place.name}: 2 stars\nYou have new feedback.`);
     await desktop.clickLastNotice();
     await expect(timeline(inbox)).toContainText('No napkins');
 });

@@ -35,18 +35,18 @@ test('a thread opens with the rating and its photo, and a reward given there sho
     await expect(row(guest, 'Free dessert')).toBeVisible();
 });
 
-test('the manager asks whether it is settled, only the guest resolves, and either reopens', async ({ chat, open }) => {
+test('the manager asks whether it is solved, only the guest resolves, and either reopens', async ({ chat, open }) => {
     const [inbox, guest] = [await open(chat.manager), await open(chat.consumer)];
     await openThread(inbox, 'Inbox', COMPLAINT);
     await openThread(guest, 'My Feedback', COMPLAINT);
     await expect(button(inbox, 'Mark as resolved')).toBeHidden();
 
     await button(inbox, 'Someone is coming to you now.').click();
-    await button(inbox, 'Is this settled?').click();
+    await button(inbox, 'Is the problem solved?').click();
     await button(guest, 'No, not yet.').click();
     await expect(timeline(inbox)).toContainText('No, not yet.');
-    await button(inbox, 'Is this settled?').click();
-    await button(guest, "Yes, it's settled.").click();
+    await button(inbox, 'Is the problem solved?').click();
+    await button(guest, "Yes, it's solved.").click();
 
     await button(inbox, 'Reopen').click();
     await button(guest, 'Mark as resolved').click();
@@ -62,9 +62,13 @@ test('a double tap sends one ready reply, and a mouse reaches the ones out of si
     await openThread(inbox, 'Inbox', COMPLAINT);
 
     await button(inbox, 'Someone is coming to you now.').dblclick();
-    await expect(button(inbox, 'Is this settled?')).toBeVisible();
+    await expect(button(inbox, 'Is the problem solved?')).toBeVisible();
+    await button(inbox, 'More replies').dblclick();
+    await button(inbox, 'Close').click();
     await expect(timeline(inbox).getByText('You', { exact: true })).toHaveCount(1);
 
+    // As above a keyboard, where the replies keep to one line.
+    await inbox.setViewportSize({ width: 390, height: 450 });
     await expect(button(inbox, 'More replies')).not.toBeInViewport();
     await expect(async () => {
         await inbox
@@ -84,8 +88,8 @@ test('a ready reply that changes under the finger is not sent', async ({ chat, o
 
     await button(guest, 'Thank you.').hover();
     await guest.mouse.down();
-    await button(inbox, 'Is this settled?').click();
-    await button(guest, "Yes, it's settled.").hover();
+    await button(inbox, 'Is the problem solved?').click();
+    await button(guest, "Yes, it's solved.").hover();
     await guest.mouse.up();
 
     await write(guest, 'Still waiting');

@@ -3,8 +3,8 @@ import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
+import { createRetryQueue } from '../connection/retryQueue';
 import { type Outgoing, type Queued, queueKeyOf } from './items';
-import { createRetryQueue } from './retryQueue';
 
 import type { Collection } from '../storage/collection';
 

@@ -1,11 +1,11 @@
-import { createBackoff } from '../connection/backoff';
+import { createBackoff } from './backoff';
 
 interface RetryQueueOptions<Item> {
     /** The item whose turn it is. */
     next: () => Item | undefined;
     /** Resolves to false when the item has to wait. */
     attempt: (item: Item) => Promise<boolean>;
-    onEmpty: () => void;
+    onEmpty?: () => void;
     firstRetryMs: number;
 }
 
@@ -24,7 +24,7 @@ export function createRetryQueue<Item>({ next, attempt, onEmpty, firstRetryMs }:
             else if (wakings === wakingsBefore) await backoff.wait();
         }
         isRunning = false;
-        onEmpty();
+        onEmpty?.();
     }
 
     return () => {
