@@ -67,7 +67,8 @@ function open(beneath: Opened[], [screen, params]: Destination): void {
 }
 
 export function goTo(...destination: Destination): void {
-    const at = current().findIndex(({ name }) => name === destination[0]);
+    // A thread lies right on the card's front, also one that Thanks was showing.
+    const at = destination[0] === 'Thread' ? 0 : current().findIndex(({ name }) => name === destination[0]);
     open(at < 0 ? current() : current().slice(0, at), destination);
 }
 
