@@ -42,11 +42,11 @@ export function parseSpotLabels(typed: string): SpotLabels {
         .split(SEPARATOR)
         .map((item) =>
             item
-                .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+                .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\u115f\u1160\u2800]/g, '')
                 .replace(/[\s\p{Cc}]+/gu, ' ')
                 .trim()
         )
-        .filter((item) => item !== '')
+        .filter((item) => /[\p{L}\p{N}\p{P}\p{S}]/u.test(item))
         .flatMap(splitNumbers);
 
     const labels = new Set<string>();

@@ -30,6 +30,11 @@ export function workplace(db: Db, caller: Caller, id: string): Promise<Row<'plac
     return workplaces(db, caller).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
+export async function isStaff(db: Db, userId: string, placeId: string): Promise<boolean> {
+    const place = db.selectFrom('places').select('id').where('id', '=', placeId);
+    return (await place.where(worksAt({ id: userId }, 'places.id')).executeTakeFirst()) !== undefined;
+}
+
 /** For what only a place's owner may do. Its team knows that the place exists, and nobody else does. */
 export async function refuseNonOwner(db: Db, caller: Caller, placeId: string): Promise<never> {
     await workplace(db, caller, placeId);

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
 import { inSlices, THREAD_COLUMNS, touchInSlices } from '../live/changes';
-import { endRewardsOf } from '../rewards/ending';
+import { endRewardsIn, endRewardsOf } from '../rewards/ending';
 
 import type { Db } from '../database/tables';
 import type { Services } from '../services';
@@ -31,7 +31,6 @@ export async function emptyPlace({ db, callers, live }: Services, placeId: strin
     const team = await db.deleteFrom('members').where('placeId', '=', placeId).returning('userId').execute();
     await Promise.all(team.map(({ userId }) => callers.changed(userId)));
 
-    await endRewardsOf(db, [placeId]);
     const erased = await inSlices(
         db,
         (eb) => eb('placeId', '=', placeId),
@@ -44,10 +43,12 @@ export async function emptyPlace({ db, callers, live }: Services, placeId: strin
                     .forUpdate()
                     .execute();
                 await trx.selectFrom('places').where('id', '=', placeId).forNoKeyUpdate().execute();
+                await endRewardsIn(trx, ids);
                 await sql`select bury_feedback(${ids}::uuid[])`.execute(trx);
                 return threads;
             })
     );
+    await endRewardsOf(db, [placeId]);
     await live.feedbackDeleted(erased);
 }
 

@@ -2,6 +2,7 @@ import { type Feedback, stateAfter, type ThreadLine } from '@quietword/contract'
 import { type RawBuilder, sql } from 'kysely';
 
 import { isBlocked } from '../access/feedback';
+import { isStaff } from '../access/places';
 import { announce } from '../notifications/announce';
 import { changeThread, updateThread } from './changing';
 
@@ -57,7 +58,9 @@ export function reopenFeedback(services: Services, caller: Caller, id: string): 
 /** Of two who take it together, the second finds a name that they did not ask to take over from. */
 export function takeFeedback(services: Services, staff: Caller, id: string, from?: string): Promise<Feedback> {
     return changeThread(services, staff, id, async (trx, thread) => {
-        if (thread.takenBy === staff.id || (thread.takenBy !== null && thread.takenBy !== from)) return;
+        const { takenBy, placeId } = thread;
+        if (takenBy === staff.id) return;
+        if (takenBy && takenBy !== from && (await isStaff(trx, takenBy, placeId))) return;
         await updateThread(trx, id, { takenBy: staff.id, lines: withLine('taken', staff) });
         await tellOtherSide(trx, thread, staff, 'taken');
     });

@@ -3,12 +3,10 @@ import { randomUUID } from 'node:crypto';
 import {
     durations,
     type FeedbackKind,
-    HOUR_MS,
     isAccurate,
     limits,
     type RatingResult,
-    type RouteInput,
-    type SpotKind
+    type RouteInput
 } from '@quietword/contract';
 
 import { type FeedbackRow, feedbackWhere } from '../database/feedbackRows';
@@ -25,7 +23,6 @@ import { refusable } from './refusals';
 import { toFeedback } from './view';
 
 import type { Caller } from '../http/caller';
-import type { RateLimit } from '../http/rateLimits';
 import type { Services } from '../services';
 
 type Rating = RouteInput<'submitFeedback'>['body'];
@@ -39,11 +36,6 @@ export interface Submission {
 
 const GAP = intervalOf(durations.betweenRatingsMs);
 
-// A card can be photographed and used from anywhere. An area's is shared by a crowd.
-const CALLS_PER_SPOT: RateLimit = { name: 'calls to a spot', most: 20, windowMs: HOUR_MS };
-const CALLS_PER_AREA: RateLimit = { name: 'calls to an area', most: 120, windowMs: HOUR_MS };
-const callLimitOf = (kind: SpotKind): RateLimit => (kind === 'area' ? CALLS_PER_AREA : CALLS_PER_SPOT);
-
 const storeFeedback = refusable<
     [
         draft: string,
@@ -51,11 +43,12 @@ const storeFeedback = refusable<
         gap: string,
         reachMetres: number,
         spotCode: string | null,
+        limitsCalls: boolean,
         deviceId: string | null,
         rewardCode: string,
         unconfirmedRewards: number | null
     ]
->('submit_feedback($1, $2, $3, $4, $5, $6, $7, $8)');
+>('submit_feedback($1, $2, $3, $4, $5, $6, $7, $8, $9)');
 
 const findByClientId = feedbackWhere<[consumerId: string, clientId: string]>('consumer_id = $1 and client_id = $2');
 
@@ -97,7 +90,7 @@ async function store(services: Services, caller: Caller, kind: FeedbackKind, dra
     const unconfirmedRewards = settings.RATE_LIMIT ? UNCONFIRMED_REWARDS_PER_DAY : null;
     const [age, reach] = [intervalOf(ageMs), limits.onSiteMetres];
     return retrying(() =>
-        storeFeedback(db, row, age, GAP, reach, spotCode, deviceId, newRewardCode(), unconfirmedRewards)
+        storeFeedback(db, row, age, GAP, reach, spotCode, settings.RATE_LIMIT, deviceId, newRewardCode(), unconfirmedRewards)
     );
 }
 
@@ -136,11 +129,8 @@ export function submitRating(services: Services, caller: Caller, rating: Rating)
 }
 
 export function submitCall(services: Services, caller: Caller, { position, ...call }: Call): Promise<Submission> {
-    const { db, limiter } = services;
     return once(services, caller, call.clientId, async () => {
-        const { placeId, kind } = (await findSpot(db, call.spotCode)) ?? notFound();
-        // By code, so that replacing a misused card also lifts its limit.
-        await limiter.takeShared(callLimitOf(kind), call.spotCode);
+        const { placeId } = (await findSpot(services.db, call.spotCode)) ?? notFound();
         const goodFix = position && isAccurate(position.accuracy) ? position : undefined;
         return store(services, caller, 'call', { ...call, placeId, position: goodFix });
     });

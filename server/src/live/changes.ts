@@ -75,5 +75,3 @@ export function touchInSlices(
         (ids) => touch(db, (eb) => eb('id', 'in', ids))
     );
 }
-
-export const touchPlaceFeedback = (db: Db, placeId: string): Promise<Thread[]> => touchInSlices(db, { placeId });

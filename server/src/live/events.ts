@@ -3,7 +3,6 @@ import { closeCodes, type Feedback, type Message, type ServerEventFrame, type Si
 import { audienceOf } from '../access/audience';
 import { type FeedbackRow, loadFeedback } from '../database/feedbackRows';
 import { prepared } from '../database/queries';
-import { toFeedback } from '../feedback/view';
 import { Sockets } from './sockets';
 
 import type { Db } from '../database/tables';
@@ -36,7 +35,7 @@ export function createLive(
     db: Db,
     peers: Peers,
     log: FastifyBaseLogger,
-    show: (row: FeedbackRow, side: Side) => Feedback = toFeedback
+    show: (row: FeedbackRow, side: Side) => Feedback
 ): Live {
     const sockets = new Sockets();
     let lastDelivery = Promise.resolve();

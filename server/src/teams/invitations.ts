@@ -7,7 +7,7 @@ import {
     type RouteInput
 } from '@quietword/contract';
 
-import { lockManagedPlace, managedPlace, workplaces } from '../access/places';
+import { isStaff, lockManagedPlace, managedPlace, workplaces } from '../access/places';
 import { hashToken, newToken } from '../access/tokens';
 import { fromNow, transact } from '../database/queries';
 import { ApiError, notFound } from '../http/errors';
@@ -72,7 +72,7 @@ async function join(trx: Db, caller: Caller, token: string, clientId?: string): 
         .forNoKeyUpdate()
         .executeTakeFirstOrThrow(notFound);
     // An owner who tries their own link must not use it up.
-    if (await workplaces(trx, caller).where('id', '=', placeId).executeTakeFirst()) return place;
+    if (await isStaff(trx, caller.id, placeId)) return place;
 
     await checkRoomInTeam(trx, placeId);
     await trx

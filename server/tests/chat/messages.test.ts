@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { backdate, HOUR_MS, noticesOf } from '../support/checks';
+import { newsOf } from '../notifications/news';
+import { backdate, HOUR_MS } from '../support/checks';
 import { makeThread, makeUser, rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
 import { useServer } from '../support/useServer';
@@ -48,13 +49,13 @@ describe('a message', () => {
     });
 
     it('sent twice under one client id is one message, one event and one notice', async () => {
-        const { id, owner, consumer, guest, manager, draft } = await chat();
+        const { id, owner, guest, manager, draft } = await chat();
         const tablet = await connectAs(server, owner);
         const data = draft();
         const acks = await Promise.all([manager, manager, tablet].map((socket) => socket.ask('message:send', data)));
         for (const ack of acks) expect(ack).toMatchObject({ event: 'ack', data: acks[0].data });
         expect(await guest.events()).toHaveLength(2);
-        expect((await noticesOf(server.db, id)).slice(1)).toEqual([{ kind: 'message', recipientId: consumer.id }]);
+        expect((await newsOf(server.db, id)).slice(1)).toEqual([{ kind: 'message', to: 'consumer' }]);
         expect((await guest.ask('message:send', data)).data.seq).toBe(2);
     });
 

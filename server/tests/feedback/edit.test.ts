@@ -1,6 +1,8 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { backdate, expectExactAggregates, HOUR_MS, noticesOf, outcome, stockOf } from '../support/checks';
+import { uploadOf } from '../http/scene';
+import { newsOf } from '../notifications/news';
+import { backdate, expectExactAggregates, HOUR_MS, outcome, stockOf } from '../support/checks';
 import { makeOffer, makePlace, makeQuestion, makeThread, makeUser, rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
 import { useServer } from '../support/useServer';
@@ -30,6 +32,16 @@ describe('an edit', () => {
         expect(await server.ok(owner, 'getPlace', { params: place })).toMatchObject({ avgScore: 5, recommendCount: 1 });
     });
 
+    it('that makes it a problem, or urgent, alerts the business again', async () => {
+        const { consumer, params } = await makeThread(server, { score: 5, opinionType: 'praise' });
+        const edit = (body) => server.ok(consumer, 'changeFeedback', { params, body });
+        expect(await edit({ score: 4 })).toMatchObject({ isProblem: false });
+        expect(await edit({ score: 1 })).toMatchObject({ isProblem: true, urgent: false });
+        expect(await edit({ phraseKeys: ['problem.cold', 'problem.allergy'] })).toMatchObject({ urgent: true, latestProblem: 'problem.allergy' });
+        expect(await edit({ phraseKeys: [] })).toMatchObject({ urgent: false, latestProblem: null });
+        expect(await newsOf(server.db, params.id)).toHaveLength(3);
+    });
+
     it('tags new text anew, and checks new answers', async () => {
         const { consumer, place, params } = await makeThread(server);
         const { id } = await makeQuestion(server, place);
@@ -47,6 +59,32 @@ describe('an edit', () => {
     });
 });
 
+describe('a photo that follows its words', () => {
+    it('is taken once, also after the business has opened them, and only from its uploader', async () => {
+        const { owner, consumer, params } = await makeThread(server);
+        const upload = async (user) => (await server.ok(user, 'uploadPhoto', uploadOf())).id;
+        const attach = (photoId: string) => server.call(consumer, 'attachPhoto', { params, body: { photoId } });
+        await server.ok(owner, 'openFeedback', { params });
+        const inbox = await connectAs(server, owner);
+
+        expect(outcome(await attach(await upload(owner)))).toBe('400 invalid');
+        const photoId = await upload(consumer);
+        const first = await attach(photoId);
+        expect((await attach(photoId)).body).toEqual(first.body);
+        expect((await inbox.next('feedback:state')).photoUrl).toBe(`/api/v1/photos/${photoId}`);
+        expect(outcome(await attach(await upload(consumer)))).toBe('409 locked');
+    });
+
+    it('passes no block, and is not taken after a day', async () => {
+        const { owner, consumer, params } = await makeThread(server);
+        const body = { photoId: (await server.ok(consumer, 'uploadPhoto', uploadOf())).id };
+        await server.ok(owner, 'block', { params });
+        expect(outcome(await server.call(consumer, 'attachPhoto', { params, body }))).toBe('403 blocked');
+        await backdate(server.db, params.id, 25 * HOUR_MS);
+        expect(outcome(await server.call(consumer, 'attachPhoto', { params, body }))).toBe('409 locked');
+    });
+});
+
 describe('the state', () => {
     it('follows the table, and a change that does not apply changes nothing', async () => {
         const { owner, consumer, params } = await makeThread(server);
@@ -58,15 +96,16 @@ describe('the state', () => {
             [owner, 'openFeedback', 'seen', 2],
             [consumer, 'resolveFeedback', 'resolved', 3],
             [consumer, 'resolveFeedback', 'resolved', 3],
-            [owner, 'openFeedback', 'resolved', 3],
-            [consumer, 'reopenFeedback', 'in_conversation', 4]
+            [owner, 'openFeedback', 'resolved', 4],
+            [owner, 'openFeedback', 'resolved', 4],
+            [consumer, 'reopenFeedback', 'in_conversation', 5]
         ] as const;
         for (const [user, route, state, version] of steps) {
             expect(await server.ok(await user, route, { params })).toMatchObject({ state, version });
         }
-        expect((await noticesOf(server.db, params.id)).slice(1)).toEqual([
-            { kind: 'resolved', recipientId: owner.id },
-            { kind: 'reopened', recipientId: owner.id }
+        expect((await newsOf(server.db, params.id)).slice(1)).toEqual([
+            { kind: 'resolved', to: 'business' },
+            { kind: 'reopened', to: 'business' }
         ]);
     });
 

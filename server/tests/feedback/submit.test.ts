@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { positionRefusal } from '@quietword/contract';
+import { eventPhase, positionRefusal } from '@quietword/contract';
 import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { backdate, expectExactAggregates, HOUR_MS, noticesOf, outcome, stockOf } from '../support/checks';
+import { newsOf } from '../notifications/news';
+import { backdate, expectExactAggregates, HOUR_MS, outcome, stockOf } from '../support/checks';
 import { MADRID, makeOffer, makePlace, makeQuestion, makeThread, makeUser, rate, ratingOf } from '../support/fixtures';
 import { useServer } from '../support/useServer';
 
@@ -42,7 +43,7 @@ describe('a rating', () => {
         });
         expect(Date.parse(reward!.expiresAt) - Date.parse(reward!.issuedAt)).toBe(30 * 24 * HOUR_MS);
         expect(await stockOf(server.db, offer)).toBe(0);
-        expect(await noticesOf(server.db, feedback.id)).toEqual([{ kind: 'feedback', recipientId: owner.id }]);
+        expect(await newsOf(server.db, feedback.id)).toEqual([{ kind: 'feedback', to: 'business' }]);
 
         const seen = JSON.stringify(await server.ok(owner, 'getFeedback', { params: feedback }));
         expect(seen).toContain(reward!.id);
@@ -99,6 +100,23 @@ describe('a rating', () => {
         expect(outcome(await (await scene({ status })).submit())).toBe('404 not_found');
     });
 
+    it('finds no closed place', async () => {
+        expect(outcome(await (await scene({ closedAt: hoursFromNow(0) })).submit())).toBe('404 not_found');
+    });
+
+    it("is within an event's dates exactly when the contract's rule says so", async () => {
+        const hours = fc.integer({ min: -6, max: 6 }).map((halves) => halves / 2 + 0.25);
+        await fc.assert(
+            fc.asyncProperty(hours, hours, fc.constantFrom(0, HOUR_MS, 2 * HOUR_MS), async (a, b, ageMs) => {
+                const dates = { startsAt: hoursFromNow(Math.min(a, b)), endsAt: hoursFromNow(Math.max(a, b)) };
+                const { place, submit } = await scene({ kind: 'event', ...dates });
+                const isRunning = eventPhase(place, Date.now() - ageMs) === 'running';
+                expect(outcome(await submit({ ageMs }))).toBe(isRunning ? '201' : '422 outside_event_dates');
+            }),
+            { seed: 5, numRuns: 25 }
+        );
+    });
+
     it('of an event counts by when it was given, not by when it arrived', async () => {
         const ended = await scene({ kind: 'event', startsAt: hoursFromNow(-5), endsAt: hoursFromNow(-1) });
         expect(outcome(await ended.submit())).toBe('422 outside_event_dates');
@@ -134,7 +152,7 @@ describe('a rating sent again', () => {
         expect([first, second, third].map(outcome)).toEqual(['201', '200', '200']);
         expect([second.body, third.body]).toEqual([first.body, first.body]);
         expect(await stockOf(server.db, offer)).toBe(4);
-        expect(await noticesOf(server.db, first.body.feedback.id)).toHaveLength(1);
+        expect(await newsOf(server.db, first.body.feedback.id)).toHaveLength(1);
     });
 
     it("does not collide with another consumer's client id", async () => {

@@ -94,7 +94,7 @@ it('drops a socket that misses a heartbeat, and keeps one that answers', async (
     dead.raw.pause();
     for (let beat = 0; beat < 2; beat++) {
         const ponged = once(server.services.live.sockets.of(awake.id)[0].socket, 'pong');
-        await server.services.maintenance.runNow('ping sockets');
+        await server.services.jobs.runNow('ping sockets');
         await ponged;
     }
     await vi.waitFor(() => expect(server.services.live.sockets.has(silent.id)).toBe(false), PATIENT);

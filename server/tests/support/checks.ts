@@ -57,6 +57,10 @@ export async function backdate(db: Db, id: string, ms: number) {
         .set({ ratedAt: then, createdAt: then, unansweredSince })
         .where('id', '=', id)
         .execute();
+    await sql`
+        update reward_earners set rated_at = ${then}
+        where (place_id, consumer_id) = (select place_id, consumer_id from feedback where id = ${id})
+    `.execute(db);
 }
 
 /** A reply's status and error code, as one comparable value. */

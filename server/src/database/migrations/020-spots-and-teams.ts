@@ -8,6 +8,9 @@ create table spots (
     kind text not null check (kind in ('table', 'room', 'seat', 'area')),
     label text not null,
     code text collate "C" not null unique,
+    -- The calls made with this code in the hour that began with the first of them.
+    call_count integer not null default 0,
+    calls_since timestamptz(3),
     unique (place_id, kind, label)
 );
 create index spots_in_order on spots (place_id, position);
