@@ -34,10 +34,8 @@ export function stateAfter(state: FeedbackState, change: StateChange): FeedbackS
     return (from as readonly FeedbackState[]).includes(state) ? to : state;
 }
 
-export const isUnread = (feedback: Feedback, _userId?: string): boolean => feedback.unread;
-
 /** The app's side of `GET /feedback` filters, for items that arrive over the socket. */
-export function matchesFilter(feedback: Feedback, filter: FeedbackFilter, _userId?: string): boolean {
+export function matchesFilter(feedback: Feedback, filter: FeedbackFilter): boolean {
     const fields = ['placeId', 'score', 'opinionType', 'state', 'needsReply', 'unread'] as const;
     return fields.every((field) => filter[field] === undefined || filter[field] === feedback[field]);
 }

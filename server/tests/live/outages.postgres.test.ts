@@ -4,7 +4,6 @@ import { closeCodes } from '@quietword/contract';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
-import { createNoticeWorker } from '../../src/notifications/worker';
 import { expectExactAggregates, outcome, stockOf } from '../support/checks';
 import { startCluster } from '../support/cluster';
 import { makeOffer, makePlace, makeThread, makeUser, rate, ratingOf } from '../support/fixtures';
@@ -55,9 +54,7 @@ it.each(['fast', 'immediate'] as const)(
         const offer = await makeOffer(server, places[3], { stock: 100 });
         const mirror = await mirrorOf(server, owner);
         const manager = await connectAs(server, owner);
-        const worker = createNoticeWorker(server.services);
-        worker.start();
-        onTestFinished(worker.stop);
+        server.services.jobs.start();
         const outcomes = new Set<string>();
         const accepted: string[] = [];
 
@@ -90,7 +87,8 @@ it.each(['fast', 'immediate'] as const)(
             await rate(server, await makeUser(server, 'consumer'), places[0]);
             await returned.next('feedback:new');
         }, PATIENT);
-        await vi.waitFor(async () => expect(await server.db.selectFrom('notices').execute()).toEqual([]), PATIENT);
+        const news = server.db.selectFrom('jobs').select('id').where('name', '=', 'thread news');
+        await vi.waitFor(async () => expect(await news.execute()).toEqual([]), PATIENT);
     }
 );
 
