@@ -113,3 +113,25 @@ test("a German device's CSV has semicolons and decimal commas, and the place's n
     expect(download.suggestedFilename()).toMatch(/^Sample-Caf.-Bar-[\d-]{10}-7-days\.csv$/);
     expect(await readFile(await download.path(), 'utf8')).toMatch(/^\ufeffdate;count;.*;2;3,5;0;1;Sample: Café/s);
 });
+
+test('Reports cover all places, export each feedback, and keep their choices over a reload', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    for (const place of [await seed.place(manager), await seed.place(manager, 'Sample Bar')])
+        await seed.rating(await seed.consumer(), place, { phraseKeys: ['problem.cold'] });
+    const panel = await open(manager, { wide: true });
+    await openTab(panel, 'Reports');
+    const coldFood = text(panel, 'Cold food').locator('../..');
+    await expect(coldFood).toHaveText('Cold food2');
+
+    const [download] = await Promise.all([
+        panel.waitForEvent('download'),
+        button(panel, 'Export all feedback').click()
+    ]);
+    expect((await readFile(await download.path(), 'utf8')).match(/,Cold food,The soup was cold\.,/g)).toHaveLength(2);
+
+    for (const name of ['Sample Bar', '30 days']) await panel.getByRole('radio', { name }).click();
+    await expect(panel).toHaveURL(/days=30/);
+    await panel.reload();
+    for (const name of ['Sample Bar', '30 days']) await expect(panel.getByRole('radio', { name })).toBeChecked();
+    await expect(coldFood).toHaveText('Cold food1');
+});

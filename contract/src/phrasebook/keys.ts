@@ -19,11 +19,6 @@ export function isPhraseKey(key: string | null | undefined): key is PhraseKey {
     return typeof key === 'string' && Object.hasOwn(english, key);
 }
 
-/** The keys of one group, such as `guest` or `problem`, in the phrasebook's order. */
-export function phraseGroup(group: 'reply' | 'guest' | 'problem' | 'compliment'): PhraseKey[] {
-    return (Object.keys(english) as PhraseKey[]).filter((key) => key.startsWith(`${group}.`) && !key.includes('_'));
-}
-
 export const questionBank = {
     'question.service': 'stars',
     'question.staff': 'stars',

@@ -15,7 +15,7 @@ export const repliesByOpinion: Record<OpinionType, PhraseKey[]> = {
     complaint: ['reply.coming', 'reply.sorry', 'reply.where', 'reply.details', 'reply.fixing', 'reply.replace']
 };
 
-// No list here holds a `without.` phrase for an allergy: a person looks that up and chooses it.
+// No list here says that a dish is free of something. That is offered only in answer to the very question.
 const STAFF_REPLIES: Exchange[] = [
     [
         ['problem.allergy'],
@@ -187,7 +187,7 @@ function repliesToOne(key: string): PhraseKey[] {
         .find((ask) => ask === key)
         ?.slice('ask.'.length);
     if (asked === undefined) return answersIn(STAFF_REPLIES, key);
-    return ['reply.checking', 'reply.notSure', `contains.${asked}`, `without.${asked}`] as PhraseKey[];
+    return ['reply.checking', `contains.${asked}`, `without.${asked}`, 'reply.notSure'] as PhraseKey[];
 }
 
 /**

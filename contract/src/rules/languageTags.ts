@@ -49,7 +49,6 @@ export function languageEvidence(text: string, language: string): 'none' | 'unsu
     const plain = withoutFaces(text);
     const words: string[] = plain.match(/[\p{L}\p{M}]+/gu) ?? [];
     if (words.every((word) => SHARED_WORD.test(word))) return 'none';
-    if (language === NO_LANGUAGE) return 'unsure';
     if (!words.every((word) => LATIN_WORD.test(word))) return 'sure';
     if (GREETING.test(plain)) return 'none';
     const isFew = words.length <= 2 && /^[a-z]+$/i.test(words.join(''));

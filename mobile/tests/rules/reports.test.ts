@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { placeLabels } from '@screens/reports/placeLabels';
-import { wholePercents } from '@screens/reports/wholePercents';
+import { placeLabels } from '../../src/screens/reports/placeLabels';
+import { wholePercents } from '../../src/screens/reports/wholePercents';
 
 test('shares add up to 100%, each within a point of its own', () => {
     const counts = fc.array(fc.nat(400), { minLength: 2, maxLength: 5 }).filter((given) => given.some(Boolean));

@@ -1,7 +1,7 @@
 import { NO_LANGUAGE } from '@quietword/contract';
 
 import { readableFeedback } from '../access/feedback';
-import { visiblePlaces, managedPlaces } from '../access/places';
+import { visiblePlaces, worksAt } from '../access/places';
 import { notFound } from '../http/errors';
 
 import type { Db } from '../database/tables';
@@ -46,7 +46,7 @@ export async function offerTitle(db: Db, caller: Caller, offerId: string): Promi
         .where('id', '=', offerId)
         .where((eb) =>
             eb.or([
-                eb('placeId', 'in', managedPlaces(db, caller).clearSelect().select('places.id')),
+                worksAt(caller, 'offers.placeId'),
                 eb.and([
                     eb('auto', '=', true),
                     eb('active', '=', true),
@@ -64,13 +64,7 @@ export async function rewardTitle(db: Db, caller: Caller, rewardId: string): Pro
         .selectFrom('rewards')
         .select(['title as text', 'language'])
         .where('id', '=', rewardId)
-        .where((eb) =>
-            eb('consumerId', '=', caller.id).or(
-                'placeId',
-                'in',
-                managedPlaces(db, caller).clearSelect().select('places.id')
-            )
-        )
+        .where((eb) => eb('consumerId', '=', caller.id).or(worksAt(caller, 'rewards.placeId')))
         .executeTakeFirstOrThrow(notFound);
     return { ...reward, source: { rewardId } };
 }

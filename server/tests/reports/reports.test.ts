@@ -2,7 +2,6 @@ import { TZDate } from '@date-fns/tz';
 import { opinionTypes } from '@quietword/contract';
 import { format, subDays } from 'date-fns';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { useCast } from '../places/useCast';
@@ -18,14 +17,7 @@ const dayIn = (zone, time) => format(new TZDate(new Date(time).getTime(), zone),
 const guestRates = async (place, fields = {}) =>
     (await rate(server, await makeUser(server, 'consumer'), place, fields)).feedback;
 
-/** Moves a rating into the past, through the same tallying as the server's own writes. */
-function backdate({ id }, ratedAt) {
-    return server.db.transaction().execute(async (trx) => {
-        await sql`select tally_feedback(feedback, -1) from feedback where id = ${id}`.execute(trx);
-        await trx.updateTable('feedback').set({ ratedAt }).where('id', '=', id).execute();
-        await sql`select tally_feedback(feedback, 1) from feedback where id = ${id}`.execute(trx);
-    });
-}
+const backdate = ({ id }, ratedAt) => server.db.updateTable('feedback').set({ ratedAt }).where('id', '=', id).execute();
 
 describe('a report', () => {
     it.each([7, 30, 90])('over %d days has a row for each, ending on the local today', async (length) => {

@@ -61,7 +61,7 @@ interface LanguageOptionProps {
 export function LanguageOption({ name, tag, isChosen, onPress }: LanguageOptionProps): ReactElement {
     return (
         <Touchable role='radio' aria-checked={isChosen} onPress={onPress} style={styles.option}>
-            <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} tone={isChosen ? 'accent' : 'muted'} />
+            <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} tone={isChosen ? 'text' : 'muted'} />
             <UserText variant='name' language={tag} inRow>
                 {name}
             </UserText>

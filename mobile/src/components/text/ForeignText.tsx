@@ -122,7 +122,7 @@ function Action({ note, action, onPress }: ActionProps): ReactElement {
         <Touchable onPress={onPress} aria-busy={action === null} style={styles.action}>
             {note !== null && <Note>{note}</Note>}
             {action !== null && (
-                <Text variant='label' tone='deepAccent'>
+                <Text variant='label' style={styles.link}>
                     {action}
                 </Text>
             )}
@@ -131,6 +131,7 @@ function Action({ note, action, onPress }: ActionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    link: { textDecorationLine: 'underline' },
     // Thumb-sized, while it takes up little more than its line.
     action: {
         flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { languageEvidence, phrasebookLanguageOf, phraseText, writtenLanguage } from '@quietword/contract';
+import { isForeign, languageEvidence, phrasebookLanguageOf, phraseText, writtenLanguage } from '@quietword/contract';
 
 import { useReaderLanguage } from '@util/language/readerLanguage';
 
@@ -35,7 +35,7 @@ export default function TranslatableText({
 
     const from = writtenLanguage(language);
     const to = phrasebookLanguageOf(reader.language) ?? reader.language;
-    const isReadable = from === to || from === writtenLanguage(reader.language);
+    const isReadable = !isForeign(language, to) || !isForeign(language, reader.language);
     const evidence = isReadable ? 'none' : languageEvidence(text, language);
     if (evidence !== 'none')
         return (

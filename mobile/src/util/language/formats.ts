@@ -1,8 +1,6 @@
 import { serverNow } from '@quietword/client/api/serverClock';
 import { type NamedSpot, type Phrasebook, type RewardTerms, spotText } from '@quietword/contract';
 
-import { languageName } from './languageName';
-
 import type { TFunction } from 'i18next';
 
 export interface Formats {
@@ -51,6 +49,7 @@ function cached<Options, Formatter>(make: (options: Options) => Formatter): (opt
 export function createFormats(locale: string, t: TFunction, phrasebook: () => Phrasebook): Formats {
     const numbers = cached((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
     const times = cached((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
+    const names = cached((options: Intl.DisplayNamesOptions) => new Intl.DisplayNames([locale, 'en'], options));
     const number: Formats['number'] = (value, options = {}) => numbers(options).format(value);
     const time: Formats['time'] = (at, options) => times(options).format(new Date(at));
     const percent: Formats['percent'] = (share) => number(share, { style: 'percent' });
@@ -84,6 +83,6 @@ export function createFormats(locale: string, t: TFunction, phrasebook: () => Ph
             return t('common.worth.off', { amount });
         },
         spot: (spot) => spotText(phrasebook(), spot),
-        languageName: (tag) => languageName(tag, locale)
+        languageName: (tag) => names({ type: 'language', fallback: 'none' }).of(tag) ?? null
     };
 }

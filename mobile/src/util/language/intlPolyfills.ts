@@ -72,6 +72,7 @@ import '@formatjs/intl-pluralrules/locale-data/uz.js';
 import '@formatjs/intl-pluralrules/locale-data/vi.js';
 import '@formatjs/intl-pluralrules/locale-data/yo.js';
 import '@formatjs/intl-pluralrules/locale-data/zh.js';
+// Names of languages weigh about 80 KB for each reader's language, so the others get them in English.
 import '@formatjs/intl-displaynames/locale-data/en.js';
 import '@formatjs/intl-displaynames/locale-data/es.js';
 import '@formatjs/intl-displaynames/locale-data/pt.js';
