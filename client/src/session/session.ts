@@ -90,7 +90,7 @@ export interface SessionManager<Account> {
     /** Ends the session on this device only. */
     endSession(endedBy: SessionEnd): Promise<void>;
     /** Works offline too. The server is told as soon as it can be reached. */
-    signOut(): Promise<void>;
+    signOut(landingPath?: string): Promise<void>;
     deleteAccount(): Promise<void>;
     /** Takes up what another browser tab did to the session. */
     followOtherWindow(): Promise<void>;
@@ -135,7 +135,7 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
             userId,
             onSessionEnded({ code, detail }) {
                 const endedBy = code === 'suspended' ? code : isDeleting ? 'deleted' : 'expired';
-                ifCurrent(() => end(endedBy, detail?.suspensionReason));
+                ifCurrent(() => end(endedBy, { suspensionReason: detail?.suspensionReason ?? null }));
             },
             onOtherUser: (session) => ifCurrent(() => goOn(session))
         });
@@ -210,13 +210,13 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
         for (const uri of await eraseWork(storage, storageId, names)) discardPhoto(uri);
     }
 
-    async function end(endedBy: SessionEnd, suspensionReason: string | null = null): Promise<void> {
+    async function end(endedBy: SessionEnd, changes: Partial<State> = {}): Promise<void> {
         const { user, account } = store.getState();
         // Closed and erased first, or the visitor who follows a guest would find it all.
         account?.close();
         if ((await vault.read())?.userId === user?.id) await stored.clear();
         if (user) await erase(storageIdOf(user), ERASED_BY[endedBy]);
-        await enter(null, { landingPath: '/', endedBy, suspensionReason });
+        await enter(null, { landingPath: '/', endedBy, ...changes });
     }
 
     /** The server passes over a token that has run out, so it is tried first. */
@@ -271,11 +271,11 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
                 await become(user);
             }),
         endSession: (endedBy) => inTurn(() => end(endedBy)),
-        signOut: () =>
+        signOut: (landingPath = '/') =>
             inTurn(async () => {
                 const tokens = await vault.read();
                 if (tokens) await stored.revoke(tokens.sessionToken);
-                await end('signedOut');
+                await end('signedOut', { landingPath });
                 settle();
             }),
         async deleteAccount() {

@@ -2,7 +2,7 @@ import { durations } from '@quietword/contract';
 import { LRUCache } from 'lru-cache';
 
 import { prepared } from '../database/queries';
-import { hashToken } from './tokens';
+import { hashToken } from '../access/tokens';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';

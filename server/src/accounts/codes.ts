@@ -10,7 +10,7 @@ import { claimAddress, lockAddress, mailboxOf, storedAddress, voidLinks } from '
 import { changingAccounts, giveAddress, joinAccount } from './guests';
 import { mailNow } from './mail';
 import { continueSession, requireRecentSignIn } from './sessions';
-import { hashToken } from './tokens';
+import { hashToken } from '../access/tokens';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
@@ -36,7 +36,13 @@ async function newCode({ db, limiter }: Services, user: User, email: string, ip:
     await limiter.takeShared(CODES_FROM_ONE_ADDRESS, ip);
 
     const code = String(randomInt(10 ** limits.mailedCodeLength)).padStart(limits.mailedCodeLength, '0');
-    const row = { userId: user.id, email, codeHash: hashToken(user.id + code), guesses: 0, expiresAt: fromNow(CODE_MS) };
+    const row = {
+        userId: user.id,
+        email,
+        codeHash: hashToken(user.id + code),
+        guesses: 0,
+        expiresAt: fromNow(CODE_MS)
+    };
     await db
         .insertInto('emailCodes')
         .values(row)
@@ -77,7 +83,11 @@ async function checkCode(trx: Db, userId: string, code: string): Promise<string 
         .executeTakeFirst();
     if (!asked) return null;
     if (asked.codeHash === hashToken(userId + code)) return asked.email;
-    await trx.updateTable('emailCodes').set({ guesses: asked.guesses + 1 }).where('userId', '=', userId).execute();
+    await trx
+        .updateTable('emailCodes')
+        .set({ guesses: asked.guesses + 1 })
+        .where('userId', '=', userId)
+        .execute();
     return null;
 }
 
@@ -116,7 +126,11 @@ export function confirmEmail(
             if (!canJoin) throw new ApiError('email_taken', { field: 'email' });
             // One who opened a link once and went no further has no role, and a stand-in name from their address.
             if (other.role === null) {
-                await trx.updateTable('users').set({ role: 'consumer', displayName: '' }).where('id', '=', other.id).execute();
+                await trx
+                    .updateTable('users')
+                    .set({ role: 'consumer', displayName: '' })
+                    .where('id', '=', other.id)
+                    .execute();
             }
             await moveSession(trx, caller, other.id, code);
             await joinAccount(trx, caller, { id: other.id, role: 'consumer', emailVerified: false }, changes);

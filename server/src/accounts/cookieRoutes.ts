@@ -1,4 +1,4 @@
-import { fastifyCookie } from '@fastify/cookie';
+import cookie from '@fastify/cookie';
 import { API_PREFIX, routes, SIGNED_IN_COOKIE } from '@quietword/contract';
 
 import { ApiError } from '../http/errors';
@@ -25,30 +25,31 @@ function setCookies(request: FastifyRequest, reply: FastifyReply, refreshToken: 
     const secure = request.protocol === 'https' || request.headers.origin?.startsWith('https:');
     const shared = { secure, maxAge: REFRESH_TOKEN_MS / 1000 };
     const path = API_PREFIX + routes.setCookie.path;
-    reply.header('set-cookie', [
-        fastifyCookie.serialize(REFRESH_COOKIE, refreshToken, { ...shared, path, httpOnly: true, sameSite: 'strict' }),
-        // A card or a mail opens the page from outside, where Safari hides a strict cookie from scripts.
-        fastifyCookie.serialize(SIGNED_IN_COOKIE, '1', { ...shared, path: '/', sameSite: 'lax' })
-    ]);
+    reply.setCookie(REFRESH_COOKIE, refreshToken, { ...shared, path, httpOnly: true, sameSite: 'strict' });
+    // A card or a mail opens the page from outside, where Safari hides a strict cookie from scripts.
+    reply.setCookie(SIGNED_IN_COOKIE, '1', { ...shared, path: '/', sameSite: 'lax' });
 }
 
 /** Only these two routes touch the cookie. Every other call carries a bearer token, which no other site can add. */
-export function cookieRoutes({ handle }: Api, services: Services): void {
-    handle('setCookie', async ({ body, request, reply }) => {
-        requireOwnPage(request);
-        setCookies(request, reply, body.refreshToken);
-    });
+export async function cookieRoutes({ app, handle }: Api, services: Services): Promise<void> {
+    await app.register(async (scope) => {
+        await scope.register(cookie);
+        scope.addHook('onRequest', async (request) => requireOwnPage(request));
 
-    handle(
-        'refreshByCookie',
-        async ({ request, reply }) => {
-            requireOwnPage(request);
-            const held = fastifyCookie.parse(request.headers.cookie ?? '')[REFRESH_COOKIE];
-            if (!held) throw new ApiError('unauthorized');
-            const { refreshToken, ...session } = await refreshSession(services, held);
-            setCookies(request, reply, refreshToken);
-            return session;
-        },
-        { limitsItself: true }
-    );
+        handle('setCookie', async ({ body, request, reply }) => setCookies(request, reply, body.refreshToken), {
+            scope
+        });
+
+        handle(
+            'refreshByCookie',
+            async ({ request, reply }) => {
+                const held = request.cookies[REFRESH_COOKIE];
+                if (!held) throw new ApiError('unauthorized');
+                const { refreshToken, ...session } = await refreshSession(services, held);
+                setCookies(request, reply, refreshToken);
+                return session;
+            },
+            { scope, limitsItself: true }
+        );
+    });
 }

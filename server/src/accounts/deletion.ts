@@ -1,70 +1,103 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import { transact } from '../database/queries';
-import { type Thread, THREAD_COLUMNS } from '../live/changes';
-import { needsSignIn } from './sessions';
+import { emptyBusiness } from '../feedback/businesses';
+import { eraseConsumerFeedback } from '../feedback/consumers';
+import { ApiError } from '../http/errors';
+import { defineJob, enqueue } from '../jobs/queue';
+import { countUnredeemed } from '../rewards/ending';
+import { voidLinks } from './addresses';
+import { endSessions, needsSignIn, requireRecentSignIn } from './sessions';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
 import type { Services } from '../services';
 import type { RouteReply } from '@quietword/contract';
 
-const STILL_VALID = sql`redeemed_at is null and expired_reason is null and expires_at > now()`;
+export const eraseBusinessJob = defineJob<{ userId: string }>('erase business');
 
-/** A manager's count is of the rewards that customers hold for their places, and a consumer's of their own. */
+// Less than the app waits for a reply. A business that takes longer is finished in the background.
+const PATIENCE_MS = 5000;
+const POLL_MS = 20;
+
+async function placesOf(db: Db, ownerId: string): Promise<string[]> {
+    return (await db.selectFrom('places').select('id').where('ownerId', '=', ownerId).execute()).map(({ id }) => id);
+}
+
+/** The lock keeps two operators from each counting on the other. */
+async function refuseLastOperator(db: Db, { role }: Caller): Promise<void> {
+    if (role !== 'operator') return;
+    const operators = await db
+        .selectFrom('users')
+        .select('id')
+        .where('role', '=', role)
+        .orderBy('id')
+        .forUpdate()
+        .execute();
+    if (operators.length < 2) throw new ApiError('locked', { message: 'The last operator cannot be deleted.' });
+}
+
+/** A manager's count is of the rewards that guests hold for their places, and a consumer's of their own. */
 export async function previewDeletion(db: Db, caller: Caller): Promise<RouteReply<'previewDeletion'>> {
-    const { id, role } = caller;
-    const affected =
-        role === 'business'
-            ? sql`place_id in (select id from places where owner_id = ${id})`
-            : sql`consumer_id = ${id}`;
-    const counts = await db
-        .selectNoFrom([
-            sql<number>`(select count(*) from places where owner_id = ${id})`.as('places'),
-            sql<number>`(select count(*) from rewards where ${affected} and ${STILL_VALID})`.as('unredeemedRewards')
-        ])
-        .executeTakeFirstOrThrow();
-    return { ...counts, needsSignIn: await needsSignIn(db, caller) };
+    await refuseLastOperator(db, caller);
+    const placeIds = await placesOf(db, caller.id);
+    return {
+        places: placeIds.length,
+        unredeemedRewards: await countUnredeemed(
+            db,
+            caller.role === 'business' ? { placeIds } : { consumerId: caller.id }
+        ),
+        needsSignIn: await needsSignIn(db, caller)
+    };
 }
 
-function lockThreads(trx: Db, side: 'ownerId' | 'consumerId', userId: string): Promise<Thread[]> {
-    return trx.selectFrom('feedback').select(THREAD_COLUMNS).where(side, '=', userId).forUpdate().execute();
+/** Goes in slices, so that a large business holds up nobody's chat. */
+export async function eraseBusiness(services: Services, userId: string): Promise<void> {
+    const { db } = services;
+    await emptyBusiness(services, userId);
+    for (const id of await placesOf(db, userId)) await db.deleteFrom('places').where('id', '=', id).execute();
+    await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
-async function eraseRatings(trx: Db, consumerId: string): Promise<Thread[]> {
-    const threads = await lockThreads(trx, 'consumerId', consumerId);
-    await sql`select remove_feedback(feedback) from feedback where consumer_id = ${consumerId} order by place_id`.execute(
-        trx
-    );
-    return threads;
+/** From here on nobody can sign in to it or rate its places, and its address is free. */
+async function closeBusiness(trx: Db, userId: string): Promise<void> {
+    await trx.updateTable('users').set({ email: null, passwordHash: null }).where('id', '=', userId).execute();
+    await endSessions(trx, userId);
+    await trx
+        .updateTable('places')
+        .set({ closedAt: sql`now()` })
+        .where('ownerId', '=', userId)
+        .execute();
+    await enqueue(trx, eraseBusinessJob, { userId });
 }
 
-async function closePlaces(trx: Db, ownerId: string): Promise<Thread[]> {
-    // With the places locked no rating can arrive, so every thread gets its tombstone.
-    await trx.selectFrom('places').where('ownerId', '=', ownerId).forUpdate().execute();
-    const threads = await lockThreads(trx, 'ownerId', ownerId);
-    await sql`
-        insert into deleted_feedback (id, client_id, place_id, consumer_id, rated_at)
-        select id, client_id, place_id, consumer_id, rated_at from feedback where owner_id = ${ownerId}
-    `.execute(trx);
-    await sql`
-        update rewards set place_id = null, offer_id = null, feedback_id = null,
-            expired_reason = case when ${STILL_VALID} then 'place_closed' end
-        where place_id in (select id from places where owner_id = ${ownerId})
-    `.execute(trx);
-    await trx.deleteFrom('places').where('ownerId', '=', ownerId).execute();
-    return threads;
+async function awaitErasure({ db, jobs }: Services, userId: string): Promise<void> {
+    const deadline = performance.now() + PATIENCE_MS;
+    const row = db.selectFrom('users').select('id').where('id', '=', userId);
+    while (performance.now() < deadline && (await row.executeTakeFirst())) {
+        jobs.wake(eraseBusinessJob);
+        await sleep(POLL_MS);
+    }
 }
 
-/** Sessions, devices, photos, rewards, blocks and flags follow the user's row. */
-export async function deleteAccount({ db, callers, live }: Services, { id, email, role }: Caller): Promise<void> {
+/** Sessions, devices, photos, rewards and blocks follow the user's row. Flags about them stay, with no name. */
+export async function deleteAccount(services: Services, caller: Caller): Promise<void> {
+    const { db, callers, live } = services;
+    const { id, email, role } = caller;
+    await requireRecentSignIn(db, caller);
+
     const threads = await transact(db, async (trx) => {
+        await refuseLastOperator(trx, caller);
         await trx.selectFrom('users').where('id', '=', id).forUpdate().execute();
-        const threads = await (role === 'business' ? closePlaces : eraseRatings)(trx, id);
-        await trx.deleteFrom('signInLinks').where('email', '=', email).execute();
+        await voidLinks(trx, email);
+        if (role === 'business') return closeBusiness(trx, id).then(() => []);
+        const erased = await eraseConsumerFeedback(trx, id);
         await trx.deleteFrom('users').where('id', '=', id).execute();
-        return threads;
+        return erased;
     });
     await callers.changed(id);
     await live.feedbackDeleted(threads);
+    if (role === 'business') await awaitErasure(services, id);
 }

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { visibleTo } from '../access/feedback';
+
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
 
@@ -11,7 +13,7 @@ function feedbackOf(db: Db, consumerId: string): Promise<{ id: string }[]> {
         .innerJoin('places', 'places.id', 'placeId')
         .select(['feedback.id', 'places.name as placeName', 'score', 'opinionType', 'recommend', 'text', 'language'])
         .select(['phraseKeys', 'asked as questions', 'answers', 'consumerLat as lat', 'consumerLng as lng', 'state'])
-        .select(['photoId', 'ratedAt'])
+        .select(['feedback.kind', 'spotKind', 'spotLabel', 'photoId', 'ratedAt'])
         .where('consumerId', '=', consumerId)
         .orderBy('ratedAt')
         .execute();
@@ -23,7 +25,14 @@ async function messagesOf(db: Db, { id, role }: Caller, threadIds: string[]): Pr
     for (let start = 0; start < threadIds.length; start += THREADS_AT_ONCE) {
         const slice = await db
             .selectFrom('messages')
-            .select(['feedbackId', sql<boolean>`sender_id = ${id}`.as('isOwn'), 'text', 'language', 'sentAt'])
+            .select([
+                'feedbackId',
+                sql<boolean>`sender_id = ${id}`.as('isOwn'),
+                'text',
+                'phraseKey',
+                'language',
+                'sentAt'
+            ])
             .where('feedbackId', 'in', threadIds.slice(start, start + THREADS_AT_ONCE))
             .$if(role !== 'consumer', (all) => all.where('senderId', '=', id))
             .orderBy('feedbackId')
@@ -41,7 +50,7 @@ export async function exportAccount(db: Db, caller: Caller): Promise<string> {
     const answered = await db
         .selectFrom('feedback')
         .select('id')
-        .where('ownerId', '=', id)
+        .where(role === 'business' ? visibleTo(caller) : sql<boolean>`false`)
         .where('firstReplyAt', 'is not', null)
         .execute();
     const threadIds = [...feedback, ...answered].map((thread) => thread.id);

@@ -1,8 +1,9 @@
 import { DAY_MS, HOUR_MS, type Session } from '@quietword/contract';
 
 import { fromNow, transact } from '../database/queries';
+import { moveThreads } from '../feedback/consumers';
 import { ApiError } from '../http/errors';
-import { type Thread, THREAD_COLUMNS, touchFeedback } from '../live/changes';
+import { type Thread, touchFeedback } from '../live/changes';
 import { claimRewards } from '../rewards/claims';
 import { startSession } from './sessions';
 
@@ -80,7 +81,7 @@ export async function joinAccount(
         .executeTakeFirst();
     if (!guest) return;
 
-    changes.threads.push(...(await trx.updateTable('feedback').set({ consumerId: to }).where('consumerId', '=', from).returning(THREAD_COLUMNS).execute()));
+    changes.threads.push(...(await moveThreads(trx, from, to)));
     await trx.updateTable('rewards').set({ consumerId: to }).where('consumerId', '=', from).execute();
     await trx.updateTable('photos').set({ ownerId: to }).where('ownerId', '=', from).execute();
     await trx.updateTable('flags').set({ reporterId: to }).where('reporterId', '=', from).execute();
@@ -89,7 +90,10 @@ export async function joinAccount(
         .insertInto('flagMembers')
         .columns(['flagId', 'userId'])
         .expression((eb) =>
-            eb.selectFrom('flagMembers').select(['flagId', eb.cast<string>(eb.val(to), 'uuid').as('userId')]).where('userId', '=', from)
+            eb
+                .selectFrom('flagMembers')
+                .select(['flagId', eb.cast<string>(eb.val(to), 'uuid').as('userId')])
+                .where('userId', '=', from)
         )
         .onConflict((conflict) => conflict.doNothing())
         .execute();

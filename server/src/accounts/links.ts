@@ -7,7 +7,7 @@ import { accountOf, claimAddress, lockAddress, mailboxOf, storedAddress } from '
 import { changingAccounts, giveAddress, joinAccount } from './guests';
 import { mailNow } from './mail';
 import { startSession } from './sessions';
-import { hashToken, newToken } from './tokens';
+import { hashToken, newToken } from '../access/tokens';
 
 import type { Db, Row } from '../database/tables';
 import type { Origin } from '../http/caller';

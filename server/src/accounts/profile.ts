@@ -1,6 +1,6 @@
 import { transact } from '../database/queries';
 import { ApiError, invalid, notFound } from '../http/errors';
-import { touchFeedback } from '../live/changes';
+import { touchFeedback, touchInSlices } from '../live/changes';
 import { callerOfSession } from './callers';
 
 import type { Db } from '../database/tables';
@@ -22,7 +22,7 @@ export async function changeProfile(
     if (email !== undefined && email !== caller.email) {
         throw invalid({ field: 'email', reason: 'not_allowed' }, 'is changed with POST /me/email');
     }
-    const renamedIn = await transact(db, async (trx) => {
+    const { isRenamed, own } = await transact(db, async (trx) => {
         const before = await trx
             .selectFrom('users')
             .select(['role', 'displayName', 'language', 'languageChosen'])
@@ -35,10 +35,15 @@ export async function changeProfile(
         }
         const languageChosen = language === undefined ? before.languageChosen : language !== null;
         const inUse = (languageChosen ? language : deviceLanguage) ?? before.language;
-        await trx.updateTable('users').set({ ...change, languageChosen, language: inUse }).where('id', '=', caller.id).execute();
+        await trx
+            .updateTable('users')
+            .set({ ...change, languageChosen, language: inUse })
+            .where('id', '=', caller.id)
+            .execute();
         const isRenamed = change.displayName !== undefined && change.displayName !== before.displayName;
-        return isRenamed ? touchFeedback(trx, { consumerId: caller.id }) : [];
+        return { isRenamed, own: isRenamed ? await touchFeedback(trx, { consumerId: caller.id }) : [] };
     });
     await callers.changed(caller.id);
-    await live.feedbackChanged(renamedIn);
+    await live.feedbackChanged(own);
+    if (isRenamed) await live.feedbackChanged(await touchInSlices(db, { takenBy: caller.id }));
 }

@@ -4,7 +4,7 @@ import { type Api, bearerToken } from '../http/api';
 import { clearDevice, setDevice } from '../notifications/devices';
 import { confirmEmail, requestCode } from './codes';
 import { cookieRoutes } from './cookieRoutes';
-import { deleteAccount, previewDeletion } from './deletion';
+import { deleteAccount, eraseBusiness, eraseBusinessJob, previewDeletion } from './deletion';
 import { exportAccount } from './export';
 import { eraseIdleGuests, startGuest } from './guests';
 import { exchangeLink, findLink, forgetExpiredLinks, requestLink } from './links';
@@ -19,12 +19,13 @@ import type { FastifyRequest } from 'fastify';
 
 const EXPORTS: RateLimit = { name: 'exports', most: 10, windowMs: HOUR_MS };
 
-export function accountRoutes(api: Api, services: Services): void {
+export async function accountRoutes(api: Api, services: Services): Promise<void> {
     const { handle } = api;
     const { db, jobs, callers, limiter } = services;
     jobs.every('forget sessions', HOUR_MS, () => forgetSpentSessions(db));
     jobs.every('forget links', HOUR_MS, () => forgetExpiredLinks(db));
     jobs.every('erase idle guests', HOUR_MS, () => eraseIdleGuests(db));
+    jobs.work(eraseBusinessJob, ({ userId }) => eraseBusiness(services, userId));
 
     async function originOf(request: FastifyRequest): Promise<Origin> {
         const token = bearerToken(request);
@@ -41,7 +42,7 @@ export function accountRoutes(api: Api, services: Services): void {
     handle('refreshSession', ({ body }) => refreshSession(services, body.refreshToken), { limitsItself });
     handle('revokeSession', ({ body }) => revokeSession(services, body.sessionToken));
     handle('signOut', ({ caller }) => signOut(services, caller));
-    cookieRoutes(api, services);
+    await cookieRoutes(api, services);
 
     handle('getMe', ({ caller }) => reloadCaller(db, caller));
     handle('changeMe', async ({ caller, body }) => {

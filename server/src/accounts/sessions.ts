@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { fromNow, transact } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { callerOfSession, confirmGeneration } from './callers';
-import { hashToken, newToken } from './tokens';
+import { hashToken, newToken } from '../access/tokens';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';
@@ -102,7 +102,11 @@ export async function signOut({ db, callers }: Services, caller: Caller): Promis
 export async function revokeSession({ db, callers }: Services, sessionToken: string): Promise<void> {
     const ended = await db
         .deleteFrom('sessions')
-        .where('id', '=', db.selectFrom('sessionTokens').select('sessionId').where('tokenHash', '=', hashToken(sessionToken)))
+        .where(
+            'id',
+            '=',
+            db.selectFrom('sessionTokens').select('sessionId').where('tokenHash', '=', hashToken(sessionToken))
+        )
         .returning('userId')
         .executeTakeFirst();
     if (ended) await callers.changed(ended.userId);

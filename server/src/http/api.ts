@@ -29,6 +29,8 @@ type Result<Name extends RouteName> = (typeof routes)[Name] extends { file: stri
 interface HandleOptions extends Pick<RouteOptions, 'bodyLimit'> {
     /** Leaves out the limit per network address, which a flood could use up for everyone there. */
     limitsItself?: boolean;
+    /** A part of the app with plugins of its own, which then cost the other routes nothing. */
+    scope?: FastifyInstance;
 }
 
 export interface Api {
@@ -84,9 +86,9 @@ export function createApi(app: FastifyInstance, { callers, limiter }: Services):
         request.caller = caller;
     }
 
-    const handle: Api['handle'] = (name, handler, { limitsItself, ...options } = {}) => {
+    const handle: Api['handle'] = (name, handler, { limitsItself, scope = app, ...options } = {}) => {
         const route: Route = routes[name];
-        app.route({
+        scope.route({
             ...options,
             method: route.method,
             url: API_PREFIX + route.path,

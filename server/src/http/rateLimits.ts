@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { LRUCache } from 'lru-cache';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { prepared } from '../database/queries';
 import { ApiError } from './errors';
@@ -24,14 +25,6 @@ export interface Limiter {
 
 const MOST_KEYS = 100_000;
 
-const countAttempt = prepared<{ count: number; secondsLeft: number }, [key: string, windowMs: number]>(`
-    insert into attempts values ($1, 1, now() + $2::integer * interval '1 millisecond')
-    on conflict (key) do update set
-        count = case when attempts.resets_at > now() then attempts.count + 1 else 1 end,
-        resets_at = case when attempts.resets_at > now() then attempts.resets_at else excluded.resets_at end
-    returning count, extract(epoch from resets_at - now()) as seconds_left
-`);
-
 function tooFast(secondsLeft: number): ApiError {
     return new ApiError('too_fast', { retryAfterSeconds: Math.max(1, Math.ceil(secondsLeft)) });
 }
@@ -43,7 +36,24 @@ function storedKey(limit: RateLimit, key: string): string {
 export const noLimits: Limiter = { take() {}, async takeShared() {}, async clearShared() {} };
 
 export function createLimiter(db: Db): Limiter {
+    // The library's own memory store keeps a timer for each key, and has no bound on their number.
     const windows = new LRUCache<string, { count: number; endsAt: number }>({ max: MOST_KEYS });
+    const storeClient = {
+        async query({ text, values }: { text: string; values: unknown[] }) {
+            return { rows: await prepared(text)(db, ...values) };
+        }
+    };
+
+    const shared = ({ most, windowMs }: RateLimit): RateLimiterPostgres =>
+        new RateLimiterPostgres({
+            storeClient,
+            storeType: 'client',
+            tableName: 'attempts',
+            tableCreated: true,
+            clearExpiredByTimeout: false,
+            points: most,
+            duration: windowMs / 1000
+        });
 
     return {
         take({ name, most, windowMs }, key) {
@@ -56,15 +66,18 @@ export function createLimiter(db: Db): Limiter {
             if (++window.count > most) throw tooFast((window.endsAt - now) / 1000);
         },
         async takeShared(limit, key) {
-            const [window] = await countAttempt(db, storedKey(limit, key), limit.windowMs);
-            if (window && window.count > limit.most) throw tooFast(window.secondsLeft);
+            try {
+                await shared(limit).consume(storedKey(limit, key));
+            } catch (refusal) {
+                throw refusal instanceof RateLimiterRes ? tooFast(refusal.msBeforeNext / 1000) : refusal;
+            }
         },
         async clearShared(limit, key) {
-            await db.deleteFrom('attempts').where('key', '=', storedKey(limit, key)).execute();
+            await shared(limit).delete(storedKey(limit, key));
         }
     };
 }
 
 export async function forgetOldAttempts(db: Db): Promise<void> {
-    await db.deleteFrom('attempts').where('resetsAt', '<', db.fn<string>('now')).execute();
+    await db.deleteFrom('attempts').where('expire', '<', Date.now()).execute();
 }

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 import { type Changes, changingAccounts } from '../accounts/guests';
 import { endSessions } from '../accounts/sessions';
+import { announceOwnerReview } from '../feedback/businesses';
+import { setConsumerSuspended } from '../feedback/consumers';
 import { ApiError, notFound } from '../http/errors';
 import { sendNotice } from '../notifications/announce';
 import { closeFlags } from './flags';
@@ -58,6 +60,7 @@ async function applyVerdict(
 
     await (suspended ? suspend(trx, id) : restore(trx, user));
     changes.users.add(id);
+    changes.threads.push(...(await setConsumerSuspended(trx, id, suspended)));
     return user;
 }
 
@@ -65,14 +68,16 @@ function tell(trx: Db, userId: string, { suspended, reason }: Verdict): Promise<
     return sendNotice(trx, userId, suspended ? { kind: 'accountSuspended', reason } : { kind: 'accountRestored' });
 }
 
-export function reviewUser(services: Services, id: string, verdict: Verdict): Promise<QueuedUser> {
-    return changingAccounts(services, async (trx, changes) => {
+export async function reviewUser(services: Services, id: string, verdict: Verdict): Promise<QueuedUser> {
+    const user = await changingAccounts(services, async (trx, changes) => {
         const before = await applyVerdict(trx, id, verdict, changes);
         // A verdict on one person stands, whatever becomes of a group that they are in.
         await trx.updateTable('flagMembers').set({ suspended: false }).where('userId', '=', id).execute();
         if (before.suspended !== verdict.suspended) await tell(trx, id, verdict);
         return { ...before, suspended: verdict.suspended };
     });
+    if (user.role === 'business') await announceOwnerReview(services, id);
+    return user;
 }
 
 /** Goes a few users at a time, so that it holds up no chat. Cut short, it is finished by calling it again. */

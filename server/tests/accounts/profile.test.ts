@@ -4,7 +4,13 @@ import { closeCodes } from '@quietword/contract';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
-import { createFirstOperator, DEFAULT_EMAIL } from '../../src/accounts/operators';
+import {
+    createFirstOperator,
+    DEFAULT_EMAIL,
+    ignoredOperatorPassword,
+    resetOperatorPassword
+} from '../../src/accounts/operators';
+import { fromNow } from '../../src/database/queries';
 import { expectExactAggregates, outcome, stockOf } from '../support/checks';
 import { makeOffer, makePlace, makeThread, makeUser, rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
@@ -31,7 +37,9 @@ it('changes only the named fields of a profile, and shows a new name in the open
     const { owner, consumer } = await makeThread(server);
     const inbox = await connectAs(server, owner);
     const before = await server.ok(consumer, 'getMe');
-    const body = { displayName: ' Ana  Ruiz ', notifyByMail: false, email: 'other@example.com' };
+    const body = { displayName: ' Ana  Ruiz ', notifyByMail: false, email: consumer.email };
+    const refused = await server.call(consumer, 'changeMe', { body: { ...body, email: 'other@example.com' } });
+    expect(refused.error).toMatchObject({ code: 'invalid', field: 'email' });
     const after = await server.ok(consumer, 'changeMe', { body });
     expect(after).toEqual({ ...before, displayName: 'Ana Ruiz', notifyByMail: false });
     expect(await server.ok(consumer, 'changeMe')).toEqual(after);
@@ -76,7 +84,7 @@ it('shuts a suspended user out until they are restored', async () => {
     const operator = await server.ok(null, 'signIn', { body: server.operator });
     const socket = await connectAs(server, session);
     const review = (suspended: boolean) =>
-        server.ok(operator, 'reviewUser', { params: session.user, body: { suspended } });
+        server.ok(operator, 'reviewUser', { params: session.user, body: { suspended, reason: 'Threats' } });
 
     await review(true);
     expect(await socket.closed).toBe(closeCodes.unauthorized);
@@ -85,14 +93,22 @@ it('shuts a suspended user out until they are restored', async () => {
         await server.call(null, 'refreshSession', { body: session }),
         await signIn()
     ];
-    expect(replies.map(outcome)).toEqual(['401 unauthorized', '401 unauthorized', '403 suspended']);
+    expect(replies.map(outcome)).toEqual(['401 unauthorized', '403 suspended', '403 suspended']);
+    expect(replies.map(({ error }) => error.suspensionReason)).toEqual([undefined, 'Threats', 'Threats']);
     await review(false);
     expect(outcome(await signIn())).toBe('200');
+    expect(outcome(await server.call(session, 'getMe'))).toBe('401 unauthorized');
 });
 
 it("creates one first operator, whose address is the site's contact", async () => {
     expect(await createFirstOperator(server.services)).toBeNull();
-    expect(await server.ok(null, 'getSite')).toEqual({ publicUrl: server.url, operatorContact: 'boss@example.com' });
+    expect(await server.ok(null, 'getSite')).toEqual({
+        publicUrl: server.url,
+        operatorContact: 'boss@example.com',
+        hasTranslator: false,
+        googleMaps: null
+    });
+    expect(await server.ok(null, 'getTerms')).toEqual({ text: null });
 });
 
 it('gives a later OPERATOR_EMAIL to an operator who has only the default address', async () => {
@@ -103,12 +119,88 @@ it('gives a later OPERATOR_EMAIL to an operator who has only the default address
         .set({ email: DEFAULT_EMAIL })
         .where('email', '=', 'boss@example.com')
         .execute();
+    expect((await server.ok(null, 'getSite')).operatorContact).toBe('');
     await expect(startWith((await makeUser(server, 'consumer')).email)).rejects.toThrow('has no account yet');
     for (const email of [undefined, 'boss@example.com', 'other@example.com']) expect(await startWith(email)).toBeNull();
     expect((await server.ok(null, 'signIn', { body: server.operator })).user.email).toBe('boss@example.com');
 });
 
+it("keeps a chosen language against any device's, until it is taken back", async () => {
+    const user = await makeUser(server, 'consumer');
+    const languages = [];
+    for (const body of [
+        { deviceLanguage: 'es' },
+        { language: 'de' },
+        { deviceLanguage: 'fr' },
+        { language: null, deviceLanguage: 'fr' }
+    ]) {
+        const { language, languageChosen } = await server.ok(user, 'changeMe', { body });
+        languages.push(`${language} ${languageChosen}`);
+    }
+    expect(languages).toEqual(['es false', 'de true', 'de true', 'fr false']);
+});
+
+it("exports a person's own data, and none of a guest's to the business", async () => {
+    const { owner, consumer, feedback } = await makeThread(server, { text: 'Cold soup' });
+    await (await connectAs(server, consumer)).say(feedback.id, 'Still cold');
+    await (await connectAs(server, owner)).say(feedback.id, 'Sorry');
+    const exported = async (user) => (await server.call(user, 'exportMe')).body;
+
+    expect(await exported(consumer)).toMatchObject({
+        profile: { email: consumer.email },
+        feedback: [{ text: 'Cold soup', score: 2 }],
+        messages: [
+            { text: 'Still cold', isOwn: true },
+            { text: 'Sorry', isOwn: false }
+        ],
+        rewards: []
+    });
+    expect(await exported(owner)).toMatchObject({ feedback: [], messages: [{ text: 'Sorry' }], places: [{}] });
+});
+
+it("resets an operator's password for the command line, and notices a setting that came too late", async () => {
+    const before = await server.ok(null, 'signIn', { body: server.operator });
+    const isIgnored = (OPERATOR_PASSWORD) =>
+        ignoredOperatorPassword({ ...server.services, settings: { ...server.settings, OPERATOR_PASSWORD } });
+    expect([await isIgnored(undefined), await isIgnored('set much later')]).toEqual([false, true]);
+    const { email } = await makeUser(server, 'consumer');
+    await expect(resetOperatorPassword(server.db, { email: email! })).rejects.toThrow('no such operator');
+
+    Object.assign(server.operator, await resetOperatorPassword(server.db, { password: 'set much later' }));
+    expect(await isIgnored('set much later')).toBe(false);
+    expect(outcome(await server.call(null, 'refreshSession', { body: before }))).toBe('401 unauthorized');
+    await server.ok(null, 'signIn', { body: server.operator });
+});
+
+it('asks a business, but no consumer, to sign in again before anything that gives the account away', async () => {
+    const outcomes = [];
+    for (const role of ['business', 'consumer'] as const) {
+        const user = await makeUser(server, role);
+        await server.db
+            .updateTable('sessions')
+            .set({ signedInAt: fromNow(-11 * 60_000) })
+            .where('userId', '=', user.id)
+            .execute();
+        outcomes.push(
+            outcome(await server.call(user, 'requestEmailCode', { body: { email: `new.${user.email}` } })),
+            outcome(await server.call(user, 'setPassword', { body: { password: 'a first password' } })),
+            outcome(await server.call(user, 'deleteMe'))
+        );
+    }
+    expect(outcomes).toEqual([...Array(3).fill('403 sign_in_again'), '202', '200', '204']);
+});
+
 describe('deleting an account', () => {
+    it('spares the last operator', async () => {
+        const [first, second] = [
+            await server.ok(null, 'signIn', { body: server.operator }),
+            await makeUser(server, 'operator')
+        ];
+        expect([outcome(await server.call(second, 'deleteMe')), outcome(await server.call(first, 'deleteMe'))]).toEqual(
+            ['204', '409 locked']
+        );
+    });
+
     async function busyThread() {
         const [owner, consumer] = [await makeUser(server, 'business'), await makeUser(server, 'consumer')];
         const [logo, photo] = await server.db
@@ -128,13 +220,13 @@ describe('deleting an account', () => {
         return { owner, consumer, place, offer, feedback, guest, manager };
     }
 
-    /** The job queue is left out: its worker drops what has lost its subject. */
+    /** The job queue drops what has lost its subject, and who earned a reward is remembered for three days. */
     async function tablesThatHold(id: string) {
         const { rows } = await sql<{
             name: string;
         }>`select tablename as name from pg_tables where schemaname = 'public'`.execute(server.db);
         const found = [];
-        for (const { name } of rows.filter(({ name }) => name !== 'notices')) {
+        for (const { name } of rows.filter(({ name }) => name !== 'jobs' && name !== 'reward_earners')) {
             const matches = await sql`select 1 from ${sql.id(name)} t where t::text like ${`%${id}%`}`.execute(
                 server.db
             );
@@ -164,7 +256,11 @@ describe('deleting an account', () => {
     it("takes a manager's places along, and leaves their customers' rewards expired, with the reason", async () => {
         const { owner, consumer, place, feedback, guest } = await busyThread();
         const mirror = await mirrorOf(server, consumer);
-        expect(await server.ok(owner, 'previewDeletion')).toEqual({ places: 1, unredeemedRewards: 1 });
+        expect(await server.ok(owner, 'previewDeletion')).toEqual({
+            places: 1,
+            unredeemedRewards: 1,
+            needsSignIn: false
+        });
 
         await server.ok(owner, 'deleteMe');
         expect(await guest.next('feedback:deleted')).toEqual({ id: feedback.id });

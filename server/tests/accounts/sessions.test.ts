@@ -1,8 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { mailboxOf } from '../../src/accounts/addresses';
 import { fromNow } from '../../src/database/queries';
 import { makeUser } from '../support/fixtures';
 import { useServer } from '../support/useServer';
@@ -38,7 +40,10 @@ describe('signing up and in', () => {
             role: 'consumer',
             displayName: 'Ana',
             email: body.email,
+            emailVerified: false,
+            isGuest: false,
             language: 'es',
+            languageChosen: false,
             notifyByPush: true,
             notifyByMail: true,
             needsCurrentPassword: true,
@@ -55,6 +60,32 @@ describe('signing up and in', () => {
         expect(session.user.id).toBe(user.id);
     });
 
+    it('treats both spellings of a domain as one account, also one that an earlier release stored', async () => {
+        await server.ok(null, 'signUp', { body: signUpBody({ email: 'ana@xn--bcher-kva.example' }) });
+        await makeUser(server, 'consumer', { email: 'old@xn--bcher-kva.example' });
+        for (const email of ['ana@bücher.example', 'old@bücher.example']) {
+            expect((await server.call(null, 'signUp', { body: signUpBody({ email }) })).status).toBe(409);
+        }
+        const { user } = await server.ok(null, 'signIn', { body: { email: 'ana@Bücher.example', password: PASSWORD } });
+        expect(user.email).toBe('ana@bücher.example');
+    });
+
+    it('counts the same mailboxes in SQL and in TypeScript', async () => {
+        const parts = [
+            fc.stringMatching(/^[ab.+]{1,6}$/),
+            fc.constantFrom('gmail.com', 'googlemail.com', 'gmailxcom', 'a.example')
+        ];
+        const emails = new Set(fc.sample(fc.tuple(...parts), { seed: 1, numRuns: 200 }).map((pair) => pair.join('@')));
+        const rows = await server.db
+            .insertInto('users')
+            .values([...emails].map((email) => ({ email, displayName: 'Sample', language: 'en' })))
+            .returning(['email', 'mailbox'])
+            .execute();
+        for (const { email, mailbox } of rows) {
+            expect(mailbox, email!).toBe(createHash('md5').update(mailboxOf(email!)).digest('hex'));
+        }
+    });
+
     it('makes one account from two sign-ups at once', async () => {
         const body = signUpBody();
         const replies = await Promise.all([1, 2].map(() => server.call(null, 'signUp', { body })));
@@ -65,6 +96,8 @@ describe('signing up and in', () => {
         [{ role: 'operator' }, { field: 'role' }],
         [{ password: 'short' }, { field: 'password', reason: 'too_short', limit: 8 }],
         [{ email: 'ana' }, { field: 'email', reason: 'not_email' }],
+        [{ email: 'typo@gmail' }, { field: 'email', reason: 'not_email' }],
+        [{ email: 'ana..ruiz@example.com' }, { field: 'email', reason: 'not_email' }],
         [{ displayName: '  ' }, { field: 'displayName', reason: 'required' }]
     ])('refuses %j', async (fields, problem) => {
         const { status, error } = await server.call(null, 'signUp', { body: signUpBody(fields) });
@@ -142,12 +175,20 @@ describe('a session', () => {
         expect(await statusOf(laptop)).toBe(200);
     });
 
+    it('can be ended later by a device that signed out offline', async () => {
+        const user = await makeUser(server, 'consumer');
+        await passTime(user.id, 3 * 24 * 60);
+        await server.services.jobs.runNow('forget sessions');
+        for (let time = 0; time < 2; time++) await server.ok(null, 'revokeSession', { body: user });
+        expect((await refresh(user)).status).toBe(401);
+    });
+
     it('is forgotten after 90 idle days, and no sooner', async () => {
         const [idle, recent] = [await makeUser(server, 'consumer'), await makeUser(server, 'consumer')];
         await passTime(idle.id, 91 * 24 * 60);
         await passTime(recent.id, 89 * 24 * 60);
         expect((await refresh(idle)).status).toBe(401);
-        await server.services.maintenance.runNow('forget sessions');
+        await server.services.jobs.runNow('forget sessions');
         expect(await server.db.selectFrom('sessions').select('id').where('userId', '=', idle.id).execute()).toEqual([]);
         expect((await refresh(recent)).status).toBe(200);
     });

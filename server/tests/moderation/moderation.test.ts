@@ -95,6 +95,15 @@ describe("users' flags", () => {
         ).toBe(404);
     });
 
+    it('say whom they are against, and outlive a reported guest without their name', async () => {
+        const guest = await makeUser(server, 'consumer');
+        await flag(cast.owner, 'flagThread', (await rate(server, guest, place)).feedback);
+        await server.ok(guest, 'deleteMe');
+        expect(await flags()).toMatchObject([
+            { reason: 'Rude', against: 'consumer', accusedId: null, accusedName: null, feedbackId: null }
+        ]);
+    });
+
     it('outlast an approval, and are closed by a suspension', async () => {
         await flag(cast.guest, 'flagPlace', place);
         await review('active');
@@ -102,6 +111,31 @@ describe("users' flags", () => {
         await review('suspended');
         expect(await flags()).toEqual([]);
     });
+});
+
+it('tells those whom a verdict affects, once', async () => {
+    const [owner, reporter] = [await makeUser(server, 'business'), await makeUser(server, 'consumer')];
+    place = await makePlace(server, owner, { status: 'pending' });
+    await review('active');
+    await flag(reporter, 'flagPlace', place);
+    for (const status of ['active', 'suspended', 'suspended', 'active']) await review(status);
+    for (const suspended of [true, true, false]) await reviewUser(owner, suspended);
+
+    const jobs = await server.db
+        .selectFrom('jobs')
+        .select('data')
+        .where('name', '=', 'notice')
+        .orderBy('dueAt')
+        .execute();
+    const toldTo = ({ id }) => jobs.flatMap(({ data }: any) => (data.userId === id ? data.kind : []));
+    expect(toldTo(owner)).toEqual([
+        'placeApproved',
+        'placeSuspended',
+        'placeRestored',
+        'accountSuspended',
+        'accountRestored'
+    ]);
+    expect(toldTo(reporter)).toEqual(['flagSettled']);
 });
 
 describe('suspending a user', () => {

@@ -24,7 +24,7 @@ export default function ChooseRole(): ReactElement {
     const choose = useAction(async () => keepUser(await call('changeMe', { body: { role, displayName } })), {
         fields: ['displayName']
     });
-    const leave = useAction(signOut, { toastsErrors: true });
+    const leave = useAction(() => signOut(), { toastsErrors: true });
 
     return (
         <Welcome title={t('account.welcome')} intro={knownRole ? undefined : t('account.roleQuestion')}>

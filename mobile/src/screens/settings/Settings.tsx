@@ -15,6 +15,7 @@ import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import Spinner from '@components/status/Spinner';
 import Tag from '@components/status/Tag';
 import UserText from '@components/text/UserText';
+import TeamSettings from '@screens/team/TeamSettings';
 
 import { call, signOut } from '@util/account/session';
 import { shareFile } from '@util/export/shareFile';
@@ -29,7 +30,7 @@ export default function Settings(): ReactElement {
     const { t } = useTranslation();
     const { user, conversations, drafts } = useAccount();
     const [warning, setWarning] = useState<string | null>(null);
-    const leave = useAction(signOut, { toastsErrors: true });
+    const leave = useAction(() => signOut(), { toastsErrors: true });
     const download = useAction(
         async () => shareFile(await call('exportMe', {}), 'quietword-data.json', 'application/json'),
         {
@@ -58,6 +59,7 @@ export default function Settings(): ReactElement {
                         onPress={() => goTo('Profile')}
                     />
                 )}
+                {user.role === 'business' && <TeamSettings />}
                 <Row
                     title={t('account.email')}
                     leading={<Icon name='mail-outline' />}

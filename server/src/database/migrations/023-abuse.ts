@@ -1,6 +1,10 @@
 export default `
 alter table users add column suspension_reason text;
 
+-- In the shape that rate-limiter-flexible reads. The counts last minutes, so they start afresh.
+drop table attempts;
+create table attempts (key text collate "C" primary key, points integer not null, expire bigint);
+
 -- A flag outlives the account that it is about.
 alter table flags
     drop constraint flags_kind_check,
