@@ -40,15 +40,11 @@ export const UNSAVED_TABLES = [
     'routines',
     'sync_epoch',
     'kysely_migration',
-    'kysely_migration_lock',
     'sign_in_links',
     'email_codes',
     'attempts',
     'pruned_tombstones',
-    'translations',
-    'notices',
-    'deliveries',
-    'reminder_sweep'
+    'translations'
 ];
 
 /** Those that the database has at its own schema, which may be an earlier release's. */

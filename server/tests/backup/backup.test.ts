@@ -11,9 +11,8 @@ import { demo, seed } from '../../demo/seed';
 import { backUp } from '../../src/backup/backup';
 import { restore } from '../../src/backup/restore';
 import { holdsData, SAVED_TABLES, UNSAVED_TABLES } from '../../src/backup/tables';
-import { addressNotices } from '../../src/notifications/planning';
 import { openMemoryDatabase } from '../support/databases';
-import { makeThread, makeUser, rate } from '../support/fixtures';
+import { makeMember, makeSpot, makeThread, makeUser, rate } from '../support/fixtures';
 import { useServer } from '../support/useServer';
 
 import type { Db } from '../../src/database/tables';
@@ -52,7 +51,16 @@ beforeAll(async () => {
     await source.ok(owner, 'block', { params });
     const other = await makeUser(source, 'consumer');
     await source.ok(other, 'deleteFeedback', { params: (await rate(source, other, place)).feedback });
-    await addressNotices(source.db);
+    await makeSpot(source, owner, place);
+    await makeMember(source, owner, place);
+    await source.ok(owner, 'createInvitation', { params: place, body: {} });
+    await source.ok(owner, 'getPushKey');
+    const { id: flagId } = await source.db.selectFrom('flags').select('id').executeTakeFirstOrThrow();
+    await source.db.insertInto('flagMembers').values({ flagId, userId: other.id }).execute();
+    await source.db
+        .insertInto('pendingMail')
+        .values({ feedbackId: params.id, recipientId: owner.id, reminder: false })
+        .execute();
     ({ syncToken } = await source.ok(owner, 'listFeedback'));
     saved = await contentsOf(source.db);
     await backUp(source.db, file, (done, all) => steps.push(done / all));

@@ -6,5 +6,6 @@ drop view feedback_views;
 drop function nearby_places, issue_reward, tallied_answer, tally_feedback, recount_days, recount_place,
     lock_visits, rating_near, remove_feedback, tally_outcome, words_query, iso_time;
 
+drop table if exists kysely_migration_lock;
 create table routines (position integer primary key, hash text not null, drop_statement text);
 `;

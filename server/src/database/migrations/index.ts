@@ -22,7 +22,6 @@ import claims from './021-claims';
 import jobs from './022-jobs';
 import abuse from './023-abuse';
 import translations from './024-translations';
-import bounds from './025-bounds';
 
 export const migrations: Record<string, string> = {
     '001-accounts': accounts,
@@ -48,6 +47,5 @@ export const migrations: Record<string, string> = {
     '021-claims': claims,
     '022-jobs': jobs,
     '023-abuse': abuse,
-    '024-translations': translations,
-    '025-bounds': bounds
+    '024-translations': translations
 };

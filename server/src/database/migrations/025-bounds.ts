@@ -1,3 +1,0 @@
-export default `
-select 1;
-`;
