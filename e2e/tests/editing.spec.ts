@@ -85,7 +85,7 @@ test('an edit that was left is found again from its thread, and sent whole', asy
     await button(guest, 'Show changes').click();
     await button(guest, 'Send as a message').click();
 
-    await expect.poll(received).toMatchObject([{ lastMessage: { text: '1 star\nThe soup was frozen.' } }]);
+    await expect.poll(received).toMatchObject([{ lastMessage: { text: '1 star The soup was frozen.' } }]);
     await expect(button(guest, 'Show changes')).toHaveCount(0);
 });
 

@@ -30,8 +30,11 @@ for (const [change, words] of [
     });
 }
 
-test('a reward whose reply was lost is not given twice, and another is not mistaken for it', async (fixtures) => {
-    const { server, seed, open } = fixtures;
+test('a reward whose reply was lost is not given twice, and another is not mistaken for it', async ({
+    server,
+    seed,
+    open
+}) => {
     const [owner, consumer] = [await seed.manager(), await seed.consumer()];
     const place = await seed.place(owner);
     await addOffer(seed, owner, place, 'A coffee', false);

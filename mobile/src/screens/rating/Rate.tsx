@@ -24,7 +24,9 @@ const PLACE_FRESH_MS = 60_000;
 export default function Rate({ route: { params } }: ScreenProps<'Rate'>): ReactElement {
     const { placeId, step, spotCode } = params;
     const { t } = useTranslation();
-    const { place, isLoading, error, refetch } = usePlace(placeId, step === 'questions' ? 0 : PLACE_FRESH_MS);
+    // Until the questions have been asked, the place is read afresh, since it may have got its first.
+    const isEarly = step === undefined || step === 'questions';
+    const { place, isLoading, error, refetch } = usePlace(placeId, isEarly ? 0 : PLACE_FRESH_MS);
     const isOffline = useIsOffline();
     const isSlow = useAfter(QUESTIONS_WAIT_MS);
 

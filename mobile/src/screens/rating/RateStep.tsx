@@ -46,7 +46,8 @@ export default function RateStep({ place, params }: RateStepProps): ReactElement
     const presenceAt = usePresence();
     const { kind: sensed } = presenceAt(place, null);
     const questionIds = place.questions.map(({ id }) => id);
-    const { wasOnSite, askedIds } = useOpenFlow(place.id, sensed === 'here' || sensed === 'poor_accuracy', questionIds);
+    const isOnSite = sensed === 'here' || (sensed === 'poor_accuracy' && draft.fix?.leftAt === undefined);
+    const { wasOnSite, askedIds } = useOpenFlow(place.id, isOnSite, questionIds);
     const presence = presenceAt(place, draft.fix, wasOnSite);
     const isFirstOrLast = step === 'score' || step === 'recommend';
     const isBegun = draft.score !== null;

@@ -37,8 +37,7 @@ export function useStep(
     return {
         step,
         steps,
-        // The questions are named even when there are none, so that their step looks for new ones.
-        advance: () => push('Rate', { ...params, step: step === 'score' ? 'questions' : steps[index + 1] }),
+        advance: () => push('Rate', { ...params, step: steps[index + 1] }),
         goToPrevious() {
             // After a reload, the earlier steps aren't beneath this one. Nearby's card stands for the first.
             if (screenBeneath() !== 'Rate' && index > 1) replaceWith('Rate', { ...params, step: steps[index - 1] });
