@@ -71,10 +71,12 @@ function forBusiness(feedback: Feedback, entries: TimelineEntry[]): PhraseKey[] 
         ...repliesByOpinion[isAmiss ? 'criticism' : 'praise']
     ].filter((key) => !answeredWith.includes(key) && !(spot && key === ASKS_FOR_PLACE));
 
-    const isDue = isAmiss && answeredWith.length > 0 && !answeredWith.includes('settled.ask');
-    // In an emergency there is more to say first.
-    if (isDue && !urgent) replies.unshift('settled.ask');
-    return [...new Set<PhraseKey>([...replies, 'reply.thanks', 'reply.sorry', 'reply.tellTeam'])];
+    const unique = [...new Set<PhraseKey>([...replies, 'reply.thanks', 'reply.sorry', 'reply.tellTeam'])];
+    // In an emergency there is more to say first, as there is when the guest's phrase calls for a reply.
+    const mayAsk = isAmiss && !urgent && everUsed.length > 0 && !answeredWith.includes('settled.ask');
+    if (mayAsk && answeredWith.length > 0) unique.unshift('settled.ask');
+    else if (mayAsk && toLastTurn.length === 0) unique.splice(1, 0, 'settled.ask');
+    return unique;
 }
 
 /** The ready replies that suit what the other side last said, likeliest first. */

@@ -29,7 +29,7 @@ test('the count of unread threads is exact though most are not cached, and what 
     const expected = rated.filter((_, at) => at !== 1).map(({ id }) => id);
     await sync.loadPage({ needsReply: true }, 'first');
     expect(waiting()).toEqual(expected.slice(0, 50));
-    for (const _ of [1, 2]) await sync.loadPage({ needsReply: true }, 'next');
+    for (let page = 0; page < 2; page++) await sync.loadPage({ needsReply: true }, 'next');
     expect(waiting()).toEqual(expected);
 });
 

@@ -12,6 +12,7 @@ import Screen from '@components/layout/Screen';
 import PagedList from '@components/lists/PagedList';
 import AlertsOffer from '@components/status/AlertsOffer';
 import EmptyState from '@components/status/EmptyState';
+import OffDutyNotice from '@screens/team/OffDutyNotice';
 
 import { palette, space } from '@util/theme';
 
@@ -35,6 +36,7 @@ export default function InboxList({ openId }: InboxListProps): ReactElement {
     return (
         <Screen title={t('common.tabs.inbox')} isRoot>
             <AlertsOffer />
+            <OffDutyNotice />
             <WaitingBand
                 placeId={filter.placeId}
                 onPress={() => setFilter({ placeId: filter.placeId, needsReply: true })}

@@ -46,9 +46,16 @@ export default function WaitingBand({ placeId, onPress }: WaitingBandProps): Rea
     return (
         <Touchable onPress={onPress} style={[styles.band, isUrgent ? styles.urgent : styles.waiting]}>
             <Icon name={isUrgent ? 'warning' : 'time-outline'} tone={tone} />
-            <Text variant='name' tone={tone} maxFontSizeMultiplier={MOST_FRAME_SCALE} style={styles.words}>
-                {isUrgent ? `${t('thread.urgent')} · ${waiting}` : waiting}
-            </Text>
+            <View style={styles.words}>
+                {isUrgent && (
+                    <Text variant='name' tone={tone} maxFontSizeMultiplier={MOST_FRAME_SCALE}>
+                        {t('thread.urgent')}
+                    </Text>
+                )}
+                <Text variant={isUrgent ? 'label' : 'name'} tone={tone} maxFontSizeMultiplier={MOST_FRAME_SCALE}>
+                    {waiting}
+                </Text>
+            </View>
             <Icon name='chevron-forward' tone={tone} />
         </Touchable>
     );

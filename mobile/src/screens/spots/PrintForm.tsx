@@ -16,7 +16,7 @@ import ErrorText from '@components/forms/ErrorText';
 import LanguageOptions from '@components/language/LanguageOptions';
 import Text from '@components/text/Text';
 
-import { type CardSource, type PrintChoices, printCards } from '@util/export/printCards';
+import { type CardSource, printCards, type PrintChoices } from '@util/export/printCards';
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { space } from '@util/theme';
 

@@ -25,11 +25,12 @@ interface AnsweringProps {
     entries: TimelineEntry[];
     side: Side;
     spotCode: string | undefined;
-    isCramped: boolean;
+    /** The height of the whole thread. */
+    room: number;
 }
 
 /** The foot of a thread: all that a thumb needs to answer, or the reason why it can't. */
-export default function Answering({ feedback, entries, side, spotCode, isCramped }: AnsweringProps): ReactElement {
+export default function Answering({ feedback, entries, side, spotCode, room }: AnsweringProps): ReactElement {
     const { id, blockedByConsumer, blockedByOwner, otherSideSuspended, handledAt } = feedback;
     const { t } = useTranslation();
     const phrase = usePhrase();
@@ -52,7 +53,7 @@ export default function Answering({ feedback, entries, side, spotCode, isCramped
                 side={side}
                 suggestions={suggestionsFor(feedback, entries, side)}
                 isScannedAgain={spotCode !== undefined}
-                isCramped={isCramped}
+                room={room}
                 onSend={send}
             />
             <Composer feedbackId={id} onSend={send} />

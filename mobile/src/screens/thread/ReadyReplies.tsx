@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
     type Feedback,
@@ -33,15 +33,20 @@ interface ReadyRepliesProps {
     suggestions: PhraseKey[];
     /** "Something else is wrong" is then the main action. */
     isScannedAgain: boolean;
-    isCramped: boolean;
+    /** The height of the whole thread. */
+    room: number;
     onSend: Send;
 }
 
 const SHOWN = { narrow: 3, wide: 5 };
+/** With less room than this, as above a keyboard, they keep to one line. */
+const ROOMY_HEIGHT = 480;
+/** Large text must leave room for the messages. */
+const MOST_OF_ROOM = 0.42;
 
 /** Phrases that one tap sends, and that each side reads in their own language. */
 export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
-    const { feedback, side, suggestions, isScannedAgain, isCramped, onSend } = props;
+    const { feedback, side, suggestions, isScannedAgain, room, onSend } = props;
     const { t } = useTranslation();
     const phrase = usePhrase();
     const [picker, setPicker] = useState<{ isNewProblem?: boolean; startWith?: PhraseKey } | null>(null);
@@ -49,10 +54,11 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
     const shown = suggestions.slice(0, useIsWide() ? SHOWN.wide : SHOWN.narrow);
     // A new line replaces the old one whole, so that no press ends on a phrase that it was not aimed at.
     const lineKey = [timesSent, ...shown].join();
-    const frame = useRef<View>(null);
+    const frame = useRef<ScrollView>(null);
     useCaughtFocus(frame, lineKey);
 
     const setting = { placeKind: feedback.placeKind, spotKind: feedback.spot?.kind };
+    const isCramped = room < ROOMY_HEIGHT;
     const isLeading = side === 'consumer' && isScannedAgain && timesSent === 0 && !isCramped;
     const somethingElse = { label: t('thread.somethingElse'), onPress: () => setPicker({ isNewProblem: true }) };
 
@@ -65,7 +71,13 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
 
     return (
         <>
-            <View ref={frame} tabIndex={-1} style={!isCramped && styles.wrapped}>
+            <ScrollView
+                ref={frame}
+                tabIndex={-1}
+                keyboardShouldPersistTaps='handled'
+                style={{ maxHeight: isCramped ? undefined : room * MOST_OF_ROOM }}
+                contentContainerStyle={!isCramped && styles.wrapped}
+            >
                 {isLeading && <Button {...somethingElse} />}
                 <ChipGroup key={lineKey} label={t('thread.readyReplies')} scrolls={isCramped}>
                     {shown.map((phraseKey) => (
@@ -80,7 +92,7 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
                     {side === 'consumer' && !isLeading && <Chip icon='alert-circle-outline' {...somethingElse} />}
                     <Chip icon='ellipsis-horizontal' label={t('thread.moreReplies')} onPress={() => setPicker({})} />
                 </ChipGroup>
-            </View>
+            </ScrollView>
             {picker && (
                 <PhrasePicker
                     title={t(picker.isNewProblem ? 'thread.somethingElse' : 'thread.readyReplies')}

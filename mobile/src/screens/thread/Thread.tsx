@@ -31,7 +31,7 @@ export default function Thread({ route }: ScreenProps<'Thread'>): ReactElement {
             <ThreadBody
                 feedbackId={feedbackId}
                 spotCode={spotCode}
-                intro={feedback && user.role === 'consumer' && <AfterSending feedback={feedback} />}
+                intro={feedback && <AfterSending feedback={feedback} />}
             />
         </Screen>
     );

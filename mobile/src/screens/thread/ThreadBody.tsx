@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { timelineOf } from '@quietword/client/thread/timeline';
 import { type Feedback, isUrgentPhrase, sideOf } from '@quietword/contract';
@@ -12,6 +12,7 @@ import { useInsets } from '@hooks/useInsets';
 import { usePhrase } from '@hooks/usePhrase';
 
 import EmergencyNote from '@components/language/EmergencyNote';
+import AlertsOffer from '@components/status/AlertsOffer';
 import EmptyState from '@components/status/EmptyState';
 import Pending from '@components/status/Pending';
 import UrgentBand from '@components/status/UrgentBand';
@@ -28,13 +29,11 @@ interface ThreadBodyProps {
     feedbackId: string;
     /** The card that the guest has scanned again. What they send moves the thread to its spot. */
     spotCode?: string;
-    /** Shown below the rating. */
+    /** Shown to the guest, below the rating. */
     intro?: ReactNode;
 }
 
 const NO_MESSAGES: CachedMessage[] = [];
-/** With less room than this, as above a keyboard, the ready replies keep to one line. */
-const ROOMY_HEIGHT = 480;
 
 /** A thread without a screen's frame, for the app and the card page alike. */
 export default function ThreadBody({ feedbackId, ...rest }: ThreadBodyProps): ReactElement {
@@ -68,7 +67,8 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
     const side = sideOf(user);
     const phrase = usePhrase();
     const { bottom } = useInsets();
-    const [isCramped, setCramped] = useState(false);
+    const window = useWindowDimensions();
+    const [height, setHeight] = useState(window.height);
     const messages = useStore(conversations.cache, ({ threads }) => threads.get(id) ?? NO_MESSAGES);
     const outbox = useStore(conversations.outbox.store, ({ items }) => items);
     const entries = useMemo(() => timelineOf(feedback, messages, outbox, side), [feedback, messages, outbox, side]);
@@ -78,7 +78,7 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
 
     return (
         <View
-            onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < ROOMY_HEIGHT)}
+            onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
             style={[styles.body, { paddingBottom: Math.max(bottom, space.s) }]}
         >
             <StateBar feedback={feedback} />
@@ -86,25 +86,27 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
                 <UrgentBand problem={isUrgentPhrase(latestProblem) ? phrase(latestProblem) : ''} />
             )}
             <View style={styles.column}>
-                {isUrgent && side === 'consumer' && (
-                    <View style={styles.note}>
-                        <EmergencyNote />
-                    </View>
-                )}
                 <Timeline
                     feedback={feedback}
                     entries={entries}
-                    intro={intro}
-                    pending={messages.length === 0 && feedback.messageCount > 0 && pending}
-                />
+                    intro={
+                        side === 'consumer' && (
+                            <>
+                                {intro}
+                                <AlertsOffer />
+                            </>
+                        )
+                    }
+                >
+                    {messages.length === 0 && feedback.messageCount > 0 && pending}
+                    {isUrgent && side === 'consumer' && (
+                        <View style={styles.note}>
+                            <EmergencyNote />
+                        </View>
+                    )}
+                </Timeline>
                 {side && (
-                    <Answering
-                        feedback={feedback}
-                        entries={entries}
-                        side={side}
-                        spotCode={spotCode}
-                        isCramped={isCramped}
-                    />
+                    <Answering feedback={feedback} entries={entries} side={side} spotCode={spotCode} room={height} />
                 )}
             </View>
         </View>
@@ -114,5 +116,5 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
 const styles = StyleSheet.create({
     body: { flex: 1 },
     column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.wideWindow },
-    note: { paddingHorizontal: space.m, paddingTop: space.xs }
+    note: { paddingHorizontal: space.m, paddingBottom: space.s }
 });

@@ -26,8 +26,8 @@ interface TimelineProps {
     entries: TimelineEntry[];
     /** Shown below the rating. */
     intro: ReactNode;
-    /** Stands in for messages that haven't come. */
-    pending: ReactNode;
+    /** Shown below the last entry. */
+    children: ReactNode;
 }
 
 const NEAR_END = 150;
@@ -37,16 +37,15 @@ const NEAR_TOP = 2000;
  * The rating, then what followed. It keeps to the newest message, unless the reader has scrolled back. A recycling
  * list would have to guess the height of each earlier bubble, and jump when it is wrong.
  */
-export default function Timeline({ feedback, entries, intro, pending }: TimelineProps): ReactElement {
+export default function Timeline({ feedback, entries, intro, children }: TimelineProps): ReactElement {
     const { t } = useTranslation();
     const scroller = useRef<ScrollView>(null);
     const { shown, hasOlder, fetching, showOlder, showNewestOnly } = useShownEntries(feedback, entries);
     const [isAway, setAway] = useState(false);
     const last = entries.at(-1);
     // Until someone writes, the rating is the last word, even with a reward below it, unless that is the news.
-    const follows = useRef(
-        feedback.messageCount > 0 || last?.kind === 'unsent' || (feedback.unread && feedback.state !== 'new')
-    );
+    const hasNews = feedback.urgent || (feedback.unread && feedback.state !== 'new');
+    const follows = useRef(feedback.messageCount > 0 || last?.kind === 'unsent' || hasNews);
     const lastOffset = useRef(0);
     const [keyAtOpening] = useState(last?.key);
 
@@ -105,7 +104,7 @@ export default function Timeline({ feedback, entries, intro, pending }: Timeline
                 {shown.map((entry) => (
                     <Entry key={entry.key} entry={entry} feedback={feedback} />
                 ))}
-                {pending}
+                {children}
             </SteadyScroller>
             {isAway && (
                 <View style={styles.jump}>

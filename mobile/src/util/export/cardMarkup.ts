@@ -2,6 +2,7 @@ import { countCharacters } from '@quietword/contract';
 import { create } from 'qrcode';
 
 import { palette } from '../theme';
+import { typeface } from '../typeface';
 
 export interface Card {
     url: string;
@@ -99,7 +100,7 @@ function styleOf({ paper, perPage, logo }: CardDesign): string {
         @page { size: ${paper}; margin: 10mm }
         .sheet { position: relative; box-sizing: content-box; display: flex; flex-wrap: wrap; align-content: flex-start;
             width: ${2 * CARD.width}mm; height: ${2 * CARD.height}mm; margin: 0 auto; padding: ${SHEET_EDGE}mm; direction: ltr;
-            break-inside: avoid; color: ${palette.text}; font-family: Inter, system-ui, sans-serif; line-height: 1.3;
+            break-inside: avoid; color: ${palette.text}; font-family: ${typeface}, sans-serif; line-height: 1.3;
             text-align: center; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact }
         .sheet + .sheet { break-before: page }
         .sheet .marks { position: absolute; top: 0; left: 0; width: 100%; height: 100%; stroke: ${palette.muted}; stroke-width: 0.2 }
