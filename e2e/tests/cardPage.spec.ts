@@ -105,7 +105,7 @@ test("the page survives Chrome's translation, which swaps its text nodes", async
 test('the keyboard alone rates', async ({ seed, cafe, scan }) => {
     const guest = await scan(cafe.card.path);
     await radio(guest, '1 star').focus();
-    await guest.waitForFunction('window.earlyTap === null');
+    await guest.waitForFunction(() => (window as any).earlyTap === null);
     await guest.keyboard.press('ArrowRight');
     await guest.keyboard.press('Enter');
     await field(guest, WORDS).pressSequentially('Too cold');

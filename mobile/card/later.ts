@@ -22,6 +22,7 @@ async function fetchUntilHere(): Promise<void> {
     addEventListener('online', () => backoff.skip());
     const preload = (): Promise<unknown> => Promise.all([Thanks, Thread, GuestLinks].map((part) => part.preload()));
     while (!(await preload().catch(() => null))) await backoff.wait();
+    (await import('@util/account/accountLanguage')).keepLanguageWithAccount();
 }
 
 /** Fetches those parts ahead of need, once the first screen works, and tells when they are here. */

@@ -44,7 +44,7 @@ export default function Dialog({ title, onClose, children, footer }: DialogProps
                             </Text>
                             <IconButton icon='close' label={t('common.close')} onPress={onClose} />
                         </View>
-                        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>
+                        <ScrollView key={title} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>
                             {children}
                         </ScrollView>
                         {footer && <View style={styles.body}>{footer}</View>}
