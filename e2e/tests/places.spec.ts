@@ -17,8 +17,8 @@ test("check 1: a new business's place is pending, and consumers can't find it", 
     await button(manager, 'Add a place').last().click();
     await field(manager, 'Name').fill('Sample Bakery');
     await field(manager, 'Address').fill('Sample Street 2');
-    await button(manager, 'Use my position').click();
-    await expect(field(manager, 'Coordinates')).not.toBeEmpty();
+    await button(manager, "I'm there now").click();
+    await expect(field(manager, 'Map link or coordinates')).not.toBeEmpty();
     await button(manager, 'Save').click();
     await expect(button(manager, 'Save')).toBeHidden();
     await openTab(manager, 'My Places');
@@ -44,7 +44,8 @@ test('check 2: an approved place shows on Nearby within 5 km', async ({ seed, op
     await button(operator, 'Approve').click();
     await expect(text(operator, 'No places here')).toBeVisible();
 
-    await guest.reload();
+    await openTab(guest, 'Wallet');
+    await openTab(guest, 'Nearby');
     await expect(row(guest, place.name).filter({ hasText: '4 km' })).toBeVisible();
 });
 

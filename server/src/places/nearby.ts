@@ -5,7 +5,7 @@ import { prepared } from '../database/queries';
 import { isId } from '../http/errors';
 import { badCursor, LOWEST_ID } from '../http/paging';
 import { coverCircle, geohashOf } from './geohashCover';
-import { wordPatterns } from './searchText';
+import { pairsQuery, wordPatterns } from './searchText';
 
 import type { Db } from '../database/tables';
 
@@ -18,9 +18,7 @@ interface Position {
 
 interface Found {
     items: string | null;
-    lastGap: number;
-    lastId: string;
-    hasMore: boolean;
+    nextCursor: string | null;
 }
 
 const START: Position = { gap: -1, id: LOWEST_ID };
@@ -36,7 +34,7 @@ const pageReaches = new LRUCache<string, number>({ max: 20_000 });
 
 const readPage = prepared<Found>(`
     select * from nearby_places(
-        $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13,
+        $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14,
         ${limits.pageSize}, '${durations.endedEventListedMs} milliseconds'
     )`);
 
@@ -53,7 +51,7 @@ function positionIn(cursor: string): Position {
     return isId(id) && Number(gap) < 1 ? { gap: Number(gap), id } : badCursor();
 }
 
-async function readWithin(db: Db, query: NearbyQuery, after: Position, reach: number): Promise<Found> {
+async function readWithin(db: Db, query: NearbyQuery, after: Position, reach: number, isRare = false): Promise<Found> {
     const { ranges, box } = coverCircle(query, reach);
     const [found] = await readPage(
         db,
@@ -69,14 +67,17 @@ async function readWithin(db: Db, query: NearbyQuery, after: Position, reach: nu
         after.gap,
         after.id,
         query.kind ?? null,
-        query.q ? wordPatterns(query.q) : null
+        query.q ? wordPatterns(query.q) : null,
+        query.q && isRare ? pairsQuery(query.q) : null
     );
     return found as Found;
 }
 
-function learnReach(neighbourhood: string, firstPage: Found): void {
-    const reach = Math.max(metresOf(firstPage.lastGap) * SPARE_REACH, SHORTEST_REACH_METRES);
-    if (firstPage.hasMore && reach < CROWDED_REACH_METRES) pageReaches.set(neighbourhood, reach);
+function learnReach(neighbourhood: string, { nextCursor }: Found): void {
+    const reach = nextCursor
+        ? Math.max(metresOf(parseFloat(nextCursor)) * SPARE_REACH, SHORTEST_REACH_METRES)
+        : Infinity;
+    if (reach < CROWDED_REACH_METRES) pageReaches.set(neighbourhood, reach);
     else pageReaches.delete(neighbourhood);
 }
 
@@ -89,14 +90,14 @@ export async function nearbyPage(db: Db, query: NearbyQuery): Promise<string> {
 
     let reach = Math.min(Math.hypot(metresOf(after.gap), pageReach), radius);
     let found = await readWithin(db, query, after, reach);
-    while (!found.hasMore && reach < radius) {
+    while (!found.nextCursor && reach < radius) {
         // Words that nothing here matches are rare, and each wider try would read these places again.
-        reach = query.q && found.items === null ? radius : Math.min(reach * WIDENING, radius);
-        found = await readWithin(db, query, after, reach);
+        const isRare = Boolean(query.q) && found.items === null;
+        reach = isRare ? radius : Math.min(reach * WIDENING, radius);
+        found = await readWithin(db, query, after, reach, isRare);
     }
-    const showsCrowd = after === START && !query.q && (found.hasMore || radius >= CROWDED_REACH_METRES);
+    const showsCrowd = after === START && !query.q && (found.nextCursor || radius >= CROWDED_REACH_METRES);
     if (showsCrowd) learnReach(neighbourhood, found);
 
-    const nextCursor = found.hasMore ? `"${found.lastGap}_${found.lastId}"` : 'null';
-    return `{"items":[${found.items ?? ''}],"nextCursor":${nextCursor}}`;
+    return `{"items":[${found.items ?? ''}],"nextCursor":${JSON.stringify(found.nextCursor)}}`;
 }

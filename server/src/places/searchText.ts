@@ -12,6 +12,12 @@ export function wordPatterns(query: string): string[] {
     return searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
+/** Asks `letter_pairs` for every two neighbouring characters of the words. Null when there are none. */
+export function pairsQuery(query: string): string | null {
+    const pairs = searchWords(query).flatMap((word) => [...word].slice(1).map((second, at) => [...word][at] + second));
+    return pairs.map((pair) => `'${pair.replace(/['\\]/g, '\\$&')}'`).join(' & ') || null;
+}
+
 /** The search rule is TypeScript, so a migration can only mark the rows that were stored under an older one. */
 export async function renewStaleSearchTexts(db: Db): Promise<void> {
     const stale = db.selectFrom('places').select(['id', 'name', 'address']).where('searchIsStale', '=', true);

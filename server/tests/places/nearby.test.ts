@@ -1,8 +1,9 @@
 import { distanceMetres, type Place, searchTextOf, searchWords } from '@quietword/contract';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
-import { renewStaleSearchTexts } from '../../src/places/searchText';
+import { pairsQuery, renewStaleSearchTexts } from '../../src/places/searchText';
 import { makePlace } from '../support/fixtures';
 import { useServer } from '../support/useServer';
 import { pointAt } from './points';
@@ -144,6 +145,28 @@ describe('nearby search', () => {
             );
             expect((await namesNear(spot, { q })).sort(), q).toEqual(expected.map(({ name }) => name).sort());
         }
+    });
+
+    it('never loses a match to the index of letter pairs', async () => {
+        const text = fc.string({ unit: fc.constantFrom(...'abü\\%|&: \n寿😀'), minLength: 2, maxLength: 12 });
+        for (const [name, from] of fc.sample(fc.tuple(text, fc.nat(4)), { numRuns: 150, seed: 3 })) {
+            const q = [...name].slice(from, from + 5).join('');
+            const stored = searchTextOf({ name, address: 'X' });
+            const { rows } =
+                await sql<any>`select letter_pairs(${stored}) @@ ${pairsQuery(q)}::tsquery as holds`.execute(server.db);
+            if (searchWords(q).every((word) => stored.includes(word))) expect(rows[0].holds, q).not.toBe(false);
+        }
+    });
+
+    it('has an index for `letter_pairs`', async () => {
+        const { rows } = await server.db.transaction().execute(async (trx) => {
+            await sql`set local enable_seqscan = off`.execute(trx);
+            return sql`
+                explain select from places where status = 'active' and closed_at is null
+                    and letter_pairs(search_text) @@ 'ab' and point(lng, lat) <@ box '(0,0),(1,1)'
+            `.execute(trx);
+        });
+        expect(JSON.stringify(rows)).toMatch(/Index Cond[^}]*@@/);
     });
 
     it('lists a place exactly as Place Detail shows it to a consumer', async () => {

@@ -1,4 +1,4 @@
-export default `
+export default String.raw`
 alter table places
     add column closed_at timestamptz(3),
     -- Rows from before this release get their search text renewed when the server starts.
@@ -10,4 +10,14 @@ create index places_with_stale_search on places (id) where search_is_stale;
 
 drop index places_nearby;
 create index places_nearby on places (geohash, lat, lng) where status = 'active' and closed_at is null;
+
+-- A search for a name passes over the other places of a town without reading their rows.
+create index places_by_letter_pairs on places using gist (
+    point(lng, lat),
+    array_to_tsvector(array_remove(string_to_array(
+        regexp_replace(search_text, '..', '\& ', 'g') || ' ' || regexp_replace(substr(search_text, 2), '..', '\& ', 'g'), ' '
+    ), ''))
+) where status = 'active' and closed_at is null;
+-- Sampling the expression would hold up the embedded database at every analysis.
+alter index places_by_letter_pairs alter column 2 set statistics 0;
 `;
