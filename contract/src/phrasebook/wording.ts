@@ -45,7 +45,8 @@ export function phraseText(book: Phrasebook, locale: string, key: string, value?
     const text = texts[key] ?? '';
     const kind = phraseValueKind(key);
     if (kind === null) return text;
-    if (typeof value !== 'number' || !fitsPhrase(key, value)) return fillText(text, { count: '…', n: '…', time: '…' });
+    if (typeof value !== 'number' || !fitsPhrase(key, value))
+        return fillText(text, { count: '…', n: '…', time: '…' }).replace('….', '…');
     if (kind === 'hour') return fillText(text, { time: hourText(value, locale) });
     // A table's or a room's number stays as it stands on the door.
     if (kind === 'number') return fillText(text, { n: value });

@@ -6,8 +6,8 @@ import coverage from '@locales/coverage.json';
 import { english, loadScreenTexts } from '@locales/index';
 
 const TRANSLATED = Object.keys(phrasebookLanguages).filter((language) => language !== 'en');
-// `too_many` is a reason, not a plural form.
-const PLURAL = /(?<!\.too)_(zero|one|two|few|many|other)$/;
+// `too_many` and `not_above_zero` are reasons, not plural forms.
+const PLURAL = /(?<!\.too|_above)_(zero|one|two|few|many|other)$/;
 
 const flat = (texts, prefix = '') =>
     Object.entries(texts).flatMap(([key, value]) =>

@@ -4,6 +4,7 @@ import { format, subDays } from 'date-fns';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { recountDays } from '../../src/feedback/businesses';
 import { useCast } from '../places/useCast';
 import { makePlace, makeQuestion, makeUser, rate } from '../support/fixtures';
 import { connectAs } from '../support/sockets';
@@ -103,6 +104,8 @@ describe('a report', () => {
             })
         );
 
+        // What a job does a minute after each change of zone, for the ratings that raced it.
+        await recountDays(server.db, place.id);
         const { timeZone } = await server.ok(cast.owner, 'getPlace', { params: place });
         const rows = await server.db.selectFrom('feedback').selectAll().where('placeId', '=', place.id).execute();
         const figures = (some) => {

@@ -12,7 +12,7 @@ import Sheet from '@components/sheets/Sheet';
 import Text from '@components/text/Text';
 
 import EmergencyNote from './EmergencyNote';
-import TopicGrid from './TopicGrid';
+import TopicList from './TopicList';
 import ValuePicker from './ValuePicker';
 
 export interface PickedPhrase {
@@ -68,7 +68,7 @@ export default function PhrasePicker({
                 </>
             ];
         }
-        if (!topic) return [title, <TopicGrid topics={topics} onPick={setTopic} />];
+        if (!topic) return [title, <TopicList topics={topics} onPick={setTopic} />];
         const name = t(`phrases.topics.${topic.name}`);
         return [
             name,

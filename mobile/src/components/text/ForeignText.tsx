@@ -36,7 +36,8 @@ export default function ForeignText({ text, from, to, isNamed, source, variant }
     const { device = 'none', operator = false } = useSupport((all) => all[keyOf(pair)]) ?? {};
     const translation = useTranslations((all) => all[keyOf(pair, text)]);
     const byOperator = operator && source !== undefined;
-    const isAutomatic = usePreferences(({ alwaysTranslate }) => alwaysTranslate) && (device === 'ready' || byOperator);
+    const always = usePreferences(({ alwaysTranslate }) => alwaysTranslate);
+    const isAutomatic = always && (device === 'ready' || byOperator);
     const frame = useRef<View>(null);
     const [selected, setSelected] = useState<string>();
 
@@ -85,6 +86,13 @@ export default function ForeignText({ text, from, to, isNamed, source, variant }
             {shown?.attribution !== undefined && <Note>{shown.attribution}</Note>}
             {canTranslate && (
                 <Action note={note} action={action} onPress={() => void toggleTranslation(text, pair, source)} />
+            )}
+            {shown && !always && (
+                <Action
+                    note={null}
+                    action={t('language.always')}
+                    onPress={() => usePreferences.setState({ alwaysTranslate: true })}
+                />
             )}
             {(!canTranslate || translation?.status === 'failed') && (
                 <Action

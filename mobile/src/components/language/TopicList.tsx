@@ -11,7 +11,7 @@ import { palette, radii, space } from '@util/theme';
 import type { PhraseTopic } from '@quietword/contract';
 import type { ReactElement } from 'react';
 
-interface TopicGridProps {
+interface TopicListProps {
     topics: PhraseTopic[];
     onPick: (topic: PhraseTopic) => void;
 }
@@ -36,11 +36,11 @@ const ICONS: Record<PhraseTopic['name'], IconName> = {
     without: 'remove-circle-outline'
 };
 
-export default function TopicGrid({ topics, onPick }: TopicGridProps): ReactElement {
+export default function TopicList({ topics, onPick }: TopicListProps): ReactElement {
     const { t } = useTranslation();
 
     return (
-        <View style={styles.grid}>
+        <View style={styles.list}>
             {topics.map((topic) => {
                 const tone = topic.name === 'safety' ? 'deepAccent' : 'text';
                 return (
@@ -55,12 +55,8 @@ export default function TopicGrid({ topics, onPick }: TopicGridProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-    // Two to a line where their words fit, so that a long word is never broken.
+    list: { gap: space.xs },
     topic: {
-        flexGrow: 1,
-        minWidth: '48%',
-        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.s,
