@@ -21,7 +21,7 @@ test('a flag is dismissed, or leads to a suspension whose reason the manager see
     await verdict(operator, fair.name, 'Dismiss').click();
     await expect(operator.getByRole('group', { name: fair.name })).toBeHidden();
     await verdict(operator, unfair.name, 'Suspend place').click();
-    await field(operator, 'Reason, shown to the manager').fill('No such address.');
+    await field(operator, 'Reason, which they will see').fill('No such address.');
     await confirm(operator);
     await expect(operator.getByRole('group', { name: unfair.name })).toBeHidden();
 
@@ -41,6 +41,10 @@ test('a suspended user is signed out, and signs in again once restored', async (
     await expect(button(operator, 'Suspend')).toHaveCount(1);
     await button(operator, 'Suspend').click();
     await confirm(operator);
+    await expect(field(operator, 'Reason, which they will see')).toBeFocused();
+    await field(operator, 'Reason, which they will see').fill('Threats to staff.');
+    await confirm(operator);
+    await expect(text(guest, 'Threats to staff.')).toBeVisible();
 
     await field(guest, 'E-mail').fill(email);
     await field(guest, 'Password').fill(PASSWORD);
@@ -51,6 +55,25 @@ test('a suspended user is signed out, and signs in again once restored', async (
     await expect(text(operator, 'is restored.')).toBeVisible();
     await button(guest, 'Sign in').click();
     await expect(guest.getByRole('tab', { name: 'Nearby' })).toBeVisible();
+});
+
+test('a burst of guests is suspended in one action, and restored in one', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager, 'Sample Besieged');
+    for (let count = 0; count < 20; count++) await seed.rating(await seed.call(null, 'POST', '/auth/guest', {}), place);
+    const ratings = () => seed.call(manager, 'GET', `/places/${place.id}`);
+    const operator = await open(await seed.operator(), { wide: true });
+
+    await openTab(operator, 'Flags');
+    await verdict(operator, place.name, 'Suspend group').click();
+    await field(operator, 'Reason, which they will see').fill('Made-up ratings.');
+    await confirm(operator);
+    await expect(operator.getByRole('dialog')).toBeHidden();
+    expect(await ratings()).toMatchObject({ ratingCount: 0 });
+
+    await operator.getByRole('radio', { name: 'Suspended groups' }).click();
+    await verdict(operator, place.name, 'Restore').click();
+    await expect.poll(ratings).toMatchObject({ ratingCount: 20 });
 });
 
 test('a double click approves one place, and not also the one that moves up', async ({ seed, open }) => {

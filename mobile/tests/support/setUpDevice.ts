@@ -51,6 +51,7 @@ afterEach(async () => {
     cleanup();
     await require('@util/account/session').endSession('deleted');
     require('@util/account/session').useSession.setState({ endedBy: null });
+    require('@util/storage/preferences').usePreferences.setState({ agreed: null });
     await AsyncStorage.clear();
     resetDevice();
     jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
