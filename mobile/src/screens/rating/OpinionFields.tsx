@@ -46,15 +46,15 @@ export default function OpinionFields({ opinion, setting, onChange, children }: 
                     ))}
                 </ChipGroup>
             </View>
-            <WordsField text={opinion.text} onChange={(text) => onChange({ text })}>
-                {children}
-            </WordsField>
             <PhraseFields
                 setting={setting}
                 isPleased={chosenType === 'praise'}
                 phraseKeys={opinion.phraseKeys}
                 onChange={(phraseKeys) => onChange({ phraseKeys })}
             />
+            <WordsField text={opinion.text} onChange={(text) => onChange({ text })}>
+                {children}
+            </WordsField>
         </>
     );
 }

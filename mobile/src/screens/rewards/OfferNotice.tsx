@@ -29,7 +29,7 @@ export default function OfferNotice({ offer, isGuest, children }: OfferNoticePro
             <View>
                 {children ?? (
                     <>
-                        <UserText variant='heading' inRow>
+                        <UserText variant='name' inRow>
                             {offer.title}
                         </UserText>
                         {offer.description !== '' && <UserText inRow>{offer.description}</UserText>}

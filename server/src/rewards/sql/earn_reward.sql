@@ -1,10 +1,11 @@
 -- Issues a rating's automatic reward, or writes on the rating why it is withheld. The caller holds the place's lock.
 -- Accounts with an unconfirmed address share a number of rewards a day per place; null sets no bound.
-create function earn_reward(item feedback, device uuid, new_code text, unconfirmed_per_day integer)
-returns void language plpgsql as $$
+-- It gives both back, so that a rating need not read them again.
+create function earn_reward(
+    item feedback, device uuid, new_code text, unconfirmed_per_day integer, out reward rewards, out withheld text
+) language plpgsql as $$
 declare
     visit record;
-    withheld text;
 begin
     select offers as offer, earners, email is null as is_guest,
         not email_verified and unconfirmed_per_day is not null as is_rationed,
@@ -26,12 +27,16 @@ begin
     end if;
 
     if withheld is null and visit.earners is not null then
-        insert into reward_earners (place_id, earner, consumer_id, rated_at, unconfirmed)
-        select item.place_id, earner, item.consumer_id, item.rated_at, visit.is_rationed and earner = item.consumer_id
-        from issue_reward((visit.offer).id, item, new_code, true, null), unnest(visit.earners) earner
-        on conflict (place_id, earner) do update set consumer_id = excluded.consumer_id, rated_at = excluded.rated_at,
-            unconfirmed = excluded.unconfirmed, withdrawn = false;
-        if not found then withheld := 'sold_out'; end if;
+        select * into reward from issue_reward((visit.offer).id, item, new_code, true, null);
+        if found then
+            insert into reward_earners (place_id, earner, consumer_id, rated_at, unconfirmed)
+            select item.place_id, earner, item.consumer_id, item.rated_at, visit.is_rationed and earner = item.consumer_id
+            from unnest(visit.earners) earner
+            on conflict (place_id, earner) do update set consumer_id = excluded.consumer_id, rated_at = excluded.rated_at,
+                unconfirmed = excluded.unconfirmed, withdrawn = false;
+        else
+            withheld := 'sold_out';
+        end if;
     end if;
 
     if withheld is distinct from item.withheld_reward then
