@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import { randomUUID } from 'node:crypto';
 
@@ -7,14 +7,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from 'zustand';
 
 import * as session from '@util/account/session';
-import { requestPermission } from '@util/alerts/permission';
+import { refreshPermission, requestPermission } from '@util/alerts/permission';
 import { remindOfRatings } from '@util/alerts/ratingReminders';
 import { navigationRef } from '@util/navigation/navigate';
 
 import { device } from '../support/device';
 import { tap } from '../support/onSite';
 import { renderApp } from '../support/renderApp';
-import { callAs, makeThread, makeUser } from '../support/seed';
+import { callAs, HERE, makePlace, makeThread, makeUser } from '../support/seed';
 
 const push = (data: object) => ({ request: { identifier: randomUUID(), content: { data } } });
 
@@ -91,4 +91,63 @@ test('a queued rating has a reminder before it runs out, until it is sent', asyn
     store.setState({ items: [] });
     await waitFor(() => expect(device.scheduled.size).toBe(0));
     stop();
+});
+
+const GRANTED = { granted: true, status: 'granted', canAskAgain: true };
+
+test.each([
+    ['the app', { permission: { granted: false, status: 'denied', canAskAgain: false } }],
+    ['the app, on Android 13', { permission: { ...GRANTED, status: 'denied' } }],
+    ['its channel', { channel: { importance: 2 } }]
+])('with notifications switched off for %s, the server is told to push no more', async (_what, settings) => {
+    const owner = await makeUser('business');
+    const status = async () => (await callAs(owner, 'getDevice')).status;
+    device.permission = GRANTED;
+    await renderApp({ session: owner, path: '/settings/notifications' });
+    // This server has no credentials for phones.
+    await screen.findByText(/isn't set up to notify/);
+    expect(await status()).toBe('unsupported');
+
+    Object.assign(device, settings);
+    await act(refreshPermission);
+    await screen.findByText(/Notifications are blocked/);
+    await waitFor(async () => expect(await status()).toBe('none'));
+});
+
+test('reading the last unread thread leaves the tray alone', async () => {
+    const { owner, feedback } = await makeThread();
+    device.tray = ['A reminder of another thread'];
+    await renderApp({ session: owner });
+    await waitFor(() => expect(device.badge).toBe(1));
+    await callAs(owner, 'openFeedback', { params: { id: feedback.id }, body: {} });
+    await screen.findByRole('tab', { name: 'Inbox' });
+    await waitFor(() => expect(device.badge).toBe(Platform.OS === 'ios' ? 0 : 1));
+    expect(device.tray).toHaveLength(1);
+});
+
+test('a problem that arrives while the app is open vibrates and sounds, without its words', async () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate');
+    const { owner, place } = await makeThread();
+    await renderApp({ session: owner });
+    await waitFor(() => expect(device.badge).toBe(1));
+    vibrate.mockClear();
+    const rating = { score: 1, opinionType: 'complaint', text: 'A secret', recommend: false };
+    await callAs(await makeUser('consumer'), 'submitFeedback', {
+        body: { ...rating, clientId: 'a', placeId: place.id, position: { ...HERE, accuracy: 10 } }
+    });
+    await waitFor(() => expect(vibrate).toHaveBeenCalledTimes(1));
+    expect([...device.scheduled.values()].at(-1).content).toMatchObject({
+        body: '1 star\nYou have new feedback.',
+        sound: true
+    });
+});
+
+test("an invitation's link leads into the Inbox, with a member's three tabs", async () => {
+    const owner = await makeUser('business');
+    const place = await makePlace(owner);
+    const { token } = await callAs(owner, 'createInvitation', { params: { id: place.id } });
+    await renderApp({ session: await makeUser('business'), path: `/join?token=${token}` });
+    await tap('button', 'Join the team');
+    await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Inbox'));
+    await waitFor(() => expect(screen.getAllByRole('tab')).toHaveLength(3));
 });

@@ -1,10 +1,14 @@
+import { Platform } from 'react-native';
+
 /** What the phone's own services hold. It is reset before each test. */
 export const device = blank();
 
 function blank() {
     return {
         keychain: new Map<string, string>(),
-        permission: { granted: false, canAskAgain: true },
+        permission: { granted: false, status: 'undetermined', canAskAgain: true },
+        channel: null as any,
+        tray: [] as string[],
         pushToken: `token-${Math.random().toString(36).slice(2)}`,
         handler: null as any,
         lastTap: null as any,
@@ -31,11 +35,14 @@ export const secureStore = {
 };
 
 export const notifications = {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { NONE: 2, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationChannelAsync: jest.fn(async () => null),
+    getNotificationChannelAsync: async () => device.channel,
     getPermissionsAsync: async () => device.permission,
-    requestPermissionsAsync: jest.fn(async () => (device.permission = { granted: true, canAskAgain: true })),
+    requestPermissionsAsync: jest.fn(
+        async () => (device.permission = { granted: true, status: 'granted', canAskAgain: true })
+    ),
     getDevicePushTokenAsync: async () => ({ data: device.pushToken }),
     addPushTokenListener: (listener: any) => listen(device.tokenListeners, listener),
     unregisterForNotificationsAsync: jest.fn(async () => {}),
@@ -48,5 +55,9 @@ export const notifications = {
     cancelScheduledNotificationAsync: async (identifier: string) => void device.scheduled.delete(identifier),
     cancelAllScheduledNotificationsAsync: async () => device.scheduled.clear(),
     dismissAllNotificationsAsync: async () => {},
-    setBadgeCountAsync: async (count: number) => void (device.badge = count)
+    async setBadgeCountAsync(count: number) {
+        device.badge = count;
+        // As BadgeHelper.kt does.
+        if (count === 0 && Platform.OS === 'android') device.tray = [];
+    }
 };

@@ -18,6 +18,7 @@ export interface ArrivedWebPush extends WebPush {
     publicKey: string;
     headers: Record<string, unknown>;
     bytes: number;
+    plainText: string;
 }
 
 const MEANT_FOR = 'x-meant-for';
@@ -61,8 +62,8 @@ export function createWebPushMock(attempt: (token: string) => Refusal | undefine
         if (refusal) return answer(refusal.status, { 'retry-after': refusal.retryAfter ?? '0', location: '/moved' });
         const browser = browsers.get(token);
         if (!browser) return answer(404);
-        const payload = JSON.parse(ece.decrypt(body, { version: 'aes128gcm', ...browser }).toString());
-        pushes.push({ ...payload, token, at, publicKey, headers, bytes: body.length });
+        const plainText = ece.decrypt(body, { version: 'aes128gcm', ...browser }).toString();
+        pushes.push({ ...JSON.parse(plainText), plainText, token, at, publicKey, headers, bytes: body.length });
         answer(201);
     });
 
