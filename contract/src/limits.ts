@@ -51,7 +51,6 @@ export const durations = {
     invitationMs: 7 * DAY_MS,
     rewardClaimMs: DAY_MS,
     signInLinkMs: 15 * MINUTE_MS,
-    replyReminderMs: 15 * MINUTE_MS,
     unreadMailMs: MINUTE_MS
 } as const;
 
