@@ -16,12 +16,13 @@ function fieldOf(column: string): { name: string; isTime: boolean } {
     return field;
 }
 
-function unpack(packed: PackedRow): FeedbackRow {
-    const row: Record<string, unknown> = {};
+/** The table's own columns may come as one value, `feedback`. */
+function unpack(packed: PackedRow, row: PackedRow = {}): FeedbackRow {
     for (const column in packed) {
         const { name, isTime } = fields.get(column) ?? fieldOf(column);
         const value = packed[column];
-        row[name] = isTime && typeof value === 'string' ? isoTime(value) : value;
+        if (column === 'feedback') unpack(value as PackedRow, row);
+        else row[name] = isTime && typeof value === 'string' ? isoTime(value) : value;
     }
     return row as FeedbackRow;
 }

@@ -65,6 +65,7 @@ async function rowOf(services: Services, caller: Caller, kind: FeedbackKind, dra
         kind,
         place_id: placeId,
         consumer_id: caller.id,
+        consumer_name: caller.displayName,
         score: draft.score,
         answers,
         asked,
@@ -90,7 +91,18 @@ async function store(services: Services, caller: Caller, kind: FeedbackKind, dra
     const unconfirmedRewards = settings.RATE_LIMIT ? UNCONFIRMED_REWARDS_PER_DAY : null;
     const [age, reach] = [intervalOf(ageMs), limits.onSiteMetres];
     return retrying(() =>
-        storeFeedback(db, row, age, GAP, reach, spotCode, settings.RATE_LIMIT, deviceId, newRewardCode(), unconfirmedRewards)
+        storeFeedback(
+            db,
+            row,
+            age,
+            GAP,
+            reach,
+            spotCode,
+            settings.RATE_LIMIT,
+            deviceId,
+            newRewardCode(),
+            unconfirmedRewards
+        )
     );
 }
 

@@ -6,7 +6,18 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { newsOf } from '../notifications/news';
 import { backdate, expectExactAggregates, HOUR_MS, outcome, stockOf } from '../support/checks';
-import { MADRID, makeOffer, makePlace, makeQuestion, makeThread, makeUser, rate, ratingOf } from '../support/fixtures';
+import {
+    MADRID,
+    makeGuest,
+    makeOffer,
+    makePlace,
+    makeQuestion,
+    makeSpot,
+    makeThread,
+    makeUser,
+    rate,
+    ratingOf
+} from '../support/fixtures';
 import { useServer } from '../support/useServer';
 
 const server = useServer();
@@ -48,6 +59,16 @@ describe('a rating', () => {
         const seen = JSON.stringify(await server.ok(owner, 'getFeedback', { params: feedback }));
         expect(seen).toContain(reward!.id);
         for (const secret of ['consumerLat', consumer.email, reward!.code]) expect(seen).not.toContain(secret);
+    });
+
+    it('is answered with exactly what reading it gives, with a reward or while that waits for an address', async () => {
+        const { owner, consumer, place } = await scene();
+        const [{ code: spotCode }] = [await makeSpot(server, owner, place), await makeOffer(server, place)];
+        for (const author of [consumer, await makeGuest(server)]) {
+            const { feedback, reward, claimable } = await rate(server, author, place, { spotCode });
+            expect(await server.ok(author, 'getFeedback', { params: feedback })).toEqual(feedback);
+            expect([reward === null, claimable]).toEqual([author.isGuest, author.isGuest]);
+        }
     });
 
     it('is stored as written, less NUL and lone surrogates', async () => {

@@ -73,18 +73,29 @@ describe('bad input never gives a 500 or a hang', () => {
         const sender = [users.owner, users.author, users.operator].find(
             ({ role }) => typeof access === 'string' || access.includes(role!)
         )!;
-        const { params, query, body } = requests[name];
+        const { params, query, body, headers } = requests[name];
         const variants = [
-            ...(params ? AWKWARD.map((id) => ({ params: { id: String(id).toWellFormed() } })) : []),
+            ...(params
+                ? Object.keys(params).flatMap((key) =>
+                      AWKWARD.map((id) => ({ params: { ...params, [key]: String(id).toWellFormed() } }))
+                  )
+                : []),
             ...[...spoiled(query)].map((query) => ({ query })),
             ...(body ? [...spoiled(body, false)] : []).map((body) => ({ body: JSON.stringify(body) }))
         ];
         for (const variant of variants) {
-            const request = { params, query, body, ...variant, headers: { 'content-type': 'application/json' } };
+            const request = {
+                params,
+                query,
+                body,
+                ...variant,
+                headers: { ...headers, 'content-type': 'application/json' }
+            };
             const reply = await server.call(sender, name, request);
-            expectOrderly(reply, variant);
+            // There is no translator here.
+            if (!(name.startsWith('translate') && reply.status === 503)) expectOrderly(reply, variant);
             // Otherwise every later variant would stop at the first rating.
-            if (name === 'submitFeedback' && reply.status === 201) {
+            if (name.startsWith('submit') && reply.status === 201) {
                 await server.ok(sender, 'deleteFeedback', { params: reply.body.feedback });
                 await server.db.deleteFrom('deletedFeedback').execute();
             }
@@ -111,7 +122,17 @@ describe('bad input never gives a 500 or a hang', () => {
         const { users, feedback } = await makeScene(server);
         const socket = await connectAs(server, users.author);
         const { id: upTo } = await socket.say(feedback.id, 'Hello');
-        const data = { feedbackId: feedback.id, clientId: '', text: 'Hi', languageHint: 'en', phraseKey: null, upTo };
+        const data = {
+            feedbackId: feedback.id,
+            clientId: '',
+            text: 'Hi',
+            languageHint: 'en',
+            phraseKey: null,
+            phraseValue: null,
+            reopen: true,
+            spotCode: null,
+            upTo
+        };
         let count = 0;
         for (const variant of spoiled(data, false)) {
             const reply = await socket.ask(

@@ -1,10 +1,22 @@
-import { randomUUID } from 'node:crypto';
+import { createECDH, randomBytes, randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { hashToken } from '../../src/accounts/tokens';
+import { hashToken } from '../../src/access/tokens';
 import { fromNow } from '../../src/database/queries';
-import { MADRID, makeOffer, makePlace, makeQuestion, makeUser, rate, ratingOf } from '../support/fixtures';
+import {
+    callOf,
+    MADRID,
+    makeGuest,
+    makeMember,
+    makeOffer,
+    makePlace,
+    makeQuestion,
+    makeSpot,
+    makeUser,
+    rate,
+    ratingOf
+} from '../support/fixtures';
 
 import type { Request } from '../support/requests';
 import type { TestServer } from '../support/server';
@@ -29,12 +41,21 @@ export async function makeScene(server: TestServer) {
         owner: await makeUser(server, 'business'),
         otherConsumer: await makeUser(server, 'consumer'),
         otherManager: await makeUser(server, 'business'),
+        guest: await makeGuest(server),
+        member: await makeUser(server, 'business'),
+        exMember: await makeUser(server, 'business'),
         operator: await makeUser(server, 'operator'),
         roleless: await makeUser(server, null)
     };
-    const { author, owner } = users;
+    const { author, owner, member, exMember } = users;
     const bystander = await makeUser(server, 'consumer');
     const [place, unrated] = [await makePlace(server, owner), await makePlace(server, owner)];
+    const colleague = await makeMember(server, owner, place);
+    await makeMember(server, owner, unrated, member);
+    for (const person of [member, exMember]) await makeMember(server, owner, place, person);
+    await server.ok(owner, 'removeMember', { params: { id: place.id, userId: exMember.id } });
+    const invitation = { token: (await server.ok(owner, 'createInvitation', { params: unrated })).token };
+    const spot = await makeSpot(server, owner, place);
     const offer = await makeOffer(server, place);
     const question = await makeQuestion(server, unrated, { type: 'text' });
     const photo = await server.ok(author, 'uploadPhoto', uploadOf());
@@ -44,6 +65,22 @@ export async function makeScene(server: TestServer) {
         .values({ kind: 'place', reason: 'Sample', placeId: place.id, accusedId: owner.id })
         .returning('id')
         .executeTakeFirstOrThrow();
+    const burst = await server.db
+        .insertInto('flags')
+        .values({ kind: 'burst', reason: '', placeId: place.id })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    const given = await server.ok(owner, 'grantReward', { params: feedback, body: { offerId: offer.id } });
+    const code = '123456';
+    await server.db
+        .insertInto('emailCodes')
+        .values({
+            userId: author.id,
+            email: author.email!,
+            codeHash: hashToken(author.id + code),
+            expiresAt: fromNow(600_000)
+        })
+        .execute();
     const [token, email] = [randomUUID(), `${randomUUID()}@example.com`];
     await server.db
         .insertInto('signInLinks')
@@ -77,36 +114,72 @@ export async function makeScene(server: TestServer) {
     const page = { cursor: undefined };
     const report = { query: { placeId: place.id, days: 7 } };
 
+    const keys = {
+        p256dh: createECDH('prime256v1').generateKeys('base64url'),
+        auth: randomBytes(16).toString('base64url')
+    };
+    const target = { target: 'es' };
+    const upTo = feedback.movedAt;
+
     const requests: Record<RouteName, Request> = {
         health: {},
         getSite: {},
+        getTerms: {},
         signUp: { body: { email: `new.${email}`, password, displayName: 'Ana', role: 'consumer', language: 'es' } },
         signIn: { body: server.operator },
         requestLink: { body: { email, language: 'es', placeId: place.id } },
         exchangeLink: { body: { token } },
         refreshSession: { body: { refreshToken: bystander.refreshToken } },
+        startGuest: { body: { language: 'es' } },
+        describeLink: { body: { token } },
+        setCookie: { body: { refreshToken: bystander.refreshToken } },
+        refreshByCookie: { body: {}, headers: { cookie: `quietword_refresh=${bystander.refreshToken}` } },
+        revokeSession: { body: { sessionToken: bystander.sessionToken } },
         signOut: {},
         getMe: {},
         changeMe: {
             body: { displayName: 'Ana', language: 'de', role: undefined, notifyByPush: true, notifyByMail: false }
         },
         deleteMe: {},
+        requestEmailCode: { body: { email } },
+        confirmEmail: { body: { code, displayName: undefined, fresh: undefined } },
+        exportMe: {},
         previewDeletion: {},
         setPassword: { body: { password, currentPassword: password } },
         setDevice: { body: { platform: 'ios', token } },
         clearDevice: {},
+        getDevice: {},
+        testDevice: {},
+        getPushKey: {},
+        setWebPush: { body: { endpoint: `https://fcm.googleapis.com/fcm/send/${token}`, keys } },
+        listReach: at(place),
         listMyPlaces: { query: page },
         createPlace: { body: placeBody },
         changePlace: at(place, placeBody),
+        closePlace: at(place),
+        reopenPlace: at(place),
+        previewPlaceDeletion: at(place),
+        deletePlace: at(unrated),
         findPlaces: { query: { ...MADRID, radius: 900, kind: 'business', q: 'cafe', ...page } },
         getPlace: at(place),
         getPlaces: { query: { ids: place.id } },
         setQuestions: at(place, { questions: [{ id: undefined, text: 'Clean?', type: 'yesno', phraseKey: null }] }),
         geocode: { query: { q: 'Calle Mayor' } },
         getTimeZone: { query: MADRID },
+        findTimeZones: { query: { q: 'Madrid' } },
+        checkPin: { query: { ...MADRID, address: place.address } },
         uploadPhoto: uploadOf(),
         getPhoto: at(photo),
-        submitFeedback: { body: { ...ratingOf(unrated, opinion), ageMs: 5, answers: { [question.id]: 'Fine' } } },
+        submitCall: { body: callOf(spot, { ...opinion, ageMs: 5, position: { ...MADRID, accuracy: 12 } }) },
+        submitFeedback: {
+            body: {
+                ...ratingOf(unrated, opinion),
+                ageMs: 5,
+                spotCode: spot.code,
+                deviceId: token,
+                answers: { [question.id]: 'Fine' }
+            }
+        },
         listFeedback: {
             query: {
                 placeId: place.id,
@@ -122,21 +195,31 @@ export async function makeScene(server: TestServer) {
         getFeedback: at(feedback),
         changeFeedback: at(feedback, { ...opinion, score: 3, answers: {}, opinionType: 'criticism', recommend: true }),
         deleteFeedback: at(feedback),
-        openFeedback: at(feedback),
+        openFeedback: at(feedback, { upTo }),
+        markSeen: at(feedback, { upTo }),
+        takeFeedback: at(feedback, { from: member.id }),
+        handleFeedback: at(feedback),
+        attachPhoto: at(feedback, { photoId: photo.id }),
         resolveFeedback: at(feedback),
         reopenFeedback: at(feedback),
         listMessages: { ...at(feedback), query: page },
         block: at(feedback),
         unblock: at(feedback),
         getInboxSummary: { query: { placeId: place.id } },
+        getWaiting: { query: { placeId: place.id } },
+        listWaiting: { query: { placeId: place.id, ...page } },
+        getUnread: {},
         listOffers: { ...at(place), query: page },
         createOffer: at(place, offerBody),
         changeOffer: at(offer, { ...offerBody, active: true }),
         grantReward: at(feedback, { offerId: offer.id, clientId: token }),
         listRewards: { query: page },
         redeemReward: { body: { code: reward!.code } },
+        listRedemptions: { query: page },
         getReport: report,
         exportReport: report,
+        listAnswers: { query: { placeId: unrated.id, questionId: question.id, days: 7, ...page } },
+        exportFeedback: { query: { ...report.query, language: 'es', decimalMark: ',' } },
         flagPlace: at(place, { reason: 'Closed' }),
         flagThread: at(feedback, { reason: 'Rude' }),
         reviewPlace: at(place, { status: 'active', reason: 'Fine' }),
@@ -144,7 +227,30 @@ export async function makeScene(server: TestServer) {
         listFlags: { query: page },
         dismissFlag: at(flag),
         listUsers: { query: { suspended: false, q: 'sample', ...page } },
-        reviewUser: at(bystander, { suspended: true })
+        reviewUser: at(bystander, { suspended: true }),
+        reviewGroup: at(burst, { suspended: true, reason: 'Sample' }),
+        listSuspendedGroups: { query: page },
+        createInvitation: at(place),
+        revokeInvitations: at(place),
+        previewInvitation: { body: invitation },
+        acceptInvitation: { body: { ...invitation, clientId: token } },
+        listMembers: { ...at(place), query: page },
+        listSpots: { ...at(place), query: page },
+        removeMember: { params: { id: place.id, userId: colleague.id } },
+        listWorkplaces: { query: page },
+        getDuty: {},
+        getTranslator: {},
+        setDuty: { body: { onDuty: false } },
+        createSpots: at(place, { kind: 'table', labels: ['1'] }),
+        replaceSpot: at(spot, { code: spot.code }),
+        deleteSpot: at(spot),
+        getCard: { query: { code: spot.code, placeId: undefined } },
+        previewCard: { query: { code: undefined, placeId: place.id } },
+        translateFeedback: at(feedback, { ...target, messageId: undefined, questionId: undefined }),
+        translateReward: at(reward!, target),
+        translateOffer: at(offer, target)
     };
-    return { users, feedback, reward: reward!, requests };
+    /** For what works only once, and must work for the owner too. */
+    const ofMember: Partial<typeof requests> = { redeemReward: { body: { code: given.code } } };
+    return { users, feedback, reward: reward!, requests, ofMember };
 }

@@ -8,10 +8,12 @@ declare
     moment timestamptz(3) := now() - age;
     site record;
     rest interval;
+    earned record;
+    rewards json;
 begin
     perform lock_visits(item.consumer_id, item.place_id);
 
-    select owner_id, lat, lng, time_zone, kind = 'event' and (moment < starts_at or moment > ends_at) as is_off_date,
+    select owner_id, name, kind, logo_id, lat, lng, time_zone, kind = 'event' and (moment < starts_at or moment > ends_at) as is_off_date,
         coalesce(by_consumer, false) as by_consumer, coalesce(by_owner, false) as by_owner,
         -- A consumer has one rating of a place within the gap, on either side of it, and one unresolved call.
         (
@@ -71,7 +73,17 @@ begin
     returning * into item;
     if not found then return refusal('not_found'); end if;
 
-    perform case when not is_blocked(item) then announce(item.id, 'feedback', 'business') end, tally_feedback(item, 1),
-        case item.kind when 'rating' then earn_reward(item, device, reward_code, unconfirmed_rewards) end;
-    return (select row_to_json(shown) from feedback_views shown where id = item.id);
+    perform case when not is_blocked(item) then announce(item.id, 'feedback', 'business') end, tally_feedback(item, 1);
+    if item.kind = 'rating' then
+        earned := earn_reward(item, device, reward_code, unconfirmed_rewards);
+        if earned.withheld is not null then select * into item from feedback where id = item.id; end if;
+        if (earned.reward).id is not null then rewards := json_build_array(reward_json(earned.reward)); end if;
+    end if;
+
+    -- Reading feedback_views would add a tenth to the time, and all that it adds to a new row is at hand.
+    return json_build_object(
+        'feedback', item, 'place_name', site.name, 'place_kind', site.kind, 'place_logo_id', site.logo_id,
+        'consumer_name', draft -> 'consumer_name', 'taker_name', null, 'owner_suspended', false, 'shown_lines', item.lines,
+        'rewards', rewards
+    );
 end $$;

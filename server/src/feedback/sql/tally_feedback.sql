@@ -5,6 +5,8 @@ declare
     ratings integer := case item.kind when 'rating' then step else 0 end;
     scores integer := step * coalesce(item.score, 0);
     recommends integer := case when item.recommend then step else 0 end;
+    complaints integer := case item.opinion_type when 'complaint' then step else 0 end;
+    problems integer := case when item.is_problem then step else 0 end;
 begin
     if item.consumer_suspended then return; end if;
 
@@ -13,18 +15,10 @@ begin
     where id = item.place_id;
     if not found then return; end if;
 
-    -- The place's lock keeps two from inserting the same day.
-    update place_days set count = count + ratings, score_sum = score_sum + scores,
-        recommend_count = recommend_count + recommends,
-        complaint_count = complaint_count + case item.opinion_type when 'complaint' then step else 0 end,
-        problem_count = problem_count + case when item.is_problem then step else 0 end
-    where place_id = item.place_id and day = item.day;
-    if not found then
-        insert into place_days values (
-            item.place_id, item.day, ratings, scores, recommends,
-            case item.opinion_type when 'complaint' then step else 0 end, case when item.is_problem then step else 0 end
-        );
-    end if;
+    insert into place_days as tally values (item.place_id, item.day, ratings, scores, recommends, complaints, problems)
+    on conflict (place_id, day) do update set count = tally.count + ratings, score_sum = tally.score_sum + scores,
+        recommend_count = tally.recommend_count + recommends, complaint_count = tally.complaint_count + complaints,
+        problem_count = tally.problem_count + problems;
 
     if item.problem_keys <> '{}' then
         insert into problem_days as tally select item.place_id, item.day, key, step from unnest(item.problem_keys) key
