@@ -5,7 +5,7 @@ import { asciiDigits } from './text';
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u0670\ufe00-\ufe0f\p{Cf}]/gu;
 const APOSTROPHES = /[‘’ʻʼ´`]/g;
 // A Japanese keyboard's hyphen key types the long vowel mark.
-const HYPHENS = /[\p{Pd}\u2212]|(?<=\d)ー/gu;
+const HYPHENS = /[\p{Pd}\u2212]|(\d)ー/gu;
 const PLAIN_LETTERS: Record<string, string> = {
     ß: 'ss',
     æ: 'ae',
@@ -28,7 +28,7 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 export function searchForm(text: string): string {
     return asciiDigits(text.replace(APOSTROPHES, "'").normalize('NFKD').toLowerCase())
         .replace(OPTIONAL_MARKS, '')
-        .replace(HYPHENS, '-')
+        .replace(HYPHENS, '$1-')
         .replace(VARIANT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
         .replace(/\s+/g, ' ')
         .trim()
