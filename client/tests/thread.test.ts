@@ -86,6 +86,7 @@ test.each([
     ['the business has asked', {}, ['settled.ask'], 'reply.coming', 'settled.yes'],
     ['the business has asked where', {}, ['reply.where'], 'settled.ask', 'guest.atTable'],
     ['the guest has said no', {}, ['settled.ask', 'settled.no'], 'reply.coming', 'guest.stillHere'],
+    ['a new problem follows the question', {}, ['settled.ask', 'problem.key'], 'reply.coming', 'guest.stillHere'],
     ['the guest asks how long', {}, ['reply.coming', 'guest.howLong'], 'reply.inMinutes', 'guest.stillHere'],
     ['praise was answered', PRAISE, ['reply.glad'], 'reply.thanks', 'guest.thanks'],
     [

@@ -144,7 +144,7 @@ test('in a background tab a message stays unread, counts in the title, and notif
 
     await desktop.hide(true);
     await say(consumer, feedback, 'Anyone there?');
-    await expect.poll(desktop.notices).toEqual([`${place.name}: You have a new message.`]);
+    await expect.poll(desktop.notices).toEqual([`${place.name}: 2 stars\nYou have a new message.`]);
     await expect(inbox).toHaveTitle(/^\(1\) /);
     expect(await desktop.chimes()).toBe(1);
     expect((await seed.call<Feedback>(manager, 'GET', path)).unreadCount).toBe(1);

@@ -158,7 +158,8 @@ test('the Inbox filters by score, type, place and state, and by what needs a rep
     await button(inbox, 'Show').click();
     await seed.call(consumer, 'POST', `/feedback/${feedback.id}/resolve`);
     await expect(rows).toHaveText([/You: .?Sorry!.*Resolved/]);
-    await expect(text(inbox, /^50%$/)).toBeVisible();
+    // The praise is no problem, so it doesn't count.
+    await expect(text(inbox, /^100%$/)).toBeVisible();
 });
 
 test('a long thread opens at its end, pages back to the rating, and keeps the place when more comes', async ({

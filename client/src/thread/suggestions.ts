@@ -1,6 +1,7 @@
 import {
     answersTo,
     type Feedback,
+    isProblemPhrase,
     isUrgentPhrase,
     type PhraseKey,
     repliesByOpinion,
@@ -38,8 +39,9 @@ export function awaitsVerdict(feedback: Feedback, entries: TimelineEntry[]): boo
         (entry) => entry.kind === 'unsent' && entry.item.message.phraseKey?.startsWith('settled.')
     );
     if (feedback.handledAt !== null) return !isAnswering;
-    const settling = saidIn(feedback, entries, 'consumer').filter(({ phraseKey }) => phraseKey?.startsWith('settled.'));
-    return settling.at(-1)?.phraseKey === 'settled.ask';
+    const keys = saidIn(feedback, entries, 'consumer').map(({ phraseKey }) => phraseKey);
+    // A new problem is an answer too.
+    return keys.filter((key) => key?.startsWith('settled.') || isProblemPhrase(key)).at(-1) === 'settled.ask';
 }
 
 function forGuest(feedback: Feedback, entries: TimelineEntry[]): PhraseKey[] {
@@ -75,7 +77,8 @@ function forBusiness(feedback: Feedback, entries: TimelineEntry[]): PhraseKey[] 
     // In an emergency there is more to say first, as there is when the guest's phrase calls for a reply.
     const mayAsk = isAmiss && !urgent && everUsed.length > 0 && !answeredWith.includes('settled.ask');
     if (mayAsk && answeredWith.length > 0) unique.unshift('settled.ask');
-    else if (mayAsk && toLastTurn.length === 0) unique.splice(1, 0, 'settled.ask');
+    else if (mayAsk && (toLastTurn.length === 0 || said.at(-1)?.phraseKey === 'settled.no'))
+        unique.splice(2, 0, 'settled.ask');
     return unique;
 }
 
