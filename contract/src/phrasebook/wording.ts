@@ -22,9 +22,14 @@ export function fillText(
     });
 }
 
+// They are slow to create.
+const pluralRules = new Map<string, Intl.PluralRules>();
+
 /** The form of a text for a count: `key_few` and the like, else `key_other` or the bare key. */
 export function pluralText(texts: Texts, key: string, count: number, language: string): string | undefined {
-    return texts[`${key}_${new Intl.PluralRules(language).select(count)}`] ?? texts[`${key}_other`] ?? texts[key];
+    const rules = pluralRules.get(language) ?? new Intl.PluralRules(language);
+    pluralRules.set(language, rules);
+    return texts[`${key}_${rules.select(count)}`] ?? texts[`${key}_other`] ?? texts[key];
 }
 
 export function hourText(hour: number, locale: string): string {

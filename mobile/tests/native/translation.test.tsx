@@ -1,9 +1,13 @@
+import '@util/language/intlPolyfills';
+
 import { Platform, Share } from 'react-native';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { phrasebookLanguages } from '@quietword/contract';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import TranslatableText from '@components/text/TranslatableText';
 
+import { applyLanguage, i18n, useReaderLanguage } from '@util/language/readerLanguage';
 import { usePreferences } from '@util/storage/preferences';
 import { useSupport, useTranslations } from '@util/translation/translations';
 
@@ -86,4 +90,16 @@ test("a known phrase comes from the reader's phrasebook", () => {
     render(<TranslatableText text='Tienes un mensaje' language='es' phraseKey='notice.message' />);
     screen.getByText('You have a new message.');
     expect(screen.queryByText('Spanish')).toBeNull();
+});
+
+test("Persian mirrors, and an owner's English text keeps its order there", async () => {
+    await act(() => applyLanguage('fa'));
+    expect(useReaderLanguage.getState().direction).toBe('rtl');
+    expect(i18n.t('reports.noRatings')).toBe('\u2066No ratings in this period.\u2069');
+    await act(() => applyLanguage('en'));
+    expect(i18n.t('reports.noRatings')).toBe('No ratings in this period.');
+});
+
+test.each(Object.keys(phrasebookLanguages))("the phone's polyfill has the plural rules of %s", (language) => {
+    expect(Intl.PluralRules.supportedLocalesOf(language)).toHaveLength(1);
 });

@@ -1,10 +1,10 @@
 import {
     type Page,
-    type TextAnswer,
     type QuestionReport,
     type Report,
     type ReportFigures,
-    scores
+    scores,
+    type TextAnswer
 } from '@quietword/contract';
 
 import { cutPage, LOWEST_ID, readTimeCursor, ROWS_PER_PAGE, timeCursor } from '../http/paging';

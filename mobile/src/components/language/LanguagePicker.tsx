@@ -9,18 +9,19 @@ import { useChooseLanguage } from '@hooks/useChooseLanguage';
 
 import Touchable from '@components/controls/Touchable';
 import Icon from '@components/images/Icon';
+import { deferred } from '@components/layout/deferred';
 import Sheet from '@components/sheets/Sheet';
 import Text from '@components/text/Text';
 
 import { useReaderLanguage } from '@util/language/readerLanguage';
 import { space } from '@util/theme';
 
-import LanguageOptions from './LanguageOptions';
-
 interface LanguagePickerProps {
     /** In place of switching to the language and remembering it. */
     onChoose?: (language: string) => void;
 }
+
+const LanguageOptions = deferred(() => import('./LanguageOptions'));
 
 /** For a first screen: a globe with the current language's name, which opens the list. */
 export default function LanguagePicker({ onChoose }: LanguagePickerProps): ReactElement {

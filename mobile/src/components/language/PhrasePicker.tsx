@@ -52,49 +52,39 @@ export default function PhrasePicker({
         else setTopic(undefined);
     }
 
-    function step(): [heading: string, body: ReactElement] {
-        if (pending) {
-            const kind = phraseValueKind(pending);
-            if (kind)
-                return [
-                    phrase(pending),
-                    <ValuePicker kind={kind} onPick={(phraseValue) => onPick({ phraseKey: pending, phraseValue })} />
-                ];
-            return [
-                t('phrases.promise'),
+    const valueKind = phraseValueKind(pending);
+    const topicName = topic && t(`phrases.topics.${topic.name}`);
+    const question = valueKind ? phrase(pending) : t('phrases.promise');
+    const back = <Button kind='plain' icon='chevron-back' label={t('common.back')} onPress={goBack} />;
+
+    return (
+        <Sheet title={pending ? question : (topicName ?? title)} onClose={onClose} footer={(topic ?? pending) && back}>
+            {!pending && !topic && <TopicList topics={topics} onPick={setTopic} />}
+            {!pending && topic && (
+                <>
+                    {topic.keys.every(isUrgentPhrase) && <EmergencyNote />}
+                    <ChipGroup label={topicName ?? title}>
+                        {topic.keys.map((phraseKey) => (
+                            <Chip
+                                key={phraseKey}
+                                role={chosen ? 'checkbox' : 'button'}
+                                selected={chosen?.includes(phraseKey)}
+                                label={phrase(phraseKey)}
+                                onPress={() => (needsStep(phraseKey) ? setPending(phraseKey) : onPick({ phraseKey }))}
+                            />
+                        ))}
+                    </ChipGroup>
+                </>
+            )}
+            {pending && valueKind && (
+                <ValuePicker kind={valueKind} onPick={(phraseValue) => onPick({ phraseKey: pending, phraseValue })} />
+            )}
+            {pending && !valueKind && (
                 <>
                     <Text variant='name'>{phrase(pending)}</Text>
                     <Button label={t('common.send')} onPress={() => onPick({ phraseKey: pending })} />
                 </>
-            ];
-        }
-        if (!topic) return [title, <TopicList topics={topics} onPick={setTopic} />];
-        const name = t(`phrases.topics.${topic.name}`);
-        return [
-            name,
-            <>
-                {topic.keys.every(isUrgentPhrase) && <EmergencyNote />}
-                <ChipGroup label={name}>
-                    {topic.keys.map((phraseKey) => (
-                        <Chip
-                            key={phraseKey}
-                            role={chosen ? 'checkbox' : 'button'}
-                            selected={chosen?.includes(phraseKey)}
-                            label={phrase(phraseKey)}
-                            onPress={() => (needsStep(phraseKey) ? setPending(phraseKey) : onPick({ phraseKey }))}
-                        />
-                    ))}
-                </ChipGroup>
-            </>
-        ];
-    }
-
-    const [heading, body] = step();
-    const back = <Button kind='plain' icon='chevron-back' label={t('common.back')} onPress={goBack} />;
-
-    return (
-        <Sheet title={heading} onClose={onClose} footer={(topic ?? pending) && back}>
-            {body}
+            )}
         </Sheet>
     );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Touchable from '@components/controls/Touchable';
 import Icon, { type IconName } from '@components/images/Icon';
-import Text from '@components/text/Text';
+import Text, { type Tone } from '@components/text/Text';
 
 import { palette, radii, space } from '@util/theme';
 
@@ -36,13 +36,15 @@ const ICONS: Record<PhraseTopic['name'], IconName> = {
     without: 'remove-circle-outline'
 };
 
+const toneOf = ({ name }: PhraseTopic): Tone => (name === 'safety' ? 'deepAccent' : 'text');
+
 export default function TopicList({ topics, onPick }: TopicListProps): ReactElement {
     const { t } = useTranslation();
 
     return (
         <View style={styles.list}>
             {topics.map((topic) => {
-                const tone = topic.name === 'safety' ? 'deepAccent' : 'text';
+                const tone = toneOf(topic);
                 return (
                     <Touchable key={topic.name} onPress={() => onPick(topic)} style={styles.topic}>
                         <Icon name={ICONS[topic.name]} tone={tone} />

@@ -1,7 +1,7 @@
 import { chooseLanguage, type Direction, englishPhrasebook, type Phrasebook } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
@@ -25,15 +25,30 @@ export const useReaderLanguage = create<ReaderLanguage>(() => ({
     phrasebook: englishPhrasebook
 }));
 
+/** An English text that stands in for a missing one keeps its own order in a mirrored screen. */
+const englishInOrder: PostProcessorModule = {
+    type: 'postProcessor',
+    name: 'englishInOrder',
+    process: (text, _key, { i18nResolved }) =>
+        (i18nResolved as { usedLng: string }).usedLng === 'en' && useReaderLanguage.getState().direction === 'rtl'
+            ? `\u2066${text}\u2069`
+            : text
+};
+
 export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
-    lng: 'en',
-    fallbackLng: 'en',
-    load: 'currentOnly',
-    initAsync: false,
-    resources: { en: { translation: english } },
-    interpolation: { escape: (value) => isolateValue(value, useReaderLanguage.getState().direction) }
-});
+void i18n
+    .use(initReactI18next)
+    .use(englishInOrder)
+    .init({
+        lng: 'en',
+        fallbackLng: 'en',
+        load: 'currentOnly',
+        initAsync: false,
+        postProcess: englishInOrder.name,
+        postProcessPassResolved: true,
+        resources: { en: { translation: english } },
+        interpolation: { escape: (value) => isolateValue(value, useReaderLanguage.getState().direction) }
+    });
 i18n.services.formatter?.add('number', (value: number) => value.toLocaleString(useReaderLanguage.getState().locale));
 
 let latestChoice = 0;
