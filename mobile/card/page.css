@@ -24,3 +24,17 @@ body {
 [data-early='button'] {
     opacity: 0.6;
 }
+.spinner {
+    flex: none;
+    width: 14px;
+    height: 14px;
+    border: 3px solid;
+    border-right-color: transparent;
+    border-radius: 50%;
+    animation: turn 0.8s linear infinite;
+}
+@keyframes turn {
+    to {
+        transform: rotate(1turn);
+    }
+}

@@ -3,9 +3,10 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { type Route, routes } from '@quietword/contract';
+
 import { ROOT } from '../processes';
 
-import type { Route } from '@quietword/contract';
 import type { Plugin } from 'rolldown';
 
 const { resolve } = createRequire(join(ROOT, 'mobile/index.ts'));
@@ -20,39 +21,49 @@ const exportsOf = (file: string): Promise<Record<string, unknown>> =>
     import(pathToFileURL(file).href) as Promise<Record<string, unknown>>;
 
 /** A schema file may pass on a file of rules, which stays as it is. */
-async function constantsOf(file: string, exported: Record<string, unknown>): Promise<string> {
+async function constantsOf(file: string): Promise<string> {
     const passedOn = [...readFileSync(file, 'utf8').matchAll(/^export \* from '(.+)';$/gm)];
     const rules = await Promise.all(passedOn.map(([, path]) => exportsOf(join(dirname(file), `${path}.ts`))));
-    const constants = Object.entries(exported)
+    const constants = Object.entries(await exportsOf(file))
         .filter(([name, value]) => isPlainData(value) && !rules.some((rule) => name in rule))
         .map(([name, value]) => `export const ${name} = ${JSON.stringify(value)};`);
     return [...passedOn.map(([line]) => line), ...constants].join('\n');
 }
 
+const ROUTES = '__ROUTES__';
+
 /**
- * The contract without zod: the schema files keep their plain constants, and the routes keep what a call needs.
- * Importing a schema from the card page therefore fails the build.
+ * The contract without zod. The schema files keep their plain constants, so importing a schema fails the build. Of the
+ * routes, those stay that some module names, with what a call needs.
  */
-export const contractWithoutSchemas: Plugin = {
-    name: 'contract without schemas',
-    load: {
-        filter: { id: /contract[\\/]src[\\/](schemas[\\/]\w+|routes[\\/]index)\.ts$/ },
-        async handler(file) {
-            const { routes, ...others } = await exportsOf(file);
-            if (!routes) return constantsOf(file, others);
-            const slim = Object.entries(routes as Record<string, Route>)
-                .filter(([, { access }]) => String(access) !== 'operator')
+export function contractWithoutSchemas(): Plugin {
+    const words = new Set<string>();
+
+    return {
+        name: 'contract without schemas',
+        load: {
+            filter: { id: /contract[\\/]src[\\/](schemas[\\/]\w+|routes[\\/]index)\.ts$/ },
+            handler: (file) => (file.endsWith('index.ts') ? `export const routes = ${ROUTES};` : constantsOf(file))
+        },
+        transform: {
+            filter: { id: { exclude: /node_modules/ } },
+            handler: (code) => code.match(/\w+/g)?.forEach((word) => words.add(word))
+        },
+        renderChunk(code) {
+            const named = Object.entries<Route>(routes)
+                .filter(([name]) => words.has(name))
                 .map(([name, { method, path, access, file, reply }]) => [
                     name,
                     { method, path, access: access === 'anyone' ? access : undefined, file, reply: reply && 1 }
                 ]);
-            return `export const routes = ${JSON.stringify(Object.fromEntries(slim))};`;
+            return code.replace(ROUTES, JSON.stringify(Object.fromEntries(named)));
         }
-    }
-};
+    };
+}
 
 const ICON = '\0icon:';
 const ICON_FOLDER = join(dirname(resolve('ionicons')), 'svg');
+const NOT_ICONS = ['text', 'radio'];
 const iconFile = (name: string): string => join(ICON_FOLDER, `${name}.svg`);
 
 /** A single word, such as 'text' or 'radio', counts only on a line that speaks of an icon. */
@@ -60,7 +71,7 @@ function iconsNamedIn(code: string): string[] {
     return code.split('\n').flatMap((line) =>
         Array.from(line.matchAll(/'([a-z][a-z-]+)'/g), ([, name = '']) => name)
             .filter((name) => name.includes('-') || /icon|name=|^\s*[?:] /i.test(line))
-            .filter((name) => existsSync(iconFile(name)))
+            .filter((name) => !NOT_ICONS.includes(name) && existsSync(iconFile(name)))
     );
 }
 

@@ -7,7 +7,7 @@ import { palette, space } from '@util/theme';
 import type { Tone } from '@components/text/Text';
 import type { ReactElement } from 'react';
 
-interface SpinnerProps {
+export interface SpinnerProps {
     tone?: Tone;
     /** Takes the place of a screen's content. */
     fills?: boolean;

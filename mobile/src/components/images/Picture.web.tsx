@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PictureProps } from './Picture';
 import type { ReactElement } from 'react';
 
-/** react-native-web's `Image` shows nothing until its script runs. */
+/** A plain element, since the card page has to show it before any script runs. */
 export default function Picture({ uri, label = '', fit = 'cover', style }: PictureProps): ReactElement {
     return (
         <View style={[styles.frame, style]}>

@@ -9,6 +9,7 @@ import { useToast } from '@util/toast';
 
 const SHOWN_MS = 4000;
 
+/** Paper's would bring the names of 7,000 icons into the first download. */
 export default function Toast(): ReactElement | null {
     const text = useToast((toast) => toast.text);
 

@@ -1,5 +1,6 @@
 import type { HttpReply, HttpRequest } from './http';
 
+/** A browser's own `fetch` does all that is needed, and axios would be a quarter of the card page. */
 export async function exchange(request: HttpRequest): Promise<HttpReply> {
     const { method, url, query = {}, body, form, headers, isFile, timeoutMs } = request;
     const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
