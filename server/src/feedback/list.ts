@@ -27,7 +27,7 @@ function equals(column: Sql, value: unknown): Sql {
     return value === undefined ? sql`true` : sql`${column} = ${value}`;
 }
 
-/** A consumer has little feedback, and an operator's list is not in a hurry. */
+/** A consumer has little feedback, and an index for the operator's list of all places would slow every rating. */
 function plainPage(caller: Caller, filter: FeedbackFilter, older: Sql): Sql {
     const conditions = [
         visibleTo(caller),
@@ -37,7 +37,7 @@ function plainPage(caller: Caller, filter: FeedbackFilter, older: Sql): Sql {
         equals(sql`opinion_type`, filter.opinionType),
         equals(sql`state`, filter.state),
         equals(sql`needs_reply`, filter.needsReply),
-        equals(caller.role === 'consumer' ? sql`unread_by_consumer` : sql`false`, filter.unread)
+        equals(sql`unread_by_consumer`, filter.unread)
     ];
     return sql`select id from feedback where ${sql.join(conditions, sql` and `)} ${NEWEST_FIRST}`;
 }
@@ -76,6 +76,13 @@ function isReadByPlace({ placeIds, share }: InboxPart): boolean {
     return placeIds !== null && (placeIds.length <= MOST_PLACES_READ_APART || share < 1 / placeIds.length);
 }
 
+/** An operator has nothing unread. */
+function operatorPage(operator: Caller, { placeId, unread, ...filter }: FeedbackFilter, older: Sql): Sql {
+    if (unread) return sql`select null::uuid`;
+    if (placeId === undefined) return plainPage(operator, filter, older);
+    return sql`select id from (${filteredPage(sql`place_id = ${placeId}`, filter, older)}) page`;
+}
+
 function inboxPage(inbox: Inbox, { placeId: _, ...filter }: FeedbackFilter, older: Sql): Sql {
     const byOwner = acrossInbox(
         inbox.filter((part) => !isReadByPlace(part)),
@@ -101,7 +108,10 @@ export async function listFeedback(
 ): Promise<Page<Feedback>> {
     const after = cursor ? readTimeCursor(cursor) : null;
     const older = after ? sql`(created_at, id) < (${after.time}, ${after.id})` : sql`true`;
-    const ids = caller.role === 'business' ? inboxPage(inbox, filter, older) : plainPage(caller, filter, older);
+    const ids =
+        caller.role === 'business'
+            ? inboxPage(inbox, filter, older)
+            : (caller.role === 'operator' ? operatorPage : plainPage)(caller, filter, older);
 
     const { rows } = await sql<FeedbackRow>`
         select * from feedback_views where id = any (array(${ids})) order by created_at desc, id desc

@@ -17,8 +17,8 @@ export interface Thread {
 export type FeedbackCondition = ExpressionOrFactory<Tables, 'feedback', SqlBool>;
 
 const FIRST_SLICE = 10;
-const LARGEST_SLICE = 500;
-const SLICE_MS = 20;
+const LARGEST_SLICE = 200;
+const SLICE_MS = 12;
 
 export const THREAD_COLUMNS = ['id', 'consumerId', 'ownerId', 'placeId'] as const;
 

@@ -144,13 +144,13 @@ where problems.id = feedback.id;
 
 -- Writing the table anew is several times quicker than updating each row, but can read no other table except through
 -- a function.
-create function pg_temp.zone_of(place uuid) returns text language plpgsql stable as $$
+create function zone_of(place uuid) returns text language plpgsql stable as $$
 begin
     return (select time_zone from places where id = place);
 end $$;
 
 alter table feedback
-    alter column day type date using (rated_at at time zone pg_temp.zone_of(place_id))::date,
+    alter column day type date using (rated_at at time zone zone_of(place_id))::date,
     alter column moved_at type timestamptz(3) using case when message_count = 0 then created_at else updated_at end,
     alter column seen_at type timestamptz(3) using coalesce(
         first_reply_at, case when state = 'seen' or owner_read_seq > 0 then updated_at end
@@ -175,7 +175,7 @@ alter table feedback
     alter column unread_by_consumer set not null,
     alter column facets set not null;
 
-drop function pg_temp.zone_of;
+drop function zone_of;
 
 -- What devices have cached lacks the new fields, so they must fetch it again.
 update sync_epoch set epoch = left(gen_random_uuid()::text, 8);
