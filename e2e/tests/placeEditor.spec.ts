@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { button, field, openTab, row, text } from '../support/screens';
+import { northOf } from '../support/seed';
 
 import type { Place, PlaceDetail } from '@quietword/contract';
 
@@ -119,7 +120,7 @@ test('an offer is edited, restocked and stopped, and its rewards keep their term
 
     await button(page, 'New offer').click();
     await page.getByRole('switch', { name: 'Give after every rating' }).click();
-    await expect(text(page, /Saving stops your other automatic offer: \W?Any drink/)).toBeVisible();
+    await expect(text(page, /This stops your other automatic offer: \W?Any drink/)).toBeVisible();
     await button(page, 'Back').click();
 
     await row(page, 'Any drink').click();
@@ -249,4 +250,17 @@ test("another business gets no menu at a place's address", async ({ seed, open }
     await page.goto(new URL(`/places/${place.id}`, page.url()).href);
     await expect(text(page, "Your account can't do this.")).toBeVisible();
     await expect(button(page, 'Edit place')).toHaveCount(0);
+});
+
+test('an owner who scans their own card far from its pin can move the pin there', async ({ seed, open, here }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    const door = northOf(here, 4300);
+    const page = await open(manager, { at: door });
+    await page.goto(new URL(`/place/${place.id}`, page.url()).href);
+
+    await button(page, "I'm at the place: move the pin here").click();
+
+    await expect(text(page, 'The pin was moved.')).toBeVisible();
+    expect(await seed.call(manager, 'GET', `/places/${place.id}`)).toMatchObject(door);
 });

@@ -1,5 +1,5 @@
 import timeZoneAt from '@photostructure/tz-lookup';
-import { type Coordinates, type RouteReply, searchForm, searchWords } from '@quietword/contract';
+import { type Coordinates, limits, type RouteReply, searchForm, searchWords } from '@quietword/contract';
 import { sql } from 'kysely';
 
 import { matchCities } from '../geocoding/cities';
@@ -8,7 +8,6 @@ import { invalid } from '../http/errors';
 import type { Db } from '../database/tables';
 
 const INVALID_PARAMETER = '22023';
-const MOST_LISTED = 20;
 
 /** Approximate near borders, which is why the manager can correct it. */
 export function likelyTimeZone({ lat, lng }: Coordinates): string {
@@ -36,5 +35,5 @@ export async function findTimeZones(query: string, language: string): Promise<Ro
     const matches = [...named, ...cities.map((city) => ({ timeZone: likelyTimeZone(city), city: city.label }))];
     return matches
         .filter((match) => matches.find(({ timeZone }) => timeZone === match.timeZone) === match)
-        .slice(0, MOST_LISTED);
+        .slice(0, limits.pageSize);
 }

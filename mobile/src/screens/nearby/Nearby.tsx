@@ -121,7 +121,7 @@ export default function Nearby(): ReactElement {
         <Screen
             isRoot
             title={t('common.tabs.nearby')}
-            actions={<IconButton icon='scan-outline' label={t('nearby.scan')} onPress={() => push('ScanCard')} />}
+            actions={<IconButton icon='qr-code-outline' label={t('scan.title')} onPress={() => push('ScanCard')} />}
         >
             <View style={styles.panes}>
                 <View style={isWide && anchor ? styles.listPane : styles.fill}>

@@ -32,7 +32,7 @@ export default function NearbyMap(props: NearbyMapProps): ReactElement {
     const [middle, setMiddle] = useState<Coordinates | null>(null);
     const away = useAnchor(middle && distanceMetres(middle, centre) > radius / 2 ? middle : null);
     const inView = useNearbyPlaces(away, filter, { keepPrevious: true }).items;
-    const pins = [...new Map([...(away ? inView : []), ...listed].map((place) => [place.id, place])).values()];
+    const pins = [...new Map([...listed, ...(away ? inView : [])].map((place) => [place.id, place])).values()];
 
     return (
         <>
