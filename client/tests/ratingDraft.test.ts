@@ -4,13 +4,13 @@ import { expect, test } from 'vitest';
 
 import { readCardAddress } from '../src/rating/cardAddress';
 import {
+    answersAmong,
     emptyDraft,
     givenAnswers,
-    joinWords,
-    overlongStep,
-    answersAmong,
     inMessages,
+    joinWords,
     openCall,
+    overlongStep,
     recentFeedback,
     stepToShow
 } from '../src/rating/draft';

@@ -19,11 +19,16 @@ export default function UnsentRatings(): ReactElement {
 
     return (
         <>
-            {failed.map(({ clientId, placeName }) => (
-                <Notice key={clientId} kind='bad' icon='alert-circle' text={t('nearby.unsent', { name: placeName })}>
+            {failed.map(({ kind, clientId, placeName }) => (
+                <Notice
+                    key={clientId}
+                    kind='bad'
+                    icon='alert-circle'
+                    text={kind === 'call' ? t('call.failed') : t('nearby.unsent', { name: placeName })}
+                >
                     <Button
                         kind='outlined'
-                        label={t('nearby.showRating')}
+                        label={t(kind === 'call' ? 'call.show' : 'nearby.showRating')}
                         onPress={() => push('Thanks', { clientId })}
                     />
                 </Notice>

@@ -77,6 +77,7 @@ function CallForm({ place, spot, spotCode }: CallFormProps): ReactElement {
                 <WhoSees />
             </ScrollBody>
             <Footer>
+                <TermsLine />
                 <ErrorText>{call.errorText}</ErrorText>
                 <Button
                     label={t('common.send')}
@@ -86,7 +87,6 @@ function CallForm({ place, spot, spotCode }: CallFormProps): ReactElement {
                         call.run({ spotCode, text, phraseKeys: phraseKeys.length > 0 ? phraseKeys : [SEND_SOMEONE] })
                     }
                 />
-                <TermsLine />
             </Footer>
         </Screen>
     );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSpoken } from '@hooks/useSpoken';
 
 import Icon from '@components/images/Icon';
-import Text from '@components/text/Text';
+import Text, { type Tone } from '@components/text/Text';
 
 import { focusOn } from '@util/accessibility/focusOn';
 import { palette, radii, space } from '@util/theme';
@@ -40,7 +40,7 @@ export default function Progress({ feedback, takesFocus }: ProgressProps): React
     return (
         <View ref={view} accessible role='status' tabIndex={-1} style={styles.progress}>
             {stages.map(({ isDone, text }, at) => {
-                const tone = isDone ? 'text' : stages[at - 1]?.isDone ? 'waiting' : 'muted';
+                const tone = toneOf(isDone, stages[at - 1]?.isDone);
                 return (
                     <View key={at} style={styles.stage}>
                         <Icon name={isDone ? 'checkmark' : 'time-outline'} tone={tone} />
@@ -52,6 +52,12 @@ export default function Progress({ feedback, takesFocus }: ProgressProps): React
             })}
         </View>
     );
+}
+
+/** Only the stage that is next is waited for. */
+function toneOf(isDone: boolean, isNext = false): Tone {
+    if (isDone) return 'text';
+    return isNext ? 'waiting' : 'muted';
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { answersOnlyChoice, answersAmong, overlongStep, type RatingDraft } from '@quietword/client/rating/draft';
+import { answersAmong, answersOnlyChoice, overlongStep, type RatingDraft } from '@quietword/client/rating/draft';
 import { keepFix } from '@quietword/client/rating/keptFix';
 import { useTranslation } from 'react-i18next';
 

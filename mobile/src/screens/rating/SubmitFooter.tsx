@@ -50,6 +50,7 @@ export default function SubmitFooter({ place, draft, presence, spotCode, askedId
 
     return (
         <Footer>
+            <TermsLine />
             <ErrorText>
                 {overlong
                     ? problemText({ field: '', reason: 'too_long', limit })
@@ -75,7 +76,6 @@ export default function SubmitFooter({ place, draft, presence, spotCode, askedId
                     }
                 />
             )}
-            <TermsLine />
         </Footer>
     );
 }

@@ -13,8 +13,8 @@ import Notice from '@components/status/Notice';
 
 import { call } from '@util/account/session';
 
-import Redemptions from './Redemptions';
 import RedeemResult from './RedeemResult';
+import Redemptions from './Redemptions';
 import Scanner from './Scanner';
 import { useCamera } from './useCamera';
 
