@@ -5,7 +5,7 @@ import { createSession, VISITOR } from '../src/session/session';
 import { storageIdOf } from '../src/session/storedWork';
 import { openCollection } from '../src/storage/collection';
 import { openDrafts } from '../src/storage/drafts';
-import { eventually, newPlace, newUser, photos, ratingOf, runServer } from './sync/harness';
+import { eventually, newPlace, newUser, operator, photos, ratingOf, runServer } from './sync/harness';
 
 runServer();
 
@@ -135,4 +135,18 @@ it('says that the account is deleted, also when the reply was lost', async () =>
     network.strikes = (fault, path) => fault === 'reply lost' && path === '/me';
     await expect(session.deleteAccount()).rejects.toMatchObject({ code: 'offline' });
     await eventually(() => expect(state().endedBy).toBe('deleted'));
+});
+
+it('tells a suspended guest why, and has their thread again once they are restored', async () => {
+    const { session, state, paths, send, arrived } = await newDevice();
+    await send();
+    await arrived();
+    const params = { id: state().user!.id };
+    await operator('reviewUser', { params, body: { suspended: true, reason: 'Threats' } });
+    await eventually(() => expect(state()).toMatchObject({ endedBy: 'suspended', suspensionReason: 'Threats' }));
+
+    await operator('reviewUser', { params, body: { suspended: false } });
+    await session.restoreSession({ allowsVisitor: true });
+    expect((await session.call('listFeedback', { query: {} })).items).toHaveLength(1);
+    expect(paths.filter((path) => path === '/auth/guest')).toHaveLength(1);
 });

@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import type { Session } from '@quietword/contract';
-
 import { test } from '../support/fixtures';
 import { mailedCode, mailedLink } from '../support/links';
 import { button, field, openTab, openThread, row, text } from '../support/screens';
 import { COMPLAINT, newEmail, PASSWORD } from '../support/seed';
+
+import type { Session } from '@quietword/contract';
 
 const NEW_PASSWORD = 'another-sample-password';
 
@@ -158,7 +158,7 @@ test("a manager's deletion counts the open rewards, which then show why they end
     await button(page, 'Delete').click();
 
     await expect(text(page, 'Your account has been deleted.')).toBeVisible();
-    await expect(row(guest, 'Free coffee')).toContainText('This place has closed its account');
+    await expect(row(guest, 'Free coffee')).toContainText('This place has left Quietword');
     await expect(guest.getByRole('img', { name: 'QR code' })).toBeHidden();
 });
 

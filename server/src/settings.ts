@@ -47,7 +47,10 @@ const environment = z.object({
     GOOGLE_MAPS_MAP_ID: text.optional(),
     RATE_LIMIT: text.pipe(z.stringbool({ error: 'must be on or off' })).default(true),
     // Only a program on this machine connects from loopback, and that is where a proxy usually is.
-    TRUST_PROXY: list.pipe(z.array(proxy)).default(['loopback']),
+    TRUST_PROXY: list
+        .transform((entries) => (entries.join().toLowerCase() === 'off' ? [] : entries))
+        .pipe(z.array(proxy))
+        .default(['loopback']),
     CORS_ORIGINS: list.pipe(z.array(origin)).optional(),
     LOG_LEVEL: word.pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent'])).default('warn')
 });

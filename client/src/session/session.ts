@@ -134,8 +134,8 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
             vault,
             userId,
             onSessionEnded({ code, detail }) {
-                const endedBy = code === 'suspended' ? code : isDeleting ? 'deleted' : 'expired';
-                ifCurrent(() => end(endedBy, { suspensionReason: detail?.suspensionReason ?? null }));
+                if (code === 'suspended') ifCurrent(() => shutOut(detail?.suspensionReason ?? null));
+                else ifCurrent(() => end(isDeleting ? 'deleted' : 'expired'));
             },
             onOtherUser: (session) => ifCurrent(() => goOn(session))
         });
@@ -217,6 +217,15 @@ export function createSession<Account extends OpenAccount>(options: SessionOptio
         if ((await vault.read())?.userId === user?.id) await stored.clear();
         if (user) await erase(storageIdOf(user), ERASED_BY[endedBy]);
         await enter(null, { landingPath: '/', endedBy, ...changes });
+    }
+
+    /** Without an address there is no way back in, so that session is kept for when the suspension is lifted. */
+    async function shutOut(suspensionReason: string | null): Promise<void> {
+        const told = { endedBy: 'suspended', suspensionReason } as const;
+        if (store.getState().user?.email !== null) await end('suspended', told);
+        // As a visitor, they would come back as a new guest.
+        else if (nobody) store.setState(told);
+        else await enter(null, { landingPath: '/', ...told });
     }
 
     /** The server passes over a token that has run out, so it is tried first. */

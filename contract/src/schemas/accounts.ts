@@ -1,9 +1,19 @@
 import * as z from 'zod';
 
 import { textLimits } from '../limits';
-import { roles } from '../rules/roles';
 import { codeDigits } from '../rules/email';
-import { deviceLanguageInput, emailInput, languageInput, lineOfText, newPasswordInput, passwordInput, reachableEmailInput, time, tokenInput } from './fields';
+import { roles } from '../rules/roles';
+import {
+    deviceLanguageInput,
+    emailInput,
+    languageInput,
+    lineOfText,
+    newPasswordInput,
+    passwordInput,
+    reachableEmailInput,
+    time,
+    tokenInput
+} from './fields';
 
 export const userSchema = z.object({
     id: z.string(),
@@ -105,4 +115,8 @@ export const deviceInput = z.object({
         .regex(/^[\w:-]+$/)
 });
 
-export const deletionPreviewSchema = z.object({ places: z.number(), unredeemedRewards: z.number(), needsSignIn: z.boolean() });
+export const deletionPreviewSchema = z.object({
+    places: z.number(),
+    unredeemedRewards: z.number(),
+    needsSignIn: z.boolean()
+});

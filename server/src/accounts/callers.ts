@@ -1,8 +1,8 @@
 import { durations } from '@quietword/contract';
 import { LRUCache } from 'lru-cache';
 
-import { prepared } from '../database/queries';
 import { hashToken } from '../access/tokens';
+import { prepared } from '../database/queries';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';

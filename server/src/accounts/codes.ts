@@ -4,13 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, limits, MINUTE_MS, type RouteInput, type Session, type User } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 
+import { hashToken } from '../access/tokens';
 import { fromNow } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { claimAddress, lockAddress, mailboxOf, storedAddress, voidLinks } from './addresses';
 import { changingAccounts, giveAddress, joinAccount } from './guests';
 import { mailNow } from './mail';
 import { continueSession, requireRecentSignIn } from './sessions';
-import { hashToken } from '../access/tokens';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';

@@ -1,13 +1,13 @@
 import { appPaths, durations, type RouteInput, type Session, shorten, textLimits } from '@quietword/contract';
 import { loadPhrasebook } from '@quietword/contract/phrasebook';
 
+import { hashToken, newToken } from '../access/tokens';
 import { fromNow } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { accountOf, claimAddress, lockAddress, mailboxOf, storedAddress } from './addresses';
 import { changingAccounts, giveAddress, joinAccount } from './guests';
 import { mailNow } from './mail';
 import { startSession } from './sessions';
-import { hashToken, newToken } from '../access/tokens';
 
 import type { Db, Row } from '../database/tables';
 import type { Origin } from '../http/caller';

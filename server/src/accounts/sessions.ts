@@ -1,10 +1,10 @@
 import { DAY_MS, MINUTE_MS, type Session } from '@quietword/contract';
 import { sql } from 'kysely';
 
+import { hashToken, newToken } from '../access/tokens';
 import { fromNow, transact } from '../database/queries';
 import { ApiError } from '../http/errors';
 import { callerOfSession, confirmGeneration } from './callers';
-import { hashToken, newToken } from '../access/tokens';
 
 import type { Db } from '../database/tables';
 import type { Caller } from '../http/caller';

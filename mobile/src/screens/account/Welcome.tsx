@@ -30,10 +30,10 @@ export default function Welcome({ title, intro, children }: WelcomeProps): React
                 keyboardShouldPersistTaps='handled'
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}
             >
+                <View style={styles.language}>
+                    <LanguagePicker />
+                </View>
                 <View style={styles.column}>
-                    <View style={styles.language}>
-                        <LanguagePicker />
-                    </View>
                     <View style={styles.head}>
                         <Image source={mark} alt='' aria-hidden style={styles.mark} />
                         <Text role='heading' variant='display' tone='accent' centered>
@@ -52,8 +52,8 @@ export default function Welcome({ title, intro, children }: WelcomeProps): React
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    content: { flexGrow: 1, justifyContent: 'center', padding: space.l },
-    column: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: space.m },
+    content: { flexGrow: 1, paddingHorizontal: space.l, paddingTop: space.xs },
+    column: { alignSelf: 'center', width: '100%', maxWidth: 400, marginVertical: 'auto', gap: space.m },
     language: { alignItems: 'flex-end' },
     head: { alignItems: 'center', gap: space.xs, paddingBottom: space.s },
     mark: { width: 56, height: 56, marginBottom: space.xs }
