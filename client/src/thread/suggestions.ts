@@ -51,7 +51,8 @@ function forGuest(feedback: Feedback, entries: TimelineEntry[]): PhraseKey[] {
     if (answers.length > 0 && last?.phraseKey !== 'settled.ask') return answers;
     const isOpen = feedback.state !== 'resolved' && (feedback.isProblem || feedback.opinionType === 'criticism');
     if (last?.side === 'business') return isOpen ? ['guest.thanks', 'chat.notUnderstood'] : ['guest.thanks'];
-    return isOpen ? ['guest.stillHere', 'guest.howLong'] : [];
+    if (isOpen) return ['guest.stillHere', 'guest.howLong'];
+    return feedback.state === 'resolved' ? ['guest.thanks'] : [];
 }
 
 function forBusiness(feedback: Feedback, entries: TimelineEntry[]): PhraseKey[] {

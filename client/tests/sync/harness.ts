@@ -22,7 +22,7 @@ const timing = {
 export const photos = { formOf: vi.fn(async () => null), discard: () => undefined };
 
 let server;
-let operator;
+export let operator;
 const phones = [];
 
 export function runServer() {

@@ -35,7 +35,7 @@ test('a guest loses edit and delete when the manager opens it, and may send 1,00
     await renderApp({ session: guest, path: `/thread/${feedback.id}` });
     await screen.findByRole('button', { name: 'Edit' });
 
-    await callAs(owner, 'openFeedback', { params: { id: feedback.id } });
+    await callAs(owner, 'openFeedback', { params: { id: feedback.id }, body: {} });
     await screen.findByText('Seen');
     expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
 

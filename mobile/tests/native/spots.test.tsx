@@ -5,6 +5,8 @@ import { tap } from '../support/onSite';
 import { renderApp } from '../support/renderApp';
 import { callAs, makePlace, makeUser } from '../support/seed';
 
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+
 const press = (name: string | RegExp) => tap('button', name);
 
 async function openSpots(name?: string) {
