@@ -68,7 +68,8 @@ alter table messages add column side text collate "C" not null default 'consumer
 update messages set side = 'business' from feedback where feedback.id = feedback_id and sender_id <> consumer_id;
 alter table messages alter column side drop default;
 
-drop index feedback_by_owner_filter, feedback_by_place_filter;
+drop index feedback_by_owner, feedback_by_owner_change, feedback_by_owner_filter, feedback_by_place_filter,
+    deleted_feedback_by_owner;
 alter table feedback
     drop constraint feedback_score_check,
     alter column score drop not null,
@@ -181,7 +182,11 @@ drop function zone_of;
 update sync_epoch set epoch = left(gen_random_uuid()::text, 8);
 `;
 
+// A member reads some of an owner's places. With the place in the owner's indexes, that needs no index of its own.
 const INDEXES = `
+create index feedback_by_owner on feedback (owner_id, created_at, id) include (place_id);
+create index feedback_by_owner_change on feedback (owner_id, changed, id) include (place_id);
+create index deleted_feedback_by_owner on deleted_feedback (owner_id, changed, id) include (place_id);
 create index feedback_by_owner_filter on feedback (owner_id, facets, created_at, id) include (place_id);
 create index feedback_by_place_filter on feedback (place_id, facets, created_at, id);
 create index feedback_waiting on feedback (owner_id, urgent, unanswered_since, id) include (place_id) where needs_reply;
