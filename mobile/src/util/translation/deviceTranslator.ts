@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
 
 import { requireOptionalNativeModule } from 'expo';
-
-import { createTurns } from '../turns';
+import pLimit from 'p-limit';
 
 import type { DeviceTranslator } from './translations';
 
@@ -19,7 +18,7 @@ const isIos = Platform.OS === 'ios';
 const codeOf = (language: string): string => (isIos ? language : (ML_KIT_CODES[language] ?? language));
 
 // iOS refuses a translation while another runs.
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 export const deviceTranslator: DeviceTranslator = {
     attribution: isIos ? undefined : 'powered by Google Translate',
