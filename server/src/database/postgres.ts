@@ -29,7 +29,11 @@ function connectionOf(client: pg.PoolClient): Connection {
             // The rollback that follows would only wait as long again.
             if (lost) throw lost;
             try {
-                return (await client.query({ text, values, name: statementNames.get(text) })) as QueryResult;
+                const result = await client.query({ text, values, name: statementNames.get(text) });
+                // A text of several statements gives an array of results, which no caller reads.
+                const { command, rowCount, rows = [] } = result as QueryResult;
+                // Under load V8 puts pg's own array straight into old space, where it would keep the rows alive.
+                return { command, rowCount, rows: rows.splice(0) };
             } catch (error) {
                 if (isLostConnection(error)) lost = new DatabaseUnavailable(error);
                 throw lost ?? error;
