@@ -11,6 +11,11 @@ export type Server = Awaited<ReturnType<typeof startServer>>;
 /** The real server on an in-memory database, serving the built web app and pushing to mocks of the push services. */
 export async function startServer(settings: Record<string, string> = {}) {
     const mocks = await startPushMocks();
-    const server = await spawnStandIn(ROOT, { ...mocks.env, WEB_DIR, ...settings });
+    const server = await spawnStandIn(ROOT, {
+        ...mocks.env,
+        WEB_DIR,
+        OPERATOR_CONTACT: 'help@example.com',
+        ...settings
+    });
     return { ...server, pushes: mocks.pushes, mocks, stop: () => server.stop().then(mocks.close) };
 }

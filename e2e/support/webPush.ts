@@ -7,6 +7,8 @@ import type { Server } from './server';
  * What the mock decrypts goes to the browser's real worker. Takes effect from the next load.
  */
 export async function joinPushService(page: Page, server: Server) {
+    // Granting one permission has refused all the others.
+    await page.context().clearPermissions();
     const subscription = server.mocks.subscribe();
     await page.context().addInitScript((json) => {
         PushManager.prototype.getSubscription = async () => {

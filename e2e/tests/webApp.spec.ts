@@ -1,4 +1,4 @@
-import { appendFile, cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { appendFile, cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -77,6 +77,37 @@ test('an upgrade leaves an open page working, and shows on a later load', async 
 
         await page.goto(server.url);
         await expect(page.locator('#second-release')).toHaveCount(1);
+    } finally {
+        await server.stop();
+        await rm(folder, { recursive: true });
+    }
+});
+
+test("a browser that keeps release 0.2.0 gets a spot's card at the first scan, and from then on", async ({ page }) => {
+    const folder = await mkdtemp(join(tmpdir(), 'quietword-web-'));
+    await cp(WEB_DIR, folder, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+    // That worker answered every address with its app, which sent one that it didn't know to its sign-in screen.
+    const oldApp = `<script>history.replaceState(null, '', '/sign-in?next=' + encodeURIComponent(location.pathname))</script>`;
+    await writeFile(
+        join(folder, 'serviceWorker.js'),
+        `oninstall = (event) => event.waitUntil(caches.open('0a1b2c'));
+        onactivate = () => clients.claim();
+        onfetch = (event) => event.request.mode === 'navigate' &&
+            event.respondWith(new Response(${JSON.stringify(oldApp)}, { headers: { 'content-type': 'text/html' } }));`
+    );
+    const server = await startServer({ WEB_DIR: folder });
+    try {
+        await page.goto(server.url);
+        await appIsKept(page);
+        await buildServiceWorker(folder);
+
+        const card = `${server.url}/c/UNKNOWN123`;
+        await page.goto(card);
+        await expect(page.getByRole('heading').first()).toBeVisible();
+        await expect(page).toHaveURL(card);
+        await appIsKept(page);
+        expect((await page.reload())?.fromServiceWorker()).toBe(false);
+        expect((await page.goto(server.url))?.fromServiceWorker()).toBe(true);
     } finally {
         await server.stop();
         await rm(folder, { recursive: true });

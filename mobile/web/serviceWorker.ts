@@ -9,27 +9,36 @@ declare const APP_FILES: string[];
 const worker = self as unknown as ServiceWorkerGlobalScope;
 // A page that is open during an upgrade still asks for the files of its own release.
 const RELEASES_KEPT = 3;
+const PAGE = '/index.html';
 
-/** One file at a time, which leaves the line free for the app. A download that broke off goes on where it stopped. */
+/**
+ * One file at a time, which leaves the line free for the app. A download that broke off goes on where it stopped. The
+ * page comes last, so a copy that has it is whole.
+ */
 async function download(): Promise<void> {
     const cache = await caches.open(RELEASE);
-    for (const path of APP_FILES) if (!(await cache.match(path))) await cache.add(path);
+    if (await cache.match(PAGE)) return;
+    for (const path of APP_FILES) if (path !== PAGE && !(await cache.match(path))) await cache.add(path);
+    await cache.add(PAGE);
+}
+
+const earlierReleases = async (): Promise<string[]> => (await caches.keys()).filter((name) => name !== RELEASE);
+
+/** The worker of release 0.2.0, whose caches have no prefix, answers a spot's address with an app that knows no spots. */
+const cardsAreHidden = async (): Promise<boolean> => (await earlierReleases()).at(-1)?.startsWith('app-') === false;
+
+async function install(): Promise<void> {
+    // A guest at a table can't wait for the whole download.
+    await ((await cardsAreHidden()) ? caches.open(RELEASE) : download());
     await worker.skipWaiting();
 }
 
-async function dropOldReleases(): Promise<void> {
-    const earlier = (await caches.keys()).filter((name) => name !== RELEASE);
-    await Promise.all(earlier.slice(0, 1 - RELEASES_KEPT).map((name) => caches.delete(name)));
-}
-
 async function takeOver(): Promise<void> {
-    // The worker of release 0.2.0 answered a spot's address with an app that knows no spots. Its caches have no prefix.
-    const earlier = (await caches.keys()).filter((name) => name !== RELEASE);
-    const showedAppForCards = earlier.at(-1)?.startsWith('app-') === false;
-    await dropOldReleases();
+    const showsCards = await cardsAreHidden();
+    await Promise.all((await earlierReleases()).slice(0, 1 - RELEASES_KEPT).map((name) => caches.delete(name)));
     // Claiming lets the page of the first visit use the copy too.
     await worker.clients.claim();
-    for (const page of showedAppForCards ? await worker.clients.matchAll({ type: 'window' }) : []) {
+    for (const page of showsCards ? await worker.clients.matchAll({ type: 'window' }) : []) {
         // That app moves on to its sign-in screen, and keeps the address in a parameter.
         const { pathname, searchParams } = new URL(page.url);
         const card = [pathname, searchParams.get('next')].find((path) => path?.startsWith('/c/'));
@@ -38,16 +47,17 @@ async function takeOver(): Promise<void> {
 }
 
 async function answer(request: Request): Promise<Response> {
-    const file = request.mode === 'navigate' ? '/index.html' : request;
-    return (await caches.match(file, { cacheName: RELEASE })) ?? (await caches.match(file)) ?? fetch(request);
+    if (request.mode === 'navigate') return (await caches.match(PAGE, { cacheName: RELEASE })) ?? fetch(request);
+    return (await caches.match(request, { cacheName: RELEASE })) ?? (await caches.match(request)) ?? fetch(request);
 }
 
-worker.addEventListener('install', (event) => event.waitUntil(download()));
+worker.addEventListener('install', (event) => event.waitUntil(install()));
 worker.addEventListener('activate', (event) => event.waitUntil(takeOver()));
 worker.addEventListener('fetch', (event) => {
     const { request } = event;
     const { origin, pathname } = new URL(request.url);
-    const isOwn = origin === location.origin;
-    const isApi = /^\/api(\/|$)/.test(pathname);
-    if (request.method === 'GET' && isOwn && !isApi && !isCardAddress(request.url)) event.respondWith(answer(request));
+    const isApps = origin === location.origin && !/^\/api(\/|$)/.test(pathname) && !isCardAddress(request.url);
+    if (request.method !== 'GET' || !isApps) return;
+    event.respondWith(answer(request));
+    if (request.mode === 'navigate') event.waitUntil(download());
 });

@@ -44,7 +44,7 @@ export function useDeviceAlerts({ isAllowed, isPushed, isOnDuty }: AlertState): 
 
     useEffect(
         () => () => {
-            if (isAllowed && useSession.getState().user?.id !== userId) silenceBrowser().catch(console.warn);
+            if (isAllowed && useSession.getState().user?.id !== userId) silenceBrowser();
         },
         [isAllowed, userId]
     );

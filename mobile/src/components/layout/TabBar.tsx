@@ -23,6 +23,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     const { t } = useTranslation();
     const isWide = useIsWide();
     const unread = useUnreadCount();
+    const sideInset = Math.max(insets.left, insets.right);
     const current = state.routes[state.index];
     const screen = current && getFocusedRouteNameFromRoute(current);
     if (!isWide && screensWithoutTabBar.some((name) => name === screen)) return null;
@@ -32,8 +33,8 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             role='navigation'
             style={
                 isWide
-                    ? [styles.rail, { paddingTop: insets.top + space.s }]
-                    : [styles.bar, { paddingBottom: insets.bottom }]
+                    ? [styles.rail, { paddingTop: insets.top + space.s, marginStart: sideInset }]
+                    : [styles.bar, { paddingBottom: insets.bottom, paddingHorizontal: sideInset }]
             }
         >
             {isWide && (

@@ -29,7 +29,14 @@ export default function MemberRow({ member: { displayName, onDuty }, reach, onRe
             leading={<Logo name={displayName} />}
             trailing={
                 onRemove && (
-                    <IconButton icon='person-remove-outline' tone='muted' label={t('team.remove')} onPress={onRemove} />
+                    <View style={styles.action}>
+                        <IconButton
+                            icon='person-remove-outline'
+                            tone='muted'
+                            label={t('team.remove')}
+                            onPress={onRemove}
+                        />
+                    </View>
                 )
             }
         >
@@ -49,4 +56,7 @@ export default function MemberRow({ member: { displayName, onDuty }, reach, onRe
     );
 }
 
-const styles = StyleSheet.create({ tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s } });
+const styles = StyleSheet.create({
+    action: { marginVertical: -space.s },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s }
+});

@@ -47,7 +47,14 @@ export default function TeamSettings(): ReactElement {
                     key={place.id}
                     title={place.name}
                     leading={<Logo name={place.name} url={place.logoUrl} />}
-                    trailing={<Button kind='plain' label={t('duty.leave')} onPress={() => setLeaving(place)} />}
+                    trailing={
+                        <Button
+                            kind='plain'
+                            label={t('duty.leave')}
+                            onPress={() => setLeaving(place)}
+                            style={styles.action}
+                        />
+                    }
                 >
                     <Text variant='caption' tone='muted'>
                         {t('duty.inTeam')}
@@ -72,5 +79,6 @@ export default function TeamSettings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    action: { marginVertical: -space.s },
     duty: { paddingHorizontal: space.m, paddingVertical: space.s, backgroundColor: palette.white }
 });

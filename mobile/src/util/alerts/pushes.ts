@@ -1,16 +1,16 @@
 import { Platform } from 'react-native';
 
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 
 import { navigationRef } from '../navigation/navigate';
-import { createTurns } from '../turns';
 import { openPushed } from './openPushed';
 import { threadOnScreen } from './threadOnScreen';
 
 import type { PushData } from '@quietword/contract';
 
 /** One user's clean-up must end before the next one's set-up starts. */
-export const inTurn = createTurns();
+export const inTurn = pLimit(1);
 
 /** Needs no server, so it also holds after a sign-out that the server never heard of. */
 export function silenceDevice(): void {
