@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '@components/images/Icon';
 import Text from '@components/text/Text';
 
-import { palette, space } from '@util/theme';
+import { MOST_FRAME_SCALE, palette, space } from '@util/theme';
 
 import type { ReactElement } from 'react';
 
@@ -21,7 +21,7 @@ export default function UrgentBand({ problem, style }: UrgentBandProps): ReactEl
     return (
         <View style={[styles.band, style]}>
             <Icon name='warning' tone='white' />
-            <Text variant='name' tone='white'>
+            <Text variant='name' tone='white' maxFontSizeMultiplier={MOST_FRAME_SCALE}>
                 {[t('thread.urgent'), problem].filter(Boolean).join(' · ')}
             </Text>
         </View>

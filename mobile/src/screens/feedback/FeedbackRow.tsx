@@ -71,7 +71,7 @@ export default memo(function FeedbackRow({ feedback, selected }: FeedbackRowProp
             trailing={
                 <>
                     {unread && (
-                        <View role='img' aria-label={t('inbox.unread')}>
+                        <View role='img' aria-label={t('inbox.isUnread')}>
                             {unreadCount > 0 ? <CountBadge count={unreadCount} /> : <Icon name='ellipse' size={12} />}
                         </View>
                     )}
@@ -98,7 +98,7 @@ export default memo(function FeedbackRow({ feedback, selected }: FeedbackRowProp
             <Line>
                 {!isOvertaken && <Opinion feedback={feedback} />}
                 {subtitle !== undefined && (
-                    <UserText variant='caption' tone='muted' inRow>
+                    <UserText variant='caption' tone='muted' inRow numberOfLines={1}>
                         {subtitle}
                     </UserText>
                 )}

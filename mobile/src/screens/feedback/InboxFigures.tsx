@@ -24,7 +24,7 @@ export default function InboxFigures({ placeId }: InboxFiguresProps): ReactEleme
     const { data } = useApi('getInboxSummary', { query: { placeId } }, { keepPrevious: true });
     const { medianFirstReplyMs = null, settledShare = null } = data ?? {};
     const figures = [
-        [t('inbox.firstReply'), medianFirstReplyMs === null ? NO_FIGURE : formats.duration(medianFirstReplyMs)],
+        [t('inbox.replyTime'), medianFirstReplyMs === null ? NO_FIGURE : formats.duration(medianFirstReplyMs)],
         [t('inbox.settledShare'), settledShare === null ? NO_FIGURE : formats.percent(settledShare)]
     ];
 

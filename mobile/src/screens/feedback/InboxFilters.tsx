@@ -23,7 +23,10 @@ interface Facet {
     options: Option<string | number | undefined>[];
 }
 
-const SWITCHES = ['unread', 'needsReply'] as const;
+const SWITCHES = [
+    ['unread', 'inbox.isUnread'],
+    ['needsReply', 'inbox.needsReply']
+] as const;
 
 export default function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {
     const { t } = useTranslation();
@@ -61,11 +64,11 @@ export default function InboxFilters({ filter, onChange }: InboxFiltersProps): R
                     const clear = (): void => onChange({ ...filter, [field]: undefined });
                     return chosen && <Chip key={field} role='checkbox' selected label={chosen.label} onPress={clear} />;
                 })}
-                {SWITCHES.map((field) => (
+                {SWITCHES.map(([field, label]) => (
                     <Chip
                         key={field}
                         role='checkbox'
-                        label={t(`inbox.${field}`)}
+                        label={t(label)}
                         selected={filter[field] === true}
                         onPress={() => onChange({ ...filter, [field]: filter[field] ? undefined : true })}
                     />

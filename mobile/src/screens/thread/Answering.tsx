@@ -62,6 +62,6 @@ export default function Answering({ feedback, entries, side, spotCode, room }: A
 }
 
 const styles = StyleSheet.create({
-    foot: { paddingTop: space.xs, borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+    foot: { flexShrink: 1, paddingTop: space.xs, borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
     question: { paddingHorizontal: space.m, paddingTop: space.xs }
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
     type Feedback,
@@ -41,8 +41,8 @@ interface ReadyRepliesProps {
 const SHOWN = { narrow: 3, wide: 5 };
 /** With less room than this, as above a keyboard, they keep to one line. */
 const ROOMY_HEIGHT = 480;
-/** Large text must leave room for the messages. */
-const MOST_OF_ROOM = 0.42;
+/** A guest is there to read the reply, so theirs keep to two lines on a small phone. */
+const GUESTS_ROOMY_HEIGHT = 700;
 
 /** Phrases that one tap sends, and that each side reads in their own language. */
 export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
@@ -60,6 +60,8 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
     const setting = { placeKind: feedback.placeKind, spotKind: feedback.spot?.kind };
     const isCramped = room < ROOMY_HEIGHT;
     const isLeading = side === 'consumer' && isScannedAgain && timesSent === 0 && !isCramped;
+    const scrolls = isCramped || (side === 'consumer' && room < GUESTS_ROOMY_HEIGHT);
+    const isSplit = scrolls && !isCramped && !isLeading && shown.length > 0;
     const somethingElse = { label: t('thread.somethingElse'), onPress: () => setPicker({ isNewProblem: true }) };
 
     function send(picked: PickedPhrase): void {
@@ -69,29 +71,35 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
         void onSend({ ...picked, reopen });
     }
 
+    const replies = shown.map((phraseKey) => (
+        <Chip
+            key={phraseKey}
+            label={phrase(phraseKey)}
+            onPress={() => (needsStep(phraseKey) ? setPicker({ startWith: phraseKey }) : send({ phraseKey }))}
+        />
+    ));
+    const others = (
+        <>
+            {side === 'consumer' && !isLeading && <Chip icon='alert-circle-outline' {...somethingElse} />}
+            <Chip icon='ellipsis-horizontal' label={t('thread.moreReplies')} onPress={() => setPicker({})} />
+        </>
+    );
+
     return (
         <>
-            <ScrollView
-                ref={frame}
-                tabIndex={-1}
-                keyboardShouldPersistTaps='handled'
-                style={{ maxHeight: isCramped ? undefined : room * MOST_OF_ROOM }}
-                contentContainerStyle={!isCramped && styles.wrapped}
-            >
-                {isLeading && <Button {...somethingElse} />}
-                <ChipGroup key={lineKey} label={t('thread.readyReplies')} scrolls={isCramped}>
-                    {shown.map((phraseKey) => (
-                        <Chip
-                            key={phraseKey}
-                            label={phrase(phraseKey)}
-                            onPress={() =>
-                                needsStep(phraseKey) ? setPicker({ startWith: phraseKey }) : send({ phraseKey })
-                            }
-                        />
-                    ))}
-                    {side === 'consumer' && !isLeading && <Chip icon='alert-circle-outline' {...somethingElse} />}
-                    <Chip icon='ellipsis-horizontal' label={t('thread.moreReplies')} onPress={() => setPicker({})} />
-                </ChipGroup>
+            <ScrollView ref={frame} tabIndex={-1} keyboardShouldPersistTaps='handled' style={styles.frame}>
+                {isLeading && <Button {...somethingElse} style={styles.leading} />}
+                <View key={lineKey} style={!scrolls && styles.wrapped}>
+                    <ChipGroup label={t('thread.readyReplies')} scrolls={scrolls}>
+                        {replies}
+                        {!isSplit && others}
+                    </ChipGroup>
+                </View>
+                {isSplit && (
+                    <ChipGroup label={t('thread.moreReplies')} scrolls>
+                        {others}
+                    </ChipGroup>
+                )}
             </ScrollView>
             {picker && (
                 <PhrasePicker
@@ -111,5 +119,8 @@ export default function ReadyReplies(props: ReadyRepliesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    wrapped: { gap: space.xs, paddingHorizontal: space.m, paddingVertical: space.xs }
+    // With large text they give way to the messages, and scroll.
+    frame: { flexGrow: 0, flexShrink: 1 },
+    leading: { marginHorizontal: space.m, marginTop: space.xs },
+    wrapped: { paddingHorizontal: space.m, paddingVertical: space.xs }
 });

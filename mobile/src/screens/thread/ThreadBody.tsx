@@ -76,6 +76,9 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
     const isUrgent =
         urgent || entries.some((entry) => entry.kind === 'unsent' && isUrgentPhrase(entry.item.message.phraseKey));
 
+    // Once the business has answered, its words come last.
+    const isAnswered = messages.at(-1)?.side === 'business' && entries.at(-1)?.kind !== 'unsent';
+
     return (
         <View
             onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
@@ -92,6 +95,7 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
                     intro={
                         side === 'consumer' && (
                             <>
+                                {isUrgent && isAnswered && <EmergencyNote />}
                                 {intro}
                                 <AlertsOffer />
                             </>
@@ -99,7 +103,7 @@ function Conversation({ feedback, pending, spotCode, intro }: ConversationProps)
                     }
                 >
                     {messages.length === 0 && feedback.messageCount > 0 && pending}
-                    {isUrgent && side === 'consumer' && (
+                    {isUrgent && !isAnswered && side === 'consumer' && (
                         <View style={styles.note}>
                             <EmergencyNote />
                         </View>

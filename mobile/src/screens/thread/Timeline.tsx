@@ -117,7 +117,7 @@ export default function Timeline({ feedback, entries, intro, children }: Timelin
 }
 
 const styles = StyleSheet.create({
-    timeline: { flex: 1 },
+    timeline: { flex: 1, minHeight: '28%' },
     intro: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
     jump: { position: 'absolute', bottom: space.s, end: space.m },
     badge: { position: 'absolute', top: -space.xs, end: -space.xs, pointerEvents: 'none' }
