@@ -149,6 +149,7 @@ test('saving again after a lost reply, a reload and a correction leaves one plac
     await expect(text(page, "Can't reach the server")).toBeVisible();
 
     await page.reload();
+    await expect(button(page, 'Start a different place')).toBeVisible();
     await field(page, 'Name').fill('Sample Kiosk II');
     await button(page, 'Save').click();
 

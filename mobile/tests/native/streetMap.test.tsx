@@ -1,14 +1,17 @@
+import '@util/language/readerLanguage';
+
 import { Platform } from 'react-native';
 
 import { act, render, screen } from '@testing-library/react-native';
 
 import StreetMap from '@components/map/StreetMap';
 
-import '@util/language/readerLanguage';
-
 jest.mock('react-native-maps', () => {
     const { createElement } = require('react');
-    const native = (testID: string) => (props: any) => createElement(testID, { ...props, testID, ref: undefined });
+    const native = (testID: string) =>
+        function NativeView(props: any) {
+            return createElement(testID, { ...props, testID, ref: undefined });
+        };
     return { __esModule: true, default: native('map'), Marker: native('marker'), PROVIDER_GOOGLE: 'google' };
 });
 

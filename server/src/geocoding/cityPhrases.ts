@@ -14,6 +14,7 @@ export interface Phrase {
 }
 
 const MOST_WORDS_IN_A_NAME = 5;
+const MOST_PARTS = 8;
 const MOST_PHRASES = 100;
 const UNSPACED_RUN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]{2,}/gu;
 const UNSPACED_NAME_LENGTHS = [2, 3, 4, 5, 6];
@@ -54,6 +55,7 @@ function unspacedPhrases(text: string, part: number): Phrase[] {
 /** Towns come late in an address, so the last phrases are the ones kept. */
 export function phrasesOf(query: string): Phrase[] {
     return partsOf(query)
+        .slice(-MOST_PARTS)
         .flatMap((text, part) => [...spacedPhrases(text, part), ...unspacedPhrases(text, part)])
         .slice(-MOST_PHRASES);
 }

@@ -15,6 +15,8 @@ interface Reading {
 const WELL_KNOWN_POPULATION = 50_000;
 const FULL_NAME_WEIGHT = 50;
 const MAIN_NAME_WEIGHT = 4;
+/** Bounds the work for a query that is nothing but names of towns. */
+const MOST_WEIGHED = 400;
 const SURROUNDINGS_METRES = 100_000;
 
 /** What people write after a town, by country code, or by that and the GeoNames code of a state. */
@@ -55,8 +57,9 @@ function weightOf(reading: Reading): number {
 
 /** The cities that explain the most of the query, largest first. */
 export function bestCities(cities: City[], phrases: Phrase[], countryNames: (country: string) => string[]): City[] {
+    const largest = [...cities].sort((a, b) => b.population - a.population).slice(0, MOST_WEIGHED);
     const readings = withoutFragments(
-        cities.flatMap((city) => phrases.map((phrase) => ({ city, phrase })).filter(isPlausible))
+        largest.flatMap((city) => phrases.map((phrase) => ({ city, phrase })).filter(isPlausible))
     );
     const largeCities = readings.filter(
         (reading) => isFullName(reading) && reading.city.population >= WELL_KNOWN_POPULATION

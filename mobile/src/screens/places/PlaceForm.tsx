@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useEdits } from '@hooks/useEdits';
 
+import Button from '@components/controls/Button';
 import Choice from '@components/controls/Choice';
 import EditsForm from '@components/forms/EditsForm';
 import TextField from '@components/forms/TextField';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import Notice from '@components/status/Notice';
 import Text from '@components/text/Text';
 
 import { call } from '@util/account/session';
@@ -43,6 +45,11 @@ export default function PlaceForm({ place }: PlaceFormProps): ReactElement {
 
     return (
         <EditsForm save={{ ...save, run: () => save.run(false) }} edits={edits}>
+            {fields.clientId && !save.isBusy && (
+                <Notice icon='information-circle-outline' text={t('placeForm.triedBefore')}>
+                    <Button kind='outlined' label={t('placeForm.startAnother')} onPress={edits.discard} />
+                </Notice>
+            )}
             <TextField
                 label={t('placeForm.name')}
                 value={fields.name}
