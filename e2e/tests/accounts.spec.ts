@@ -237,3 +237,38 @@ test('a person downloads their data, and is warned of unsent words before signin
     await row(page, 'Sign out').click();
     await expect(page.getByRole('dialog')).toContainText("hasn't been sent");
 });
+
+test('a business that signed in long ago gives its password before it can be deleted', async ({ seed, open }) => {
+    const page = await open(await seed.manager());
+    // What the server says once ten minutes have passed.
+    const json = { places: 0, unredeemedRewards: 0, needsSignIn: true };
+    await page.route('**/me/deletion', (route) => route.fulfill({ json }), { times: 1 });
+    await openSetting(page, 'Delete account');
+    await button(page, 'Delete account').click();
+    await expect(text(page, 'Sign in again to do this.')).toBeVisible();
+
+    await field(page, 'Password').fill(PASSWORD);
+    await button(page, 'Sign in').click();
+    await button(page, 'Delete account').click();
+    await button(page, 'Delete').click();
+    await expect(text(page, 'Your account has been deleted.')).toBeVisible();
+});
+
+test('an invitation survives signing up by link, which asks for no role', async ({ seed, open, server }) => {
+    const [manager, email] = [await seed.manager(), newEmail()];
+    const place = await seed.place(manager);
+    const { token } = await seed.call<{ token: string }>(manager, 'POST', `/places/${place.id}/invitations`, {});
+    const page = await open(null);
+    await page.goto(`${server.url}/request-link?next=${encodeURIComponent(`/join?token=${token}`)}`);
+    await field(page, 'E-mail').fill(email);
+    await button(page, 'Send link').click();
+    await expect(text(page, 'We sent a link to')).toBeVisible();
+
+    await page.goto(await mailedLink(server, email));
+    await button(page, 'Sign in').click();
+    await field(page, 'Your name').fill('Sample Waiter');
+    await expect(page.getByRole('radio')).toHaveCount(0);
+    await button(page, 'Continue').click();
+    await button(page, 'Not now').click();
+    await expect(text(page, place.name).first()).toBeVisible();
+});

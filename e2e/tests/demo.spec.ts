@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { execa } from 'execa';
 
+import { rateOnCard } from '../support/card';
 import { complain } from '../support/rating';
 import { button, row, text } from '../support/screens';
 import { ROOT, startServer, WEB_DIR } from '../support/server';
@@ -21,6 +22,8 @@ const test = base.extend<{ startDemo: (port?: string) => Promise<string> }>({
         await ended;
     }
 });
+
+test.use({ hasTouch: true });
 
 test('the demo gives each tab a role with one tap, and stands at a place from a desk', async ({
     context,
@@ -43,6 +46,24 @@ test('the demo gives each tab a role with one tap, and stands at a place from a 
     await expect(row(manager, 'The bread was stale.')).toBeVisible();
 
     await expect(button(await become('Operator'), 'Approve').first()).toBeVisible();
+});
+
+test("the demo's card page has the bar, and each tab there is a guest of its own", async ({ context, startDemo }) => {
+    const url = await startDemo();
+    const [app, first, second] = [await context.newPage(), await context.newPage(), await context.newPage()];
+    await app.goto(url);
+    const [nearby] = await Promise.all([app.waitForResponse(/\/places\?/), button(app, 'Guest').click()]);
+    const card = `${url}/place/${(await nearby.json()).items[0].id}`;
+
+    await first.goto(card);
+    await expect(first.getByLabel('Stand at')).toBeVisible();
+    await rateOnCard(first, { words: 'The bread was stale.' });
+    await expect(text(first, 'Not seen yet')).toBeVisible();
+    await second.goto(card);
+    await rateOnCard(second, { words: 'The tea was cold.' });
+    await expect(text(second, 'Not seen yet')).toBeVisible();
+    await expect(text(second, 'The bread was stale.')).toHaveCount(0);
+    expect(await context.cookies()).toEqual([]);
 });
 
 test('the demo shows in a browser that has kept the real app at the same address', async ({ page, startDemo }) => {

@@ -127,7 +127,7 @@ it('tells those whom a verdict affects, once', async () => {
         .where('name', '=', 'notice')
         .orderBy('dueAt')
         .execute();
-    const toldTo = ({ id }) => jobs.flatMap(({ data }: any) => (data.userId === id ? data.kind : []));
+    const toldTo = ({ id }) => jobs.flatMap(({ data }: any) => (data.userId === id ? data.notice.kind : []));
     expect(toldTo(owner)).toEqual([
         'placeApproved',
         'placeSuspended',
