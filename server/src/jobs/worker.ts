@@ -12,11 +12,18 @@ import type { FastifyBaseLogger } from 'fastify';
 
 type Task = () => Promise<unknown>;
 
+interface Pace {
+    /** How many steps may be under way together. One, unless given. */
+    mostAtOnce?: number;
+    /** While requests take nearly all of the processor, it sits out four polls in five. */
+    yields?: boolean;
+}
+
 export interface Jobs {
     /** Does each job of a kind, one at a time. After a crash or an error it runs again, so it must be safe to repeat. */
     work: <Data>(job: Job<Data>, handler: (data: Data) => Promise<Outcome>) => void;
     /** For work in batches. `step` takes what is due by itself, and tells whether to go on before the next poll. */
-    whenDue: (job: Job<unknown>, step: () => Promise<boolean>, options?: { mostAtOnce: number }) => void;
+    whenDue: (job: Job<unknown>, step: () => Promise<boolean>, options?: Pace) => void;
     /** Recurs on one of the processes, and keeps its time through a restart. */
     every: (name: string, intervalMs: number, task: Task) => void;
     /** Recurs in each process, for what that process holds, such as its sockets. */
@@ -33,6 +40,7 @@ export interface Jobs {
 }
 
 const POLL_MS = 200;
+const BUSY_SHARE = 0.7;
 const LEASE_MS = 2 * MINUTE_MS;
 // A server that is restarted often still gets round to its daily tasks.
 const LONGEST_FIRST_WAIT_MS = MINUTE_MS;
@@ -51,7 +59,7 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
     const steps = new Map<string, () => Promise<boolean>>();
     const recurring = new Map<string, Task>();
     const unscheduled = new Map<string, number>();
-    const mostAtOnce = new Map<string, number>();
+    const paces = new Map<string, Pace | undefined>();
     const running = new Map<Promise<unknown>, string>();
     const timers: NodeJS.Timeout[] = [];
     const reported = new LRUCache<string, true>({ max: 100, ttl: MINUTE_MS });
@@ -66,7 +74,7 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
     /** Each kind runs by itself, so that a slow mail server holds up no push. */
     function begin(name: string, task: Task): void {
         const begun = [...running.values()].filter((other) => other === name).length;
-        if (begun >= (mostAtOnce.get(name) ?? 1) || stopping.signal.aborted) return;
+        if (begun >= (paces.get(name)?.mostAtOnce ?? 1) || stopping.signal.aborted) return;
         const run = task().catch((error: unknown) => report(name, error));
         running.set(run, name);
         void run.then(() => running.delete(run));
@@ -78,17 +86,21 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
         });
     }
 
-    async function beginDue(): Promise<void> {
+    async function beginDue(isBusy = false): Promise<void> {
         for (const [name, delayMs] of unscheduled) {
             await enqueue(db, { name }, {}, { key: name, delayMs });
             unscheduled.delete(name);
         }
-        (await findDue(db, [...steps.keys()])).forEach(wake);
+        const names = [...steps.keys()].filter((name) => !(isBusy && paces.get(name)?.yields));
+        (await findDue(db, names)).forEach(wake);
     }
 
     async function poll(): Promise<void> {
-        while (!stopping.signal.aborted) {
-            await beginDue().catch((error: unknown) => report('poll', error));
+        let load = performance.eventLoopUtilization();
+        for (let turn = 0; !stopping.signal.aborted; turn++) {
+            const isBusy = turn % 5 > 0 && performance.eventLoopUtilization(load).utilization > BUSY_SHARE;
+            load = performance.eventLoopUtilization();
+            await beginDue(isBusy).catch((error: unknown) => report('poll', error));
             await sleep(POLL_MS, undefined, { signal: stopping.signal }).catch(() => {});
         }
     }
@@ -104,7 +116,7 @@ export function createJobs(db: Db, log: FastifyBaseLogger): Jobs {
         },
         whenDue({ name }, step, options) {
             steps.set(name, step);
-            mostAtOnce.set(name, options?.mostAtOnce ?? 1);
+            paces.set(name, options);
         },
         every(name, intervalMs, task) {
             recurring.set(name, task);

@@ -22,7 +22,7 @@ export interface ThreadNews extends AlertFacts {
 
 export interface Stationery extends AlertReader {
     publicUrl: string;
-    /** Anyone could have typed an unconfirmed address, so it is sent no name or label that a user worded. */
+    /** Anyone could have typed an unconfirmed address, so it is sent no name, label or reason that someone worded. */
     isConfirmed: boolean;
 }
 
@@ -65,10 +65,10 @@ export function waitingPlacesLetter(names: [string, ...string[]], stationery: St
     return letter(line(names[0]), [names.map(line).join('\n'), `${publicUrl}${appPaths.placeQueue}`], stationery);
 }
 
-/** The reason is the operator's own, so any address may have it. */
 export function noticeLetter({ kind, reason }: Notice, placeName: string | null, stationery: Stationery): Letter {
     const { phrasebook, publicUrl } = stationery;
     const subject = about(placeName, phrasebook[`notice.${kind}`], stationery);
-    const why = reason ? [fillText(phrasebook['mail.reason'], { reason: isolate(reason) })] : [];
+    const why =
+        reason && stationery.isConfirmed ? [fillText(phrasebook['mail.reason'], { reason: isolate(reason) })] : [];
     return { subject, text: `${[subject, ...why, publicUrl].join('\n\n')}\n` };
 }

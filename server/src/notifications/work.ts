@@ -46,11 +46,13 @@ export function workOnAlerts(services: Services): Pusher {
     jobs.whenDue(reminderJob, () => climbLadders(db));
     jobs.whenDue(
         digestJob,
-        oncePerPoll(() => gatherMails(db))
+        oncePerPoll(() => gatherMails(db)),
+        { yields: true }
     );
     jobs.whenDue(
         mailJob,
-        oncePerPoll(() => runBatch(db, mailJob, mails))
+        oncePerPoll(() => runBatch(db, mailJob, mails)),
+        { yields: true }
     );
     jobs.whenDue(
         waitingPlacesJob,

@@ -101,3 +101,17 @@ test('a recurring job runs on one process at a time, and soon after the first st
     };
     expect([await runAfter(0), await runAfter(60), await runAfter(86_000), await runAfter(400)]).toEqual([0, 1, 1, 2]);
 });
+
+test('on a busy server, work that yields sits out four polls in five', async () => {
+    const busy = vi.spyOn(performance, 'eventLoopUtilization').mockReturnValue({ idle: 0, active: 1, utilization: 1 });
+    const turns: string[] = [];
+    const jobs = newWorker();
+    for (const name of ['prompt', 'yielding']) {
+        await enqueue(server.db, { name }, {});
+        jobs.whenDue({ name }, async () => turns.push(name) < 0, { yields: name === 'yielding' });
+    }
+    jobs.start();
+    await vi.waitFor(() => expect(turns.length).toBeGreaterThanOrEqual(8), 20_000);
+    busy.mockRestore();
+    expect(turns.slice(0, 8).filter((name) => name === 'yielding')).toHaveLength(2);
+});

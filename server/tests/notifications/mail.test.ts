@@ -163,7 +163,7 @@ test('an unconfirmed address is sent nothing that a user worded', async () => {
     const { feedback } = await rate(server, consumer, place, { spotCode: spots.items[0].code });
     await rig.pass();
     await (await connectAs(server, owner)).say(feedback.id, 'Worded reply');
-    await sendNotice(server.db, owner.id, { kind: 'placeApproved', placeId: place.id });
+    await sendNotice(server.db, owner.id, { kind: 'placeSuspended', placeId: place.id, reason: 'Worded' });
     await rig.pass(60);
     const mails = [...rig.mailTo(owner), ...rig.mailTo(consumer)];
     expect(mails).toHaveLength(3);

@@ -1,3 +1,5 @@
+import { type ReactElement, useState } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
@@ -13,8 +15,6 @@ import UserText from '@components/text/UserText';
 
 import { shareLink } from '@util/device/shareLink';
 import { space } from '@util/theme';
-
-import { type ReactElement, useState } from 'react';
 
 interface InviteSheetProps {
     url: string;

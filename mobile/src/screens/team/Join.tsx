@@ -1,5 +1,3 @@
-import { type ReactElement } from 'react';
-
 import { failedWith } from '@quietword/client/api/ApiError';
 import { appPaths } from '@quietword/contract';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +18,7 @@ import { call, signOut } from '@util/account/session';
 import { goBack, goTo } from '@util/navigation/navigate';
 
 import type { ScreenProps } from '@util/navigation/screenMap';
+import type { ReactElement } from 'react';
 
 /** Chat apps load links too, so only the button spends the invitation. */
 export default function Join({ route }: ScreenProps<'Join'>): ReactElement {
