@@ -118,3 +118,15 @@ test('a good fix that is far away makes neither a rating nor a call', async ({ a
     await expect(button(guest, 'Submit')).toBeDisabled();
     await expect(button(guest, 'Send without a rating')).toHaveCount(0);
 });
+
+test('a call can be edited until it is seen', async ({ atTable: { guest, scan, received } }) => {
+    await scan();
+    await button(guest, 'Send someone').click();
+    await button(guest, 'Send').click();
+
+    await button(guest, 'Edit').click();
+    await field(guest, WORDS).fill('With the card machine, please.');
+    await button(guest, 'Save').click();
+
+    await expect.poll(received).toMatchObject([{ kind: 'call', text: 'With the card machine, please.' }]);
+});

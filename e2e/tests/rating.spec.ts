@@ -171,7 +171,7 @@ test('the whole rating works by keyboard', async ({ seed, open }) => {
     await expect(focused).toContainText('Step 2 of 3');
     await button(guest, 'Next').press('Enter');
     await expect(focused).toContainText('Step 3 of 3');
-    await press('Tab', 'Space', 'Tab', 'Tab', 'Enter');
+    await press('Tab', 'Space', 'Tab', 'Tab', 'Tab', 'Enter');
 
     await expect(focused).toContainText('Sent to');
 });
@@ -239,4 +239,20 @@ test("a pending place's link says that it isn't approved yet", async ({ server, 
     await guest.goto(`${server.url}/nearby/${place.id}`);
 
     await expect(text(guest, "This place isn't approved yet")).toBeVisible();
+});
+
+test('a place that has closed says so, and keeps a begun rating readable', async ({ seed, open }) => {
+    const manager = await seed.manager();
+    const place = await seed.place(manager);
+    const guest = await open(await seed.consumer());
+    await radio(guest, '2 stars').click();
+    await field(guest, WORDS).fill(COMPLAINT);
+    await button(guest, 'Back').click();
+    await row(guest, place.address).click();
+
+    await seed.call(manager, 'POST', `/places/${place.id}/close`);
+    await guest.reload();
+
+    await expect(text(guest, 'This place has closed')).toBeVisible();
+    await expect(text(guest, COMPLAINT)).toBeVisible();
 });

@@ -58,7 +58,9 @@ export default function SubmitFooter({ place, draft, presence, spotCode, askedId
             </ErrorText>
             {offersCall ? (
                 <>
-                    <Text centered>{t('call.instead')}</Text>
+                    <Text variant='label' centered>
+                        {t('call.instead')}
+                    </Text>
                     <Button
                         label={t('call.sendInstead')}
                         disabled={overlong !== null}

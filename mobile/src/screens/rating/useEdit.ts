@@ -70,7 +70,7 @@ export function useEdit(feedback: Feedback, questionIds: string[]): Edit {
     const save = useAction(async () => {
         const body = {
             score: opinion.score ?? undefined,
-            answers: givenAnswers(answersAmong(questionIds, opinion.answers)),
+            answers: feedback.kind === 'call' ? undefined : givenAnswers(answersAmong(questionIds, opinion.answers)),
             opinionType: opinion.opinionType ?? undefined,
             text: opinion.text,
             phraseKeys: opinion.phraseKeys,
