@@ -270,3 +270,39 @@ test('a thread can still be reached from the card of a place that has closed', a
     await button(again, 'Your conversation with Sample Café').tap();
     await expect(text(again, COMPLAINT)).toBeVisible();
 });
+
+test('"Send someone" that is tapped before the script has come counts too', async ({ cafe, scan }) => {
+    let release = () => {};
+    const guest = await scan(cafe.card.path, { prepare: async (page) => (release = await holdBack(page, /first-/)) });
+    await button(guest, 'Send someone').tap();
+    release();
+    await expect(button(guest, 'Send')).toBeVisible();
+});
+
+test('a browser that stores nothing can still rate', async ({ seed, cafe, scan }) => {
+    const refuse = () =>
+        Object.defineProperty(window, 'localStorage', {
+            get() {
+                throw new DOMException('Access is denied.', 'SecurityError');
+            }
+        });
+    const guest = await scan(cafe.card.path, { prepare: (page) => page.addInitScript(refuse) });
+    await rateOnCard(guest, { words: COMPLAINT });
+    await expect(text(guest, 'Not seen yet')).toBeVisible();
+    await arrived(seed, cafe.owner, [{ text: COMPLAINT }]);
+});
+
+test('a guest whose browser has erased what scripts stored still returns to the thread', async ({
+    server,
+    cafe,
+    scan
+}) => {
+    const guest = await scan(cafe.card.path);
+    await rateOnCard(guest, { words: COMPLAINT });
+    await expect.poll(() => guest.context().cookies()).toContainEqual(expect.objectContaining({ httpOnly: true }));
+    await guest.goto(`${server.url}/api/v1/health`);
+    await guest.evaluate(() => localStorage.clear());
+
+    await guest.goto(server.url + cafe.card.path);
+    await expect(text(guest, COMPLAINT)).toBeVisible();
+});

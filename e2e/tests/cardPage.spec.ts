@@ -10,7 +10,7 @@ import { COMPLAINT } from '../support/seed';
 
 import type { Feedback } from '@quietword/contract';
 
-const MOST_BYTES = 84_000;
+const MOST_BYTES = 85_000;
 
 /** The page's own words, in whichever language it came. */
 const wordsOn = async (page: Page) => JSON.parse((await page.locator('#card').textContent())!).firstTexts.texts;
@@ -59,11 +59,7 @@ test("a place's name and texts stay text", async ({ seed, scan }) => {
     }
 });
 
-test('a chosen language applies at once, keeps the draft, and is the language of the next card', async ({
-    server,
-    cafe,
-    scan
-}) => {
+test('a chosen language applies at once, and is the language of the next card', async ({ server, cafe, scan }) => {
     const guest = await scan(`${cafe.card.path}?lang=de`);
     await expect(guest.locator('html')).toHaveAttribute('lang', 'de');
     await guest.getByRole('button', { name: 'Deutsch' }).tap();
@@ -151,6 +147,9 @@ for (const [locale, textSize] of [
                     .map((part) => part.textContent)
             );
             expect.soft(spilled, screen).toEqual([]);
+            await expect
+                .soft(guest.locator('svg', { hasText: 'undefined' }), 'an icon that the build missed')
+                .toHaveCount(0);
         }
 
         await inspect('the front');

@@ -2,28 +2,30 @@ import { render, type VNode } from 'preact';
 
 import { followArrowKeys } from '@util/accessibility/arrowKeys';
 import { restoreSession, useSession } from '@util/account/session';
-import { openPage, PAGE_DATA_ID, type PageData } from '@util/card/page';
+import { openPage, PAGE_DATA_ID, type PageData, usePage } from '@util/card/page';
 import { readIn } from '@util/language/readerLanguage.card';
 import { followHistory, goTo, useStack } from '@util/navigation/navigate.card';
 
 import CardPage from './CardPage';
 import { followLanguage } from './followLanguage';
-import { addMissingMethods } from './methods';
+import { addMissingMethods, addMissingStorage } from './missingParts';
 import { passRefsAsProps, surviveTranslation } from './preactOptions';
 
-/** Repeats a tap that came before this script, on the control that now stands in its place. */
+/** Answers a tap that came before this script. */
 function takeOver(root: HTMLElement): void {
-    const controls = (): HTMLElement[] => [...root.querySelectorAll<HTMLElement>('[role=radio],[role=button]')];
+    const all = (role: string): HTMLElement[] => [...root.querySelectorAll<HTMLElement>(`[role=${role}]`)];
     const nameOf = (control: HTMLElement): string | null => control.getAttribute('aria-label') ?? control.textContent;
-    const tapped = window.earlyTap && nameOf(window.earlyTap);
+    const tapped = window.earlyTap;
+    const tappedName = tapped && nameOf(tapped);
     window.earlyTap = null;
+    usePage.setState({ earlyScore: all('radio').findIndex((star) => star === tapped) + 1 || null });
 
     // The elements stay, so that a finger that is down on one still makes a tap. Their texts are written anew.
     for (const element of root.querySelectorAll('*')) if (element.children.length === 0) element.textContent = '';
     render((<CardPage />) as VNode, root);
-    if (tapped)
-        controls()
-            .find((control) => nameOf(control) === tapped)
+    if (tappedName && !useStack.getState().hasMoved)
+        all('button')
+            .find((button) => nameOf(button) === tappedName)
             ?.click();
 }
 
@@ -35,6 +37,7 @@ function openNotified(): void {
 
 async function start(): Promise<void> {
     addMissingMethods();
+    addMissingStorage();
     passRefsAsProps();
     surviveTranslation();
     followArrowKeys();

@@ -11,6 +11,7 @@ export const EditFeedback = deferred(() => import('@screens/rating/EditFeedback'
 export const Privacy = deferred(() => import('@screens/settings/Privacy'));
 export const Terms = deferred(() => import('@screens/settings/Terms'));
 export const GuestLinks = deferred(() => import('./GuestLinks'));
+export const Suspended = deferred(() => import('@screens/account/Suspended'));
 export const NotAGuest = deferred(() => import('./NotAGuest'));
 
 const FIRST_RETRY_MS = 1000;

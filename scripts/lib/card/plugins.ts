@@ -63,14 +63,15 @@ export function contractWithoutSchemas(): Plugin {
 
 const ICON = '\0icon:';
 const ICON_FOLDER = join(dirname(resolve('ionicons')), 'svg');
-const NOT_ICONS = ['text', 'radio'];
+const NOT_ICONS = ['text', 'radio', 'checkbox'];
 const iconFile = (name: string): string => join(ICON_FOLDER, `${name}.svg`);
 
-/** A single word, such as 'text' or 'radio', counts only on a line that speaks of an icon. */
+/** A single word, such as 'text' or 'radio', counts only where the line speaks of an icon, or the module lists them. */
 function iconsNamedIn(code: string): string[] {
+    const listsIcons = code.includes('IconName');
     return code.split('\n').flatMap((line) =>
         Array.from(line.matchAll(/'([a-z][a-z-]+)'/g), ([, name = '']) => name)
-            .filter((name) => name.includes('-') || /icon|name=|^\s*[?:] /i.test(line))
+            .filter((name) => name.includes('-') || listsIcons || /icon|name=|^\s*[?:] /i.test(line))
             .filter((name) => !NOT_ICONS.includes(name) && existsSync(iconFile(name)))
     );
 }

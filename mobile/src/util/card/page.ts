@@ -15,6 +15,8 @@ interface Page extends PageData {
     place: PlaceDetail | null;
     /** The reader owns the place, or works there. */
     isPreview: boolean;
+    /** A star that was tapped before the script had come. */
+    earlyScore: number | null;
 }
 
 export const PAGE_DATA_ID = 'card';
@@ -23,7 +25,7 @@ export const PAGE_DATA_ID = 'card';
 export const usePage = create<Page>(() => ({}) as Page);
 
 export function openPage(data: PageData): void {
-    usePage.setState({ ...data, place: data.card.place, isPreview: false });
+    usePage.setState({ ...data, place: data.card.place, isPreview: false, earlyScore: null });
 }
 
 export const textsFile = (language: string, version: string): string => `${language}-${version}.json`;

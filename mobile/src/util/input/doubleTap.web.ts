@@ -7,6 +7,8 @@ export function takeTap(tap?: GestureResponderEvent): boolean {
     const click: unknown = tap?.nativeEvent;
     // A key or a screen reader makes a click with no count.
     if (!(click instanceof MouseEvent) || click.detail === 0) return true;
+    // A mouse's double click can be slower than the cover lasts. A finger's second tap is meant, by then.
+    if (click.detail === 2 && (click as PointerEvent).pointerType !== 'touch') return false;
 
     const cover = document.createElement('div');
     const [left, top] = [click.clientX, click.clientY].map((centre) => centre - sizes.target / 2);
