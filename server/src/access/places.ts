@@ -41,7 +41,7 @@ export async function refuseNonOwner(db: Db, caller: Caller, placeId: string): P
     throw new ApiError('forbidden');
 }
 
-/** The caller's workplaces, and what anyone may see: active places, until a day after an event's end. */
+/** The caller's workplaces, and what anyone may see: active places that aren't closed, until a day after an event's end. */
 export function visiblePlaces(db: Db, caller: Caller): PlaceQuery {
     if (caller.role === 'operator') return managedPlaces(db, caller);
     return db
@@ -49,7 +49,7 @@ export function visiblePlaces(db: Db, caller: Caller): PlaceQuery {
         .selectAll('places')
         .where((eb) => {
             const isCurrent = eb('endsAt', 'is', null).or('endsAt', '>', fromNow(-durations.endedEventListedMs));
-            return eb.or([eb('status', '=', 'active').and(isCurrent), worksAt(caller, 'places.id')]);
+            return eb.or([eb('status', '=', 'active').and('closedAt', 'is', null).and(isCurrent), worksAt(caller, 'places.id')]);
         });
 }
 

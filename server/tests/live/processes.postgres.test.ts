@@ -8,7 +8,7 @@ import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { openChannel } from '../../src/live/channel';
 import { outcome } from '../support/checks';
 import { createPostgresDatabase } from '../support/databases';
-import { makePlace, makeThread, makeUser, rate } from '../support/fixtures';
+import { makeMember, makePlace, makeThread, makeUser, rate } from '../support/fixtures';
 import { startServer, type TestServer } from '../support/server';
 import { connectAs } from '../support/sockets';
 import { mirrorOf } from '../support/syncing';
@@ -28,6 +28,20 @@ const listeners = sql`pg_stat_activity where datname = current_database() and qu
 
 it('migrates once and creates one operator', () => {
     expect([a.operator, b.operator].filter(Boolean)).toHaveLength(1);
+});
+
+it('lets a member on one server hear a place from joining until their removal on the other', async () => {
+    const { owner, place, params } = await makeThread(a);
+    const member = await makeUser(a, 'business');
+    const [socket, manager, watcher] = [await connectAs(b, member), await connectAs(a, owner), await connectAs(b, owner)];
+    await makeMember(a, owner, place, member);
+    const message = await manager.say(params.id, 'Sorry');
+    expect(await socket.next('message:new')).toEqual(message);
+
+    await a.ok(owner, 'removeMember', { params: { id: place.id, userId: member.id } });
+    await manager.say(params.id, 'Private');
+    await watcher.next('message:new', ({ seq }) => seq === 2);
+    expect(JSON.stringify(await socket.events())).not.toContain('Private');
 });
 
 it('carries the whole loop between a consumer on one server and a manager on the other', async () => {
