@@ -31,7 +31,7 @@ interface StateBarProps {
 export default function StateBar({ feedback }: StateBarProps): ReactElement {
     const { t } = useTranslation();
     const { conversations, user } = useAccount();
-    const { id, kind, state, blockedByConsumer, blockedByOwner } = feedback;
+    const { id, state, blockedByConsumer, blockedByOwner } = feedback;
     const side = sideOf(user);
     const isResolved = state === 'resolved';
     const isChangeable = side === 'consumer' && state === 'new';
@@ -54,7 +54,7 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
                 <Line role='status' style={styles.state}>
                     <Standing feedback={feedback} />
                 </Line>
-                {isChangeable && kind === 'rating' && (
+                {isChangeable && (
                     <IconButton
                         icon='create-outline'
                         tone='text'
