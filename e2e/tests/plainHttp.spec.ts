@@ -34,7 +34,7 @@ test('over plain HTTP, a manager replies, gives a reward and adds a place', asyn
     await button(manager, 'Add a place').click();
     await field(manager, 'Name').fill('Sample Bakery');
     await field(manager, 'Address').fill('Sample Street 2');
-    await field(manager, 'Coordinates').fill('38.1, -3.6');
+    await field(manager, 'Map link or coordinates').fill('38.1, -3.6');
     await button(manager, 'Save').click();
     await expect.poll(() => seed.list(chat.manager, '/me/places')).toHaveLength(2);
 });

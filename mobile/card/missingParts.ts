@@ -2,6 +2,7 @@
 export function addMissingMethods(): void {
     Object.hasOwn ??= (object, key) => Object.prototype.hasOwnProperty.call(object, key);
     if ('at' in []) return;
+    // eslint-disable-next-line no-extend-native -- It is the standard method.
     Object.defineProperty(Array.prototype, 'at', {
         value(this: unknown[], index: number) {
             return this[index < 0 ? this.length + index : index];

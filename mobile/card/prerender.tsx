@@ -1,7 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
-import { StyleSheet } from 'react-native';
 
 import { type Card, type CardTexts, type CardVisit, chooseLanguage } from '@quietword/contract';
 import { renderToString } from 'preact-render-to-string';

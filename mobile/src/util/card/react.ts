@@ -6,11 +6,11 @@ export * from 'preact/compat';
 export { default } from 'preact/compat';
 
 export function useEffectEvent<Args extends unknown[], Result>(handler: (...args: Args) => Result): typeof handler {
-    const latest = useRef(handler);
-    latest.current = handler;
+    const latestRef = useRef(handler);
+    latestRef.current = handler;
     return useState(
         () =>
             (...args: Args) =>
-                latest.current(...args)
+                latestRef.current(...args)
     )[0];
 }
