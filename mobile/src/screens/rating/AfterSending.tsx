@@ -11,6 +11,7 @@ import Notice from '@components/status/Notice';
 import { goTo } from '@util/navigation/navigate';
 import { space } from '@util/theme';
 
+import MailOffer from '../guest/MailOffer';
 import Progress from './Progress';
 import WithheldReward from './WithheldReward';
 
@@ -34,6 +35,7 @@ export default function AfterSending({ feedback, isFresh = false }: AfterSending
         <View style={styles.notes}>
             {(isFresh || awaitsReply) && <Progress feedback={feedback} takesFocus={isFresh} />}
             <WithheldReward feedback={feedback} />
+            {awaitsReply && feedback.withheldReward !== 'unconfirmed' && <MailOffer />}
             {edit !== undefined && (
                 <Notice kind='waiting' icon='create-outline' text={t('editFeedback.unsaved')}>
                     <Button

@@ -8,6 +8,7 @@ import AlertsOffer from '@components/status/AlertsOffer';
 
 import { goTo, leaveStack } from '@util/navigation/navigate';
 
+import MailOffer from '../guest/MailOffer';
 import EarnedReward from './EarnedReward';
 import Outcome from './Outcome';
 import WithheldReward from './WithheldReward';
@@ -38,6 +39,7 @@ export default function SentPraise({ feedback }: SentPraiseProps): ReactElement 
                     <EarnedReward key={reward.id} reward={reward} />
                 ))}
                 <AlertsOffer />
+                {feedback.withheldReward !== 'unconfirmed' && <MailOffer />}
             </ScrollBody>
             <Footer>
                 <Button label={t('thanks.openChat')} onPress={openChat} />
