@@ -306,3 +306,10 @@ test('a guest whose browser has erased what scripts stored still returns to the 
     await guest.goto(server.url + cafe.card.path);
     await expect(text(guest, COMPLAINT)).toBeVisible();
 });
+
+test('a guest who waits for a reply is offered mail, also where there is no reward', async ({ cafe, scan }) => {
+    const guest = await scan(cafe.card.path);
+    await rateOnCard(guest);
+    await button(guest, 'Add your e-mail').tap();
+    await expect(button(guest, 'Send code')).toBeVisible();
+});

@@ -103,8 +103,7 @@ export const noHeavyLibraries: Plugin = {
     resolveId: {
         filter: { id: TOO_HEAVY },
         handler(id, importer) {
-            this.warn(`${importer} brings ${id} into the card page. Put it behind a module with a .card.ts twin.`);
-            return { id, external: true };
+            this.error(`${importer} brings ${id} into the card page. Put it behind a module with a .card.ts twin.`);
         }
     }
 };
