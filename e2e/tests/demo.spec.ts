@@ -1,7 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 import { execa } from 'execa';
 
-import { rateOnCard } from '../support/card';
 import { complain } from '../support/rating';
 import { button, row, text } from '../support/screens';
 import { ROOT, startServer, WEB_DIR } from '../support/server';
@@ -22,8 +21,6 @@ const test = base.extend<{ startDemo: (port?: string) => Promise<string> }>({
         await ended;
     }
 });
-
-test.use({ hasTouch: true });
 
 test('the demo gives each tab a role with one tap, and stands at a place from a desk', async ({
     context,
@@ -55,13 +52,20 @@ test("the demo's card page has the bar, and each tab there is a guest of its own
     const [nearby] = await Promise.all([app.waitForResponse(/\/places\?/), button(app, 'Guest').click()]);
     const card = `${url}/place/${(await nearby.json()).items[0].id}`;
 
-    await first.goto(card);
-    await expect(first.getByLabel('Stand at')).toBeVisible();
-    await rateOnCard(first, { words: 'The bread was stale.' });
-    await expect(text(first, 'Not seen yet')).toBeVisible();
-    await second.goto(card);
-    await rateOnCard(second, { words: 'The tea was cold.' });
-    await expect(text(second, 'Not seen yet')).toBeVisible();
+    for (const [tab, words] of [
+        [first, 'The bread was stale.'],
+        [second, 'The tea was cold.']
+    ] as const) {
+        await tab.goto(card);
+        await expect(tab.getByLabel('Stand at')).toBeVisible();
+        await tab.getByRole('radio', { name: '2 stars' }).click();
+        await button(tab, 'Next').click();
+        await tab.getByRole('textbox', { name: 'Your words' }).fill(words);
+        await button(tab, 'Next').press('Enter');
+        await tab.getByRole('radio', { name: 'No', exact: true }).click();
+        await button(tab, 'Submit').click();
+        await expect(text(tab, 'Not seen yet')).toBeVisible();
+    }
     await expect(text(second, 'The bread was stale.')).toHaveCount(0);
     expect(await context.cookies()).toEqual([]);
 });
