@@ -120,7 +120,11 @@ test('an offer is edited, restocked and stopped, and its rewards keep their term
 
     await button(page, 'New offer').click();
     await page.getByRole('switch', { name: 'Give after every rating' }).click();
+    await field(page, 'Title').fill('Any cake');
+    await page.getByRole('radio', { name: 'Gift' }).click();
+    await button(page, 'Save').click();
     await expect(text(page, /This stops your other automatic offer: \W?Any drink/)).toBeVisible();
+    await button(page, 'Cancel').click();
     await button(page, 'Back').click();
 
     await row(page, 'Any drink').click();
