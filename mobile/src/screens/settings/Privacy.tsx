@@ -31,6 +31,7 @@ export default function Privacy(): ReactElement {
                 </Section>
                 <Section title={t('settings.deleteAccount')}>
                     <Text>{t('deleteAccount.erases')}</Text>
+                    <Text>{t('privacy.rewards')}</Text>
                 </Section>
                 {!site && <Pending error={error} onRetry={refetch} />}
                 {site && site.operatorContact !== '' && (
