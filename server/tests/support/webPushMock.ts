@@ -1,8 +1,8 @@
 import { createECDH, createPublicKey, randomBytes, randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
-import ece from 'http_ece';
 import { Agent } from 'undici';
 
 import { claimsOf } from './jwt';
@@ -20,6 +20,9 @@ export interface ArrivedWebPush extends WebPush {
     bytes: number;
     plainText: string;
 }
+
+// It has no types.
+const ece = createRequire(import.meta.url)('http_ece');
 
 const MEANT_FOR = 'x-meant-for';
 
@@ -50,7 +53,7 @@ export function createWebPushMock(attempt: (token: string) => Refusal | undefine
         const { headers } = request;
         const body = await buffer(request);
         const token = `${headers[MEANT_FOR]}${request.url}`;
-        const [, jwt, publicKey] = /^vapid t=(\S+), k=(\S+)$/.exec(headers.authorization ?? '') ?? [];
+        const [, jwt, publicKey = ''] = /^vapid t=(\S+), k=(\S+)$/.exec(headers.authorization ?? '') ?? [];
         const claims = jwt && claimsOf(jwt, keyOf(publicKey));
         const hoursLeft = (claims?.exp - Date.now() / 1000) / 3600;
         const answer = (status: number, more = {}) => void response.writeHead(status, more).end();
