@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 
 import { expect, type Page } from '@playwright/test';
 
+import { cardAt } from './card';
 import { test as base } from './chat';
 import { mailedLink } from './links';
 import { addQuestions, radio } from './rating';
@@ -22,10 +23,15 @@ const STOPS: Record<ScreenName, Visitor[]> = {
     SignUp: ['stranger'],
     RequestLink: ['stranger'],
     Privacy: ['stranger'],
+    Terms: ['stranger'],
+    Join: ['stranger'],
     SignInLink: ['stranger'],
     ChooseRole: ['stranger'],
     Nearby: ['consumer'],
     PlaceDetail: ['consumer'],
+    ScanCard: ['consumer'],
+    SpotCard: ['consumer'],
+    Call: ['consumer'],
     Rate: ['consumer'],
     Thanks: ['consumer'],
     MyFeedback: ['consumer'],
@@ -40,7 +46,8 @@ const STOPS: Record<ScreenName, Visitor[]> = {
     Questionnaire: ['manager'],
     Offers: ['manager'],
     EditOffer: ['manager'],
-    TableCard: ['manager'],
+    Spots: ['manager'],
+    Team: ['manager'],
     Reports: ['manager'],
     Redeem: ['manager'],
     PlaceQueue: ['operator'],
@@ -48,6 +55,7 @@ const STOPS: Record<ScreenName, Visitor[]> = {
     Users: ['operator'],
     Settings: ['consumer'],
     Profile: ['consumer'],
+    Email: ['consumer'],
     Password: ['consumer'],
     Notifications: ['consumer'],
     Language: ['consumer'],
@@ -62,6 +70,7 @@ const BEYOND: Partial<Record<ScreenName, Record<string, (page: Page) => Promise<
     PlaceDetail: { report: tap('Report this place') },
     Rate: { questions: (page) => radio(page, '2 stars').click(), words: tap('Next'), recommend: tap('Next') },
     Wallet: { code: (page) => row(page, 'Free coffee').click() },
+    Team: { invitation: tap('Invite someone') },
     Inbox: { filters: tap('Filters') },
     Thread: { replies: tap('More replies') },
     Questionnaire: { bank: tap('Add a ready question') },
@@ -86,11 +95,15 @@ export const test = base.extend<{ tour: (visitor: Visitor, tour: Tour) => Promis
         const pending = await seed.pendingPlace(await seed.manager(), 'Sample Noodle Bar');
         await seed.call(consumer, 'POST', `/places/${rated.id}/flags`, { reason: 'It has moved.' });
         const sessions = { stranger: null, consumer, manager, operator: await seed.operator() };
-        const params = { placeId: unrated.id, feedbackId: feedback.id, clientId: feedback.clientId, offerId: 'new' };
+        const { code } = await cardAt(seed, manager, unrated);
+        const invitation = await seed.call<{ url: string }>(manager, 'POST', `/places/${unrated.id}/invitations`, {});
+        const { id: feedbackId, clientId } = feedback;
+        const params = { placeId: unrated.id, feedbackId, clientId, offerId: 'new', code, spotCode: code };
 
         async function goTo(page: Page, screen: ScreenName) {
             if (screen === 'Thread') await say(manager, feedback, 'Sorry about that. Which table are you at?');
             if (screen === 'ChooseRole') return tap('Sign in')(page).then(() => button(page, 'Continue').waitFor());
+            if (screen === 'Join') return page.goto(invitation.url);
             if (screen === 'SignInLink') {
                 const email = newEmail();
                 await seed.call(null, 'POST', '/auth/link', { email });
