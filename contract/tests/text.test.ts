@@ -9,8 +9,8 @@ import {
     fitsCharacters,
     isolate,
     languageEvidence,
-    shorten,
     searchForm,
+    shorten,
     splitText,
     storableText
 } from '../src';

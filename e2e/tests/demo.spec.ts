@@ -1,9 +1,13 @@
 import { expect, test as base } from '@playwright/test';
+import { loadPhrasebook } from '@quietword/contract/phrasebook';
 import { execa } from 'execa';
 
 import { complain } from '../support/rating';
 import { button, row, text } from '../support/screens';
-import { ROOT, startServer, WEB_DIR } from '../support/server';
+import { PASSWORD, seedAt } from '../support/seed';
+import { ROOT, type Server, startServer, WEB_DIR } from '../support/server';
+
+import type { Session } from '@quietword/contract';
 
 const test = base.extend<{ startDemo: (port?: string) => Promise<string> }>({
     async startDemo({}, use) {
@@ -20,6 +24,48 @@ const test = base.extend<{ startDemo: (port?: string) => Promise<string> }>({
         stop.abort();
         await ended;
     }
+});
+
+test("the demo opens on a Spanish guest's card beside the waiter's Inbox", async ({ page, startDemo }) => {
+    await page.goto(await startDemo());
+    const [guest, waiter] = ['A guest at table 7', 'The waiter'].map((title) =>
+        page.frameLocator(`[title="${title}"]`)
+    );
+    const spanish = await loadPhrasebook('es');
+    await expect(guest.getByText('Mesa 7')).toBeVisible();
+    await expect(waiter.getByRole('button', { name: 'Table 12' })).toBeVisible();
+
+    await guest.getByRole('radio').nth(1).click();
+    await guest.getByRole('button', { name: 'Siguiente' }).click();
+    await guest.getByRole('checkbox', { name: spanish['problem.cold'] }).click();
+    await guest.getByRole('button', { name: 'Siguiente' }).click();
+    await guest.getByRole('radio', { name: 'No', exact: true }).click();
+    await guest.getByRole('button', { name: 'Enviar', exact: true }).click();
+    await waiter.getByRole('button', { name: /Table 7.*Cold food/ }).click();
+    await waiter.getByRole('button', { name: 'Someone is coming to you now.' }).click();
+
+    await expect(guest.getByText(spanish['reply.coming']).first()).toBeVisible();
+});
+
+test('the demo shows mailed codes, and lets a suspended sample person back in', async ({ page, startDemo }) => {
+    const url = await startDemo();
+    const seed = seedAt({ url } as Server, { lat: 0, lng: 0 });
+    const signIn = (name: string) =>
+        seed.call<Session>(null, 'POST', '/auth/signin', { email: `${name}@example.com`, password: PASSWORD });
+    const [operator, manager] = [await signIn('operator'), await signIn('manager')];
+    await seed.call(operator, 'POST', `/operator/users/${manager.user.id}/review`, { suspended: true });
+
+    await page.goto(`${url}/sign-in`);
+    await button(page, 'Waiter').click();
+    await expect(row(page, 'Table 12')).toBeVisible();
+
+    const guest = await seed.call<Session>(null, 'POST', '/auth/guest', { language: 'en' });
+    await expect(async () => {
+        await page.keyboard.press('Escape');
+        await seed.call(guest, 'POST', '/me/email', { email: 'sample@example.com' });
+        await button(page, 'Latest mail').click();
+        await expect(page.getByRole('dialog')).toContainText(/sample@example.com[^]*\d{6}/, { timeout: 3000 });
+    }).toPass();
 });
 
 test('the demo gives each tab a role with one tap, and stands at a place from a desk', async ({

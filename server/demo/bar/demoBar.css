@@ -9,10 +9,11 @@ body {
 }
 
 #demo,
-#demo > * {
+#demo > *,
+#demo label {
     display: flex;
     align-items: center;
-    column-gap: 5px;
+    column-gap: 2px;
     min-width: 0;
 }
 
@@ -28,9 +29,10 @@ body {
     white-space: nowrap;
 }
 
-#demo :is(button, select) {
+#demo :is(a, button, select) {
     min-width: 0;
     height: 44px;
+    align-content: center;
     padding: 0 10px;
     border: 0;
     background: #141414;
@@ -45,6 +47,25 @@ body {
     text-underline-offset: 4px;
 }
 
-#demo :is(button, select):is(:hover, :active) {
+#demo :is(a, button, select):is(:hover, :active) {
     background: #404040;
+}
+
+#demo + dialog {
+    max-width: min(480px, 80vw);
+    padding: 20px;
+    border: 0;
+    border-radius: 15px;
+    font:
+        16px/1.5 'Inter Variable',
+        sans-serif;
+    overflow-wrap: anywhere;
+    white-space: pre-wrap;
+}
+
+#demo + dialog button {
+    min-height: 44px;
+    margin-top: 15px;
+    padding: 0 20px;
+    font: inherit;
 }

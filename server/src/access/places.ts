@@ -49,7 +49,10 @@ export function visiblePlaces(db: Db, caller: Caller): PlaceQuery {
         .selectAll('places')
         .where((eb) => {
             const isCurrent = eb('endsAt', 'is', null).or('endsAt', '>', fromNow(-durations.endedEventListedMs));
-            return eb.or([eb('status', '=', 'active').and('closedAt', 'is', null).and(isCurrent), worksAt(caller, 'places.id')]);
+            return eb.or([
+                eb('status', '=', 'active').and('closedAt', 'is', null).and(isCurrent),
+                worksAt(caller, 'places.id')
+            ]);
         });
 }
 

@@ -40,7 +40,11 @@ export function createMailer({ smtpUrl, mailFrom, dataDir }: MailSettings): Mail
     const addressed = (mail: Mail): object => ({ ...mail, to: { name: '', address: onTheWire(mail.to) } });
 
     if (smtpUrl) {
-        const timeouts = { connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS };
+        const timeouts = {
+            connectionTimeout: SMTP_TIMEOUT_MS,
+            greetingTimeout: SMTP_TIMEOUT_MS,
+            socketTimeout: SMTP_TIMEOUT_MS
+        };
         const smtp = createTransport({ url: smtpUrl, pool: true, ...timeouts }, defaults);
         return { send: async (mail) => void (await smtp.sendMail(addressed(mail))), close: () => smtp.close() };
     }

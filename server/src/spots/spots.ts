@@ -92,7 +92,12 @@ export function replaceSpot(db: Db, owner: Caller, id: string, oldCode?: string)
         const spot = await lockOwnSpot(trx, owner, id);
         if (oldCode !== undefined && oldCode !== spot.code) return spot;
         const [code] = await unusedCodes(trx, 1);
-        return trx.updateTable('spots').set({ code, callsSince: null }).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+        return trx
+            .updateTable('spots')
+            .set({ code, callsSince: null })
+            .where('id', '=', id)
+            .returningAll()
+            .executeTakeFirstOrThrow();
     });
 }
 

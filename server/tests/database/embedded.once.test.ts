@@ -7,9 +7,9 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { lockFolder } from '../../src/database/folderLock';
 import { openEmbeddedOrCopy } from '../../src/database/embedded';
 import { DatabaseUnavailable } from '../../src/database/engine';
+import { lockFolder } from '../../src/database/folderLock';
 import { connect, openDatabase } from '../../src/database/open';
 import { tidyEmbedded } from '../../src/database/tidy';
 import { readSettings } from '../../src/settings';

@@ -38,11 +38,11 @@ test('the consumer has a history and a reward, and can rate at every spot but th
         'issued',
         'redeemed'
     ]);
-    for (const spot of demo.spots) {
+    for (const spot of demo.positions) {
         const [nearest] = (await server.ok(as.consumer, 'findPlaces', { query: { lat: spot.lat, lng: spot.lng } }))
             .items;
         expect(nearest.name).toMatch(/ \(sample\)$/);
-        if (spot === demo.spots.at(-1)) expect(distanceMetres(spot, nearest)).toBeGreaterThan(limits.onSiteMetres);
+        if (spot === demo.positions.at(-1)) expect(distanceMetres(spot, nearest)).toBeGreaterThan(limits.onSiteMetres);
         else expect((await rate(server, as.consumer, nearest)).feedback.placeName).toBe(spot.name);
     }
 });

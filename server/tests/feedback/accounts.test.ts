@@ -5,7 +5,16 @@ import { transact } from '../../src/database/queries';
 import { emptyBusiness, emptyPlace, recountDays } from '../../src/feedback/businesses';
 import { moveThreads, setConsumerSuspended } from '../../src/feedback/consumers';
 import { backdate, expectExactAggregates, expectExactSummary, HOUR_MS, outcome } from '../support/checks';
-import { makeGuest, makeMember, makeOffer, makePlace, makeQuestion, makeThread, makeUser, rate } from '../support/fixtures';
+import {
+    makeGuest,
+    makeMember,
+    makeOffer,
+    makePlace,
+    makeQuestion,
+    makeThread,
+    makeUser,
+    rate
+} from '../support/fixtures';
 import { connectAs } from '../support/sockets';
 import { fetchAll, mirrorOf, seedFeedback } from '../support/syncing';
 import { useServer } from '../support/useServer';
@@ -15,7 +24,10 @@ afterAll(() => expectExactAggregates(server.db));
 
 it("takes a suspended consumer's rating out of every figure, and puts it back", async () => {
     const { owner, place } = await makeThread(server, { score: 4 });
-    const [question, greedy] = [await makeQuestion(server, place, { type: 'text' }), await makeUser(server, 'consumer')];
+    const [question, greedy] = [
+        await makeQuestion(server, place, { type: 'text' }),
+        await makeUser(server, 'consumer')
+    ];
     const figures = async () => [
         (await server.ok(owner, 'getPlace', { params: place })).avgScore,
         await server.ok(owner, 'getReport', { query: { placeId: place.id, days: 7 } }),
@@ -23,7 +35,11 @@ it("takes a suspended consumer's rating out of every figure, and puts it back", 
         await server.ok(owner, 'getWaiting')
     ];
     const without = await figures();
-    const { feedback } = await rate(server, greedy, place, { score: 1, answers: { [question.id]: 'Bad' }, phraseKeys: ['problem.fire'] });
+    const { feedback } = await rate(server, greedy, place, {
+        score: 1,
+        answers: { [question.id]: 'Bad' },
+        phraseKeys: ['problem.fire']
+    });
     const within = await figures();
 
     for (const suspended of [true, true, false]) {
@@ -47,7 +63,9 @@ it("moves a guest's threads to an account, with their messages and under its blo
         { id, consumerName: consumer.displayName, blockedByOwner: true, lastMessage: { senderId: consumer.id } },
         { id: params.id, blockedByOwner: true }
     ]);
-    expect((await server.ok(consumer, 'listMessages', { params: { id } })).items).toMatchObject([{ senderId: consumer.id }]);
+    expect((await server.ok(consumer, 'listMessages', { params: { id } })).items).toMatchObject([
+        { senderId: consumer.id }
+    ]);
     expect(await fetchAll(server, guest)).toEqual([]);
 });
 
@@ -57,9 +75,14 @@ it('empties a place in slices, between which a message gets through', async () =
     const [holder, member] = [await makeUser(server, 'consumer'), await makeMember(server, owner, place)];
     await rate(server, holder, place);
     await seedFeedback(server, consumer, place, 400);
-    const [mirror, team, guest] = [await mirrorOf(server, consumer), await connectAs(server, member), await connectAs(server, other.consumer)];
+    const [mirror, team, guest] = [
+        await mirrorOf(server, consumer),
+        await connectAs(server, member),
+        await connectAs(server, other.consumer)
+    ];
 
-    const left = async () => (await server.db.selectFrom('feedback').select('id').where('placeId', '=', place.id).execute()).length;
+    const left = async () =>
+        (await server.db.selectFrom('feedback').select('id').where('placeId', '=', place.id).execute()).length;
     const emptied = emptyPlace(server.services, place.id);
     while ((await left()) === 402);
     await guest.say(other.params.id, 'Hello?', { phraseKey: 'guest.stillHere' });
@@ -72,7 +95,9 @@ it('empties a place in slices, between which a message gets through', async () =
     await expectExactSummary(server, owner);
 
     await emptyBusiness(server.services, owner.id);
-    expect(await server.db.selectFrom('deletedFeedback').where('ownerId', '=', owner.id).select('id').execute()).toEqual([]);
+    expect(
+        await server.db.selectFrom('deletedFeedback').where('ownerId', '=', owner.id).select('id').execute()
+    ).toEqual([]);
 });
 
 it('counts feedback under the days of a new time zone, which no device has to fetch again', async () => {
@@ -84,7 +109,9 @@ it('counts feedback under the days of a new time zone, which no device has to fe
 
     await server.db.updateTable('places').set({ timeZone: 'Pacific/Kiritimati' }).where('id', '=', place.id).execute();
     await recountDays(server.db, place.id);
-    const localDay = new Intl.DateTimeFormat('en-CA', { timeZone: 'Pacific/Kiritimati' }).format(new Date(before[0].ratedAt));
+    const localDay = new Intl.DateTimeFormat('en-CA', { timeZone: 'Pacific/Kiritimati' }).format(
+        new Date(before[0].ratedAt)
+    );
     expect((await report()).days.filter(({ count }) => count > 0)).toMatchObject([{ date: localDay, count: 54 }]);
     expect(await fetchAll(server, owner)).toEqual(before);
 });

@@ -122,7 +122,10 @@ describe('a call', () => {
         expect([outcome(refused), Number(refused.headers['retry-after']) > 3000]).toEqual(['429 too_fast', true]);
         expect(outcome(await call({ clientId: 'same0' }))).toBe('200');
 
-        const cards = [await makeSpot(limited, owner, place, '13'), await limited.ok(owner, 'replaceSpot', { params: spot })];
+        const cards = [
+            await makeSpot(limited, owner, place, '13'),
+            await limited.ok(owner, 'replaceSpot', { params: spot })
+        ];
         for (const { code } of cards) expect(outcome(await call({ spotCode: code }, await fresh()))).toBe('201');
     });
 });

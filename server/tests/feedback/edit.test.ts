@@ -37,7 +37,10 @@ describe('an edit', () => {
         const edit = (body) => server.ok(consumer, 'changeFeedback', { params, body });
         expect(await edit({ score: 4 })).toMatchObject({ isProblem: false });
         expect(await edit({ score: 1 })).toMatchObject({ isProblem: true, urgent: false });
-        expect(await edit({ phraseKeys: ['problem.cold', 'problem.allergy'] })).toMatchObject({ urgent: true, latestProblem: 'problem.allergy' });
+        expect(await edit({ phraseKeys: ['problem.cold', 'problem.allergy'] })).toMatchObject({
+            urgent: true,
+            latestProblem: 'problem.allergy'
+        });
         expect(await edit({ phraseKeys: [] })).toMatchObject({ urgent: false, latestProblem: null });
         expect(await newsOf(server.db, params.id)).toHaveLength(3);
     });

@@ -93,7 +93,7 @@ describe('the list', () => {
             for (const placeId of [undefined, placeIds[0]]) {
                 const expected = (await fetchAll(server, user, { placeId, needsReply: true })).sort(mostPressingFirst);
                 const listed = [];
-                for (let cursor: string | null = ''; cursor !== null; ) {
+                for (let cursor: string | null = ''; cursor !== null;) {
                     const page = await server.ok(user, 'listWaiting', { query: { placeId, cursor } });
                     listed.push(...page.items);
                     cursor = page.nextCursor;

@@ -46,7 +46,8 @@ function modelOf(rating: { score: number; opinionType: string }) {
             thread.unread ||= guestMovedLast && !thread.blocked;
         } else if (!thread.blocked) {
             thread.state = stateAfter(thread.state, 'message');
-            if (step === 'reply') return void ([guestMovedLast, thread.unread] = [false, thread.unread && unreadMessages]);
+            if (step === 'reply')
+                return void ([guestMovedLast, thread.unread] = [false, thread.unread && unreadMessages]);
             phrases.push(step);
             [thread.unread, unreadMessages] = [true, true];
             guestMovedLast ||= step !== 'guest.thanks';
@@ -69,36 +70,43 @@ function modelOf(rating: { score: number; opinionType: string }) {
 }
 
 it('keeps to its terms through any run of moves, and a wait runs from its first move', async () => {
-    const ratings = fc.record({ score: fc.constantFrom(2, 5), opinionType: fc.constantFrom('praise', 'suggestion', 'complaint') });
+    const ratings = fc.record({
+        score: fc.constantFrom(2, 5),
+        opinionType: fc.constantFrom('praise', 'suggestion', 'complaint')
+    });
     await fc.assert(
-        fc.asyncProperty(ratings, fc.array(fc.constantFrom(...STEPS), { minLength: 10, maxLength: 16 }), async (rating, steps) => {
-            const { owner, consumer, params, id, guest, manager, view } = await scene(rating);
-            const model = modelOf(rating);
-            const write = (socket, phraseKey?: string) =>
-                socket.ask('message:send', { feedbackId: id, clientId: randomUUID(), text: '…', phraseKey });
-            let before = await view();
-            for (const step of steps) {
-                const actions = {
-                    words: () => write(guest),
-                    reply: () => write(manager),
-                    open: () => server.ok(owner, 'openFeedback', { params }),
-                    handle: () => server.ok(owner, 'handleFeedback', { params }),
-                    resolve: () => server.ok(consumer, 'resolveFeedback', { params }),
-                    guestReopens: () => server.ok(consumer, 'reopenFeedback', { params }),
-                    staffReopens: () => server.ok(owner, 'reopenFeedback', { params }),
-                    block: () => server.ok(owner, before.blockedByOwner ? 'unblock' : 'block', { params })
-                };
-                await (actions[step] ?? (() => write(guest, step)))();
-                model.take(step);
-                const after = await view();
-                expect(after, step).toMatchObject(model.terms());
-                if (before.needsReply && after.needsReply) expect(after.waitingSince).toBe(before.waitingSince);
-                expect(after.waitingSince !== null).toBe(after.needsReply);
-                before = after;
+        fc.asyncProperty(
+            ratings,
+            fc.array(fc.constantFrom(...STEPS), { minLength: 10, maxLength: 16 }),
+            async (rating, steps) => {
+                const { owner, consumer, params, id, guest, manager, view } = await scene(rating);
+                const model = modelOf(rating);
+                const write = (socket, phraseKey?: string) =>
+                    socket.ask('message:send', { feedbackId: id, clientId: randomUUID(), text: '…', phraseKey });
+                let before = await view();
+                for (const step of steps) {
+                    const actions = {
+                        words: () => write(guest),
+                        reply: () => write(manager),
+                        open: () => server.ok(owner, 'openFeedback', { params }),
+                        handle: () => server.ok(owner, 'handleFeedback', { params }),
+                        resolve: () => server.ok(consumer, 'resolveFeedback', { params }),
+                        guestReopens: () => server.ok(consumer, 'reopenFeedback', { params }),
+                        staffReopens: () => server.ok(owner, 'reopenFeedback', { params }),
+                        block: () => server.ok(owner, before.blockedByOwner ? 'unblock' : 'block', { params })
+                    };
+                    await (actions[step] ?? (() => write(guest, step)))();
+                    model.take(step);
+                    const after = await view();
+                    expect(after, step).toMatchObject(model.terms());
+                    if (before.needsReply && after.needsReply) expect(after.waitingSince).toBe(before.waitingSince);
+                    expect(after.waitingSince !== null).toBe(after.needsReply);
+                    before = after;
+                }
+                await expectExactSummary(server, owner);
+                for (const socket of [guest, manager]) socket.close();
             }
-            await expectExactSummary(server, owner);
-            for (const socket of [guest, manager]) socket.close();
-        }),
+        ),
         { seed: 1, numRuns: 40 }
     );
 });
@@ -123,7 +131,8 @@ describe('resolving and reopening', () => {
     it('keep only the latest 50 lines', async () => {
         const { consumer, params, view } = await scene();
         for (let round = 0; round < 26; round++) {
-            for (const route of ['resolveFeedback', 'reopenFeedback'] as const) await server.ok(consumer, route, { params });
+            for (const route of ['resolveFeedback', 'reopenFeedback'] as const)
+                await server.ok(consumer, route, { params });
         }
         const { lines } = await view();
         expect([lines.length, lines.at(-1)!.kind]).toEqual([50, 'reopened']);
@@ -198,12 +207,20 @@ describe('unread', () => {
 
 describe('"Something else is wrong"', () => {
     it("reopens yesterday's praise as a problem at the new spot, free for anyone to take", async () => {
-        const { owner, consumer, place, params, id, guest, manager, view } = await scene({ score: 5, opinionType: 'praise' });
+        const { owner, consumer, place, params, id, guest, manager, view } = await scene({
+            score: 5,
+            opinionType: 'praise'
+        });
         const room = await makeSpot(server, owner, place, '4', 'room');
         await manager.say(id, 'Thank you');
         await server.ok(consumer, 'resolveFeedback', { params });
 
-        const problem = { phraseKey: 'problem.hazard', reopen: true, spotCode: room.code.toLowerCase(), clientId: 'one' };
+        const problem = {
+            phraseKey: 'problem.hazard',
+            reopen: true,
+            spotCode: room.code.toLowerCase(),
+            clientId: 'one'
+        };
         for (let copy = 0; copy < 2; copy++) await guest.say(id, 'A hazard', problem);
         expect(await view()).toMatchObject({
             state: 'in_conversation',
@@ -216,13 +233,19 @@ describe('"Something else is wrong"', () => {
             lines: [{ kind: 'resolved' }, { kind: 'reopened', afterSeq: 1 }]
         });
         expect((await newsOf(server.db, id)).at(-1)).toEqual({ kind: 'problem', to: 'business' });
-        const tallies = server.db.selectFrom('problemDays').select(['phraseKey', 'count']).where('placeId', '=', place.id);
+        const tallies = server.db
+            .selectFrom('problemDays')
+            .select(['phraseKey', 'count'])
+            .where('placeId', '=', place.id);
         expect(await tallies.execute()).toEqual([{ phraseKey: 'problem.hazard', count: 1 }]);
     });
 
     it("keeps the spot for another place's code, and means nothing from the business", async () => {
         const [{ owner, consumer, place, params, id, guest, manager, view }, other] = [await scene(), await scene()];
-        const [here, elsewhere] = [await makeSpot(server, owner, place), await makeSpot(server, other.owner, other.place, '9')];
+        const [here, elsewhere] = [
+            await makeSpot(server, owner, place),
+            await makeSpot(server, other.owner, other.place, '9')
+        ];
         await guest.say(id, 'Here', { spotCode: here.code });
         await guest.say(id, 'There', { spotCode: elsewhere.code });
         await server.ok(consumer, 'resolveFeedback', { params });

@@ -33,7 +33,11 @@ it('migrates once and creates one operator', () => {
 it('lets a member on one server hear a place from joining until their removal on the other', async () => {
     const { owner, place, params } = await makeThread(a);
     const member = await makeUser(a, 'business');
-    const [socket, manager, watcher] = [await connectAs(b, member), await connectAs(a, owner), await connectAs(b, owner)];
+    const [socket, manager, watcher] = [
+        await connectAs(b, member),
+        await connectAs(a, owner),
+        await connectAs(b, owner)
+    ];
     await makeMember(a, owner, place, member);
     const message = await manager.say(params.id, 'Sorry');
     expect(await socket.next('message:new')).toEqual(message);

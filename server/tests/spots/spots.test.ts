@@ -9,7 +9,8 @@ const server = useServer();
 async function scene() {
     const owner = await makeUser(server, 'business');
     const place = await makePlace(server, owner);
-    const add = (labels: unknown, kind = 'table') => server.call(owner, 'createSpots', { params: place, body: { kind, labels } });
+    const add = (labels: unknown, kind = 'table') =>
+        server.call(owner, 'createSpots', { params: place, body: { kind, labels } });
     const spotOfRating = async (spotCode: string) =>
         (await rate(server, await makeUser(server, 'consumer'), place, { spotCode })).feedback;
     return { owner, place, add, spotOfRating };
@@ -41,7 +42,7 @@ describe('spots', () => {
         const made = [...(await add('501-1000')).body.items, ...(await add('1-500', 'seat')).body.items];
         expect((await add('Bar')).error).toMatchObject({ code: 'limit_reached', limit: 1000 });
         const listed = [];
-        for (let cursor: string | null = ''; cursor !== null; ) {
+        for (let cursor: string | null = ''; cursor !== null;) {
             const page = await server.ok(owner, 'listSpots', { params: place, query: { cursor } });
             listed.push(...page.items);
             cursor = page.nextCursor;
@@ -68,6 +69,9 @@ describe('spots', () => {
 
         await server.ok(owner, 'deleteSpot', { params: spot });
         expect((await spotOfRating(spot.code)).spot).toBeNull();
-        expect((await server.ok(owner, 'getFeedback', { params: feedback })).spot).toEqual({ kind: 'table', label: '12' });
+        expect((await server.ok(owner, 'getFeedback', { params: feedback })).spot).toEqual({
+            kind: 'table',
+            label: '12'
+        });
     });
 });

@@ -16,7 +16,8 @@ async function scene() {
     const { owner, place } = thread;
     const invite = () => server.ok(owner, 'createInvitation', { params: place });
     const accept = (as, body: object) => server.call(as, 'acceptInvitation', { body });
-    const remove = (member, as = owner) => server.call(as, 'removeMember', { params: { id: place.id, userId: member.id } });
+    const remove = (member, as = owner) =>
+        server.call(as, 'removeMember', { params: { id: place.id, userId: member.id } });
     return { ...thread, invite, accept, remove };
 }
 const newcomer = (displayName = 'Ana') => makeUser(server, 'business', { displayName });
@@ -56,7 +57,11 @@ describe('an invitation', () => {
     it('ends when it expires or is revoked', async () => {
         const { owner, place, invite, accept } = await scene();
         const old = await invite();
-        await server.db.updateTable('invitations').set({ expiresAt: fromNow(-1) }).where('placeId', '=', place.id).execute();
+        await server.db
+            .updateTable('invitations')
+            .set({ expiresAt: fromNow(-1) })
+            .where('placeId', '=', place.id)
+            .execute();
         expect(outcome(await accept(await newcomer(), old))).toBe('404 not_found');
         const revoked = await invite();
         await server.ok(owner, 'revokeInvitations', { params: place });
@@ -190,8 +195,10 @@ describe('taking a thread', () => {
     it('happens by a first reply, passes only to whoever names its taker, and ends with removal', async () => {
         const { owner, place, params, remove } = await scene();
         const [ana, ben] = [await newcomer('Ana'), await newcomer('Ben')];
-        for (const person of [ana, ben]) await (await connectAs(server, await makeMember(server, owner, place, person))).say(params.id, 'Sorry');
-        const take = async (as, from?: string) => (await server.ok(as, 'takeFeedback', { params, body: { from } })).takenBy;
+        for (const person of [ana, ben])
+            await (await connectAs(server, await makeMember(server, owner, place, person))).say(params.id, 'Sorry');
+        const take = async (as, from?: string) =>
+            (await server.ok(as, 'takeFeedback', { params, body: { from } })).takenBy;
 
         expect(await take(ben)).toEqual({ userId: ana.id, displayName: 'Ana' });
         expect(await take(ben, ana.id)).toEqual({ userId: ben.id, displayName: 'Ben' });

@@ -1,7 +1,6 @@
 import { ApiError } from '@quietword/client/api/ApiError';
 import { storageKey } from '@quietword/client/storage/collection';
 import { withinBudget } from '@quietword/client/storage/withinBudget';
-import { type RouteName } from '@quietword/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import {
@@ -11,6 +10,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { deviceStorage } from '../storage/deviceStorage';
+
+import type { RouteName } from '@quietword/contract';
 
 const STORED_CHARACTERS = 600_000;
 
