@@ -33,7 +33,7 @@ const config: ExpoConfig = {
     name: 'Quietword',
     slug: 'quietword',
     scheme: 'quietword',
-    version: '0.2.0',
+    version: '0.3.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'light',
     ios: { bundleIdentifier: APP_ID, supportsTablet: true },

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/ApiError';
+import { ApiError, failedWith } from '../api/ApiError';
 import { type Cache, keepFeedback } from '../sync/cache';
 import { type OutgoingFeedback, type OutgoingMessage, type OutgoingPhoto, photoAfter, type Queued } from './items';
 
@@ -47,7 +47,14 @@ export function createDelivery({ call, request, cache, threads, photos, onReceip
             photoId = (await call('uploadPhoto', { form })).id;
             await save({ ...item, photoId });
         }
-        keepFeedback(cache, [await call('attachPhoto', { params: { id: item.feedbackId }, body: { photoId } })]);
+        const params = { id: item.feedbackId };
+        const feedback = await call('attachPhoto', { params, body: { photoId } }).catch(async (error: unknown) => {
+            // Another tab may have sent the same photo meanwhile, and then nothing was left out.
+            const current = failedWith(error, 'locked') && (await call('getFeedback', { params }));
+            if (current && current.photoUrl !== null) return current;
+            throw error;
+        });
+        keepFeedback(cache, [feedback]);
     }
 
     async function deliverMessage({ clientId, message, resolves }: Queued<OutgoingMessage>): Promise<void> {

@@ -54,6 +54,21 @@ test('the words go while their photo fails, and it follows after a restart, thou
     expect(guest.onPhotoLeftOut).not.toHaveBeenCalled();
 });
 
+test('a photo that another tab has sent meanwhile is not said to be left out', async () => {
+    const [guest, owner] = [await newPhone('consumer'), await newUser('business')];
+    photos.formOf.mockImplementation(photoForm);
+    guest.network.strikes = (fault, path) => fault === 'request lost' && path === '/photos';
+    await guest.conversations.outbox.add({ ...ratingOf(await newPlace(owner)), photoUri: 'soup.jpg' });
+    await eventually(() => expect(guest.queued()).toMatchObject([{ kind: 'photo' }]));
+
+    const { id: photoId } = await guest.call('uploadPhoto', { form: await photoForm() });
+    await guest.call('attachPhoto', { params: { id: guest.cached()[0].id }, body: { photoId } });
+    guest.network.mend();
+
+    await eventually(() => expect(guest.queued()).toEqual([]));
+    expect(guest.onPhotoLeftOut).not.toHaveBeenCalled();
+});
+
 test('a call whose reply is lost arrives once, with its spot', async () => {
     const [guest, owner] = [await newPhone('consumer'), await newUser('business')];
     const placeId = await newPlace(owner);

@@ -12,7 +12,7 @@ import { backUp } from '../../src/backup/backup';
 import { restore } from '../../src/backup/restore';
 import { holdsData, SAVED_TABLES, UNSAVED_TABLES } from '../../src/backup/tables';
 import { openMemoryDatabase } from '../support/databases';
-import { makeMember, makeSpot, makeThread, makeUser, rate } from '../support/fixtures';
+import { makeMember, makeOffer, makeSpot, makeThread, makeUser, rate } from '../support/fixtures';
 import { useServer } from '../support/useServer';
 
 import type { Db } from '../../src/database/tables';
@@ -52,6 +52,8 @@ beforeAll(async () => {
     const other = await makeUser(source, 'consumer');
     await source.ok(other, 'deleteFeedback', { params: (await rate(source, other, place)).feedback });
     await makeSpot(source, owner, place);
+    await makeOffer(source, place);
+    await rate(source, await makeUser(source, 'consumer'), place);
     await makeMember(source, owner, place);
     await source.ok(owner, 'createInvitation', { params: place, body: {} });
     await source.ok(owner, 'getPushKey');
