@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
-import { DAY_MS } from '@quietword/contract';
+import { DAY_MS } from '../../../contract/src/limits';
 
 export type Release = ReturnType<typeof readRelease>;
 
