@@ -18,7 +18,6 @@ export const errorStatuses = {
     expired: 409,
     out_of_stock: 409,
     unconfirmed: 409,
-    already_taken: 409,
     outdated: 409,
     limit_reached: 409,
     too_large: 413,

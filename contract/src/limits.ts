@@ -50,8 +50,7 @@ export const durations = {
     endedEventListedMs: DAY_MS,
     invitationMs: 7 * DAY_MS,
     rewardClaimMs: DAY_MS,
-    signInLinkMs: 15 * MINUTE_MS,
-    unreadMailMs: MINUTE_MS
+    signInLinkMs: 15 * MINUTE_MS
 } as const;
 
 export const reportPeriods = [7, 30, 90] as const;

@@ -29,7 +29,6 @@ const MESSAGES: Record<ErrorCode, string> = {
     wrong_code: 'The code is wrong, or has expired.',
     sign_in_again: 'Sign in again to do this.',
     unconfirmed: 'This address has an account that never confirmed it.',
-    already_taken: 'Somebody else has just taken this.',
     outdated: 'This was changed elsewhere in the meantime.',
     limit_reached: 'The limit for these has been reached.',
     mail_failed: 'The mail server did not take the mail.',

@@ -1,13 +1,13 @@
 // For web twins only.
+import pLimit from 'p-limit';
 
 // No page lies here. The push worker is apart from the one that keeps the app's files, so a guest downloads only this.
 const SCOPE = '/alerts/';
 
-let silencing: Promise<void> | undefined;
+/** Subscribing and unsubscribing take turns, so that a sign-out can't be overtaken by a subscription under way. */
+export const inTurn = pLimit(1);
 
 export async function activeWorker(): Promise<ServiceWorkerRegistration> {
-    // One user's clean-up must end before the next one subscribes.
-    await silencing;
     const registration = await navigator.serviceWorker.register('/pushWorker.js', { scope: SCOPE });
     const worker = registration.active ? null : (registration.installing ?? registration.waiting);
     while (worker && !['activated', 'redundant'].includes(worker.state)) {
@@ -24,5 +24,5 @@ async function unsubscribe(): Promise<void> {
 
 /** Needs no server, so it also holds after a sign-out that the server never heard of. */
 export function silenceBrowser(): void {
-    silencing = unsubscribe().catch(console.warn);
+    inTurn(unsubscribe).catch(console.warn);
 }
