@@ -98,9 +98,11 @@ test("the page survives Chrome's translation, which swaps its text nodes", async
     await expect(button(guest, 'Reopen')).toBeVisible();
 });
 
-test('the keyboard alone rates', async ({ seed, cafe, scan }) => {
-    const guest = await scan(cafe.card.path);
+test('the keyboard alone rates, and keeps its place when the script arrives', async ({ seed, cafe, scan }) => {
+    let release = () => {};
+    const guest = await scan(cafe.card.path, { prepare: async (page) => (release = await holdBack(page, /first-/)) });
     await radio(guest, '1 star').focus();
+    release();
     await guest.waitForFunction(() => (window as any).earlyTap === null);
     await guest.keyboard.press('ArrowRight');
     await guest.keyboard.press('Enter');

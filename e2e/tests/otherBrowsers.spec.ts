@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, mergeTests } from '@playwright/test';
 
 import { test as withCard } from '../support/card';
@@ -20,7 +22,9 @@ for (const [name, { needs, start }] of Object.entries(OTHER_BROWSERS)) {
         const guest = await start();
         const shows = (words: string) =>
             expect.poll(() => guest.run('return document.body.innerText')).toContain(words);
-        const tap = (label: string) => expect(() => guest.click(named(label))).toPass({ timeout: 20_000 });
+        // The pause keeps two taps on one spot from being a double tap.
+        const tap = (label: string) =>
+            setTimeout(400).then(() => expect(() => guest.click(named(label))).toPass({ timeout: 20_000 }));
         const inbox = () => seed.list<Feedback>(cafe.owner, '/feedback');
         try {
             await guest.visit(`${server.url}${cafe.card.path}?lang=en`);

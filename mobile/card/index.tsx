@@ -17,16 +17,18 @@ function takeOver(root: HTMLElement): void {
     const nameOf = (control: HTMLElement): string | null => control.getAttribute('aria-label') ?? control.textContent;
     const tapped = window.earlyTap;
     const tappedName = tapped && nameOf(tapped);
+    const focusedName = root.contains(document.activeElement) && nameOf(document.activeElement as HTMLElement);
     window.earlyTap = null;
     usePage.setState({ earlyScore: all('radio').findIndex((star) => star === tapped) + 1 || null });
 
     // The elements stay, so that a finger that is down on one still makes a tap. Their texts are written anew.
     for (const element of root.querySelectorAll('*')) if (element.children.length === 0) element.textContent = '';
     render((<CardPage />) as VNode, root);
-    if (tappedName && !useStack.getState().hasMoved)
-        all('button')
-            .find((button) => nameOf(button) === tappedName)
-            ?.click();
+    if (useStack.getState().hasMoved) return;
+    const named = (name: string, ...roles: string[]): HTMLElement | undefined =>
+        roles.flatMap(all).find((control) => nameOf(control) === name);
+    if (focusedName) named(focusedName, 'radio', 'button')?.focus();
+    if (tappedName) named(tappedName, 'button')?.click();
 }
 
 /** A push names the thread that it is about. */

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingHorizontal: space.l, paddingTop: space.xs },
     column: { alignSelf: 'center', width: '100%', maxWidth: 400, marginVertical: 'auto', gap: space.m },
     language: { alignItems: 'flex-end' },
-    head: { alignItems: 'center', gap: space.xs, paddingBottom: space.s },
-    mark: { width: 56, height: 56, marginBottom: space.xs }
+    head: { gap: space.xs, paddingBottom: space.s },
+    mark: { alignSelf: 'center', width: 56, height: 56, marginBottom: space.xs }
 });

@@ -18,6 +18,7 @@ import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import { call } from '@util/account/session';
 import { goTo } from '@util/navigation/navigate';
 import { palette, space } from '@util/theme';
+import { scalable } from '@util/typeface';
 
 import Standing from './Standing';
 import ThreadMenu from './ThreadMenu';
@@ -101,8 +102,11 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
     );
 }
 
+/** With less room than this, the buttons go on a line of their own. */
+const STATE_WIDTH = 70;
+
 const styles = StyleSheet.create({
     bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
     line: { justifyContent: 'flex-end', rowGap: 0, columnGap: 0, paddingStart: space.m, paddingEnd: space.xs },
-    state: { flexGrow: 1, flexShrink: 1, flexBasis: 50, rowGap: 0, paddingVertical: space.xs }
+    state: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(STATE_WIDTH), rowGap: 0, paddingVertical: space.xs }
 });
