@@ -23,12 +23,13 @@ declare const BUILT: {
     laterScripts: string[];
     firstKeys: string[];
     textsVersion: string;
+    pageIcons: PageData['icons'];
     inlineScript: string;
     styles: string;
     icon: string;
 };
 
-const { firstScripts, laterScripts, firstKeys, textsVersion, inlineScript, styles, icon } = BUILT;
+const { firstScripts, laterScripts, firstKeys, textsVersion, pageIcons, inlineScript, styles, icon } = BUILT;
 export { inlineScript };
 
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
@@ -53,7 +54,13 @@ function firstTextsIn(language: string, { state, place }: Card): CardTexts {
 /** The card's front as a whole page. It runs to its end at once, so the stores can hold one visit at a time. */
 export function render(visit: CardVisit): string {
     const { screens } = chooseLanguage(visit.chosenLanguage, visit.deviceLanguages);
-    const data: PageData = { ...visit, firstTexts: firstTextsIn(screens, visit.card), textsVersion, laterScripts };
+    const data: PageData = {
+        ...visit,
+        firstTexts: firstTextsIn(screens, visit.card),
+        textsVersion,
+        laterScripts,
+        icons: pageIcons
+    };
     openPage(data);
     readIn(visit.chosenLanguage, data.firstTexts);
 

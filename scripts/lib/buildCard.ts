@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { CARD_RENDERER_FILE } from '@quietword/contract';
 import { build, type BuildOptions, type OutputChunk } from 'rolldown';
 
-import { contractWithoutSchemas, iconsOnDemand, noHeavyLibraries } from './card/plugins';
+import { contractWithoutSchemas, iconsIn, iconsOnDemand, noHeavyLibraries } from './card/plugins';
 import { keysAtFirst, keysUsedBy, textsByLanguage } from './card/texts';
 import { ROOT } from './processes';
 
@@ -18,8 +18,15 @@ export const OLDEST_BROWSERS = ['safari15', 'chrome94', 'firefox125'];
 const TOO_NEW =
     /\(\?<[=!]|\.(findLast|findLastIndex|toSorted|toReversed|toSpliced)\(|structuredClone|AbortSignal\.(timeout|any)|(Object|Map)\.groupBy|Promise\.withResolvers/;
 
+type Icons = ReturnType<typeof iconsIn>;
+
 /** A module's twins, most specific first. */
-function optionsFor(entry: string, twins: string[], define: Record<string, unknown> = {}): BuildOptions {
+function optionsFor(
+    entry: string,
+    twins: string[],
+    define: Record<string, unknown> = {},
+    pageIcons: Icons = {}
+): BuildOptions {
     const constants = { __DEV__: false, 'process.env.NODE_ENV': 'production', ...define };
     return {
         input: join(CARD, entry),
@@ -47,7 +54,7 @@ function optionsFor(entry: string, twins: string[], define: Record<string, unkno
         },
         // A module that nothing is taken from is left out, whatever it would do on loading.
         treeshake: { moduleSideEffects: false, manualPureFunctions: ['StyleSheet.create'] },
-        plugins: [noHeavyLibraries, contractWithoutSchemas(), iconsOnDemand],
+        plugins: [noHeavyLibraries, contractWithoutSchemas(), iconsOnDemand(pageIcons)],
         onLog(level, log) {
             if (level === 'warn' && !HARMLESS.includes(log.code ?? '')) console.error(`The card page: ${log.message}`);
         }
@@ -56,9 +63,11 @@ function optionsFor(entry: string, twins: string[], define: Record<string, unkno
 
 const HARMLESS = ['MODULE_LEVEL_DIRECTIVE', 'INEFFECTIVE_DYNAMIC_IMPORT', 'PLUGIN_TIMINGS'];
 
-async function bundleScripts(folder: string): Promise<OutputChunk[]> {
+/** Without a folder, nothing is written. */
+async function bundleScripts(folder?: string, pageIcons?: Icons): Promise<OutputChunk[]> {
     const { output } = await build({
-        ...optionsFor('index.tsx', ['.card', '.web']),
+        ...optionsFor('index.tsx', ['.card', '.web'], {}, pageIcons),
+        write: folder !== undefined,
         preserveEntrySignatures: false,
         output: {
             dir: folder,
@@ -95,14 +104,19 @@ function neededBy(script: OutputChunk, all: OutputChunk[]): OutputChunk[] {
     return [...new Set([script, ...imported.flatMap((other) => neededBy(other, all))])];
 }
 
+const firstOf = (scripts: OutputChunk[]): OutputChunk[] =>
+    scripts.filter(({ isEntry }) => isEntry).flatMap((entry) => neededBy(entry, scripts));
+
 /** Adds the card page to a built web app: its scripts, each language's texts, and the server's renderer. */
 export async function buildCard(webFolder: string): Promise<OutputChunk[]> {
     const folder = join(webFolder, 'card');
     await rm(folder, { recursive: true, force: true });
     await mkdir(folder, { recursive: true });
 
-    const scripts = await bundleScripts(folder);
-    const first = scripts.filter(({ isEntry }) => isEntry).flatMap((entry) => neededBy(entry, scripts));
+    // The line is idle between the page's end and the script's start, so the first script's icons go into the page.
+    const pageIcons = iconsIn(firstOf(await bundleScripts()));
+    const scripts = await bundleScripts(folder, pageIcons);
+    const first = firstOf(scripts);
     const codeOf = (chunks: OutputChunk[]): string => chunks.map(({ code }) => code).join('\n');
     const addressOf = ({ fileName }: OutputChunk): string => `/card/${fileName}`;
 
@@ -117,6 +131,7 @@ export async function buildCard(webFolder: string): Promise<OutputChunk[]> {
         laterScripts: scripts.filter((script) => !first.includes(script)).map(addressOf),
         firstKeys: keysAtFirst(codeOf(first)),
         textsVersion,
+        pageIcons,
         inlineScript: await bundleEarlyScript(),
         styles: (await readFile(join(CARD, 'page.css'), 'utf8')).replace(/\/\*.*?\*\/|\n\s*/gs, ''),
         icon: (await readFile(join(MOBILE, 'assets/mark.svg'), 'utf8')).replace(/<!--.*?-->|\n\s*/gs, '')

@@ -7,7 +7,7 @@ import { type Route, routes } from '@quietword/contract';
 
 import { ROOT } from '../processes';
 
-import type { Plugin } from 'rolldown';
+import type { OutputChunk, Plugin } from 'rolldown';
 
 const { resolve } = createRequire(join(ROOT, 'mobile/index.ts'));
 
@@ -76,24 +76,38 @@ function iconsNamedIn(code: string): string[] {
     );
 }
 
-/** Gives each module the icons that it names, so that an icon arrives with the first code that can show it. */
-export const iconsOnDemand: Plugin = {
-    name: 'icons on demand',
-    transform: {
-        filter: { id: /mobile[\\/](src|card)[\\/].*\.tsx?$/, code: /icon/i },
-        handler(code) {
-            return code + [...new Set(iconsNamedIn(code))].map((name) => `\nimport 'icon:${name}';`).join('');
+const shapesOf = (name: string): string => readFileSync(iconFile(name), 'utf8').replace(/<\/?svg[^>]*>/g, '');
+
+/** The icons that these scripts hold, by name. */
+export function iconsIn(scripts: OutputChunk[]): Record<string, string> {
+    const ids = scripts.flatMap(({ moduleIds }) => moduleIds).filter((id) => id.startsWith(ICON));
+    return Object.fromEntries(ids.map((id) => id.slice(ICON.length)).map((name) => [name, shapesOf(name)]));
+}
+
+/**
+ * Gives each module the icons that it names, so that an icon arrives with the first code that can show it. Those that
+ * the page itself brings are left out.
+ */
+export function iconsOnDemand(inPage: Record<string, string>): Plugin {
+    return {
+        name: 'icons on demand',
+        transform: {
+            filter: { id: /mobile[\\/](src|card)[\\/].*\.tsx?$/, code: /icon/i },
+            handler(code) {
+                const names = [...new Set(iconsNamedIn(code))].filter((name) => !(name in inPage));
+                return code + names.map((name) => `\nimport 'icon:${name}';`).join('');
+            }
+        },
+        resolveId: { filter: { id: /^icon:/ }, handler: (id) => ({ id: `\0${id}`, moduleSideEffects: true }) },
+        load(id) {
+            if (!id.startsWith(ICON)) return null;
+            const name = id.slice(ICON.length);
+            const store = JSON.stringify(join(ROOT, 'mobile/src/util/card/iconShapes.ts'));
+            const shapes = JSON.stringify(shapesOf(name));
+            return `import { iconShapes } from ${store}; iconShapes[${JSON.stringify(name)}] = ${shapes};`;
         }
-    },
-    resolveId: { filter: { id: /^icon:/ }, handler: (id) => ({ id: `\0${id}`, moduleSideEffects: true }) },
-    load(id) {
-        if (!id.startsWith(ICON)) return null;
-        const name = id.slice(ICON.length);
-        const shapes = readFileSync(iconFile(name), 'utf8').replace(/<\/?svg[^>]*>/g, '');
-        const store = JSON.stringify(join(ROOT, 'mobile/src/util/card/iconShapes.ts'));
-        return `import { iconShapes } from ${store}; iconShapes[${JSON.stringify(name)}] = ${JSON.stringify(shapes)};`;
-    }
-};
+    };
+}
 
 const TOO_HEAVY =
     /^(zod|axios|i18next|date-fns|expo|expo-.*|@expo|@tanstack|@shopify|@react-navigation|react-native-(?!web).*)(\/|$)/;

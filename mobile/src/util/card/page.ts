@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { iconShapes } from './iconShapes';
+
 import type { CardTexts, CardVisit, PlaceDetail } from '@quietword/contract';
 
 /** What the server writes into the card page for its script. */
@@ -8,6 +10,8 @@ export interface PageData extends CardVisit {
     firstTexts: CardTexts;
     textsVersion: string;
     laterScripts: string[];
+    /** The shapes of the first script's icons. */
+    icons: Record<string, string>;
 }
 
 interface Page extends PageData {
@@ -25,6 +29,7 @@ export const PAGE_DATA_ID = 'card';
 export const usePage = create<Page>(() => ({}) as Page);
 
 export function openPage(data: PageData): void {
+    Object.assign(iconShapes, data.icons);
     usePage.setState({ ...data, place: data.card.place, isPreview: false, earlyScore: null });
 }
 
