@@ -7,6 +7,7 @@ import { glob } from 'tinyglobby';
 
 import { buildCard } from './buildCard';
 import { buildServiceWorker } from './buildServiceWorker';
+import { checkForSafari } from './oldBrowsers';
 import { ROOT, run } from './processes';
 import { buildIfStale } from './staleness';
 
@@ -36,6 +37,9 @@ export async function buildWeb(): Promise<void> {
             // A server that is running keeps the old build until the new one is whole.
             const exported = join(MOBILE, 'dist', 'web');
             await run('expo', ['export', '--platform', 'web', '--output-dir', exported], IN_MOBILE);
+            for (const file of await glob('_expo/**/*.js', { cwd: exported })) {
+                checkForSafari('15.4', file, await readFile(join(exported, file), 'utf8'));
+            }
             await buildServiceWorker(exported);
             await buildCard(exported);
             await precompress(exported);

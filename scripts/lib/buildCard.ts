@@ -7,16 +7,11 @@ import { build, type BuildOptions, type OutputChunk } from 'rolldown';
 
 import { contractWithoutSchemas, iconsIn, iconsOnDemand, noHeavyLibraries } from './card/plugins';
 import { keysAtFirst, keysUsedBy, textsByLanguage } from './card/texts';
+import { checkForSafari, OLDEST_BROWSERS } from './oldBrowsers';
 import { ROOT } from './processes';
 
 const MOBILE = join(ROOT, 'mobile');
 const CARD = join(MOBILE, 'card');
-
-export const OLDEST_BROWSERS = ['safari15', 'chrome94', 'firefox125'];
-
-/** Syntax is lowered for those browsers, but a pattern or a method that they lack can't be. */
-const TOO_NEW =
-    /\(\?<[=!]|\.(findLast|findLastIndex|toSorted|toReversed|toSpliced)\(|structuredClone|AbortSignal\.(timeout|any)|(Object|Map)\.groupBy|Promise\.withResolvers/;
 
 type Icons = ReturnType<typeof iconsIn>;
 
@@ -82,10 +77,7 @@ async function bundleScripts(folder?: string, pageIcons?: Icons): Promise<Output
         }
     });
     const scripts = output.filter((file) => file.type === 'chunk');
-    for (const { code, fileName } of scripts) {
-        const [found] = TOO_NEW.exec(code) ?? [];
-        if (found) throw new Error(`The card page's ${fileName} has "${found}", which Safari 15 lacks.`);
-    }
+    for (const { code, fileName } of scripts) checkForSafari('15', fileName, code);
     return scripts;
 }
 
