@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID || 'app.quietword';
@@ -5,7 +8,10 @@ const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const ACCENT = '#D42430';
-const LOCALES = 'en es pt fr de it tr ru ar he hi id ja ko zh-Hans zh-Hant'.split(' ');
+const PROMPT_LOCALES: string[] = require('./src/locales/coverage.json').fullLanguages;
+const TRANSLATED = readdirSync(join(__dirname, 'src/locales')).flatMap(
+    (file) => /^([a-z]{2}(-\w+)?)\.json$/.exec(file)?.[1] ?? []
+);
 
 const promptsIn = (locale: string): Record<'location' | 'camera' | 'photos' | 'motion', string> =>
     require(`./src/locales/${locale === 'en' ? 'en/prompts' : locale}.json`).prompts;
@@ -50,7 +56,7 @@ const config: ExpoConfig = {
         blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW']
     },
     web: { output: 'single', favicon: './assets/mark.png' },
-    locales: Object.fromEntries(LOCALES.map((locale) => [locale, iosPromptsIn(locale)])),
+    locales: Object.fromEntries(PROMPT_LOCALES.map((locale) => [locale, iosPromptsIn(locale)])),
     plugins: [
         // Built with the iOS 27 SDK, an app without scenes crashes at launch.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -64,7 +70,7 @@ const config: ExpoConfig = {
             }
         ],
         // The app mirrors itself, by the language chosen in it.
-        ['expo-localization', { supportedLocales: LOCALES, supportsRTL: false }],
+        ['expo-localization', { supportedLocales: ['en', ...TRANSLATED], supportsRTL: false }],
         ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
         ['expo-secure-store', { faceIDPermission: false }],
         [

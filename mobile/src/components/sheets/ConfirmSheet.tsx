@@ -13,8 +13,8 @@ interface ConfirmSheetProps {
     title: string;
     text?: string;
     confirmLabel: string;
-    /** It closes the sheet itself when it succeeds. */
-    action: Action<void>;
+    /** It closes the sheet itself when it succeeds. Without one, there is nothing to confirm yet. */
+    action?: Action<void>;
     onClose: () => void;
     /** Fields to fill in before confirming. */
     children?: ReactNode;
@@ -34,8 +34,8 @@ export default function ConfirmSheet({
         <Sheet title={title} onClose={onClose}>
             {text !== undefined && <Text>{text}</Text>}
             {children}
-            <ErrorText>{action.errorText}</ErrorText>
-            <Button label={confirmLabel} onPress={action.run} isBusy={action.isBusy} />
+            <ErrorText>{action?.errorText}</ErrorText>
+            {action && <Button label={confirmLabel} onPress={action.run} isBusy={action.isBusy} />}
             <Button kind='plain' label={t('common.cancel')} onPress={onClose} />
         </Sheet>
     );

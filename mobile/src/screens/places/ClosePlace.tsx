@@ -9,7 +9,6 @@ import { useApi } from '@hooks/useApi';
 import Icon from '@components/images/Icon';
 import Row from '@components/lists/Row';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
-import Sheet from '@components/sheets/Sheet';
 import Pending from '@components/status/Pending';
 import Text from '@components/text/Text';
 
@@ -81,27 +80,21 @@ function DeleteSheet({ place, onClose }: ClosePlaceProps & { onClose: () => void
         { refreshes: ['listMyPlaces', 'listWorkplaces'] }
     );
     const mustClose = data?.mustClose || failedWith(remove.error, 'locked');
+    const preview = isFetchedAfterMount ? data : undefined;
+    const mayDelete = preview !== undefined && !mustClose;
 
-    if (!data || !isFetchedAfterMount || mustClose) {
-        return (
-            <Sheet title={t('closing.delete')} onClose={onClose}>
-                {mustClose && isFetchedAfterMount ? (
-                    <Text>{t('closing.closeFirst')}</Text>
-                ) : (
-                    <Pending error={error} onRetry={refetch} />
-                )}
-            </Sheet>
-        );
-    }
     return (
         <ConfirmSheet
             title={t('closing.delete')}
-            text={t('closing.deleteText')}
+            text={preview && t(mayDelete ? 'closing.deleteText' : 'closing.closeFirst')}
             confirmLabel={t('common.delete')}
-            action={remove}
+            action={mayDelete ? remove : undefined}
             onClose={onClose}
         >
-            {data.unredeemedRewards > 0 && <Text>{t('closing.rewards', { n: data.unredeemedRewards })}</Text>}
+            {!preview && <Pending error={error} onRetry={refetch} />}
+            {mayDelete && preview.unredeemedRewards > 0 && (
+                <Text>{t('closing.rewards', { n: preview.unredeemedRewards })}</Text>
+            )}
         </ConfirmSheet>
     );
 }
