@@ -1,4 +1,7 @@
+import { open } from 'node:fs/promises';
+
 import { sql } from 'kysely';
+import { glob } from 'tinyglobby';
 
 import { isTakingSnapshot } from './snapshot';
 
@@ -10,12 +13,21 @@ const LOG_BYTES_BETWEEN_TIDIES = 8 * 1024 * 1024;
 /** It samples 300 rows for each. PostgreSQL's 100 would hold everything up for most of a second. */
 const STATISTICS_TARGET = 5;
 
+/** A checkpoint waits for the disk on the server's one thread. After this, which doesn't, little is left for it. */
+async function syncTables(dataDir: string): Promise<void> {
+    for (const path of await glob('database/base/**', { cwd: dataDir, absolute: true })) {
+        // A table may be dropped meanwhile.
+        const file = await open(path, 'r+').catch(() => null);
+        await file?.datasync().finally(() => file.close());
+    }
+}
+
 /** The embedded database runs no background work, so without this its tables and its log only grow. */
-export async function tidyEmbedded(db: Db, dataDir?: string): Promise<void> {
+export async function tidyEmbedded(db: Db, dataDir: string): Promise<void> {
     const { rows: due } = await sql`
         select 1 from pg_control_checkpoint() where pg_current_wal_insert_lsn() - redo_lsn > ${LOG_BYTES_BETWEEN_TIDIES}
     `.execute(db);
-    if (due.length === 0 || (dataDir && (await isTakingSnapshot(dataDir)))) return;
+    if (due.length === 0 || (await isTakingSnapshot(dataDir))) return;
 
     // As in PostgreSQL's autovacuum, a table waits until enough of it has changed. The large values have a table apart.
     const { rows: tables } = await sql<{ name: string; isStale: boolean; isWasteful: boolean }>`
@@ -30,5 +42,6 @@ export async function tidyEmbedded(db: Db, dataDir?: string): Promise<void> {
         if (isWasteful) await sql`vacuum (process_toast false) ${sql.raw(name)}`.execute(db);
         if (isStale) await sql`analyze ${sql.raw(name)}`.execute(db);
     }
+    await syncTables(dataDir);
     await sql`checkpoint`.execute(db);
 }
