@@ -103,7 +103,7 @@ export default function StateBar({ feedback }: StateBarProps): ReactElement {
 }
 
 /** With less room than this, the buttons go on a line of their own. */
-const STATE_WIDTH = 70;
+const STATE_WIDTH = 50;
 
 const styles = StyleSheet.create({
     bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
