@@ -22,10 +22,13 @@ interface WelcomeProps {
 /** The frame of the screens that lead into the app: the mark above one narrow column. */
 export default function Welcome({ title, intro, children }: WelcomeProps): ReactElement {
     const { t } = useTranslation();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top, bottom, left, right } = useSafeAreaInsets();
 
     return (
-        <KeyboardAvoidingView behavior='padding' style={[styles.screen, { paddingTop: top }]}>
+        <KeyboardAvoidingView
+            behavior='padding'
+            style={[styles.screen, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}
+        >
             <ScrollView
                 keyboardShouldPersistTaps='handled'
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}
