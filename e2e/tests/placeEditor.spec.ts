@@ -177,15 +177,15 @@ test('a new address asks about the pin, and the time zone comes from a list', as
     await openPart(page, place, 'Edit place');
     await field(page, 'Address').fill('Sample Square 9');
     await page.getByRole('group', { name: 'Time zone' }).getByRole('button').click();
-    await field(page, 'City or time zone').fill('Manchester');
-    await row(page, 'Europe/London').click();
+    await field(page, 'City or time zone').fill('Osaka');
+    await row(page, 'Asia/Tokyo').click();
     await button(page, 'Save').click();
     await expect(text(page, 'You changed the address but not the pin.')).toBeVisible();
     expect(await stored()).toMatchObject({ address: place.address });
 
     await button(page, 'Save anyway').click();
     await expect(text(page, 'Saved')).toBeVisible();
-    expect(await stored()).toMatchObject({ address: 'Sample Square 9', timeZone: 'Europe/London', lat: place.lat });
+    expect(await stored()).toMatchObject({ address: 'Sample Square 9', timeZone: 'Asia/Tokyo', lat: place.lat });
 });
 
 test('past dates warn, and the event then shows as ended', async ({ seed, open }) => {
